@@ -1,0 +1,58 @@
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from windfirm.api_model import ApiModel, FileKey, Fraction, ShortText, Timestamp
+
+MAX_VERTEX_COUNT = 1024
+
+Polygon = Annotated[list[tuple[float, float]], Field(max_length=MAX_VERTEX_COUNT)]
+
+
+class OutlineExtraction(ApiModel):
+    """Where an outline lies in its scan, and how much of it the scan shows."""
+
+    scan_id: UUID
+    origin_m: tuple[float, float, float] = Field(description="The outline's (0, 0) in the scan.")
+    normal: tuple[float, float, float] = Field(description="Unit vector along the stem.")
+    coverage: Fraction
+    inferred_edge_indices: list[int] = Field(
+        max_length=MAX_VERTEX_COUNT, description="Edge i runs from vertex i to vertex i + 1."
+    )
+    lean_deg: float
+    stem_count: int = Field(ge=1, le=1000)
+    needs_review: bool
+    is_edited: bool
+
+
+class Tomogram(ApiModel):
+    """How the file at `tomographyFileKey` is positioned and thresholded."""
+
+    file_name: ShortText
+    point_count: int
+    offset_m: tuple[float, float]
+    rotation_deg: float
+    reference: Literal["median", "percentile95", "typed"]
+    reference_velocity_ms: float
+    is_reference_choice_pending: bool = Field(description="Blocks Finalise while true.")
+    is_slow_throughout: bool
+
+
+class CrossSection(ApiModel):
+    id: UUID
+    height_m: float
+    outline: Polygon = Field(description="Over bark, in metres; x is east and y is north.")
+    outline_source: Literal["circle", "ellipse", "drawn", "scan"]
+    outline_measured_at: Timestamp
+    is_outline_carried_over: bool
+    extraction: OutlineExtraction | None
+    bark_thickness_cm: float = Field(ge=0)
+    decay_polygons: list[Polygon] = Field(max_length=32)
+    decay_measured_at: Timestamp | None = Field(description="Null when assumed solid.")
+    is_decay_carried_over: bool
+    tomography_file_key: FileKey | None
+    tomogram: Tomogram | None
+    area_m2: float | None
+    section_modulus_m3: float | None
+    safety_factor: float | None

@@ -1,0 +1,5 @@
+/** A position in a cross-section plane, in metres. */
+export type Point = [x: number, y: number];
+
+/** A ring in either winding order. The first vertex is not repeated at the end. */
+export type Polygon = Point[];
