@@ -1,0 +1,16 @@
+import dayjs from 'dayjs';
+
+/** Formats an ISO 8601 date or timestamp in local time, such as "9 Jan 2027". */
+export function formatDate(isoDate: string): string {
+  return dayjs(isoDate).format('D MMM YYYY');
+}
+
+/** Formats an ISO 8601 date or timestamp in local time, such as "Jan 2027". */
+export function formatMonth(isoDate: string): string {
+  return dayjs(isoDate).format('MMM YYYY');
+}
+
+/** Formats an ISO 8601 timestamp in local time, such as "9 Jan 2027, 14:05". */
+export function formatDateTime(isoTimestamp: string): string {
+  return dayjs(isoTimestamp).format('D MMM YYYY, HH:mm');
+}
