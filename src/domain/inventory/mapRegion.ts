@@ -1,0 +1,64 @@
+import { extent } from 'd3-array';
+
+import type { Coordinates } from './coordinates';
+
+/** The visible part of a map: its centre and its size in degrees. */
+export interface MapRegion extends Coordinates {
+  latSpanDeg: number;
+  lonSpanDeg: number;
+}
+
+/** The width of the whole world at zoom 0 in the Web Mercator tile scheme. */
+export const TILE_SIZE_PX = 256;
+
+/** Great Britain and Ireland, shown until a tree or the device gives a position. */
+const DEFAULT_REGION: MapRegion = { lat: 54.5, lon: -3.5, latSpanDeg: 10, lonSpanDeg: 12 };
+/** About 200 m from north to south. */
+const CLOSE_SPAN_DEG = 0.002;
+/** Keeps the outermost pins clear of the map's edges and controls. */
+const FIT_MARGIN_FACTOR = 1.5;
+const MAX_LAT_SPAN_DEG = 160;
+const MAX_LON_SPAN_DEG = 350;
+
+export function createCloseRegion({ lat, lon }: Coordinates): MapRegion {
+  return { lat, lon, latSpanDeg: CLOSE_SPAN_DEG, lonSpanDeg: CLOSE_SPAN_DEG };
+}
+
+function fitSpanDeg(extentDeg: number, maxSpanDeg: number): number {
+  return Math.max(CLOSE_SPAN_DEG, Math.min(extentDeg * FIT_MARGIN_FACTOR, maxSpanDeg));
+}
+
+/** Returns a region that shows every position, or the default region for none. */
+export function fitRegion(positions: readonly Coordinates[]): MapRegion {
+  const [south, north] = extent(positions, (position) => position.lat);
+  const [west, east] = extent(positions, (position) => position.lon);
+  if (south === undefined || west === undefined) return DEFAULT_REGION;
+  return {
+    lat: (south + north) / 2,
+    lon: (west + east) / 2,
+    latSpanDeg: fitSpanDeg(north - south, MAX_LAT_SPAN_DEG),
+    lonSpanDeg: fitSpanDeg(east - west, MAX_LON_SPAN_DEG),
+  };
+}
+
+export function isInsideRegion({ lat, lon }: Coordinates, region: MapRegion): boolean {
+  return (
+    Math.abs(lat - region.lat) <= region.latSpanDeg / 2 &&
+    Math.abs(lon - region.lon) <= region.lonSpanDeg / 2
+  );
+}
+
+/** Returns the fractional Web Mercator zoom of `region` on a map that is `mapWidthPx` wide. */
+export function getRegionZoom(region: MapRegion, mapWidthPx: number): number {
+  return Math.log2((360 * mapWidthPx) / (TILE_SIZE_PX * region.lonSpanDeg));
+}
+
+/** Returns `region` moved to `centre`, with both spans multiplied by `factor`. */
+export function scaleRegion(region: MapRegion, centre: Coordinates, factor: number): MapRegion {
+  return {
+    lat: centre.lat,
+    lon: centre.lon,
+    latSpanDeg: region.latSpanDeg * factor,
+    lonSpanDeg: region.lonSpanDeg * factor,
+  };
+}
