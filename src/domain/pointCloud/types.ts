@@ -1,6 +1,70 @@
+import type { Point, Polygon } from '@/domain/geometry/types';
+
+export type Vector3 = [x: number, y: number, z: number];
+
 export interface PointCloud {
   /** x, y and z of each point. In a stored scan: metres, Z-up, origin at the trunk base. */
   positions: Float32Array;
   /** Red, green and blue of each point, or null when the source has no colour. */
   colors: Uint8Array | null;
+}
+
+/** The points of a scan file, in its own unit and axes. A point without a return may be NaN. */
+export interface ParsedScan {
+  cloud: PointCloud;
+  /** Subtracted from the file's coordinates, so that map coordinates keep their millimetres. */
+  offset: Vector3;
+}
+
+/** A Z-up cloud in metres, with its points grouped into thin horizontal layers. */
+export interface IndexedCloud {
+  cloud: PointCloud;
+  heightIndex: {
+    minZM: number;
+    /** Layer i holds `pointIndices` from `layerStarts[i]` up to `layerStarts[i + 1]`. */
+    layerStarts: Uint32Array;
+    pointIndices: Uint32Array;
+  };
+}
+
+/** The stem at one height. */
+export interface StemNode {
+  centerM: Vector3;
+  /** Radius of the circle with the outline's area. */
+  radiusM: number;
+  /** Distance from the centre to the farthest bark. */
+  outerRadiusM: number;
+}
+
+/** A stored scan with what extraction needs. */
+export interface ScanModel extends IndexedCloud {
+  /** From the base upward. Empty when the scan is too sparse to show a stem. */
+  stemAxis: StemNode[];
+}
+
+export interface SectionPlane {
+  /** The outline's (0, 0) in scan coordinates. */
+  originM: Vector3;
+  /** Unit vector along the stem, pointing up. */
+  normal: Vector3;
+}
+
+export interface StemOutline {
+  /** Counter-clockwise and never self-intersecting. */
+  outline: Polygon;
+  /** The fraction of the perimeter that the scan shows. */
+  coverage: number;
+  /** Edges that complete a gap. Edge i runs from vertex i to vertex i + 1. */
+  inferredEdgeIndices: number[];
+  needsReview: boolean;
+}
+
+export interface ExtractedSection {
+  heightM: number;
+  plane: SectionPlane;
+  leanDeg: number;
+  /** In outline coordinates. */
+  slicePoints: Point[];
+  /** One outline per stem, the traced stem first. Empty when the slice is too sparse. */
+  stems: StemOutline[];
 }
