@@ -1,6 +1,5 @@
 import type { Point, Polygon } from '@/domain/geometry/types';
-
-export type Vector3 = [x: number, y: number, z: number];
+import type { Vector3 } from '@/domain/vector3';
 
 export interface PointCloud {
   /** x, y and z of each point. In a stored scan: metres, Z-up, origin at the trunk base. */
@@ -42,14 +41,7 @@ export interface ScanModel extends IndexedCloud {
   stemAxis: StemNode[];
 }
 
-export interface SectionPlane {
-  /** The outline's (0, 0) in scan coordinates. */
-  originM: Vector3;
-  /** Unit vector along the stem, pointing up. */
-  normal: Vector3;
-}
-
-export interface StemOutline {
+export interface ExtractedStem {
   /** Counter-clockwise and never self-intersecting. */
   outline: Polygon;
   /** The fraction of the perimeter that the scan shows. */
@@ -61,10 +53,13 @@ export interface StemOutline {
 
 export interface ExtractedSection {
   heightM: number;
-  plane: SectionPlane;
+  /** The outline's (0, 0) in the scan. Its axes are those of `createPlaneFrame`. */
+  originM: Vector3;
+  /** Unit vector along the stem, pointing up. */
+  normal: Vector3;
   leanDeg: number;
   /** In outline coordinates. */
   slicePoints: Point[];
   /** One outline per stem, the traced stem first. Empty when the slice is too sparse. */
-  stems: StemOutline[];
+  stems: ExtractedStem[];
 }
