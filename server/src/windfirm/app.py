@@ -11,7 +11,7 @@ from windfirm.sync.schemas import PullReply, PushReply, PushRequest
 from windfirm.taxa.schemas import Taxon
 
 
-def create_app() -> FastAPI:  # noqa: C901
+def create_app() -> FastAPI:
     """Declares the API's contract."""
     app = FastAPI(
         title="Windfirm",

@@ -15,7 +15,9 @@ class Shot(ApiModel):
     inclination_deg: float | None
     azimuth_deg: float | None
     height_m: float | None
+    diameter_cm: float | None
     pressure_hpa: float | None
+    temperature_c: float | None
     taken_at: Timestamp
 
 
@@ -26,9 +28,22 @@ class Measurement(ApiModel):
     value: float = Field(description="Centimetres when kind is dbh, otherwise metres.")
     uncertainty: float | None = Field(ge=0, description="In the unit of value.")
     source: Literal["manual", "rangefinder", "altimeter", "scan"]
-    method: Literal["direct", "girth", "sine", "tangent", "barometric", "edgeShots", "scan"]
+    method: Literal[
+        "direct",
+        "girth",
+        "sine",
+        "tangent",
+        "barometric",
+        "edgeShots",
+        "edgeSum",
+        "edgeDifference",
+        "scan",
+    ]
     instrument_name: ShortText | None
     shots: list[Shot] = Field(max_length=100)
     measured_at: Timestamp
     is_selected: bool = Field(description="Whether the assessment's field holds this value.")
     is_carried_over: bool = Field(description="Copied from an earlier assessment, unconfirmed.")
+    is_pending: bool = Field(
+        description="Awaits the user's decision: implausible, or at odds with the selected value."
+    )

@@ -1,0 +1,36 @@
+import { Camera, CameraView } from 'expo-camera';
+import { File } from 'expo-file-system';
+import { type ReactElement, useImperativeHandle, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { CameraAdapter, CameraPreviewProps, Photo } from './cameraAdapter';
+
+const JPEG_QUALITY = 0.85;
+
+async function takePhoto(cameraView: CameraView | null): Promise<Photo> {
+  if (!cameraView) throw new Error('takePhoto was called after CameraPreview was unmounted');
+  const { uri, width, height } = await cameraView.takePictureAsync({ quality: JPEG_QUALITY });
+  const cacheFile = new File(uri);
+  const jpegBytes = await cacheFile.bytes();
+  cacheFile.delete();
+  return { jpegBytes, widthPx: width, heightPx: height };
+}
+
+function CameraPreview({ ref, onReady }: CameraPreviewProps): ReactElement {
+  const cameraViewRef = useRef<CameraView>(null);
+  useImperativeHandle(ref, () => ({ takePhoto: () => takePhoto(cameraViewRef.current) }));
+  return (
+    <CameraView
+      ref={cameraViewRef}
+      facing="back"
+      onCameraReady={onReady}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export const nativeCamera: CameraAdapter = {
+  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
+  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
+  CameraPreview,
+};

@@ -1,0 +1,69 @@
+import type { Assessment, Measurement } from '@/domain/records';
+import { METRES_PER_FOOT } from '@/domain/units';
+
+import { getMeasurand, type Measurand } from './fields';
+import { getMeasurements } from './selectors';
+
+export interface Implausibility {
+  code: 'feetAsMetres' | 'metresAsFeet' | 'girthAsDiameter' | 'inchesAsCentimetres';
+  /** The value that the user probably meant, in the stored unit. */
+  correctedValue: number;
+}
+
+const CENTIMETRES_PER_INCH = 2.54;
+
+/** Few trees exceed these sizes, while the same figures in feet are ordinary. */
+const MAX_USUAL_VALUES_M: Partial<Record<Measurand, number>> = {
+  heightM: 50,
+  crownWidthXM: 35,
+  crownWidthYM: 35,
+};
+
+/** A correction is suggested when it brings the value this close to an independent one. */
+const MATCH_TOLERANCE_FRACTION = 0.12;
+
+const LENGTH_MISTAKES = [
+  { code: 'feetAsMetres', correctionFactor: METRES_PER_FOOT },
+  { code: 'metresAsFeet', correctionFactor: 1 / METRES_PER_FOOT },
+] as const;
+
+const DIAMETER_MISTAKES = [
+  { code: 'girthAsDiameter', correctionFactor: 1 / Math.PI },
+  { code: 'inchesAsCentimetres', correctionFactor: CENTIMETRES_PER_INCH },
+] as const;
+
+/** Returns the field's values from an instrument, a scan or the previous assessment. */
+function getReferenceValues(assessment: Assessment, measurement: Measurement): number[] {
+  return getMeasurements(assessment, getMeasurand(measurement))
+    .filter((other) => other.id !== measurement.id && !other.isPending)
+    .filter((other) => other.source !== 'manual' || other.isCarriedOver)
+    .map((other) => other.value);
+}
+
+/** Returns the unit mistake that `measurement` probably holds, or null if it is plausible. */
+export function findImplausibility(
+  assessment: Assessment,
+  measurement: Measurement,
+): Implausibility | null {
+  const measurand = getMeasurand(measurement);
+  if (measurand === 'distance' || measurement.source === 'scan') return null;
+
+  const { value } = measurement;
+  const referenceValues = getReferenceValues(assessment, measurement);
+  const matchesReference = (candidate: number): boolean =>
+    referenceValues.some(
+      (reference) => Math.abs(candidate - reference) < reference * MATCH_TOLERANCE_FRACTION,
+    );
+  if (matchesReference(value)) return null;
+
+  const mistakes = measurand === 'dbhCm' ? DIAMETER_MISTAKES : LENGTH_MISTAKES;
+  const mistake = mistakes.find(({ correctionFactor }) =>
+    matchesReference(value * correctionFactor),
+  );
+  if (mistake) return { code: mistake.code, correctedValue: value * mistake.correctionFactor };
+
+  const isUnusuallyLarge = value > (MAX_USUAL_VALUES_M[measurand] ?? Infinity);
+  return isUnusuallyLarge
+    ? { code: 'feetAsMetres', correctedValue: value * METRES_PER_FOOT }
+    : null;
+}
