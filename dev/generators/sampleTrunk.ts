@@ -7,6 +7,7 @@ import {
   type RgbColor,
 } from '@/domain/viewer/pointCloudBuilder';
 import { createRandomSource, type RandomSource } from '@/domain/viewer/randomSource';
+import { BARK_COLOR, GRASS_COLOR } from '@/domain/viewer/sampleCrown';
 
 import { getBarkPosition, getDistanceToBark, getGroundHeight, type TrunkShape } from './trunkShape';
 
@@ -14,6 +15,8 @@ export interface TrunkSamplingOptions {
   /** The height at which the scan of the stem ends. */
   topHeightM: number;
   barkPointCount: number;
+  /** The height at which the density of bark points has fallen to half. */
+  halfDensityHeightM: number;
   /** The standard deviation of the noise on each coordinate. */
   noiseM: number;
   /** How much of the ring is scanned, anticlockwise from the x axis. */
@@ -32,6 +35,7 @@ interface Sampler extends TrunkSamplingOptions {
 const DEFAULT_OPTIONS: TrunkSamplingOptions = {
   topHeightM: 3,
   barkPointCount: 40_000,
+  halfDensityHeightM: Infinity,
   noiseM: 0.005,
   scannedArcDeg: 360,
   groundPointCount: 10_000,
@@ -39,10 +43,8 @@ const DEFAULT_OPTIONS: TrunkSamplingOptions = {
   undergrowthPointCount: 0,
 };
 
-const BARK_COLOR: RgbColor = [214, 184, 142];
 const BARK_FURROW_COLOR: RgbColor = [150, 112, 72];
 const MOSS_COLOR: RgbColor = [96, 138, 72];
-const GRASS_COLOR: RgbColor = [52, 132, 84];
 const SHRUB_COLOR: RgbColor = [64, 150, 66];
 const MOSS_HEIGHT_M = 0.16;
 const FURROW_COUNT = 34;
@@ -75,6 +77,8 @@ function addBark(sampler: Sampler): void {
   let pointCount = 0;
   while (pointCount < sampler.barkPointCount) {
     const heightM = random.sampleUniform(LOWEST_BARK_HEIGHT_M, sampler.topHeightM);
+    const density = 1 / (1 + (heightM / sampler.halfDensityHeightM) ** 4);
+    if (random.sampleUniform(0, 1) > density) continue;
     const angleRad = random.sampleUniform(0, convertToRadians(sampler.scannedArcDeg));
     const position = getBarkPosition(shape, heightM, angleRad);
     const heightAboveGroundM = getHeightAboveGround(shape, position);
@@ -84,10 +88,10 @@ function addBark(sampler: Sampler): void {
   }
 }
 
-/** Samples the radius uniformly, so that density falls with distance, as a scanner's does. */
+/** Density falls with distance from the stem, as a scanner's does, to 0 at `groundRadiusM`. */
 function sampleGroundPosition({ shape, random, groundRadiusM }: Sampler): Vector3 {
   const angleRad = random.sampleAngle();
-  const distanceM = random.sampleUniform(0, groundRadiusM);
+  const distanceM = groundRadiusM * (1 - Math.sqrt(random.sampleUniform(0, 1)));
   const x = distanceM * Math.cos(angleRad);
   const y = distanceM * Math.sin(angleRad);
   return [x, y, getGroundHeight(shape, x, y)];

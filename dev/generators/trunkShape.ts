@@ -1,7 +1,7 @@
 import type { Point, Polygon } from '@/domain/geometry/types';
 import { convertToRadians } from '@/domain/numbers';
 import { convertToScenePosition, createPlaneFrame, type PlaneFrame } from '@/domain/planeFrame';
-import { addScaledVector, computeDotProduct, type Vector3 } from '@/domain/vector3';
+import { computeDotProduct, scaleVector, type Vector3 } from '@/domain/vector3';
 import { createRandomSource, type RandomSource } from '@/domain/viewer/randomSource';
 
 /** Directions are anticlockwise from the x axis. A height is the z of a point on the stem axis. */
@@ -57,7 +57,7 @@ const DEFAULT_OPTIONS: TrunkOptions = {
   uphillDirectionDeg: 110,
 };
 
-const BREAST_HEIGHT_M = 1.3;
+export const BREAST_HEIGHT_M = 1.3;
 const SECONDARY_HARMONIC_SHARE = 0.3;
 const FLARE_SHARE_BETWEEN_BUTTRESSES = 0.2;
 
@@ -118,10 +118,13 @@ export function getTrunkOutline(shape: TrunkShape, heightM: number, vertexCount 
   );
 }
 
+export function getAxisPosition({ baseFrame }: TrunkShape, heightM: number): Vector3 {
+  return scaleVector(baseFrame.normal, heightM / baseFrame.normal[2]);
+}
+
 export function getBarkPosition(shape: TrunkShape, heightM: number, angleRad: number): Vector3 {
-  const { baseFrame } = shape;
-  const position = convertToScenePosition(baseFrame, getOutlinePoint(shape, heightM, angleRad));
-  return addScaledVector(position, baseFrame.normal, heightM / baseFrame.normal[2]);
+  const frame = { ...shape.baseFrame, origin: getAxisPosition(shape, heightM) };
+  return convertToScenePosition(frame, getOutlinePoint(shape, heightM, angleRad));
 }
 
 /** Returns the radial distance in metres from the bark to `position`: negative inside the stem. */
