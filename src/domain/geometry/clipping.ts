@@ -1,0 +1,81 @@
+import {
+  difference,
+  EndType,
+  FillRule,
+  inflatePaths,
+  intersect,
+  JoinType,
+  type Paths64,
+  union,
+} from 'clipper2-ts';
+
+import { computeSignedArea } from './polygon';
+import type { Point, Polygon, Region } from './types';
+
+/** Clipper is robust because it works on integers. One unit is a micrometre. */
+const UNITS_PER_METRE = 1e6;
+
+/** Corners sharper than about 11° are squared off when a region is offset. */
+const MITER_LIMIT = 10;
+
+/** Boundaries closer than this count as touching. */
+export const TOUCH_TOLERANCE_M = 0.001;
+
+type PathOperation = (subject: Paths64, clip: Paths64, fillRule: FillRule) => Paths64;
+
+/** Runs `operation` near the origin, where products of integer coordinates stay exact. */
+function runOperation(operation: PathOperation, subject: Region, clip: Region = []): Region {
+  const firstVertex = subject.find((ring) => ring.length > 0)?.[0];
+  if (!firstVertex) return [];
+  const [originX, originY] = firstVertex.map(Math.round);
+  const convertToPaths = (region: Region): Paths64 =>
+    region.map((ring) =>
+      ring.map((vertex) => ({
+        x: Math.round((vertex[0] - originX) * UNITS_PER_METRE),
+        y: Math.round((vertex[1] - originY) * UNITS_PER_METRE),
+      })),
+    );
+  return operation(convertToPaths(subject), convertToPaths(clip), FillRule.NonZero).map((path) =>
+    path.map(({ x, y }): Point => [originX + x / UNITS_PER_METRE, originY + y / UNITS_PER_METRE]),
+  );
+}
+
+/** Returns the area covered by any of `polygons`, which may wind either way. */
+export function unitePolygons(polygons: Polygon[]): Region {
+  const counterClockwisePolygons = polygons.map((polygon) =>
+    computeSignedArea(polygon) < 0 ? [...polygon].reverse() : polygon,
+  );
+  return runOperation(union, counterClockwisePolygons);
+}
+
+/** Returns the pieces that two polygons have in common. */
+export function intersectPolygons(first: Polygon, second: Polygon): Region {
+  return runOperation(intersect, [first], [second]);
+}
+
+/** Returns `region` without the area covered by any of `polygons`, which may wind either way. */
+export function subtractPolygons(region: Region, polygons: Polygon[]): Region {
+  return polygons.reduce<Region>(
+    (remainder, polygon) => runOperation(difference, remainder, [polygon]),
+    region,
+  );
+}
+
+/** Moves the boundary of `region` outwards by `distanceM`, or inwards when it is negative. */
+export function offsetRegion(region: Region, distanceM: number): Region {
+  const delta = distanceM * UNITS_PER_METRE;
+  return runOperation(
+    (paths) => inflatePaths(paths, delta, JoinType.Miter, EndType.Polygon, MITER_LIMIT),
+    region,
+  );
+}
+
+/** Removes the parts of `region` that are narrower than `TOUCH_TOLERANCE_M`. */
+export function removeSlivers(region: Region): Region {
+  return offsetRegion(offsetRegion(region, -TOUCH_TOLERANCE_M / 2), TOUCH_TOLERANCE_M / 2);
+}
+
+/** Returns whether `inner` lies inside `outer`. Their boundaries may touch. */
+export function isPolygonInside(inner: Polygon, outer: Polygon): boolean {
+  return removeSlivers(subtractPolygons([inner], [outer])).length === 0;
+}

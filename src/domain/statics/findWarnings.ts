@@ -1,0 +1,131 @@
+import { groups } from 'd3-array';
+
+import { formatDate } from '@/domain/dates';
+import type { Measurement, SectionResult, SectionsWarning } from '@/domain/records';
+
+import type { AssessmentInput, ResultWarning, SectionInput } from './types';
+
+export const MAX_REGULAR_AREA_DEVIATION = 0.2;
+export const MIN_WALL_RATIO = 0.3;
+const MAX_LEAN_DEG = 10;
+
+function warnAboutSections(
+  code: SectionsWarning['code'],
+  sections: { heightM: number }[],
+): ResultWarning[] {
+  return sections.length === 0 ? [] : [{ code, sectionHeightsM: listHeights(sections) }];
+}
+
+function listHeights(sections: { heightM: number }[]): number[] {
+  return sections.map(({ heightM }) => heightM).sort((a, b) => a - b);
+}
+
+function isIrregular({ outlineAreaM2 }: SectionResult, dbhCm: number | null): boolean {
+  if (!dbhCm) return false;
+  const circleAreaM2 = (Math.PI / 4) * (dbhCm / 100) ** 2;
+  return Math.abs(outlineAreaM2 / circleAreaM2 - 1) > MAX_REGULAR_AREA_DEVIATION;
+}
+
+export function hasThinWall({ wallRatio }: Pick<SectionResult, 'wallRatio'>): boolean {
+  return wallRatio !== null && wallRatio < MIN_WALL_RATIO;
+}
+
+function findShapeWarnings(sections: SectionResult[], dbhCm: number | null): ResultWarning[] {
+  const sectionsWithWood = sections.filter(({ pieceCount }) => pieceCount > 0);
+  return [
+    ...warnAboutSections(
+      'noSoundWood',
+      sections.filter(({ pieceCount }) => pieceCount === 0),
+    ),
+    ...warnAboutSections(
+      'splitWood',
+      sections.filter(({ pieceCount }) => pieceCount > 1),
+    ),
+    ...warnAboutSections('thinWall', sectionsWithWood.filter(hasThinWall)),
+    ...warnAboutSections(
+      'irregularTrunk',
+      sections.filter((section) => isIrregular(section, dbhCm)),
+    ),
+  ];
+}
+
+function findDataWarnings(sections: SectionInput[]): ResultWarning[] {
+  const inferredSections = sections.filter(
+    ({ extraction }) => extraction?.inferredEdgeIndices.length,
+  );
+  const unreviewedSections = sections.filter(({ extraction }) => extraction?.needsReview);
+  const slowSections = sections.filter(({ tomogram }) => tomogram?.isSlowThroughout);
+  return [
+    ...warnAboutSections('slowTomogram', slowSections),
+    ...warnAboutSections(
+      'percentileReference',
+      sections.filter(({ tomogram }) => tomogram?.reference === 'percentile95'),
+    ),
+    ...warnAboutSections('outlineInferred', inferredSections),
+    ...warnAboutSections('outlineNeedsReview', unreviewedSections),
+  ];
+}
+
+function findStemWarnings(sections: SectionInput[]): ResultWarning[] {
+  const leanDeg = Math.max(...sections.map(({ extraction }) => extraction?.leanDeg ?? 0));
+  const stemCount = Math.max(...sections.map(({ extraction }) => extraction?.stemCount ?? 1));
+  const warnings: ResultWarning[] = [];
+  if (leanDeg > MAX_LEAN_DEG) warnings.push({ code: 'lean', leanDeg });
+  if (stemCount > 1) warnings.push({ code: 'multipleStems', stemCount });
+  return warnings;
+}
+
+function findStrengthWarnings({
+  woodStrengthBasis,
+  woodStrengthMPa,
+}: AssessmentInput): ResultWarning[] {
+  return woodStrengthBasis === 'fallback'
+    ? [{ code: 'fallbackWoodStrength', woodStrengthMPa }]
+    : [];
+}
+
+function groupByDay<Item extends { measuredAt: string }>(items: Item[]): Item[][] {
+  return groups(items, ({ measuredAt }) => formatDate(measuredAt)).map(([, group]) => group);
+}
+
+function findCarriedMeasurementWarnings(measurements: Measurement[]): ResultWarning[] {
+  const carriedMeasurements = measurements.filter(
+    ({ isSelected, isCarriedOver, kind }) => isSelected && isCarriedOver && kind !== 'distance',
+  );
+  return groupByDay(carriedMeasurements).map((group) => ({
+    code: 'measurementsCarriedOver',
+    kinds: [...new Set(group.map(({ kind }) => kind))],
+    measuredAt: group[0].measuredAt,
+  }));
+}
+
+function findCarriedSectionWarnings(
+  code: 'outlineCarriedOver' | 'decayCarriedOver',
+  sections: SectionInput[],
+): ResultWarning[] {
+  const carriedSections = sections.flatMap((section) => {
+    const [isCarriedOver, measuredAt] =
+      code === 'outlineCarriedOver'
+        ? [section.isOutlineCarriedOver, section.outlineMeasuredAt]
+        : [section.isDecayCarriedOver, section.decayMeasuredAt];
+    return isCarriedOver && measuredAt ? [{ heightM: section.heightM, measuredAt }] : [];
+  });
+  return groupByDay(carriedSections).map((group) => ({
+    code,
+    sectionHeightsM: listHeights(group),
+    measuredAt: group[0].measuredAt,
+  }));
+}
+
+/** Lists what qualifies the result, most serious first. */
+export function findWarnings(input: AssessmentInput, results: SectionResult[]): ResultWarning[] {
+  return [
+    ...findShapeWarnings(results, input.dbhCm),
+    ...findDataWarnings(input.crossSections),
+    ...findStemWarnings(input.crossSections),
+    ...findStrengthWarnings(input),
+    ...findCarriedMeasurementWarnings(input.measurements ?? []),
+    ...findCarriedSectionWarnings('outlineCarriedOver', input.crossSections),
+    ...findCarriedSectionWarnings('decayCarriedOver', input.crossSections),
+  ];
+}

@@ -1,0 +1,55 @@
+import { minIndex, range } from 'd3-array';
+
+import { getBearingVector, translatePolygon } from '@/domain/geometry/transforms';
+import type { Region } from '@/domain/geometry/types';
+import type { DirectionalModulus } from '@/domain/records';
+
+import { computeSectionProperties } from './sectionProperties';
+
+const DIRECTION_STEP_DEG = 45;
+const SEARCH_STEP_DEG = 1;
+const REFINEMENT_STEP_DEG = 0.125;
+
+/** Returns the section modulus in m³ for wind from `bearingDeg`. */
+type ModulusFunction = (bearingDeg: number) => number;
+
+/** Returns W = I / c of `region`: I about its centroid, c to its farthest fibre on either side. */
+export function createModulusFunction(region: Region): ModulusFunction {
+  if (region.length === 0) return () => 0;
+  const { centroid, ixx, iyy, ixy } = computeSectionProperties(region);
+  const fibres = translatePolygon(region.flat(), [-centroid[0], -centroid[1]]);
+
+  return (bearingDeg) => {
+    const [windX, windY] = getBearingVector(bearingDeg);
+    const secondMoment = iyy * windX * windX + 2 * ixy * windX * windY + ixx * windY * windY;
+    let windwardDistance = 0;
+    let leewardDistance = 0;
+    for (let index = 0; index < fibres.length; index++) {
+      const fibre = fibres[index];
+      const signedDistance = fibre[0] * windX + fibre[1] * windY;
+      if (signedDistance > windwardDistance) windwardDistance = signedDistance;
+      else if (signedDistance < leewardDistance) leewardDistance = signedDistance;
+    }
+    return secondMoment / Math.max(windwardDistance, -leewardDistance);
+  };
+}
+
+function findWeakestBearing(computeModulus: ModulusFunction): number {
+  const selectWeakest = (bearingsDeg: number[]): number =>
+    bearingsDeg[minIndex(bearingsDeg, computeModulus)];
+  // Opposite bearings have the same modulus, so half a turn covers them all.
+  const coarseDeg = selectWeakest(range(0, 180, SEARCH_STEP_DEG));
+  return selectWeakest(
+    range(coarseDeg - SEARCH_STEP_DEG, coarseDeg + SEARCH_STEP_DEG, REFINEMENT_STEP_DEG),
+  );
+}
+
+/** Returns the modulus of `region` in 8 wind directions 45° apart, starting with the weakest. */
+export function computeDirectionalModuli(region: Region): DirectionalModulus[] {
+  const computeModulus = createModulusFunction(region);
+  const weakestBearingDeg = findWeakestBearing(computeModulus);
+  return range(0, 360, DIRECTION_STEP_DEG).map((offsetDeg) => {
+    const bearingDeg = (weakestBearingDeg + offsetDeg + 360) % 360;
+    return { bearingDeg, sectionModulusM3: computeModulus(bearingDeg) };
+  });
+}
