@@ -71,6 +71,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Fiber's elements take the properties of three's objects.
+  { files: ['src/components/viewer/**'], rules: { 'react/no-unknown-property': 'off' } },
   restrictImports('src', []),
   restrictImports('src/components', [matchLayers('screens')]),
   restrictImports('src/hooks', [matchLayers('screens', 'components')]),

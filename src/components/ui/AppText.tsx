@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import { colors, textStyles } from '@/constants/theme';
+
+export const MAX_FONT_SCALE = 1.6;
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof textStyles;
+  color?: string;
+  align?: TextStyle['textAlign'];
+}
+
+export function AppText({
+  variant = 'body',
+  color = colors.text,
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[textStyles[variant], { color, textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,125 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, contentColumn, radii, spacing } from '@/constants/theme';
+import { useBackButton } from '@/hooks/useBackButton';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/**
+ * A bottom sheet as tall as its content, which grows to stay above the keyboard. Props reach the
+ * content one render late, through a portal, so a form keeps its state in a child of the sheet.
+ */
+export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactElement | null {
+  // Each opening mounts a new modal, so it never shares state with one that is still closing.
+  return isOpen ? <PresentedSheet {...sheetProps} /> : null;
+}
+
+function PresentedSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): ReactElement {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const paddingBottom = Math.max(keyboardHeight, insets.bottom) + spacing.screenEdge;
+
+  useBackButton(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  function handleDismiss(): void {
+    // The modal also reports the dismissal that follows its unmounting, when the ref is null.
+    if (modalRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel=""
+      enableContentPanningGesture={false}
+      stackBehavior="push"
+      topInset={insets.top + spacing.screenEdge}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      containerComponent={SheetContainer}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View role="dialog" aria-label={title} style={[styles.content, { paddingBottom }]}>
+          <View style={styles.titleRow}>
+            <AppText role="heading" variant="figure" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetContainer({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Dismiss"
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
+  background: {
+    pointerEvents: 'none',
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  handleArea: { alignItems: 'center', paddingTop: 10, paddingBottom: 4 },
+  handle: { width: 40, height: 4, backgroundColor: colors.border, borderRadius: radii.pill },
+  content: { ...contentColumn, gap: 12, paddingHorizontal: spacing.screenEdge },
+  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -10, marginBottom: -6 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Card } from './Card';
+
+export interface Stat {
+  label: string;
+  value: string;
+}
+
+/** Two to four figures side by side. */
+export function StatCard({ stats }: { stats: Stat[] }): ReactElement {
+  return (
+    <Card variant="flush" style={styles.card}>
+      {stats.map(({ label, value }, index) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={[styles.stat, index > 0 && styles.divided]}
+        >
+          <AppText variant="heading" align="center">
+            {value}
+          </AppText>
+          <AppText variant="small" color={colors.textMuted} align="center">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', paddingVertical: 12 },
+  stat: { flex: 1, gap: 1, paddingHorizontal: 4 },
+  divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
+});
