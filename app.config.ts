@@ -1,0 +1,69 @@
+import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.windfirm';
+const BRAND_COLOR = '#0F4A2F';
+const ASYNC_STORAGE_LIMIT_MB = 2048;
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const androidMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
+
+/** Android limits AsyncStorage to 6 MB unless this Gradle property raises the limit. */
+const withAsyncStorageLimit: ConfigPlugin = (config) =>
+  withGradleProperties(config, (gradleConfig) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(ASYNC_STORAGE_LIMIT_MB),
+    );
+    return gradleConfig;
+  });
+
+const config: ExpoConfig = {
+  name: 'Windfirm',
+  slug: 'windfirm',
+  scheme: 'windfirm',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/images/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    // The clinometer and the scanner read sensors in portrait axes; Split View would rotate them.
+    requireFullScreen: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // A backup would copy the session token out of AsyncStorage.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/images/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_COLOR },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Windfirm uses your location to record where a tree stands and to show the trees near you.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: androidMapsApiKey }],
+  ],
+  experiments: { reactCompiler: true },
+  extra: { apiUrl, hasAndroidMapsKey: Boolean(androidMapsApiKey) },
+};
+
+export default withAsyncStorageLimit(config);
