@@ -37,6 +37,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'domain',
       testEnvironment: 'node',
+      transform: { '\\.(m?js|ts)$': 'babel-jest' },
       // Global lookups through Jest's sandbox dominate numeric loops.
       sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/src/domain/**/*.test.ts'],
