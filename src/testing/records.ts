@@ -99,6 +99,7 @@ export function createTestAssessment(overrides: Partial<Assessment> = {}): Asses
       recommendedWork: '',
       nextInspectionOn: null,
       priority: 'none',
+      carriedOverFrom: null,
     },
     safetyFactor: null,
     governingSectionId: null,

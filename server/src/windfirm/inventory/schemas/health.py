@@ -34,3 +34,6 @@ class Health(ApiModel):
     recommended_work: LongText
     next_inspection_on: date | None
     priority: Literal["none", "routine", "urgent"]
+    carried_over_from: Timestamp | None = Field(
+        description="When vitality, defects and priority were observed, until they are confirmed."
+    )
