@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from windfirm.accounts.schemas import User
-from windfirm.api_model import ApiModel, Timestamp
+from windfirm.api_model import ApiModel, FileKey, Timestamp
 from windfirm.inventory.schemas.assessment import Assessment
 from windfirm.inventory.schemas.tree import Tree
 from windfirm.scans.schemas import Scan
@@ -75,6 +75,9 @@ class PushResult(ApiModel):
     server_record: Change = Field(description="The stored record or tombstone, as a pull gives it.")
     conflict_copy_id: UUID | None = Field(
         description="The new assessment that holds the pushed version, if one was stored."
+    )
+    missing_file_keys: list[FileKey] = Field(
+        description="Files that the stored record or its conflict copy needs uploaded."
     )
 
 
