@@ -8,6 +8,7 @@ export interface Unit {
   decimalCount: number;
 }
 
+export const CM_PER_METRE = 100;
 export const METRES_PER_FOOT = 0.3048;
 export const METRES_PER_INCH = 0.0254;
 export const METRES_PER_YARD = 0.9144;
