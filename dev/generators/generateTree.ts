@@ -1,6 +1,7 @@
 import { polygonHull, polygonLength } from 'd3-polygon';
 
 import type { PointCloud } from '@/domain/pointCloud/types';
+import { BREAST_HEIGHT_M } from '@/domain/statics/inputLimits';
 import { growCrown } from '@/domain/viewer/growCrown';
 import { createPointCloudBuilder } from '@/domain/viewer/pointCloudBuilder';
 import { createRandomSource } from '@/domain/viewer/randomSource';
@@ -8,7 +9,6 @@ import { addFoliagePoints, addLimbPoints } from '@/domain/viewer/sampleCrown';
 
 import { addTrunkPoints } from './sampleTrunk';
 import {
-  BREAST_HEIGHT_M,
   createTrunkShape,
   getAxisPosition,
   getTrunkOutline,

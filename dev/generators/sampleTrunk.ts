@@ -1,13 +1,9 @@
 import { convertToRadians } from '@/domain/numbers';
 import type { PointCloud } from '@/domain/pointCloud/types';
 import { addVectors, interpolateVectors, scaleVector, type Vector3 } from '@/domain/vector3';
-import {
-  createPointCloudBuilder,
-  type PointCloudBuilder,
-  type RgbColor,
-} from '@/domain/viewer/pointCloudBuilder';
+import { BARK_COLOR, GRASS_COLOR, type RgbColor } from '@/domain/viewer/palette';
+import { createPointCloudBuilder, type PointCloudBuilder } from '@/domain/viewer/pointCloudBuilder';
 import { createRandomSource, type RandomSource } from '@/domain/viewer/randomSource';
-import { BARK_COLOR, GRASS_COLOR } from '@/domain/viewer/sampleCrown';
 
 import { getBarkPosition, getDistanceToBark, getGroundHeight, type TrunkShape } from './trunkShape';
 

@@ -1,6 +1,7 @@
 import type { Point, Polygon } from '@/domain/geometry/types';
 import { convertToRadians } from '@/domain/numbers';
 import { convertToScenePosition, createPlaneFrame, type PlaneFrame } from '@/domain/planeFrame';
+import { BREAST_HEIGHT_M } from '@/domain/statics/inputLimits';
 import { computeDotProduct, scaleVector, type Vector3 } from '@/domain/vector3';
 import { createRandomSource, type RandomSource } from '@/domain/viewer/randomSource';
 
@@ -57,7 +58,6 @@ const DEFAULT_OPTIONS: TrunkOptions = {
   uphillDirectionDeg: 110,
 };
 
-export const BREAST_HEIGHT_M = 1.3;
 const SECONDARY_HARMONIC_SHARE = 0.3;
 const FLARE_SHARE_BETWEEN_BUTTRESSES = 0.2;
 

@@ -1,10 +1,10 @@
-/** Draws the images in assets/images. Run `npx tsx dev/scripts/renderBrandImages.ts`. */
+/** Draws the images in assets/images. Run `npm run images:render`. */
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 import { range, sort } from 'd3-array';
-import which from 'which';
 
+import { CHROMIUM_LAUNCH_OPTIONS } from '@dev/chromium';
 import { createMatureTrunk, generateTree } from '@dev/generators/generateTree';
 
 interface BrandImage {
@@ -81,7 +81,7 @@ function defineIcon(fileName: string, svgContent: string): BrandImage {
 }
 
 async function renderImages(images: BrandImage[]): Promise<void> {
-  const browser = await chromium.launch({ executablePath: await which('chromium') });
+  const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
   for (const { fileName, width, height, svgContent } of images) {
     const page = await browser.newPage({ viewport: { width, height } });
     await page.setContent(

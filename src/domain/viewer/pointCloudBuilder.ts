@@ -1,8 +1,7 @@
 import type { PointCloud } from '@/domain/pointCloud/types';
 import type { Vector3 } from '@/domain/vector3';
 
-/** Each channel runs from 0 to 255. */
-export type RgbColor = [red: number, green: number, blue: number];
+import type { RgbColor } from './palette';
 
 export interface PointCloudBuilder {
   addPoint(position: Vector3, color: RgbColor): void;

@@ -12,13 +12,10 @@ import {
 } from '@/domain/vector3';
 
 import type { CrownStructure, Limb } from './growCrown';
-import type { PointCloudBuilder, RgbColor } from './pointCloudBuilder';
+import { BARK_COLOR, SHADED_LEAF_COLOR, SUNLIT_LEAF_COLOR } from './palette';
+import type { PointCloudBuilder } from './pointCloudBuilder';
 import type { RandomSource } from './randomSource';
 
-export const BARK_COLOR: RgbColor = [214, 184, 142];
-export const GRASS_COLOR: RgbColor = [52, 132, 84];
-const SHADED_LEAF_COLOR: RgbColor = [26, 104, 58];
-const SUNLIT_LEAF_COLOR: RgbColor = [122, 220, 104];
 const CLUSTER_FLATTENING = 0.55;
 
 /** Thin limbs get more than their share by area, so that they stay visible. */
@@ -37,7 +34,8 @@ export function addLimbPoints(
   for (const limb of limbs) {
     const [start, end] = limb;
     const direction = subtractVectors(end.position, start.position);
-    const limbPointCount = Math.round(getSamplingWeight(limb) * pointsPerWeight);
+    const expectedCount = getSamplingWeight(limb) * pointsPerWeight;
+    const limbPointCount = Math.floor(expectedCount + random.sampleUniform(0, 1));
     for (let index = 0; index < limbPointCount; index += 1) {
       const fraction = random.sampleUniform(0, 1);
       const center = addScaledVector(start.position, direction, fraction);

@@ -1,0 +1,79 @@
+import { max } from 'd3-array';
+
+import { convertToRadians } from '@/domain/numbers';
+import { interpolateVectors, subtractVectors } from '@/domain/vector3';
+
+import { getFocalLengthPx, type Orbit, type Viewport } from './projection';
+import type { SceneBounds, ViewerScene } from './prepareScene';
+import type { SectionPlane } from './sectionPlanes';
+import { getStemNodeAt } from './stemNodes';
+
+export type ViewName = 'wholeTree' | 'trunk' | 'fromAbove';
+
+const MARGIN_FACTOR = 1.1;
+const MIN_TRUNK_VIEW_HEIGHT_M = 2.2;
+const HEIGHT_ABOVE_TOP_SECTION_M = 0.6;
+const LABEL_COLUMN_WIDTH_PX = 100;
+
+/** Returns the distance at which `widthM` by `heightM` fills the uncovered part of `viewport`. */
+function getFitDistanceM(widthM: number, heightM: number, viewport: Viewport): number {
+  const uncoveredHeight = Math.max(viewport.height - viewport.topInset - viewport.bottomInset, 1);
+  const metresPerPixel = Math.max(widthM / viewport.width, heightM / uncoveredHeight);
+  return MARGIN_FACTOR * metresPerPixel * getFocalLengthPx(viewport);
+}
+
+function getWholeTreeOrbit(bounds: SceneBounds, viewport: Viewport): Orbit {
+  const [widthM, depthM, heightM] = subtractVectors(bounds.max, bounds.min);
+  return {
+    target: interpolateVectors(bounds.min, bounds.max, 0.5),
+    azimuthRad: 0,
+    elevationRad: convertToRadians(6),
+    distanceM: getFitDistanceM(Math.max(widthM, depthM), heightM, viewport),
+    leftShiftPx: 0,
+  };
+}
+
+/** The target is on the ground, so that zooming in passes through the crown to the sections. */
+function getOrbitFromAbove(bounds: SceneBounds, viewport: Viewport): Orbit {
+  const [widthM, depthM] = subtractVectors(bounds.max, bounds.min);
+  const [centerX, centerY, centerZ] = interpolateVectors(bounds.min, bounds.max, 0.5);
+  return {
+    target: [centerX, centerY, 0],
+    azimuthRad: 0,
+    elevationRad: convertToRadians(90),
+    distanceM: centerZ + Math.max(getFitDistanceM(widthM, depthM, viewport), bounds.max[2]),
+    leftShiftPx: 0,
+  };
+}
+
+function getTrunkOrbit(scene: ViewerScene, planes: SectionPlane[], viewport: Viewport): Orbit {
+  const topSectionHeightM = max(planes, ({ section }) => section.heightM) ?? 0;
+  const heightM = Math.max(MIN_TRUNK_VIEW_HEIGHT_M, topSectionHeightM + HEIGHT_ABOVE_TOP_SECTION_M);
+  const baseRadiusM = getStemNodeAt(scene.stemAxis, 0).outerRadiusM;
+  const radiusM = Math.max(baseRadiusM, ...planes.map((plane) => plane.radiusM));
+  const labelColumnWidth = planes.length > 0 ? LABEL_COLUMN_WIDTH_PX : 0;
+  const viewportBesideLabels = { ...viewport, width: viewport.width - labelColumnWidth };
+  return {
+    target: getStemNodeAt(scene.stemAxis, (heightM - radiusM / 2) / 2).centerM,
+    azimuthRad: 0,
+    elevationRad: convertToRadians(16),
+    distanceM: getFitDistanceM(2 * radiusM, heightM + radiusM / 2, viewportBesideLabels),
+    leftShiftPx: labelColumnWidth / 2,
+  };
+}
+
+export function getViewOrbit(
+  viewName: ViewName,
+  scene: ViewerScene,
+  planes: SectionPlane[],
+  viewport: Viewport,
+): Orbit {
+  switch (viewName) {
+    case 'wholeTree':
+      return getWholeTreeOrbit(scene.bounds, viewport);
+    case 'trunk':
+      return getTrunkOrbit(scene, planes, viewport);
+    case 'fromAbove':
+      return getOrbitFromAbove(scene.bounds, viewport);
+  }
+}
