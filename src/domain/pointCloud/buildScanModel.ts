@@ -1,0 +1,37 @@
+import { least } from 'd3-array';
+
+import { createPlaneFrame } from '@/domain/planeFrame';
+import { scaleProgress, type Task } from '@/domain/task';
+
+import { cutSlice } from './cutSlice';
+import { createStemNode, findStems } from './findStems';
+import { indexByHeight } from './heightIndex';
+import { STEM_AXIS, STEM_SEARCH } from './parameters';
+import { computePlanDistance } from './planGrid';
+import { UP } from './stemAxis';
+import { traceStemAxis } from './traceStemAxis';
+import type { IndexedCloud, PointCloud, ScanModel, StemNode } from './types';
+
+function computeBarkDistance({ centerM, radiusM }: StemNode): number {
+  return computePlanDistance(centerM, [0, 0]) - radiusM;
+}
+
+/** Finds a ring of the stem that stands on the origin. */
+function* findSeedNode(scan: IndexedCloud): Task<StemNode | null> {
+  for (const heightM of STEM_AXIS.seedHeightsM) {
+    const frame = createPlaneFrame([0, 0, heightM], UP);
+    const stems = yield* findStems(cutSlice(scan, frame, STEM_SEARCH.maxBaseRadiusM));
+    const nodes = stems.map((stem) => createStemNode(stem, frame));
+    const nearest = least(nodes, computeBarkDistance);
+    if (nearest && computeBarkDistance(nearest) < heightM * STEM_AXIS.maxLeanSlope) return nearest;
+  }
+  return null;
+}
+
+/** Prepares a stored cloud (metres, Z-up, origin at the trunk base) for `extractSection`. */
+export function* buildScanModel(cloud: PointCloud): Task<ScanModel> {
+  const scan = yield* scaleProgress(indexByHeight(cloud), 0, 0.3);
+  const seed = yield* scaleProgress(findSeedNode(scan), 0.3, 0.4);
+  const stemAxis = seed ? yield* scaleProgress(traceStemAxis(scan, seed), 0.4, 1) : [];
+  return { ...scan, stemAxis };
+}

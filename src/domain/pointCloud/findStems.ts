@@ -1,0 +1,36 @@
+import { max } from 'd3-array';
+
+import { computeArea, computeCentroid, computeEquivalentRadius } from '@/domain/geometry/polygon';
+import type { Point } from '@/domain/geometry/types';
+import { convertToScenePosition, type PlaneFrame } from '@/domain/planeFrame';
+import type { Task } from '@/domain/task';
+
+import { chooseNodeSpacing, traceStems } from './outline/traceStems';
+import { STEM_SEARCH } from './parameters';
+import { clusterPositions, computePlanDistance, computePlanMean } from './planGrid';
+import type { ExtractedStem, StemNode } from './types';
+
+export function computeOuterRadius(points: Point[], center: Point): number {
+  return max(points, (point) => computePlanDistance(point, center)) ?? 0;
+}
+
+export function createStemNode({ outline }: ExtractedStem, frame: PlaneFrame): StemNode {
+  const centroid = computeCentroid(outline);
+  return {
+    centerM: convertToScenePosition(frame, centroid),
+    radiusM: computeEquivalentRadius(computeArea(outline)),
+    outerRadiusM: computeOuterRadius(outline, centroid),
+  };
+}
+
+/** Traces each separate object in a slice, without knowing where a stem stands or how wide. */
+export function* findStems(points: Point[]): Task<ExtractedStem[]> {
+  const clusters = clusterPositions(points, STEM_SEARCH.clusterCellSizeM);
+  const stems: ExtractedStem[] = [];
+  for (const cluster of clusters.slice(0, STEM_SEARCH.maxClusterCount)) {
+    yield 0;
+    const outerRadiusM = computeOuterRadius(cluster, computePlanMean(cluster));
+    stems.push(...traceStems(cluster, chooseNodeSpacing(outerRadiusM)));
+  }
+  return stems;
+}
