@@ -1,4 +1,5 @@
 import { convertToRadians, parseDecimal } from '@/domain/numbers';
+import type { UnitFormatter } from '@/domain/units';
 
 /** A WGS 84 position in decimal degrees. */
 export interface Coordinates {
@@ -9,6 +10,7 @@ export interface Coordinates {
 export type CoordinateAxis = keyof Coordinates;
 
 const EARTH_RADIUS_M = 6_371_008.8;
+const MIN_LONG_DISTANCE_M = 1000;
 /** Six decimals of a degree resolve about 0.1 m. */
 const COORDINATE_DECIMAL_COUNT = 6;
 const HEMISPHERE_SIGNS: Record<CoordinateAxis, Record<string, number | undefined>> = {
@@ -71,4 +73,11 @@ export function computeDistanceM(from: Coordinates, to: Coordinates): number {
       Math.cos(convertToRadians(to.lat)) *
       Math.sin(convertToRadians(to.lon - from.lon) / 2) ** 2;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** Formats a distance on the ground, such as "35 m" or "1.2 km". */
+export function formatDistance(distanceM: number, units: UnitFormatter): string {
+  return distanceM < MIN_LONG_DISTANCE_M
+    ? units.formatQuantity('length', distanceM, 0)
+    : units.formatQuantity('longDistance', distanceM);
 }
