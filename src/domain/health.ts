@@ -1,0 +1,79 @@
+import dayjs from 'dayjs';
+
+import { formatCount } from './numbers';
+import type { Health, Priority } from './records';
+
+export type Vitality = NonNullable<Health['vitality']>;
+export type Defect = Health['defects'][number];
+
+/** From best to worst. */
+export const VITALITIES: readonly Vitality[] = ['good', 'fair', 'poor', 'dead'];
+
+export const VITALITY_LABELS: Record<Vitality, string> = {
+  good: 'Good',
+  fair: 'Fair',
+  poor: 'Poor',
+  dead: 'Dead',
+};
+
+export const DEFECT_LABELS: Record<Defect, string> = {
+  rootDecay: 'Root decay',
+  crack: 'Crack',
+  weakFork: 'Weak fork',
+  soilHeave: 'Soil heave',
+  cavity: 'Cavity',
+  fungalBrackets: 'Fungal brackets',
+  deadwood: 'Deadwood',
+  dieback: 'Dieback',
+  barkDamage: 'Bark damage',
+};
+
+export const DEFECTS = Object.keys(DEFECT_LABELS) as Defect[];
+
+/** From least to most pressing. */
+export const PRIORITIES: readonly Priority[] = ['none', 'routine', 'urgent'];
+
+export const PRIORITY_LABELS: Record<Priority, string> = {
+  none: 'None',
+  routine: 'Routine',
+  urgent: 'Urgent',
+};
+
+/** Defects that can make a tree fail, whatever its safety factor against stem breakage. */
+const UNMODELLED_DEFECTS: readonly Defect[] = ['rootDecay', 'crack', 'weakFork', 'soilHeave'];
+
+/** Returns the defects that call for a priority, or none once a priority is set. */
+export function findUnprioritisedDefects({ defects, priority }: Health): Defect[] {
+  if (priority !== 'none') return [];
+  return defects.filter((defect) => UNMODELLED_DEFECTS.includes(defect));
+}
+
+/** Returns a list such as "Root decay, crack". */
+export function describeDefects(defects: Defect[]): string {
+  return defects
+    .map((defect) => DEFECT_LABELS[defect])
+    .map((label, index) => (index === 0 ? label : label.toLowerCase()))
+    .join(', ');
+}
+
+/** Returns a line such as "Fair vitality · 2 defects", or null when nothing is recorded. */
+export function summariseHealth(health: Health): string | null {
+  const parts = [
+    health.priority !== 'none' && PRIORITY_LABELS[health.priority],
+    health.vitality && `${VITALITY_LABELS[health.vitality]} vitality`,
+    health.defects.length > 0 && formatCount(health.defects.length, 'defect'),
+    health.photos.length > 0 && formatCount(health.photos.length, 'photo'),
+    (health.notes || health.recommendedWork) && 'Notes',
+    health.nextInspectionOn && 'Next inspection set',
+  ];
+  return parts.filter(Boolean).join(' · ') || null;
+}
+
+/** Returns the ISO 8601 calendar date of `date` in local time. */
+export function formatCalendarDate(date: Date): string {
+  return dayjs(date).format('YYYY-MM-DD');
+}
+
+export function computeInspectionDate(startDate: Date, intervalMonths: number): string {
+  return formatCalendarDate(dayjs(startDate).add(intervalMonths, 'month').toDate());
+}
