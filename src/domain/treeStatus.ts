@@ -20,9 +20,13 @@ export function getTreeStatus(safetyFactor: number | null): TreeStatus {
   return safetyFactor >= MIN_MONITOR_SAFETY_FACTOR ? 'monitor' : 'critical';
 }
 
-/** Formats `safetyFactor` rounded down, so that 1.497 never reads "1.50" beside "Monitor". */
-export function formatSafetyFactor(safetyFactor: number): string {
+/** Rounds down to two decimals, so that 1.497 never reads "1.50" beside "Monitor". */
+export function roundSafetyFactor(safetyFactor: number): number {
   // Math.floor(safetyFactor * 100) would turn 1.15 into 1.14, since 1.15 * 100 < 115 in binary.
-  const nearest = Number(safetyFactor.toFixed(2));
-  return formatNumber(nearest > safetyFactor ? nearest - 0.01 : nearest, 2);
+  const hundredths = Math.round(safetyFactor * 100);
+  return (hundredths / 100 > safetyFactor ? hundredths - 1 : hundredths) / 100;
+}
+
+export function formatSafetyFactor(safetyFactor: number): string {
+  return formatNumber(roundSafetyFactor(safetyFactor), 2);
 }

@@ -1,0 +1,56 @@
+import { createTestFinalAssessment } from '@/domain/assessment/testing/assessments';
+import type { Assessment } from '@/domain/records';
+import { UNIT_FORMATTERS } from '@/domain/units';
+import { createTestAssessment } from '@/testing/records';
+
+import { compareMetrics } from './compareMetrics';
+
+function findComparison(
+  label: string,
+  earlier: Partial<Assessment>,
+  later: Partial<Assessment>,
+  units = UNIT_FORMATTERS.metric,
+) {
+  return compareMetrics(createTestFinalAssessment(earlier), createTestFinalAssessment(later), units)
+    .flatMap(({ comparisons }) => comparisons)
+    .find((comparison) => comparison.label === label);
+}
+
+it('reports the difference between the displayed safety factors', () => {
+  expect(findComparison('Safety factor', { safetyFactor: 1.511 }, { safetyFactor: 1.259 })).toEqual(
+    {
+      label: 'Safety factor',
+      earlierText: '1.51',
+      laterText: '1.25',
+      change: { text: '−0.26', trend: 'worse' },
+    },
+  );
+});
+
+it('reports a load as a relative change', () => {
+  expect(findComparison('Wind load, kN', {}, { crownWidthXM: 9 })?.change).toEqual({
+    text: '−10%',
+    trend: 'better',
+  });
+});
+
+it('converts a change to imperial units', () => {
+  const comparison = findComparison('DBH, in', {}, { dbhCm: 65.08 }, UNIT_FORMATTERS.imperial);
+
+  expect(comparison?.change?.text).toBe('+2.0');
+});
+
+it('reports no change when one assessment lacks the metric', () => {
+  expect(findComparison('DBH, cm', { dbhCm: null }, {})?.change).toBeNull();
+});
+
+it('reports a decline in vitality as worse', () => {
+  const { health } = createTestAssessment();
+  const comparison = findComparison(
+    'Vitality',
+    { health: { ...health, vitality: 'good' } },
+    { health: { ...health, vitality: 'fair' } },
+  );
+
+  expect(comparison?.change).toEqual({ text: 'Lower', trend: 'worse' });
+});

@@ -1,0 +1,193 @@
+import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
+import { PRIORITIES, PRIORITY_LABELS, VITALITIES, VITALITY_LABELS } from '@/domain/health';
+import { formatNumber, formatPercent } from '@/domain/numbers';
+import { EXPOSURE_FACTORS } from '@/domain/statics/windLoad';
+import { formatSafetyFactor, roundSafetyFactor } from '@/domain/treeStatus';
+import type { Quantity, UnitFormatter } from '@/domain/units';
+
+import { getMeasuredDecayFraction } from './historySeries';
+
+/** What a change means for the tree. */
+export type Trend = 'better' | 'worse' | 'neutral';
+
+export interface MetricComparison {
+  label: string;
+  /** Null where the assessment did not record the metric. */
+  earlierText: string | null;
+  laterText: string | null;
+  /** Null when the displayed values are equal, or one is missing. */
+  change: { text: string; trend: Trend } | null;
+}
+
+interface Metric {
+  label: string;
+  trendOfIncrease: Trend;
+  getValue: (assessment: AssessmentWithResult) => number | null;
+  formatValue: (value: number) => string;
+  formatChange: (earlierValue: number, laterValue: number) => string;
+}
+
+const OPPOSITE_TRENDS: Record<Trend, Trend> = {
+  better: 'worse',
+  worse: 'better',
+  neutral: 'neutral',
+};
+
+function formatSigned(value: number, formatMagnitude: (magnitude: number) => string): string {
+  return `${value < 0 ? '−' : '+'}${formatMagnitude(Math.abs(value))}`;
+}
+
+function formatRelativeChange(earlierValue: number, laterValue: number): string {
+  return earlierValue === 0 ? 'Higher' : formatSigned(laterValue / earlierValue - 1, formatPercent);
+}
+
+function createMetric(
+  label: string,
+  getValue: Metric['getValue'],
+  formatValue: Metric['formatValue'],
+  overrides: Partial<Metric> = {},
+): Metric {
+  return {
+    label,
+    getValue,
+    formatValue,
+    trendOfIncrease: 'neutral',
+    formatChange: (earlierValue, laterValue) =>
+      formatSigned(laterValue - earlierValue, formatValue),
+    ...overrides,
+  };
+}
+
+function createQuantityMetric(
+  units: UnitFormatter,
+  name: string,
+  quantity: Quantity,
+  getValue: Metric['getValue'],
+  overrides?: Partial<Metric>,
+): Metric {
+  const label = `${name}, ${units.getUnit(quantity).symbol}`;
+  return createMetric(label, getValue, (value) => units.formatValue(quantity, value), overrides);
+}
+
+function getGoverningModulus({ result, governingSectionId }: AssessmentWithResult): number | null {
+  return result.sections.find(({ id }) => id === governingSectionId)?.sectionModulusM3 ?? null;
+}
+
+function listResultMetrics(units: UnitFormatter): Metric[] {
+  const load = { trendOfIncrease: 'worse', formatChange: formatRelativeChange } as const;
+  return [
+    createMetric(
+      'Safety factor',
+      ({ safetyFactor }) => roundSafetyFactor(safetyFactor),
+      formatSafetyFactor,
+      {
+        trendOfIncrease: 'better',
+        formatChange: (earlier, later) => formatSigned(later - earlier, formatCoefficient),
+      },
+    ),
+    createMetric('Decayed area', getMeasuredDecayFraction, formatPercent, {
+      trendOfIncrease: 'worse',
+      formatChange: (earlier, later) =>
+        `${formatSigned(Math.round(later * 100) - Math.round(earlier * 100), formatNumber)} pts`,
+    }),
+    createQuantityMetric(units, 'Modulus', 'sectionModulus', getGoverningModulus, {
+      trendOfIncrease: 'better',
+      formatChange: formatRelativeChange,
+    }),
+    createQuantityMetric(units, 'Wind load', 'force', ({ result }) => result.windLoadN, load),
+    createQuantityMetric(units, 'Moment', 'moment', ({ result }) => result.bendingMomentNm, load),
+    createQuantityMetric(
+      units,
+      'Critical wind',
+      'windSpeed',
+      ({ result }) => result.criticalWindSpeed,
+      { trendOfIncrease: 'better' },
+    ),
+  ];
+}
+
+function listSizeMetrics(units: UnitFormatter): Metric[] {
+  return [
+    createQuantityMetric(units, 'Height', 'length', ({ heightM }) => heightM),
+    createQuantityMetric(units, 'Crown base', 'length', ({ crownBaseM }) => crownBaseM),
+    createQuantityMetric(units, 'Crown width', 'length', ({ result }) => result.crownWidthM),
+    createQuantityMetric(units, 'Crown area', 'crownArea', ({ result }) => result.crownAreaM2),
+    createQuantityMetric(units, 'DBH', 'diameter', ({ dbhCm }) => dbhCm),
+  ];
+}
+
+function formatCoefficient(value: number): string {
+  return formatNumber(value, 2);
+}
+
+function listAssumptionMetrics(units: UnitFormatter): Metric[] {
+  return [
+    createQuantityMetric(units, 'Wind speed', 'windSpeed', ({ windSpeed }) => windSpeed),
+    createMetric('Exposure', ({ exposure }) => EXPOSURE_FACTORS[exposure], formatCoefficient),
+    createMetric('Drag coefficient', ({ dragCoeff }) => dragCoeff, formatCoefficient),
+    createQuantityMetric(units, 'Strength', 'strength', ({ woodStrengthMPa }) => woodStrengthMPa),
+  ];
+}
+
+const HEALTH_METRICS: Metric[] = [
+  createMetric(
+    'Vitality',
+    ({ health }) => (health.vitality ? VITALITIES.indexOf(health.vitality) : null),
+    (index) => VITALITY_LABELS[VITALITIES[index]],
+    {
+      trendOfIncrease: 'worse',
+      formatChange: (earlierIndex, laterIndex) => (laterIndex > earlierIndex ? 'Lower' : 'Higher'),
+    },
+  ),
+  createMetric('Defects', ({ health }) => health.defects.length, formatNumber, {
+    trendOfIncrease: 'worse',
+  }),
+  createMetric(
+    'Priority',
+    ({ health }) => PRIORITIES.indexOf(health.priority),
+    (index) => PRIORITY_LABELS[PRIORITIES[index]],
+    {
+      trendOfIncrease: 'worse',
+      formatChange: (earlierIndex, laterIndex) => (laterIndex > earlierIndex ? 'Higher' : 'Lower'),
+    },
+  ),
+];
+
+function compareMetric(
+  { label, trendOfIncrease, getValue, formatValue, formatChange }: Metric,
+  earlier: AssessmentWithResult,
+  later: AssessmentWithResult,
+): MetricComparison {
+  const earlierValue = getValue(earlier);
+  const laterValue = getValue(later);
+  const earlierText = earlierValue === null ? null : formatValue(earlierValue);
+  const laterText = laterValue === null ? null : formatValue(laterValue);
+  if (earlierValue === null || laterValue === null || earlierText === laterText) {
+    return { label, earlierText, laterText, change: null };
+  }
+  const trend = laterValue > earlierValue ? trendOfIncrease : OPPOSITE_TRENDS[trendOfIncrease];
+  const change = { text: formatChange(earlierValue, laterValue), trend };
+  return { label, earlierText, laterText, change };
+}
+
+export interface MetricGroup {
+  title: string;
+  comparisons: MetricComparison[];
+}
+
+export function compareMetrics(
+  earlier: AssessmentWithResult,
+  later: AssessmentWithResult,
+  units: UnitFormatter,
+): MetricGroup[] {
+  const metricsByTitle = {
+    'At the weakest section': listResultMetrics(units),
+    Size: listSizeMetrics(units),
+    Health: HEALTH_METRICS,
+    Assumptions: listAssumptionMetrics(units),
+  };
+  return Object.entries(metricsByTitle).map(([title, metrics]) => ({
+    title,
+    comparisons: metrics.map((metric) => compareMetric(metric, earlier, later)),
+  }));
+}

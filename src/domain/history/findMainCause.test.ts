@@ -1,0 +1,61 @@
+import { createTestFinalAssessment } from '@/domain/assessment/testing/assessments';
+import type { Assessment, CrossSection } from '@/domain/records';
+import { UNIT_FORMATTERS } from '@/domain/units';
+import { createTestCircle, createTestCrossSection, TEST_TIMESTAMP } from '@/testing/records';
+
+import { describeMainCause } from './describeMainCause';
+import { findMainCause } from './findMainCause';
+
+function setSection(overrides: Partial<CrossSection>) {
+  return { crossSections: [createTestCrossSection(overrides)] };
+}
+
+function setDecay(radiusM: number) {
+  return setSection({
+    decayPolygons: [createTestCircle(radiusM)],
+    decayMeasuredAt: TEST_TIMESTAMP,
+  });
+}
+
+function findCause(earlier: Partial<Assessment>, later: Partial<Assessment>) {
+  return findMainCause(createTestFinalAssessment(earlier), createTestFinalAssessment(later));
+}
+
+it.each<[string, Partial<Assessment>, Partial<Assessment>]>([
+  ['decay', setDecay(0.15), setDecay(0.22)],
+  ['decayData', {}, setDecay(0.22)],
+  ['trunkSize', {}, setSection({ outline: createTestCircle(0.32) })],
+  ['outlineSource', {}, setSection({ outline: createTestCircle(0.32), outlineSource: 'scan' })],
+  ['bark', {}, setSection({ barkThicknessCm: 2 })],
+  ['crownSize', {}, { crownWidthXM: 12 }],
+  ['windSpeed', {}, { windSpeed: 30 }],
+  ['exposure', {}, { exposure: 'urban' }],
+  ['dragCoeff', {}, { dragCoeff: 0.3 }],
+  ['woodStrength', {}, { woodStrengthMPa: 30 }],
+  ['unmatchedSection', {}, setSection({ heightM: 0.3 })],
+])('returns %s when only that changed', (expected, earlier, later) => {
+  expect(findCause(earlier, later)?.cause).toBe(expected);
+});
+
+it('returns null when the factor moved by less than 1%', () => {
+  expect(findCause({}, { crownWidthXM: 10.05 })).toBeNull();
+});
+
+it('weighs wind speed by its square', () => {
+  // 10% more wind adds 21% of load, against 15% from the crown.
+  expect(findCause({}, { windSpeed: 27.5, crownWidthXM: 11.5 })?.cause).toBe('windSpeed');
+});
+
+it('ignores a larger change that moved the factor the other way', () => {
+  const later = { woodStrengthMPa: 52, crownWidthXM: 12.5, dragCoeff: 0.3 };
+
+  expect(findCause({}, later)).toMatchObject({ cause: 'crownSize', direction: 'drop' });
+});
+
+it('describes the cause in the units of the user', () => {
+  const mainCause = findCause(setDecay(0.15), setDecay(0.22));
+
+  expect(describeMainCause(mainCause, UNIT_FORMATTERS.imperial)).toBe(
+    'Most of the drop comes from decay at 3.3 ft.',
+  );
+});

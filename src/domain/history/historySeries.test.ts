@@ -1,0 +1,38 @@
+import { createTestFinalAssessment } from '@/domain/assessment/testing/assessments';
+import { UNIT_FORMATTERS } from '@/domain/units';
+import { createTestCircle, createTestCrossSection, TEST_TIMESTAMP } from '@/testing/records';
+
+import { buildHistorySeries } from './historySeries';
+
+const { metric, imperial } = UNIT_FORMATTERS;
+
+it('orders points by date', () => {
+  const finals = [
+    createTestFinalAssessment({ heightM: 22, finalisedAt: '2027-01-09T10:00:00.000Z' }),
+    createTestFinalAssessment({ heightM: 21, finalisedAt: '2025-03-12T10:00:00.000Z' }),
+  ];
+
+  expect(buildHistorySeries(finals, 'height', metric).map(({ value }) => value)).toEqual([21, 22]);
+});
+
+it('converts values to the units of the user', () => {
+  const finals = [createTestFinalAssessment({ dbhCm: 50.8 })];
+
+  expect(buildHistorySeries(finals, 'dbh', imperial)).toMatchObject([
+    { value: 20, text: '20.0 in' },
+  ]);
+});
+
+it('plots measured decay as a percentage', () => {
+  const section = createTestCrossSection({
+    decayPolygons: [createTestCircle(0.15)],
+    decayMeasuredAt: TEST_TIMESTAMP,
+  });
+  const finals = [createTestFinalAssessment({ crossSections: [section] })];
+
+  expect(buildHistorySeries(finals, 'decay', metric)[0].value).toBeCloseTo(25, 1);
+});
+
+it('does not plot a section that was assumed solid as zero decay', () => {
+  expect(buildHistorySeries([createTestFinalAssessment()], 'decay', metric)).toEqual([]);
+});
