@@ -1,72 +1,66 @@
-from typing import Annotated
-from uuid import UUID
+"""The API's entry point: `uvicorn --factory windfirm.app:create_app`."""
 
-from fastapi import FastAPI, Query
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 
-from windfirm.accounts import schemas as a
-from windfirm.api_model import FileKey
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from windfirm.accounts.router import router as accounts_router
+from windfirm.body_limits import BodyLimitMiddleware
+from windfirm.error_handlers import add_error_handlers
 from windfirm.errors import describe_errors
-from windfirm.files.schemas import FileDigest
-from windfirm.sync.schemas import PullReply, PushReply, PushRequest
-from windfirm.taxa.schemas import Taxon
+from windfirm.files.router import router as files_router
+from windfirm.health import router as health_router
+from windfirm.periodic_tasks import start_periodic_tasks
+from windfirm.resources import Resources
+from windfirm.settings import Settings
+from windfirm.sync.notifications import ChangeListener
+from windfirm.sync.router import router as sync_router
+from windfirm.taxa.router import router as taxa_router
 
 
-def create_app() -> FastAPI:
-    """Declares the API's contract."""
+def create_app(settings: Settings | None = None) -> FastAPI:
+    """Returns the runnable app. Without `settings`, it reads them from the environment."""
+    settings = settings or Settings()
+    app = create_unconfigured_app()
+    app.state.resources = Resources(settings)
+    app.state.change_listener = ChangeListener(settings)
+    add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.cors_origins,
+        allow_methods=["*"],
+        allow_headers=["Authorization"],
+    )
+    return app
+
+
+def create_unconfigured_app() -> FastAPI:
+    """Returns the routes alone, which is all that the OpenAPI document needs."""
     app = FastAPI(
         title="Windfirm",
         version="1.0.0",
+        lifespan=_run_background_tasks,
+        responses=describe_errors(400, 413, 422, 503),
         separate_input_output_schemas=False,
-        responses=describe_errors(401, 422),
         generate_unique_id_function=lambda route: route.name,
     )
-
-    @app.post("/auth/register", status_code=201)
-    def register_user(registration: a.Registration) -> a.AuthSession:
-        raise NotImplementedError
-
-    @app.post("/auth/login")
-    def log_in(credentials: a.Credentials) -> a.AuthSession:
-        raise NotImplementedError
-
-    @app.post("/auth/logout", status_code=204)
-    def log_out() -> None:
-        raise NotImplementedError
-
-    @app.post("/auth/password-reset/request", status_code=204)
-    def request_password_reset(body: a.PasswordResetRequest) -> None:
-        raise NotImplementedError
-
-    @app.post("/auth/password-reset/confirm")
-    def confirm_password_reset(reset: a.PasswordReset) -> a.AuthSession:
-        raise NotImplementedError
-
-    @app.put("/me/password", status_code=204)
-    def change_password(change: a.PasswordChange) -> None:
-        raise NotImplementedError
-
-    @app.delete("/me", status_code=204)
-    def delete_account() -> None:
-        raise NotImplementedError
-
-    @app.post("/sync/push")
-    def push_changes(body: PushRequest) -> PushReply:
-        raise NotImplementedError
-
-    @app.get("/sync/pull")
-    def pull_changes(since: str | None = None) -> PullReply:
-        raise NotImplementedError
-
-    @app.put("/scans/{scan_id}/file", status_code=204)
-    def upload_scan_file(scan_id: UUID, digest: Annotated[FileDigest, Query()]) -> None:
-        raise NotImplementedError
-
-    @app.put("/files/{key}", status_code=204)
-    def upload_file(key: FileKey, digest: Annotated[FileDigest, Query()]) -> None:
-        raise NotImplementedError
-
-    @app.get("/taxa")
-    def list_taxa(q: str) -> list[Taxon]:
-        raise NotImplementedError
-
+    for router in (accounts_router, sync_router, files_router, taxa_router, health_router):
+        app.include_router(router)
     return app
+
+
+@asynccontextmanager
+async def _run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
+    tasks = [
+        asyncio.create_task(app.state.change_listener.relay_notifications()),
+        *start_periodic_tasks(app.state.resources),
+    ]
+    yield
+    for task in tasks:
+        task.cancel()
+    await asyncio.wait(tasks)
+    app.state.resources.close()
