@@ -9,6 +9,6 @@ router = APIRouter(tags=["taxa"])
 
 
 @router.get("/taxa")
-def list_taxa(query: Annotated[str, Query(alias="q", max_length=200)]) -> list[Taxon]:
-    """Searches scientific and common names; the best match comes first."""
+def list_taxa(query: Annotated[str, Query(alias="q", max_length=200)] = "") -> list[Taxon]:
+    """Searches scientific and common names, best match first. An empty `q` lists every taxon."""
     return search_taxa(query)

@@ -31,7 +31,7 @@ def search_taxa(query: str) -> list[Taxon]:
     """Returns taxa with a word that starts with each word of `query`, whole words first."""
     query_words = _split_words(query)
     if not query_words:
-        return []
+        return load_taxa()
     whole_word_matches = []
     prefix_matches = []
     for taxon in load_taxa():

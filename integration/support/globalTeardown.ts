@@ -1,0 +1,3 @@
+export default async function stopIntegrationBackend(): Promise<void> {
+  await globalThis.integrationBackend.stop();
+}
