@@ -7,10 +7,10 @@ import { createPlaneFrame, type PlaneFrame } from '@/domain/planeFrame';
 import { runTaskSync } from '@/domain/task';
 
 import { cutSlice } from './cutSlice';
-import { computeOuterRadius, createStemNode, findStems } from './findStems';
+import { createStemNode, findStems } from './findStems';
 import { chooseNodeSpacing, traceStems } from './outline/traceStems';
 import { BARK_NODES, STEM_SEARCH } from './parameters';
-import { computePlanDistance } from './planGrid';
+import { computeOuterRadius, computePlanDistance } from './planGrid';
 import { sampleItems } from './samplePositions';
 import { getAxisFrame, getSearchRadius, isSameStem, sortByHeightDistance, UP } from './stemAxis';
 import type { ExtractedSection, ExtractedStem, ScanModel } from './types';

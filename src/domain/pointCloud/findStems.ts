@@ -1,5 +1,3 @@
-import { max } from 'd3-array';
-
 import { computeArea, computeCentroid, computeEquivalentRadius } from '@/domain/geometry/polygon';
 import type { Point } from '@/domain/geometry/types';
 import { convertToScenePosition, type PlaneFrame } from '@/domain/planeFrame';
@@ -7,12 +5,8 @@ import type { Task } from '@/domain/task';
 
 import { chooseNodeSpacing, traceStems } from './outline/traceStems';
 import { STEM_SEARCH } from './parameters';
-import { clusterPositions, computePlanDistance, computePlanMean } from './planGrid';
+import { clusterPositions, computeOuterRadius, computePlanMean } from './planGrid';
 import type { ExtractedStem, StemNode } from './types';
-
-export function computeOuterRadius(points: Point[], center: Point): number {
-  return max(points, (point) => computePlanDistance(point, center)) ?? 0;
-}
 
 export function createStemNode({ outline }: ExtractedStem, frame: PlaneFrame): StemNode {
   const centroid = computeCentroid(outline);

@@ -100,9 +100,17 @@ export const TERRAIN = {
   lowOutlierFraction: 0.01,
   /** Trunks are looked for this far above and below breast height. */
   trunkBandHalfHeightM: 0.3,
+  /** Points of that band in touching cells of this size are one object, even when sampled. */
+  objectCellSizeM: 0.4,
+  /** The subject of a scan is among its most densely scanned objects. */
+  maxObjectCount: 12,
 };
 
 export const GROUND = {
+  /** Undergrowth can hide this much of the stem below its lowest ring. */
+  searchDepthM: 3,
+  /** Uphill, the ground within the fitted ring can lie this far above the lowest ring. */
+  searchHeightM: 1,
   /** The plane is fitted to a ring that starts outside the root flare. */
   flareMarginM: 0.25,
   /** The narrowest ring that shows the ground is used, since ground is flat only locally. */
@@ -118,6 +126,8 @@ export const GROUND = {
 export const THINNING = {
   /** Half the finest node spacing, so that thinning does not show in an outline. */
   trunkVoxelSizeM: 0.01,
+  /** The dense zone also takes in buttresses and the other stems of a fork. */
+  trunkMarginM: 0.6,
   /** Higher up a stem is nearly round, and sections are rare. */
   denseTrunkHeightM: 4,
   upperTrunkVoxelSizeM: 0.02,

@@ -1,3 +1,5 @@
+import { max } from 'd3-array';
+
 import type { Point } from '@/domain/geometry/types';
 import type { Vector3 } from '@/domain/vector3';
 
@@ -24,6 +26,10 @@ export function computePlanMean(positions: PlanPosition[]): Point {
     sumY += positions[index][1];
   }
   return [sumX / positions.length, sumY / positions.length];
+}
+
+export function computeOuterRadius(positions: PlanPosition[], center: PlanPosition): number {
+  return max(positions, (position) => computePlanDistance(position, center)) ?? 0;
 }
 
 function getCellKey(position: PlanPosition, cellSize: number): number {

@@ -1,0 +1,38 @@
+import { polygonHull } from 'd3-polygon';
+
+import { computePerimeter } from '@/domain/geometry/polygon';
+import type { Polygon } from '@/domain/geometry/types';
+import { BREAST_HEIGHT_M } from '@/domain/statics/inputLimits';
+import { scaleProgress, type Task } from '@/domain/task';
+
+import { extractSection } from './extractSection';
+import { measureCrown, type CrownDimensions } from './measureCrown';
+import type { ExtractedSection, ScanModel } from './types';
+
+const DEFAULT_SECTION_HEIGHTS_M = [0.3, 1, BREAST_HEIGHT_M];
+
+/** What a scan offers to an assessment. */
+export interface ScanFindings {
+  /** Null for a scan of the trunk alone. */
+  crown: CrownDimensions | null;
+  /** Null unless the scan shows the stem at breast height. */
+  dbhCm: number | null;
+  /** One for each default height. */
+  sections: ExtractedSection[];
+}
+
+/** Returns the diameter that a girth tape reads: the convex hull's perimeter divided by π. */
+export function computeGirthDiameterCm(outline: Polygon): number {
+  return (100 * computePerimeter(polygonHull(outline) ?? outline)) / Math.PI;
+}
+
+export function* measureScan(model: ScanModel): Task<ScanFindings> {
+  const sections: ExtractedSection[] = [];
+  for (const heightM of DEFAULT_SECTION_HEIGHTS_M) {
+    sections.push(extractSection(model, heightM));
+    yield (0.5 * sections.length) / DEFAULT_SECTION_HEIGHTS_M.length;
+  }
+  const crown = yield* scaleProgress(measureCrown(model), 0.5, 1);
+  const stem = sections.find(({ heightM }) => heightM === BREAST_HEIGHT_M)?.stems[0];
+  return { crown, dbhCm: stem ? computeGirthDiameterCm(stem.outline) : null, sections };
+}

@@ -1,0 +1,86 @@
+import { least, median } from 'd3-array';
+
+import { fitPlane, getPlaneZ, type Plane } from '@/domain/pointCloud/fitPlane';
+import { getPointIndicesBetween } from '@/domain/pointCloud/heightIndex';
+import { GROUND } from '@/domain/pointCloud/parameters';
+import { computePlanDistance, groupByCell } from '@/domain/pointCloud/planGrid';
+import { getPosition, sampleIndices } from '@/domain/pointCloud/samplePositions';
+import { getAxisFrame, getSearchRadius } from '@/domain/pointCloud/stemAxis';
+import type { IndexedCloud, StemNode } from '@/domain/pointCloud/types';
+import type { Task } from '@/domain/task';
+import type { Vector3 } from '@/domain/vector3';
+
+const SAMPLE_COUNT = 20_000;
+const SECTOR_COUNT = 24;
+const TRIMMING_ROUND_COUNT = 6;
+/** Residuals up to this multiple of their median are kept for the next fit. */
+const TRIMMING_FACTOR = 1.5;
+const INTERSECTION_ROUND_COUNT = 4;
+
+/** Fits a plane to the soil, dropping the cells of shrubs, roots and reflections round by round. */
+function fitSoil(floors: Vector3[]): { plane: Plane; inliers: Vector3[] } | null {
+  let plane = fitPlane(floors);
+  for (let round = 0; plane && round < TRIMMING_ROUND_COUNT; round += 1) {
+    const residualsM = computeResiduals(plane, floors);
+    const limitM = Math.max(GROUND.toleranceM, TRIMMING_FACTOR * (median(residualsM) ?? 0));
+    plane = fitPlane(floors.filter((_, index) => residualsM[index] <= limitM));
+  }
+  if (!plane) return null;
+  const residualsM = computeResiduals(plane, floors);
+  return { plane, inliers: floors.filter((_, index) => residualsM[index] <= GROUND.toleranceM) };
+}
+
+function computeResiduals(plane: Plane, positions: Vector3[]): number[] {
+  return positions.map((position) => Math.abs(position[2] - getPlaneZ(plane, position)));
+}
+
+/** Returns the share of the directions from `center` in which there is one of `positions`. */
+function computeSurroundFraction(positions: Vector3[], center: Vector3): number {
+  const sectors = positions.map(([x, y]) =>
+    Math.floor((Math.atan2(y - center[1], x - center[0]) / (2 * Math.PI)) * SECTOR_COUNT),
+  );
+  return new Set(sectors).size / SECTOR_COUNT;
+}
+
+/** Returns null when the scan shows no ground round the stem, as after cutting a tree out. */
+function findGroundPlane(floors: Vector3[], { centerM, outerRadiusM }: StemNode): Plane | null {
+  const innerRadiusM = outerRadiusM + GROUND.flareMarginM;
+  for (const ringWidthM of GROUND.ringWidthsM) {
+    const ring = floors.filter((floor) => {
+      const distanceM = computePlanDistance(floor, centerM);
+      return distanceM >= innerRadiusM && distanceM <= innerRadiusM + ringWidthM;
+    });
+    const soil = fitSoil(ring);
+    if (soil && computeSurroundFraction(soil.inliers, centerM) >= GROUND.minSurroundFraction) {
+      return soil.plane;
+    }
+  }
+  return null;
+}
+
+/** Returns where the stem's axis meets the ground or, without ground, the scan's lowest level. */
+export function* findTrunkBase(scan: IndexedCloud, stemAxis: StemNode[]): Task<Vector3> {
+  const [lowestNode] = stemAxis;
+  const { centerM } = lowestNode;
+  const pointIndices = getPointIndicesBetween(
+    scan,
+    centerM[2] - GROUND.searchDepthM,
+    centerM[2] + GROUND.searchHeightM,
+  );
+  const radiusM = getSearchRadius(lowestNode) + Math.max(...GROUND.ringWidthsM);
+  const positions = sampleIndices(pointIndices.length, SAMPLE_COUNT)
+    .map((index) => getPosition(scan.cloud, pointIndices[index]))
+    .filter((position) => computePlanDistance(position, centerM) <= radiusM);
+  yield 0.5;
+  const floors = Array.from(
+    groupByCell(positions, GROUND.cellSizeM).values(),
+    (cell) => least(cell, (position) => position[2]) ?? cell[0],
+  );
+  yield 0.8;
+  const plane = findGroundPlane(floors, lowestNode);
+  let baseM = getAxisFrame(stemAxis, (least(floors, ([, , z]) => z) ?? centerM)[2]).origin;
+  for (let round = 0; plane && round < INTERSECTION_ROUND_COUNT; round += 1) {
+    baseM = getAxisFrame(stemAxis, getPlaneZ(plane, baseM)).origin;
+  }
+  return baseM;
+}
