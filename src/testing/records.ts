@@ -61,6 +61,7 @@ export function createTestCrossSection(overrides: Partial<CrossSection> = {}): C
     decayPolygons: [],
     decayMeasuredAt: null,
     isDecayCarriedOver: false,
+    isDecayPositionUnconfirmed: false,
     tomographyFileKey: null,
     tomogram: null,
     areaM2: null,

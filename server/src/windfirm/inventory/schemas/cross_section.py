@@ -31,8 +31,14 @@ class Tomogram(ApiModel):
 
     file_name: ShortText
     point_count: int
+    extent: Polygon = Field(description="Convex hull of all points, in the file's coordinates.")
+    decay_hull: Polygon | None = Field(description="Untrimmed, in the file's coordinates.")
+    decay_polygon_count: int = Field(
+        ge=0, description="The section's first decayPolygons are decayHull, placed and trimmed."
+    )
+    placement: Literal["original", "centred", "manual"]
     offset_m: tuple[float, float]
-    rotation_deg: float
+    rotation_deg: float = Field(description="Clockwise, about the centroid of extent.")
     reference: Literal["median", "percentile95", "typed"]
     reference_velocity_ms: float
     is_reference_choice_pending: bool = Field(description="Blocks Finalise while true.")
@@ -51,6 +57,9 @@ class CrossSection(ApiModel):
     decay_polygons: list[Polygon] = Field(max_length=32)
     decay_measured_at: Timestamp | None = Field(description="Null when assumed solid.")
     is_decay_carried_over: bool
+    is_decay_position_unconfirmed: bool = Field(
+        description="The outline was replaced after the decay was recorded."
+    )
     tomography_file_key: FileKey | None
     tomogram: Tomogram | None
     area_m2: float | None

@@ -1,0 +1,73 @@
+import { findOutlineViolation } from '@/domain/assessment/findSectionViolations';
+import { computePerimeter } from '@/domain/geometry/polygon';
+import { simplifyPolygon } from '@/domain/geometry/simplifyPolygon';
+import type { Polygon } from '@/domain/geometry/types';
+import type { CrossSection, Tomogram } from '@/domain/records';
+import { findDecayPolygon } from '@/domain/tomography/findDecayPolygon';
+import { type Placement, placePolygon } from '@/domain/tomography/placement';
+import type { TomographyFile } from '@/domain/tomography/readTomographyFile';
+import type { ReferenceVelocity } from '@/domain/tomography/referenceVelocity';
+
+import { NO_DECAY } from './createCrossSection';
+import { confirmDecayPosition, getDrawnDecay, trimPolygon } from './decayEdits';
+
+/** Keeps a convex polygon under 256 vertices and within 0.05% of its area. */
+const HULL_TOLERANCE_PER_PERIMETER = 5e-5;
+
+export function simplifyHull(hull: Polygon): Polygon {
+  return simplifyPolygon(hull, HULL_TOLERANCE_PER_PERIMETER * computePerimeter(hull));
+}
+
+/**
+ * Applies `changes` to the section's tomogram, if it has one, and derives its decay again from the
+ * untrimmed hull. While the outline is invalid the previous polygons stay.
+ */
+export function updateTomogram(
+  section: CrossSection,
+  changes: Partial<Tomogram> = {},
+): CrossSection {
+  if (!section.tomogram) return section;
+  const tomogram = { ...section.tomogram, ...changes };
+  if (findOutlineViolation(section.outline)) return { ...section, tomogram };
+
+  const importedDecay = tomogram.decayHull
+    ? trimPolygon(placePolygon(tomogram.decayHull, tomogram), section.outline)
+    : [];
+  return {
+    ...section,
+    tomogram: { ...tomogram, decayPolygonCount: importedDecay.length },
+    decayPolygons: [...importedDecay, ...getDrawnDecay(section)],
+  };
+}
+
+export function setTomogramReference(
+  section: CrossSection,
+  file: TomographyFile,
+  reference: ReferenceVelocity,
+): CrossSection {
+  const decayHull = findDecayPolygon(file.points, reference.referenceVelocityMs);
+  return updateTomogram(section, {
+    ...reference,
+    decayHull: decayHull && simplifyHull(decayHull),
+    isReferenceChoicePending: false,
+  });
+}
+
+export function alignTomogram(section: CrossSection, placement: Placement): CrossSection {
+  const alignedSection = updateTomogram(section, placement);
+  return getDrawnDecay(section).length === 0
+    ? confirmDecayPosition(alignedSection)
+    : alignedSection;
+}
+
+/** Removes the file. Its decay polygons stay, as drawn decay. */
+export function detachTomogram(section: CrossSection): CrossSection {
+  return section.decayPolygons.length === 0
+    ? { ...section, ...NO_DECAY }
+    : { ...section, tomogram: null, tomographyFileKey: null };
+}
+
+/** Removes the file and the decay that follows from it. Drawn decay stays. */
+export function removeTomogram(section: CrossSection): CrossSection {
+  return detachTomogram({ ...section, decayPolygons: getDrawnDecay(section) });
+}

@@ -1,0 +1,52 @@
+import { quantileSorted } from 'd3-array';
+
+import type { Tomogram } from '@/domain/records';
+
+import type { VelocityPoint } from './types';
+
+/** Wood is decayed where its velocity is below this fraction of the reference velocity. */
+export const DECAY_VELOCITY_RATIO = 0.7;
+
+/** About 70% of the 1,100 to 1,200 m/s that the slowest sound wood carries across the grain. */
+export const SLOW_THROUGHOUT_VELOCITY_MS = 800;
+
+export interface VelocityStatistics {
+  minMs: number;
+  medianMs: number;
+  percentile95Ms: number;
+}
+
+export type ReferenceVelocity = Pick<Tomogram, 'reference' | 'referenceVelocityMs'>;
+
+export function computeVelocityStatistics(points: VelocityPoint[]): VelocityStatistics {
+  // A typed array sorts natively, without a call to a comparator for each pair.
+  const velocities = Array.from(new Float64Array(points.map((point) => point.velocityMs)).sort());
+  const getQuantile = (probability: number): number =>
+    quantileSorted(velocities, probability) ?? NaN;
+  return { minMs: getQuantile(0), medianMs: getQuantile(0.5), percentile95Ms: getQuantile(0.95) };
+}
+
+export function getDecayThresholdMs(referenceVelocityMs: number): number {
+  return DECAY_VELOCITY_RATIO * referenceVelocityMs;
+}
+
+export function getMedianReference({ medianMs }: VelocityStatistics): ReferenceVelocity {
+  return { reference: 'median', referenceVelocityMs: medianMs };
+}
+
+export function getPercentile95Reference({
+  percentile95Ms,
+}: VelocityStatistics): ReferenceVelocity {
+  return { reference: 'percentile95', referenceVelocityMs: percentile95Ms };
+}
+
+/** True when the median is itself the velocity of decayed wood. */
+export function isMostlyDecayed({ medianMs, percentile95Ms }: VelocityStatistics): boolean {
+  return medianMs < getDecayThresholdMs(percentile95Ms);
+}
+
+export function getDefaultReference(statistics: VelocityStatistics): ReferenceVelocity {
+  return isMostlyDecayed(statistics)
+    ? getPercentile95Reference(statistics)
+    : getMedianReference(statistics);
+}
