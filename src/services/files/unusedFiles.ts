@@ -1,0 +1,49 @@
+import { listAssessmentFileKeys, listScanFileKeys } from '@/domain/fileKeys';
+import { countUnreadableRecords, type Database } from '@/services/storage/database';
+import type { RescuedAssessment } from '@/services/storage/types';
+
+import type { FileStore } from './fileStore';
+
+function listRescuedFileKeys({ assessment, scans }: RescuedAssessment): string[] {
+  return [...listAssessmentFileKeys(assessment), ...scans.flatMap(listScanFileKeys)];
+}
+
+function collectUsedFileKeys({ assessments, scans, rescued }: Database): Set<string> {
+  return new Set([
+    ...assessments.summaries.list().flatMap((summary) => summary.fileKeys),
+    ...scans.list().flatMap(listScanFileKeys),
+    ...rescued.list().flatMap(listRescuedFileKeys),
+  ]);
+}
+
+/**
+ * Deletes the local files that no record uses, and from then on those that a deleted record leaves
+ * unused. Other files wait for the next start, since an undo or an unsaved record may name them.
+ */
+export async function startFileCleanup(database: Database, files: FileStore): Promise<void> {
+  async function deleteUnusedFiles(candidateKeys: string[]): Promise<void> {
+    // An unreadable record may name any file.
+    if (countUnreadableRecords(database) > 0) return;
+    const usedKeys = collectUsedFileKeys(database);
+    const unusedKeys = candidateKeys.filter((fileKey) => !usedKeys.has(fileKey));
+    await database.uploads.remove(unusedKeys);
+    await files.deleteLocalFiles(unusedKeys);
+  }
+
+  function scheduleCleanup(candidateKeys: string[]): void {
+    if (candidateKeys.length === 0) return;
+    // The next start tries again after a failure.
+    database.mutex.runExclusive(() => deleteUnusedFiles(candidateKeys)).catch(() => undefined);
+  }
+
+  scheduleCleanup(await files.listLocalFileKeys());
+  database.assessments.summaries.changes.subscribe(({ removed }) =>
+    scheduleCleanup(removed.flatMap((summary) => summary.fileKeys)),
+  );
+  database.scans.changes.subscribe(({ removed }) =>
+    scheduleCleanup(removed.flatMap(listScanFileKeys)),
+  );
+  database.rescued.changes.subscribe(({ removed }) =>
+    scheduleCleanup(removed.flatMap(listRescuedFileKeys)),
+  );
+}

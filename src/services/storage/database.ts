@@ -1,0 +1,73 @@
+import type { Scan, Tree, User } from '@/domain/records';
+import type { AssessmentSummary } from '@/domain/treeSummary';
+import type { Environment } from '@/services/environment';
+import { Mutex } from '@/services/mutex';
+
+import { AssessmentTable } from './assessmentTable';
+import { CachedCollection, type KeyValueStorage } from './collection';
+import { SyncQueue } from './syncQueue';
+import type { ConflictNotice, RescuedAssessment, Tombstone, Upload } from './types';
+
+const FORMAT_VERSION = 1;
+export const ROOT_KEY_PREFIX = `windfirm:v${FORMAT_VERSION}:`;
+
+/** One user's data on this device. An operation that spans collections holds `mutex`. */
+export interface Database {
+  mutex: Mutex;
+  users: CachedCollection<User>;
+  trees: CachedCollection<Tree>;
+  assessments: AssessmentTable;
+  scans: CachedCollection<Scan>;
+  queue: SyncQueue;
+  tombstones: CachedCollection<Tombstone>;
+  uploads: CachedCollection<Upload>;
+  rescued: CachedCollection<RescuedAssessment>;
+  notices: CachedCollection<ConflictNotice>;
+  /** Holds at most one value: the `since` of the next pull. */
+  cursor: CachedCollection<string>;
+}
+
+function getUserKeyPrefix(userId: string): string {
+  return `${ROOT_KEY_PREFIX}${userId}:`;
+}
+
+export async function loadDatabase(
+  { storage, createId }: Pick<Environment, 'storage' | 'createId'>,
+  userId: string,
+): Promise<Database> {
+  const getKeyPrefix = (name: string): string => `${getUserKeyPrefix(userId)}${name}:`;
+  const define = <Value>(name: string, getId: (value: Value) => string): CachedCollection<Value> =>
+    new CachedCollection(storage, getKeyPrefix(name), getId);
+
+  const summaries = define<AssessmentSummary>('summaries', (summary) => summary.id);
+  const assessments = new AssessmentTable(storage, getKeyPrefix('assessments'), summaries);
+  const cachedCollections = {
+    users: define<User>('users', (user) => user.id),
+    trees: define<Tree>('trees', (tree) => tree.id),
+    scans: define<Scan>('scans', (scan) => scan.id),
+    queue: new SyncQueue(storage, getKeyPrefix('queue'), createId),
+    tombstones: define<Tombstone>('tombstones', (tombstone) => tombstone.recordId),
+    uploads: define<Upload>('uploads', (upload) => upload.fileKey),
+    rescued: define<RescuedAssessment>('rescued', (rescued) => rescued.assessment.id),
+    notices: define<ConflictNotice>('notices', (notice) => notice.recordId),
+    cursor: define<string>('cursor', () => 'since'),
+  };
+
+  const storageKeys = await storage.getAllKeys();
+  for (const collection of [summaries, ...Object.values(cachedCollections)]) {
+    await collection.load(storageKeys);
+  }
+  return { ...cachedCollections, assessments, mutex: new Mutex() };
+}
+
+/** Counts the records found damaged so far. An assessment is checked only when it is read. */
+export function countUnreadableRecords({ trees, assessments, scans, rescued }: Database): number {
+  const collections = [trees, assessments, assessments.summaries, scans, rescued];
+  return collections.reduce((count, collection) => count + collection.unreadableIds.size, 0);
+}
+
+export async function deleteDatabase(storage: KeyValueStorage, userId: string): Promise<void> {
+  const storageKeys = await storage.getAllKeys();
+  const userKeys = storageKeys.filter((key) => key.startsWith(getUserKeyPrefix(userId)));
+  if (userKeys.length > 0) await storage.multiRemove(userKeys);
+}

@@ -1,0 +1,48 @@
+import type { Assessment, Tree } from '@/domain/records';
+
+import type { Database } from './database';
+import type { RecordRef, Table, Tombstone } from './types';
+
+export function listRecordIds(refs: readonly RecordRef[], table: Table): string[] {
+  return refs.filter((ref) => ref.table === table).map((ref) => ref.recordId);
+}
+
+/**
+ * Removes the records that `tombstones` name and the descendants of the trees among them, deepest
+ * first, so that it can run again after process termination. The scans of a deleted assessment stay
+ * until the server deletes them, because another assessment may use them.
+ */
+export async function completeDeletions(
+  database: Database,
+  tombstones: readonly Tombstone[],
+): Promise<void> {
+  if (tombstones.length === 0) return;
+  const { trees, assessments, scans, queue } = database;
+  const treeIds = listRecordIds(tombstones, 'trees');
+  const assessmentIds = new Set(treeIds.flatMap((id) => assessments.listTreeAssessmentIds(id)));
+  const scanIds = scans
+    .list()
+    .filter((scan) => assessmentIds.has(scan.assessmentId))
+    .map((scan) => scan.id);
+
+  await scans.remove([...scanIds, ...listRecordIds(tombstones, 'scans')]);
+  await assessments.remove([...assessmentIds, ...listRecordIds(tombstones, 'assessments')]);
+  await trees.remove(treeIds);
+  await queue.remove([...scanIds, ...assessmentIds]);
+
+  const recordIds = tombstones.map((tombstone) => tombstone.recordId);
+  await database.tombstones.remove(recordIds.filter((recordId) => !queue.has(recordId)));
+}
+
+/** Keeps `assessment` aside with its tree and scans, for the user to save again or discard. */
+export async function rescueAssessment(
+  database: Database,
+  assessment: Assessment,
+  tree: Tree,
+): Promise<void> {
+  const rescuedScans = database.rescued.get(assessment.id)?.scans ?? [];
+  const scans = assessment.scanIds.flatMap(
+    (scanId) => database.scans.get(scanId) ?? rescuedScans.filter((scan) => scan.id === scanId),
+  );
+  await database.rescued.write([{ assessment, tree, scans }]);
+}

@@ -1,0 +1,40 @@
+import { normaliseTag } from '@/domain/inventory/tags';
+import type { Tree } from '@/domain/records';
+import type { Task } from '@/domain/task';
+import { zTree } from '@/services/api/generated/zod.gen';
+
+import type { CachedCollection } from './collection';
+
+export class DuplicateTagError extends Error {
+  constructor(readonly tag: string) {
+    super('tag is already used by another tree');
+  }
+}
+
+/** Returns `trees` with trimmed tags and only the fields that the server accepts. */
+export function* parseTrees(trees: readonly Tree[]): Task<Tree[]> {
+  const parsedTrees: Tree[] = [];
+  for (const tree of trees) {
+    parsedTrees.push(zTree.parse({ ...tree, tag: tree.tag.trim() }));
+    yield parsedTrees.length / trees.length;
+  }
+  return parsedTrees;
+}
+
+/**
+ * Throws `DuplicateTagError` if a new or renamed tree would share its tag once all of `trees` are
+ * saved. A tree that keeps its tag passes, because a pull may already have stored a duplicate.
+ */
+export function assertUniqueTags(
+  trees: readonly Tree[],
+  storedTrees: CachedCollection<Tree>,
+): void {
+  const retaggedTrees = trees.filter((tree) => tree.tag !== storedTrees.get(tree.id)?.tag);
+  const retaggedIds = new Set(retaggedTrees.map((tree) => tree.id));
+  const otherTrees = storedTrees.list().filter((tree) => !retaggedIds.has(tree.id));
+  const usedTags = new Set(otherTrees.map((tree) => normaliseTag(tree.tag)));
+  for (const { tag } of retaggedTrees) {
+    if (usedTags.has(normaliseTag(tag))) throw new DuplicateTagError(tag);
+    usedTags.add(normaliseTag(tag));
+  }
+}

@@ -1,0 +1,155 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { RefusedRecord } from '@/domain/records';
+import { ApiError, getSessionEndReason, type SessionEndReason } from '@/services/api/apiError';
+import { Emitter } from '@/services/emitter';
+import type { Environment } from '@/services/environment';
+import { Mutex } from '@/services/mutex';
+
+import { computeBackoffDelayMs } from './backoff';
+import { connectLiveUpdates } from './liveUpdates';
+import { pullChanges } from './pullChanges';
+import { pushChanges, type SyncContext } from './pushChanges';
+import { Uploader } from './uploader';
+
+export type SyncFailure = 'cantConnect' | 'serverError' | 'storageError';
+
+export interface SyncState {
+  isOnline: boolean;
+  /** Why the last sync failed, or null if it succeeded. */
+  failure: SyncFailure | null;
+  refusedRecords: RefusedRecord[];
+  /** Null until a sync has succeeded since the app started. */
+  lastSyncedAt: string | null;
+}
+
+const POLL_INTERVAL_MS = 30_000;
+/** Gathers a burst of keystrokes into one push. */
+const EDIT_DELAY_MS = 750;
+
+function classifyFailure(error: unknown): SyncFailure {
+  if (!(error instanceof ApiError)) return 'storageError';
+  return error.code === 'cantConnect' ? 'cantConnect' : 'serverError';
+}
+
+/** Decides when to push, pull and upload. */
+export class SyncEngine {
+  readonly state = createStore<SyncState>(() => ({
+    isOnline: true,
+    failure: null,
+    refusedRecords: [],
+    lastSyncedAt: null,
+  }));
+  /** Fires when the server refuses the session's token. */
+  readonly sessionEnds = new Emitter<SessionEndReason>();
+  readonly uploader: Uploader;
+
+  private readonly mutex = new Mutex();
+  private waitingSync: Promise<boolean> | null = null;
+  private abortController = new AbortController();
+  private failureCount = 0;
+  private timer: { id: ReturnType<typeof setTimeout>; dueTimeMs: number } | null = null;
+  private unsubscribers: (() => void)[] = [];
+  /** Set while the engine is started and the device is online. */
+  private disconnectLiveUpdates: (() => void) | null = null;
+
+  constructor(
+    private readonly environment: Environment,
+    private readonly context: SyncContext,
+    private readonly token: string,
+  ) {
+    this.uploader = new Uploader(context, environment.getTimeMs, (delayMs) =>
+      this.requestSync(delayMs),
+    );
+  }
+
+  start(): void {
+    this.unsubscribers = [
+      this.context.database.queue.edits.subscribe(() => this.requestSync(EDIT_DELAY_MS)),
+      this.environment.connectivity.watchOnline((isOnline) => {
+        this.state.setState({ isOnline });
+        if (isOnline) this.connect();
+        else this.disconnect();
+      }),
+    ];
+  }
+
+  /** Aborts the requests in flight and resolves once the engine writes nothing more. */
+  async stop(): Promise<void> {
+    for (const unsubscribe of this.unsubscribers) unsubscribe();
+    this.disconnect();
+    await this.mutex.waitUntilIdle();
+    await this.uploader.waitUntilIdle();
+  }
+
+  /** Schedules a sync within `delayMs`. Does nothing while stopped or offline. */
+  requestSync(delayMs = 0): void {
+    const dueTimeMs = performance.now() + delayMs;
+    if (!this.disconnectLiveUpdates || (this.timer && this.timer.dueTimeMs <= dueTimeMs)) return;
+    this.cancelTimer();
+    const id = setTimeout(() => {
+      this.timer = null;
+      void this.synchronise();
+    }, delayMs);
+    this.timer = { id, dueTimeMs };
+  }
+
+  /** Pushes, pulls, then uploads. Never rejects: `state` reports a failure. */
+  async synchronise(): Promise<void> {
+    const { signal } = this.abortController;
+    // Calls made during a sync share the one that follows it.
+    this.waitingSync ??= this.mutex.runExclusive(() => {
+      this.waitingSync = null;
+      return this.exchangeRecords(this.abortController.signal);
+    });
+    // Uploads follow only a successful exchange, so an unreachable server uses no attempts.
+    if (!(await this.waitingSync)) return;
+    await this.uploader.uploadDueFiles(signal).catch((error) => this.reportFailure(error));
+  }
+
+  /** Returns whether the push and the pull succeeded. */
+  private async exchangeRecords(signal: AbortSignal): Promise<boolean> {
+    try {
+      this.state.setState({ refusedRecords: await pushChanges(this.context, signal) });
+      await pullChanges(this.context.database, this.context.api, signal);
+    } catch (error) {
+      if (!signal.aborted) this.reportFailure(error);
+      return false;
+    }
+    this.failureCount = 0;
+    const lastSyncedAt = new Date(this.environment.getTimeMs()).toISOString();
+    this.state.setState({ failure: null, lastSyncedAt });
+    this.requestSync(POLL_INTERVAL_MS);
+    return true;
+  }
+
+  private reportFailure(error: unknown): void {
+    this.failureCount += 1;
+    this.state.setState({ failure: classifyFailure(error) });
+    this.requestSync(computeBackoffDelayMs(this.failureCount));
+    const sessionEndReason = getSessionEndReason(error);
+    if (sessionEndReason) this.sessionEnds.emit(sessionEndReason);
+  }
+
+  private connect(): void {
+    if (this.disconnectLiveUpdates) return;
+    if (this.abortController.signal.aborted) this.abortController = new AbortController();
+    this.state.setState({ failure: null });
+    this.disconnectLiveUpdates = connectLiveUpdates(this.environment, this.token, () =>
+      this.requestSync(),
+    );
+    this.requestSync();
+  }
+
+  private disconnect(): void {
+    this.disconnectLiveUpdates?.();
+    this.disconnectLiveUpdates = null;
+    this.cancelTimer();
+    this.abortController.abort();
+  }
+
+  private cancelTimer(): void {
+    clearTimeout(this.timer?.id);
+    this.timer = null;
+  }
+}
