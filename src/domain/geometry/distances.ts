@@ -1,7 +1,11 @@
+import { range } from 'd3-array';
+
 import { clampNumber } from '@/domain/numbers';
 
 import { type Edge, listEdges } from './edges';
-import type { Point, Polygon } from './types';
+import type { Bounds, Point, Polygon } from './types';
+
+const EDGES_PER_GROUP = 12;
 
 export function computeDistanceToEdge(point: Point, { start, end }: Edge): number {
   const edgeX = end[0] - start[0];
@@ -14,26 +18,43 @@ export function computeDistanceToEdge(point: Point, { start, end }: Edge): numbe
   return Math.hypot(pointX - fraction * edgeX, pointY - fraction * edgeY);
 }
 
-/** Returns the shortest distance from any of `points` to the boundary of `polygon`. */
-function computeDistanceToBoundary(points: Point[], polygon: Polygon): number {
-  const edges = listEdges(polygon);
-  let distance = Infinity;
-  for (const point of points) {
+/** Splits the boundary into runs of consecutive edges, so that a search can skip a whole run. */
+function groupEdges(polygon: Polygon): { bounds: Bounds; edges: Edge[] }[] {
+  const allEdges = listEdges(polygon);
+  return range(0, allEdges.length, EDGES_PER_GROUP).map((startIndex) => {
+    const edges = allEdges.slice(startIndex, startIndex + EDGES_PER_GROUP);
+    return { bounds: computeBounds([edges[0].start, ...edges.map(({ end }) => end)]), edges };
+  });
+}
+
+function isNearBounds(x: number, y: number, bounds: Bounds, distance: number): boolean {
+  return (
+    bounds.minX - x < distance &&
+    x - bounds.maxX < distance &&
+    bounds.minY - y < distance &&
+    y - bounds.maxY < distance
+  );
+}
+
+/** Returns the shortest distance from `points` to the boundary of `polygon`, up to `maxDistance`. */
+function computeDistanceToBoundary(points: Point[], polygon: Polygon, maxDistance: number): number {
+  const groups = groupEdges(polygon);
+  let distance = maxDistance;
+  points.forEach((point) => {
     const [x, y] = point;
-    for (let index = 0; index < edges.length; index++) {
-      const edge = edges[index];
-      if (edge.minX - x > distance || x - edge.maxX > distance) continue;
-      if (edge.minY - y > distance || y - edge.maxY > distance) continue;
-      distance = Math.min(distance, computeDistanceToEdge(point, edge));
-    }
-  }
+    groups.forEach(({ bounds, edges }) => {
+      if (!isNearBounds(x, y, bounds, distance)) return;
+      edges.forEach((edge) => {
+        if (!isNearBounds(x, y, edge, distance)) return;
+        distance = Math.min(distance, computeDistanceToEdge(point, edge));
+      });
+    });
+  });
   return distance;
 }
 
 /** Returns the shortest distance between the boundaries of two polygons that do not cross. */
 export function computeBoundaryDistance(first: Polygon, second: Polygon): number {
-  return Math.min(
-    computeDistanceToBoundary(first, second),
-    computeDistanceToBoundary(second, first),
-  );
+  const distanceFromFirst = computeDistanceToBoundary(first, second, Infinity);
+  return computeDistanceToBoundary(second, first, distanceFromFirst);
 }

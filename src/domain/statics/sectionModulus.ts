@@ -1,4 +1,5 @@
 import { minIndex, range } from 'd3-array';
+import { polygonHull } from 'd3-polygon';
 
 import { getBearingVector, translatePolygon } from '@/domain/geometry/transforms';
 import type { Region } from '@/domain/geometry/types';
@@ -7,8 +8,8 @@ import type { DirectionalModulus } from '@/domain/records';
 import { computeSectionProperties } from './sectionProperties';
 
 const DIRECTION_STEP_DEG = 45;
-const SEARCH_STEP_DEG = 1;
-const REFINEMENT_STEP_DEG = 0.125;
+const SEARCH_STEP_DEG = 2;
+const REFINEMENT_STEP_DEG = 0.25;
 
 /** Returns the section modulus in m³ for wind from `bearingDeg`. */
 type ModulusFunction = (bearingDeg: number) => number;
@@ -17,7 +18,8 @@ type ModulusFunction = (bearingDeg: number) => number;
 export function createModulusFunction(region: Region): ModulusFunction {
   if (region.length === 0) return () => 0;
   const { centroid, ixx, iyy, ixy } = computeSectionProperties(region);
-  const fibres = translatePolygon(region.flat(), [-centroid[0], -centroid[1]]);
+  // The farthest fibre in any direction is a vertex of the convex hull.
+  const fibres = polygonHull(translatePolygon(region.flat(), [-centroid[0], -centroid[1]])) ?? [];
 
   return (bearingDeg) => {
     const [windX, windY] = getBearingVector(bearingDeg);

@@ -1,0 +1,49 @@
+import type { Tomogram } from '@/domain/records';
+import { zAssessment } from '@/services/api/generated/zod.gen';
+import { createTestAssessment, createTestCrossSection, TEST_TIMESTAMP } from '@/testing/records';
+
+import { applyComputedResult } from './applyComputedResult';
+import { finaliseAssessment } from './finaliseAssessment';
+import { returnToDraft } from './returnToDraft';
+import { createTestComputedAssessment, createTestFinalAssessment } from './testing/assessments';
+
+const SIGNATURE = { assessorName: 'Robin Ash', finalisedAt: TEST_TIMESTAMP };
+
+it('applyComputedResult stores the safety factor on the assessment and its sections', () => {
+  expect(applyComputedResult(createTestAssessment())).toMatchObject({
+    state: 'computed',
+    safetyFactor: expect.closeTo(6.71),
+    crossSections: [{ safetyFactor: expect.closeTo(6.71) }],
+  });
+});
+
+it('applyComputedResult rejects a final assessment', () => {
+  expect(() => applyComputedResult(createTestFinalAssessment())).toThrow('is final');
+});
+
+it('returnToDraft removes everything that applyComputedResult stored', () => {
+  const draft = createTestAssessment();
+
+  expect(returnToDraft(applyComputedResult(draft))).toEqual(draft);
+});
+
+it('finaliseAssessment records the assessor and the time', () => {
+  expect(finaliseAssessment(createTestComputedAssessment(), SIGNATURE)).toMatchObject({ state: 'final', ...SIGNATURE });
+});
+
+it("finaliseAssessment returns a record that matches the server's schema", () => {
+  const assessment = createTestFinalAssessment();
+
+  expect(zAssessment.parse(assessment)).toEqual(assessment);
+});
+
+it('finaliseAssessment rejects a draft', () => {
+  expect(() => finaliseAssessment(createTestAssessment(), SIGNATURE)).toThrow('got draft');
+});
+
+it('finaliseAssessment rejects a pending choice of reference velocity', () => {
+  const tomogram = { isReferenceChoicePending: true } as Tomogram;
+  const assessment = { ...createTestComputedAssessment(), crossSections: [createTestCrossSection({ tomogram })] };
+
+  expect(() => finaliseAssessment(assessment, SIGNATURE)).toThrow('isReferenceChoicePending');
+});
