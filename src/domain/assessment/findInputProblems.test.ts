@@ -8,11 +8,19 @@ import { describeInputProblem } from './describeInputProblem';
 import { findInputProblems } from './findInputProblems';
 
 function listMessages(overrides: Partial<Assessment>, units = UNIT_FORMATTERS.metric) {
-  return findInputProblems(createTestAssessment(overrides)).map((problem) => describeInputProblem(problem, units));
+  return findInputProblems(createTestAssessment(overrides)).map((problem) =>
+    describeInputProblem(problem, units),
+  );
 }
 
 it('lists each missing input with the step that holds it', () => {
-  const assessment = createTestAssessment({ heightM: null, crownBaseM: null, crownWidthXM: null, dbhCm: null, crossSections: [] });
+  const assessment = createTestAssessment({
+    heightM: null,
+    crownBaseM: null,
+    crownWidthXM: null,
+    dbhCm: null,
+    crossSections: [],
+  });
 
   expect(findInputProblems(assessment)).toEqual([
     { code: 'missing', field: 'heightM', step: 'Measurements' },
@@ -50,20 +58,44 @@ it.each<[Partial<Assessment>, string]>([
 });
 
 it('states imperial limits rounded inwards, so that typing either is valid', () => {
-  expect(listMessages({ windSpeed: 61 }, UNIT_FORMATTERS.imperial)).toEqual(['Wind speed must be between 22.4 and 134.2 mph']);
+  expect(listMessages({ windSpeed: 61 }, UNIT_FORMATTERS.imperial)).toEqual([
+    'Wind speed must be between 22.4 and 134.2 mph',
+  ]);
 });
 
 it.each<[string, Partial<CrossSection>, string]>([
   ['inside the crown', { heightM: 6.1 }, 'A section must be below the crown, between 0 and 6 m'],
-  ['with two vertices', { outline: parsePolygon('0,0 1,0 0,0') }, 'An outline needs at least 3 points'],
-  ['with collinear vertices', { outline: parsePolygon('0,0 1,0 2,0') }, 'An outline must enclose some wood'],
-  ['with a NaN coordinate', { outline: parsePolygon('0,0 1,0 NaN,1') }, 'An outline must enclose some wood'],
-  ['that self-intersects', { outline: parsePolygon('0,0 1,1 1,0 0,1') }, 'An outline must not cross itself'],
+  [
+    'with two vertices',
+    { outline: parsePolygon('0,0 1,0 0,0') },
+    'An outline needs at least 3 points',
+  ],
+  [
+    'with collinear vertices',
+    { outline: parsePolygon('0,0 1,0 2,0') },
+    'An outline must enclose some wood',
+  ],
+  [
+    'with a NaN coordinate',
+    { outline: parsePolygon('0,0 1,0 NaN,1') },
+    'An outline must enclose some wood',
+  ],
+  [
+    'that self-intersects',
+    { outline: parsePolygon('0,0 1,1 1,0 0,1') },
+    'An outline must not cross itself',
+  ],
   ['that is mostly bark', { barkThicknessCm: 20 }, 'Bark thickness must be between 0 and 14.9 cm'],
-  ['whose decay crosses the outline', { decayPolygons: [createCircle(0.1, [0.25, 0])] }, 'A decay area must lie inside its outline'],
+  [
+    'whose decay crosses the outline',
+    { decayPolygons: [createCircle(0.1, [0.25, 0])] },
+    'A decay area must lie inside its outline',
+  ],
   ['with an empty decay polygon', { decayPolygons: [[]] }, 'A decay area needs at least 3 points'],
 ])('rejects a section %s', (_, overrides, expectedMessage) => {
-  expect(listMessages({ crossSections: [createTestCrossSection(overrides)] })).toEqual([expectedMessage]);
+  expect(listMessages({ crossSections: [createTestCrossSection(overrides)] })).toEqual([
+    expectedMessage,
+  ]);
 });
 
 describe('a section at 1.3 m when the crown starts at 0.5 m', () => {
@@ -74,6 +106,8 @@ describe('a section at 1.3 m when the crown starts at 0.5 m', () => {
   });
 
   it('is rejected at the load centre', () => {
-    expect(listMessages({ ...overrides, heightM: 2.1 })).toEqual(['A section must be below the middle of the crown (1.3 m)']);
+    expect(listMessages({ ...overrides, heightM: 2.1 })).toEqual([
+      'A section must be below the middle of the crown (1.3 m)',
+    ]);
   });
 });

@@ -28,7 +28,10 @@ it('returnToDraft removes everything that applyComputedResult stored', () => {
 });
 
 it('finaliseAssessment records the assessor and the time', () => {
-  expect(finaliseAssessment(createTestComputedAssessment(), SIGNATURE)).toMatchObject({ state: 'final', ...SIGNATURE });
+  expect(finaliseAssessment(createTestComputedAssessment(), SIGNATURE)).toMatchObject({
+    state: 'final',
+    ...SIGNATURE,
+  });
 });
 
 it("finaliseAssessment returns a record that matches the server's schema", () => {
@@ -43,7 +46,10 @@ it('finaliseAssessment rejects a draft', () => {
 
 it('finaliseAssessment rejects a pending choice of reference velocity', () => {
   const tomogram = { isReferenceChoicePending: true } as Tomogram;
-  const assessment = { ...createTestComputedAssessment(), crossSections: [createTestCrossSection({ tomogram })] };
+  const assessment = {
+    ...createTestComputedAssessment(),
+    crossSections: [createTestCrossSection({ tomogram })],
+  };
 
   expect(() => finaliseAssessment(assessment, SIGNATURE)).toThrow('isReferenceChoicePending');
 });

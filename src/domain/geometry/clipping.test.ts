@@ -1,4 +1,10 @@
-import { intersectPolygons, isPolygonInside, offsetRegion, subtractPolygons, unitePolygons } from './clipping';
+import {
+  intersectPolygons,
+  isPolygonInside,
+  offsetRegion,
+  subtractPolygons,
+  unitePolygons,
+} from './clipping';
 import { computeSignedArea } from './polygon';
 import { createRectangle, parsePolygon } from './testing/shapes';
 

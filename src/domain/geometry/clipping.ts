@@ -9,7 +9,7 @@ import {
   union,
 } from 'clipper2-ts';
 
-import { computeSignedArea } from './polygon';
+import { orientCounterClockwise } from './polygon';
 import type { Point, Polygon, Region } from './types';
 
 /** Clipper is robust because it works on integers. One unit is a micrometre. */
@@ -42,10 +42,7 @@ function runOperation(operation: PathOperation, subject: Region, clip: Region = 
 
 /** Returns the area covered by any of `polygons`, which may wind either way. */
 export function unitePolygons(polygons: Polygon[]): Region {
-  const counterClockwisePolygons = polygons.map((polygon) =>
-    computeSignedArea(polygon) < 0 ? [...polygon].reverse() : polygon,
-  );
-  return runOperation(union, counterClockwisePolygons);
+  return runOperation(union, polygons.map(orientCounterClockwise));
 }
 
 /** Returns the pieces that two polygons have in common. */

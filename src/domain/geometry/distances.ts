@@ -3,6 +3,7 @@ import { range } from 'd3-array';
 import { clampNumber } from '@/domain/numbers';
 
 import { type Edge, listEdges } from './edges';
+import { computeBounds } from './polygon';
 import type { Bounds, Point, Polygon } from './types';
 
 const EDGES_PER_GROUP = 12;

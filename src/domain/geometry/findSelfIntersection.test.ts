@@ -22,5 +22,7 @@ it('returns null for collinear edges at any rotation', () => {
   const polygon = parsePolygon('0,0 0.1,0 0.2,0 0.3,0 0.4,0 0.4,0.4');
   const anglesDeg = Array.from({ length: 360 }, (_, index) => index);
 
-  expect(anglesDeg.filter((angleDeg) => findSelfIntersection(rotatePolygon(polygon, angleDeg)))).toEqual([]);
+  expect(
+    anglesDeg.filter((angleDeg) => findSelfIntersection(rotatePolygon(polygon, angleDeg))),
+  ).toEqual([]);
 });

@@ -1,4 +1,11 @@
-import { computeArea, computeBounds, computeCentroid, computePerimeter, computeSignedArea, removeRepeatedVertices } from './polygon';
+import {
+  computeArea,
+  computeBounds,
+  computeCentroid,
+  computePerimeter,
+  computeSignedArea,
+  removeRepeatedVertices,
+} from './polygon';
 import { parsePolygon } from './testing/shapes';
 import { getBearingVector, rotatePolygon, translatePolygon } from './transforms';
 
@@ -14,7 +21,10 @@ it('computeArea keeps its precision at map coordinates', () => {
 });
 
 it('computeCentroid keeps its precision at map coordinates', () => {
-  expect(computeCentroid(TRIANGLE_ON_MAP)).toEqual([expect.closeTo(612_345.1, 5), expect.closeTo(5_812_345.133333, 5)]);
+  expect(computeCentroid(TRIANGLE_ON_MAP)).toEqual([
+    expect.closeTo(612_345.1, 5),
+    expect.closeTo(5_812_345.133333, 5),
+  ]);
 });
 
 it('computePerimeter includes the closing edge', () => {

@@ -19,6 +19,10 @@ export function computeArea(polygon: Polygon): number {
   return Math.abs(computeSignedArea(polygon));
 }
 
+export function orientCounterClockwise(polygon: Polygon): Polygon {
+  return computeSignedArea(polygon) < 0 ? [...polygon].reverse() : polygon;
+}
+
 /** Returns the centroid of `polygon`, whose area must not be zero. */
 export function computeCentroid(polygon: Polygon): Point {
   const [x, y] = polygonCentroid(moveToOrigin(polygon));

@@ -5,13 +5,18 @@ import {
   removeSlivers,
   subtractPolygons,
   TOUCH_TOLERANCE_M,
-  unitePolygons,
 } from '@/domain/geometry/clipping';
 import { computeBoundaryDistance } from '@/domain/geometry/distances';
-import { computeArea, computeEquivalentRadius, computeSignedArea } from '@/domain/geometry/polygon';
+import {
+  computeArea,
+  computeEquivalentRadius,
+  computeSignedArea,
+  orientCounterClockwise,
+} from '@/domain/geometry/polygon';
 import type { Region } from '@/domain/geometry/types';
 import { clampNumber } from '@/domain/numbers';
 import type { SectionResult } from '@/domain/records';
+import { CM_PER_METRE } from '@/domain/units';
 
 import { computeDirectionalModuli } from './sectionModulus';
 import type { SectionGeometry } from './types';
@@ -22,15 +27,13 @@ export type SectionAnalysis = Omit<
   'id' | 'heightM' | 'bendingMomentNm' | 'safetyFactor' | 'solidSafetyFactor'
 >;
 
-const CM_PER_METRE = 100;
-
 /** A piece of wood with a smaller share of the sound area is not counted as a piece. */
 const MIN_PIECE_AREA_FRACTION = 0.01;
 
 function findWoodUnderBark({ outline, barkThicknessCm = 0 }: SectionGeometry): Region {
   return barkThicknessCm > 0
     ? offsetRegion([outline], -barkThicknessCm / CM_PER_METRE)
-    : unitePolygons([outline]);
+    : [orientCounterClockwise(outline)];
 }
 
 function findThinnestWallM(section: SectionGeometry): number | null {

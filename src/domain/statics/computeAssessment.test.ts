@@ -31,10 +31,18 @@ describe('a 20 m tree with a 10 m crown from 6 m, on a round 60 cm stem of 40 MP
 it('needs only the id, height, outline and decay of a section', () => {
   const section = { id: 'base', heightM: 1, outline: createCircle(0.3), decayPolygons: [] };
 
-  const { crossSections } = computeAssessment({ ...createTestAssessment(), crossSections: [section] });
+  const { crossSections } = computeAssessment({
+    ...createTestAssessment(),
+    crossSections: [section],
+  });
 
   expect(crossSections).toMatchObject([
-    { id: 'base', areaM2: expect.closeTo(0.2827, 3), sectionModulusM3: expect.closeTo(0.0212, 4), safetyFactor: expect.closeTo(6.71, 2) },
+    {
+      id: 'base',
+      areaM2: expect.closeTo(0.2827, 3),
+      sectionModulusM3: expect.closeTo(0.0212, 4),
+      safetyFactor: expect.closeTo(6.71, 2),
+    },
   ]);
 });
 

@@ -1,13 +1,20 @@
 import { createTestComputedAssessment } from '@/domain/assessment/testing/assessments';
 import { createTestCrossSection } from '@/testing/records';
 
-import { computeReductionEffect, findReductionAdvice, listReductionPercents } from './crownReduction';
+import {
+  computeReductionEffect,
+  findReductionAdvice,
+  listReductionPercents,
+} from './crownReduction';
 
 describe('a 10% reduction of a crown 14 m deep and 10 m wide', () => {
   const effect = computeReductionEffect(createTestComputedAssessment({ safetyFactor: 1.2 }), 0.1);
 
   it('takes 1.4 m of height and 1 m of width', () => {
-    expect(effect.reduction).toMatchObject({ heightReductionM: expect.closeTo(1.4), widthReductionM: expect.closeTo(1) });
+    expect(effect.reduction).toMatchObject({
+      heightReductionM: expect.closeTo(1.4),
+      widthReductionM: expect.closeTo(1),
+    });
   });
 
   it('takes 19% of the crown area', () => {
@@ -20,7 +27,11 @@ describe('a 10% reduction of a crown 14 m deep and 10 m wide', () => {
 });
 
 it('stops before the load centre of a small tree drops to its section', () => {
-  const assessment = createTestComputedAssessment({ heightM: 3, crownBaseM: 0, crossSections: [createTestCrossSection({ heightM: 1.3 })] });
+  const assessment = createTestComputedAssessment({
+    heightM: 3,
+    crownBaseM: 0,
+    crossSections: [createTestCrossSection({ heightM: 1.3 })],
+  });
 
   expect(Math.max(...listReductionPercents(assessment))).toBe(13);
 });

@@ -36,7 +36,10 @@ export function reduceCrown(assessment: AssessmentWithResult, fraction: number):
 }
 
 /** Applies the reduced load to the stored section moduli, so no geometry is recomputed. */
-export function computeReductionEffect(assessment: AssessmentWithResult, fraction: number): ReductionEffect {
+export function computeReductionEffect(
+  assessment: AssessmentWithResult,
+  fraction: number,
+): ReductionEffect {
   const { result, woodStrengthMPa } = assessment;
   const crown = reduceCrown(assessment, fraction);
   const sections = result.sections.map((section) => {
@@ -46,7 +49,8 @@ export function computeReductionEffect(assessment: AssessmentWithResult, fractio
       bendingMomentChange: momentNm / section.bendingMomentNm - 1,
     };
   });
-  const { safetyFactor, bendingMomentChange } = sections[minIndex(sections, (section) => section.safetyFactor)];
+  const { safetyFactor, bendingMomentChange } =
+    sections[minIndex(sections, (section) => section.safetyFactor)];
   return {
     reduction: {
       fraction,
@@ -72,7 +76,8 @@ export function listReductionPercents(assessment: AssessmentWithResult): number[
 /** Finds the smallest reduction that makes the tree stable, and says whether to suggest it. */
 export function findReductionAdvice(assessment: AssessmentWithResult): ReductionAdvice {
   if (assessment.health.priority === 'urgent') return { kind: 'urgent', reduction: null };
-  if (assessment.safetyFactor >= MIN_STABLE_SAFETY_FACTOR) return { kind: 'unnecessary', reduction: null };
+  if (assessment.safetyFactor >= MIN_STABLE_SAFETY_FACTOR)
+    return { kind: 'unnecessary', reduction: null };
   const reduction = listReductionPercents(assessment)
     .map((percent) => computeReductionEffect(assessment, percent / 100).reduction)
     .find(({ safetyFactor }) => safetyFactor >= MIN_STABLE_SAFETY_FACTOR);

@@ -41,6 +41,10 @@ function formatList(items: string[]): string {
   return items.length === 1 ? lastItem : `${items.slice(0, -1).join(', ')} and ${lastItem}`;
 }
 
+function formatKinds(kinds: Measurement['kind'][]): string {
+  return formatList(kinds.map((kind) => MEASUREMENT_NOUNS[kind]));
+}
+
 export function describeWarning(warning: ResultWarning, units: UnitFormatter): string {
   const formatHeights = (heightsM: number[]): string =>
     formatList(heightsM.map((heightM) => units.formatQuantity('length', heightM)));
@@ -52,10 +56,11 @@ export function describeWarning(warning: ResultWarning, units: UnitFormatter): s
       return `This is one stem of ${warning.stemCount}. The other stems and their union are not assessed.`;
     case 'fallbackWoodStrength':
       return `No wood strength is known for this species, so a cautious ${units.formatQuantity('strength', warning.woodStrengthMPa)} is used.`;
+    case 'sourcesDisagree':
+      return `A conflicting reading of the ${formatKinds(warning.kinds)} has not been reviewed, and is not used.`;
     case 'measurementsCarriedOver': {
-      const nouns = formatList(warning.kinds.map((kind) => MEASUREMENT_NOUNS[kind]));
       const verb = warning.kinds.length === 1 ? 'is' : 'are';
-      return `The ${nouns} ${verb} carried over from ${formatDate(warning.measuredAt)}.`;
+      return `The ${formatKinds(warning.kinds)} ${verb} carried over from ${formatDate(warning.measuredAt)}.`;
     }
     case 'outlineCarriedOver':
       return `The outline at ${formatHeights(warning.sectionHeightsM)} is carried over from ${formatDate(warning.measuredAt)}.`;

@@ -2,6 +2,7 @@ import { groups } from 'd3-array';
 
 import { formatDate } from '@/domain/dates';
 import type { Measurement, SectionResult, SectionsWarning } from '@/domain/records';
+import { CM_PER_METRE } from '@/domain/units';
 
 import type { AssessmentInput, ResultWarning, SectionInput } from './types';
 
@@ -22,7 +23,7 @@ function listHeights(sections: { heightM: number }[]): number[] {
 
 function isIrregular({ outlineAreaM2 }: SectionResult, dbhCm: number | null): boolean {
   if (!dbhCm) return false;
-  const circleAreaM2 = (Math.PI / 4) * (dbhCm / 100) ** 2;
+  const circleAreaM2 = (Math.PI / 4) * (dbhCm / CM_PER_METRE) ** 2;
   return Math.abs(outlineAreaM2 / circleAreaM2 - 1) > MAX_REGULAR_AREA_DEVIATION;
 }
 
@@ -84,6 +85,15 @@ function findStrengthWarnings({
     : [];
 }
 
+function listKinds(measurements: Measurement[]): Measurement['kind'][] {
+  return [...new Set(measurements.map(({ kind }) => kind))];
+}
+
+function findDisagreementWarnings(measurements: Measurement[]): ResultWarning[] {
+  const kinds = listKinds(measurements.filter(({ isPending }) => isPending));
+  return kinds.length === 0 ? [] : [{ code: 'sourcesDisagree', kinds }];
+}
+
 function groupByDay<Item extends { measuredAt: string }>(items: Item[]): Item[][] {
   return groups(items, ({ measuredAt }) => formatDate(measuredAt)).map(([, group]) => group);
 }
@@ -94,7 +104,7 @@ function findCarriedMeasurementWarnings(measurements: Measurement[]): ResultWarn
   );
   return groupByDay(carriedMeasurements).map((group) => ({
     code: 'measurementsCarriedOver',
-    kinds: [...new Set(group.map(({ kind }) => kind))],
+    kinds: listKinds(group),
     measuredAt: group[0].measuredAt,
   }));
 }
@@ -124,6 +134,7 @@ export function findWarnings(input: AssessmentInput, results: SectionResult[]): 
     ...findDataWarnings(input.crossSections),
     ...findStemWarnings(input.crossSections),
     ...findStrengthWarnings(input),
+    ...findDisagreementWarnings(input.measurements ?? []),
     ...findCarriedMeasurementWarnings(input.measurements ?? []),
     ...findCarriedSectionWarnings('outlineCarriedOver', input.crossSections),
     ...findCarriedSectionWarnings('decayCarriedOver', input.crossSections),

@@ -1,5 +1,6 @@
 import { computeArea, computeEquivalentRadius } from '@/domain/geometry/polygon';
 import type { Polygon } from '@/domain/geometry/types';
+import { CM_PER_METRE } from '@/domain/units';
 
 export interface Limits {
   min: number;
@@ -23,7 +24,7 @@ export type NumericField = keyof typeof INPUT_LIMITS;
 export const BREAST_HEIGHT_M = 1.3;
 
 /** Bark can take up to half of a section's mean radius. */
-const MAX_BARK_CM_PER_RADIUS_M = 50;
+const MAX_BARK_FRACTION = 0.5;
 
 /** Returns false for NaN. */
 export function isWithinLimits(value: number, { min, max }: Limits): boolean {
@@ -36,5 +37,5 @@ export function getMaxSectionHeight(crownBaseM: number): number {
 }
 
 export function getMaxBarkThicknessCm(outline: Polygon): number {
-  return computeEquivalentRadius(computeArea(outline)) * MAX_BARK_CM_PER_RADIUS_M;
+  return computeEquivalentRadius(computeArea(outline)) * CM_PER_METRE * MAX_BARK_FRACTION;
 }

@@ -4,7 +4,12 @@ import { getBearingVector } from '@/domain/geometry/transforms';
 import type { Polygon } from '@/domain/geometry/types';
 
 export function createRectangle(minX: number, minY: number, maxX: number, maxY: number): Polygon {
-  return [[minX, minY], [maxX, minY], [maxX, maxY], [minX, maxY]];
+  return [
+    [minX, minY],
+    [maxX, minY],
+    [maxX, maxY],
+    [minX, maxY],
+  ];
 }
 
 /** Parses vertices in the format of SVG's `points` attribute, such as "0,0 1,0 0,1". */
@@ -24,7 +29,11 @@ export function createArc(radius: number, startDeg: number, endDeg: number): Pol
 }
 
 /** Returns a 128-vertex outline whose radius varies by `fluteDepth`, as a share of `radius`. */
-export function createFlutedOutline(radius: number, fluteCount: number, fluteDepth: number): Polygon {
+export function createFlutedOutline(
+  radius: number,
+  fluteCount: number,
+  fluteDepth: number,
+): Polygon {
   return range(0, 2 * Math.PI, Math.PI / 64).map((angleRad) => {
     const distance = radius * (1 + fluteDepth * Math.cos(fluteCount * angleRad));
     return [distance * Math.cos(angleRad), distance * Math.sin(angleRad)];

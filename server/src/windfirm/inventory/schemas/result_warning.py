@@ -7,6 +7,10 @@ from pydantic import Field
 from windfirm.api_model import ApiModel, Timestamp
 
 SectionHeights = Annotated[list[float], Field(min_length=1, max_length=20)]
+MeasurementKinds = Annotated[
+    list[Literal["height", "crownBase", "distance", "dbh", "crownWidth"]],
+    Field(min_length=1, max_length=5),
+]
 
 
 class SectionsWarning(ApiModel):
@@ -40,11 +44,14 @@ class FallbackWoodStrengthWarning(ApiModel):
     wood_strength_mpa: float = Field(alias="woodStrengthMPa")
 
 
+class DisagreementWarning(ApiModel):
+    code: Literal["sourcesDisagree"]
+    kinds: MeasurementKinds
+
+
 class CarriedMeasurementsWarning(ApiModel):
     code: Literal["measurementsCarriedOver"]
-    kinds: list[Literal["height", "crownBase", "distance", "dbh", "crownWidth"]] = Field(
-        min_length=1, max_length=5
-    )
+    kinds: MeasurementKinds
     measured_at: Timestamp
 
 
@@ -59,6 +66,7 @@ ResultWarning = (
     | LeanWarning
     | MultipleStemsWarning
     | FallbackWoodStrengthWarning
+    | DisagreementWarning
     | CarriedMeasurementsWarning
     | CarriedSectionsWarning
 )
