@@ -15,7 +15,9 @@ def create_database(database_url: str, drop_existing: bool) -> None:
     identifier = sql.Identifier(name)
     with psycopg.connect(database_url, dbname="postgres", autocommit=True) as connection:
         if drop_existing:
-            connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(identifier))
+            connection.execute(
+                sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(identifier)
+            )
         if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(identifier))
 

@@ -21,8 +21,7 @@ export interface StreamDecoder {
   decodeChunk(bytes: Uint8Array): InstrumentReading[];
 }
 
-export type Capability =
-  'distance' | 'inclination' | 'azimuth' | 'height' | 'diameter' | 'pressure';
+export type Capability = 'distance' | 'inclination' | 'azimuth' | 'height' | 'pressure' | 'tape';
 
 /** No supported laser ranges this far, so a larger number is a filler or noise. */
 const MAX_DISTANCE_M = 5000;

@@ -14,6 +14,7 @@ export function createMeasurement(measurand: Measurand, details: MeasurementDeta
     uncertainty: null,
     method: details.source === 'scan' ? 'scan' : 'direct',
     instrumentName: null,
+    note: '',
     shots: [],
     isSelected: false,
     isCarriedOver: false,

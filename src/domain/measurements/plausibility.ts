@@ -1,4 +1,5 @@
 import type { Assessment, Measurement } from '@/domain/records';
+import { INPUT_LIMITS, isWithinLimits } from '@/domain/statics/inputLimits';
 import { METRES_PER_FOOT } from '@/domain/units';
 
 import { getMeasurand, type Measurand } from './fields';
@@ -49,6 +50,9 @@ export function findImplausibility(
   if (measurand === 'distance' || measurement.source === 'scan') return null;
 
   const { value } = measurement;
+  // A value outside the limits gets a field error instead.
+  if (!isWithinLimits(value, INPUT_LIMITS[measurand])) return null;
+
   const referenceValues = getReferenceValues(assessment, measurement);
   const matchesReference = (candidate: number): boolean =>
     referenceValues.some(

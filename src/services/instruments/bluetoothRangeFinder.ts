@@ -16,7 +16,6 @@ export class BluetoothRangeFinder implements RangeFinderSource {
     bluetoothState: 'unknown',
     instrument: null,
     connectionStatus: 'disconnected',
-    capabilities: [],
   }));
 
   private readonly readingListeners = new Set<ReadingListener>();
@@ -50,14 +49,12 @@ export class BluetoothRangeFinder implements RangeFinderSource {
   async connectInstrument(instrument: Instrument): Promise<boolean> {
     await this.instrumentLoaded;
     this.closeConnection();
-    const isConnected = await this.attemptConnection(instrument);
-    if (isConnected) await saveInstrument(instrument);
-    return isConnected;
+    return this.attemptConnection(instrument);
   }
 
   async forgetInstrument(): Promise<void> {
     this.closeConnection();
-    this.store.setState({ instrument: null, capabilities: [] });
+    this.store.setState({ instrument: null });
     await removeInstrument();
   }
 
@@ -101,8 +98,10 @@ export class BluetoothRangeFinder implements RangeFinderSource {
     );
     if (!capabilities) return false;
 
-    this.store.setState({ instrument, capabilities, connectionStatus: 'connected' });
+    const remembered = { ...instrument, capabilities };
+    this.store.setState({ instrument: remembered, connectionStatus: 'connected' });
     runOnAbort(connection.signal, () => this.store.setState({ connectionStatus: 'lost' }));
+    await saveInstrument(remembered);
     return true;
   }
 

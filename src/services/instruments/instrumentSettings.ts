@@ -3,17 +3,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { SightAxis } from '@/domain/instruments/clinometer';
 
 import { DRIVERS } from './drivers/driverTable';
-import type { Instrument } from './openConnection';
+import type { RememberedInstrument } from './rangeFinderSource';
 
 // These settings describe the phone and not the account, so they are neither per user nor synced.
 const INSTRUMENT_KEY = 'device/instrument';
 const ZERO_OFFSET_KEY_PREFIX = 'device/clinometerZero/';
 
-interface StoredInstrument extends Omit<Instrument, 'driver'> {
+interface StoredInstrument extends Omit<RememberedInstrument, 'driver'> {
   driverId: string;
 }
 
-export async function loadInstrument(): Promise<Instrument | null> {
+export async function loadInstrument(): Promise<RememberedInstrument | null> {
   const json = await AsyncStorage.getItem(INSTRUMENT_KEY);
   if (json === null) return null;
   const { driverId, ...identity }: StoredInstrument = JSON.parse(json);
@@ -21,8 +21,8 @@ export async function loadInstrument(): Promise<Instrument | null> {
   return driver ? { ...identity, driver } : null;
 }
 
-export function saveInstrument({ deviceId, advertisedName, driver }: Instrument): Promise<void> {
-  const stored: StoredInstrument = { deviceId, advertisedName, driverId: driver.id };
+export function saveInstrument({ driver, ...identity }: RememberedInstrument): Promise<void> {
+  const stored: StoredInstrument = { ...identity, driverId: driver.id };
   return AsyncStorage.setItem(INSTRUMENT_KEY, JSON.stringify(stored));
 }
 

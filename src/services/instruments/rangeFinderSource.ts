@@ -6,14 +6,16 @@ import type { Capability } from '@/domain/instruments/reading';
 import type { ReadingListener } from './drivers/instrumentDriver';
 import type { Instrument } from './openConnection';
 
+export interface RememberedInstrument extends Instrument {
+  /** What it could measure when it was last connected. */
+  capabilities: Capability[];
+}
+
 export interface RangeFinderState {
   bluetoothState: BluetoothState;
-  /** The remembered instrument. */
-  instrument: Instrument | null;
+  instrument: RememberedInstrument | null;
   /** `lost` follows a dropped link, and lasts until the instrument answers again. */
   connectionStatus: 'disconnected' | 'connected' | 'lost';
-  /** What the instrument could measure when it was last connected. */
-  capabilities: Capability[];
 }
 
 /** The app's one measuring instrument: a range finder or an altimeter. */

@@ -25,4 +25,6 @@ def compute_keyed_digest(settings: Settings, text: str) -> str:
 
 def _create_password_context(settings: Settings) -> CryptContext:
     # Plain bcrypt ignores the bytes after the 72nd.
-    return CryptContext(["bcrypt_sha256"], bcrypt_sha256__default_rounds=settings.password_hash_rounds)
+    return CryptContext(
+        ["bcrypt_sha256"], bcrypt_sha256__default_rounds=settings.password_hash_rounds
+    )

@@ -40,6 +40,7 @@ class Measurement(ApiModel):
         "scan",
     ]
     instrument_name: ShortText | None
+    note: ShortText = Field(description="What a plain distance was measured to.")
     shots: list[Shot] = Field(max_length=100)
     measured_at: Timestamp
     is_selected: bool = Field(description="Whether the assessment's field holds this value.")

@@ -1,0 +1,118 @@
+import type { InstrumentReading } from '@/domain/instruments/reading';
+import type { Measurand } from '@/domain/measurements/fields';
+
+import { checkReading } from './checkReading';
+import { createObservation, type Equipment, type InputMode } from './equipment';
+import type { Observation } from './observation';
+import type { Method } from './routines';
+import {
+  findActivePosition,
+  hasReading,
+  type Position,
+  resolveStages,
+  type Session,
+  type Stage,
+  type Step,
+} from './stages';
+
+export const WHOLE_TREE_MEASURANDS = [
+  'heightM',
+  'crownBaseM',
+  'crownWidthXM',
+  'crownWidthYM',
+] as const;
+
+/** Three steps of this many stay within the 100 shots that a measurement can store. */
+const MAX_READINGS_PER_STEP = 30;
+
+/** The measurand that starts with the method chosen for each key. */
+const METHOD_FOLLOWERS: Partial<Record<Measurand, Measurand>> = {
+  heightM: 'crownBaseM',
+  crownWidthXM: 'crownWidthYM',
+};
+
+export function createSession(measurands: readonly Measurand[]): Session {
+  return {
+    measurands,
+    chosenMethods: {},
+    observationsByKey: {},
+    focusedKey: null,
+    rejection: null,
+    acceptedCount: 0,
+  };
+}
+
+function hasOwnReadings(session: Session, measurand: Measurand): boolean {
+  return Object.keys(session.observationsByKey).some((key) => key.startsWith(`${measurand}/`));
+}
+
+export function chooseMethod(session: Session, measurand: Measurand, method: Method): Session {
+  const chosenMethods = { ...session.chosenMethods, [measurand]: method };
+  const follower = METHOD_FOLLOWERS[measurand];
+  if (follower && !hasOwnReadings(session, follower)) chosenMethods[follower] = method;
+  return { ...session, chosenMethods, focusedKey: null, rejection: null };
+}
+
+function setObservations(session: Session, step: Step, observations: Observation[]): Session {
+  return {
+    ...session,
+    observationsByKey: { ...session.observationsByKey, [step.key]: observations },
+  };
+}
+
+/**
+ * A finished single routine keeps taking readings of its last target. Edge shots do not, since
+ * the next shot could be at either edge.
+ */
+function findRepeatKey(session: Session, { stage, step }: Position): string | null {
+  const lastStep = stage.steps[stage.steps.length - 1];
+  const isFinished = stage.steps.every((other) => other.key === step.key || hasReading(other));
+  const isRepeatable = lastStep.target !== 'secondEdge' && lastStep.readingKind !== 'pressure';
+  return session.measurands.length === 1 && isFinished && isRepeatable ? lastStep.key : null;
+}
+
+export interface IncomingReading {
+  reading: InstrumentReading;
+  inputMode: InputMode;
+  takenAt: string;
+}
+
+/** Adds a reading to the active step and advances, or records why the reading was refused. */
+export function receiveReading(
+  session: Session,
+  equipment: Equipment,
+  { reading, inputMode, takenAt }: IncomingReading,
+): Session {
+  const position = findActivePosition(session, resolveStages(session, equipment));
+  if (!position) return session;
+  const { stage, step } = position;
+
+  const isFull = step.observations.length >= MAX_READINGS_PER_STEP;
+  const verdict = isFull ? 'tooManyReadings' : checkReading(reading, step.readingKind);
+  if (verdict === 'ignored') return session;
+  if (verdict !== 'accepted') return { ...session, rejection: verdict };
+
+  const observation = createObservation(reading, stage.equipment, inputMode, takenAt);
+  const started = chooseMethod(session, stage.measurand, stage.routine.method);
+  return {
+    ...setObservations(started, step, [...step.observations, observation]),
+    focusedKey: findRepeatKey(session, position),
+    acceptedCount: session.acceptedCount + 1,
+  };
+}
+
+/** Makes `step` take the next reading, in addition to those that it has. */
+export function focusStep(session: Session, step: Step): Session {
+  return { ...session, focusedKey: step.key, rejection: null };
+}
+
+export function redoStep(session: Session, step: Step): Session {
+  return focusStep(setObservations(session, step, []), step);
+}
+
+/** Exchanges the readings of a stage's last two steps, which were shot in the wrong order. */
+export function swapLastSteps(session: Session, stage: Stage): Session {
+  const [first, second] = stage.steps.slice(-2);
+  const halfSwapped = setObservations(session, first, second.observations);
+  return setObservations(halfSwapped, second, first.observations);
+}

@@ -1,0 +1,49 @@
+import { createShot, runRoutine } from '@/domain/instruments/testing/sessions';
+import { TEST_TIMESTAMP } from '@/testing/records';
+
+import { computeRepeatValues, createStageMeasurement, findDoubt } from './stageResult';
+
+const BASE = createShot(20, -1.6);
+const TOP = createShot(20, 18.4);
+const IDENTITY = { id: 'measurement-1', measuredAt: TEST_TIMESTAMP };
+
+it('stores the source, instrument, method, raw shots, time and uncertainty', () => {
+  expect(createStageMeasurement(runRoutine('heightM', 'sine', BASE, TOP), IDENTITY)).toMatchObject({
+    kind: 'height',
+    value: 20,
+    uncertainty: 0.24,
+    source: 'rangefinder',
+    method: 'sine',
+    instrumentName: 'Test laser',
+    measuredAt: TEST_TIMESTAMP,
+    shots: [
+      { target: 'base', slopeDistanceM: BASE.slopeDistanceM },
+      { target: 'top', inclinationDeg: TOP.inclinationDeg },
+    ],
+  });
+});
+
+it("tags a hypsometer's own height as an altimeter's", () => {
+  const stage = runRoutine('heightM', 'direct', { heightM: 20 });
+
+  expect(createStageMeasurement(stage, IDENTITY).source).toBe('altimeter');
+});
+
+it('computes the height that each repeated shot gives alone', () => {
+  const stage = runRoutine('heightM', 'sine', BASE, TOP, createShot(20, 17.4));
+
+  expect(computeRepeatValues(stage, stage.steps[1])).toEqual([
+    expect.closeTo(20),
+    expect.closeTo(19),
+  ]);
+});
+
+it.each([
+  [null, 'heightM', [BASE, TOP]],
+  ['belowBase', 'heightM', [TOP, BASE]],
+  ['outOfRange', 'heightM', [TOP, TOP]],
+  ['aboveTop', 'crownBaseM', [BASE, TOP]],
+  ['unconfirmedUnit', 'heightM', [BASE, { ...TOP, isUnitUnconfirmed: true }]],
+] as const)('findDoubt returns %s for %s on a tree of 15 m', (expected, measurand, shots) => {
+  expect(findDoubt(runRoutine(measurand, 'sine', ...shots), 15)).toBe(expected);
+});

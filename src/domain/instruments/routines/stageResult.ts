@@ -1,0 +1,93 @@
+import { createMeasurement } from '@/domain/measurements/createMeasurement';
+import type { Measurement, MeasurementSource, Shot } from '@/domain/records';
+import { INPUT_LIMITS, isWithinLimits } from '@/domain/statics/inputLimits';
+
+import type { Estimate } from './estimate';
+import type { Observation } from './observation';
+import type { Stage, Step } from './stages';
+
+export type FinishedStage = Stage & { estimate: Estimate };
+
+/** A reason to question a result. Only the last two leave it usable. */
+export type Doubt = 'belowBase' | 'outOfRange' | 'aboveTop' | 'unconfirmedUnit';
+
+const STORED_DECIMAL_COUNT = 2;
+
+export function isFinished(stage: Stage): stage is FinishedStage {
+  return stage.estimate !== null;
+}
+
+export function isBlocking(doubt: Doubt | null): boolean {
+  return doubt === 'belowBase' || doubt === 'outOfRange';
+}
+
+function getObservations(stage: Stage): Observation[] {
+  return stage.steps.flatMap(({ observations }) => observations);
+}
+
+/** `heightM` is the tree's total height, if it is known. */
+export function findDoubt(stage: FinishedStage, heightM: number | null): Doubt | null {
+  const { measurand, estimate } = stage;
+  if (estimate.value < 0) return 'belowBase';
+  if (measurand !== 'distance' && !isWithinLimits(estimate.value, INPUT_LIMITS[measurand])) {
+    return 'outOfRange';
+  }
+  if (measurand === 'crownBaseM' && estimate.value >= (heightM ?? Infinity)) return 'aboveTop';
+  const isUnconfirmed = getObservations(stage).some(({ reading }) => reading.isUnitUnconfirmed);
+  return isUnconfirmed ? 'unconfirmedUnit' : null;
+}
+
+/** Returns the result that each reading of `repeatedStep` gives alone. */
+export function computeRepeatValues(
+  { routine, steps }: FinishedStage,
+  repeatedStep: Step,
+): number[] {
+  return repeatedStep.observations.map((observation) => {
+    const observationsByStep = steps.map((step) =>
+      step.key === repeatedStep.key ? [observation] : step.observations,
+    );
+    return routine.computeEstimate(observationsByStep).value;
+  });
+}
+
+function createShots({ target, observations }: Step): Shot[] {
+  return observations.map(({ reading, takenAt }) => ({
+    target,
+    slopeDistanceM: reading.slopeDistanceM ?? null,
+    horizontalDistanceM: reading.horizontalDistanceM ?? null,
+    inclinationDeg: reading.inclinationDeg ?? null,
+    azimuthDeg: reading.azimuthDeg ?? null,
+    heightM: reading.heightM ?? null,
+    diameterCm: reading.diameterCm ?? null,
+    pressureHpa: reading.pressureHpa ?? null,
+    temperatureC: reading.temperatureC ?? null,
+    takenAt,
+  }));
+}
+
+/** A tangent height counts as an altimeter's unless a range finder measured its angles. */
+function getSource(stage: Stage): MeasurementSource {
+  const hasLaserAngles = stage.steps.some(
+    ({ readingKind, observations }) =>
+      readingKind === 'angle' && observations.some(({ isFromLaser }) => isFromLaser),
+  );
+  return hasLaserAngles ? 'rangefinder' : stage.routine.source;
+}
+
+export function createStageMeasurement(
+  stage: FinishedStage,
+  identity: Pick<Measurement, 'id' | 'measuredAt'>,
+): Measurement {
+  const instrumentNames = new Set(
+    getObservations(stage).map(({ instrumentName }) => instrumentName),
+  );
+  return createMeasurement(stage.measurand, {
+    ...identity,
+    value: Number(stage.estimate.value.toFixed(STORED_DECIMAL_COUNT)),
+    uncertainty: Number(stage.estimate.uncertainty.toFixed(STORED_DECIMAL_COUNT)),
+    source: getSource(stage),
+    method: stage.routine.method,
+    instrumentName: [...instrumentNames].join(', '),
+    shots: stage.steps.flatMap(createShots),
+  });
+}
