@@ -15,6 +15,8 @@ export const TILE_SIZE_PX = 256;
 const DEFAULT_REGION: MapRegion = { lat: 54.5, lon: -3.5, latSpanDeg: 10, lonSpanDeg: 12 };
 /** About 200 m from north to south. */
 const CLOSE_SPAN_DEG = 0.002;
+/** In a taller region than this, about 1 km, single trees cannot be told apart. */
+const MAX_CLOSE_SPAN_DEG = 0.01;
 /** Keeps the outermost pins clear of the map's edges and controls. */
 const FIT_MARGIN_FACTOR = 1.5;
 const MAX_LAT_SPAN_DEG = 160;
@@ -46,6 +48,10 @@ export function isInsideRegion({ lat, lon }: Coordinates, region: MapRegion): bo
     Math.abs(lat - region.lat) <= region.latSpanDeg / 2 &&
     Math.abs(lon - region.lon) <= region.lonSpanDeg / 2
   );
+}
+
+export function isCloseView(position: Coordinates, region: MapRegion): boolean {
+  return isInsideRegion(position, region) && region.latSpanDeg <= MAX_CLOSE_SPAN_DEG;
 }
 
 /** Returns the fractional Web Mercator zoom of `region` on a map that is `mapWidthPx` wide. */

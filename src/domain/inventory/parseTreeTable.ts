@@ -45,6 +45,12 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const UNSPLIT_CELL_PATTERN = /[;\t|]/;
 const HEADER_SEARCH_ROW_COUNT = 30;
 const BATCH_ROW_COUNT = 1000;
+const MAX_ABBREVIATED_LENGTH = 24;
+
+/** Shortens `cell` for quoting in a message. */
+export function abbreviateCell(cell: string): string {
+  return cell.length > MAX_ABBREVIATED_LENGTH ? `${cell.slice(0, MAX_ABBREVIATED_LENGTH)}…` : cell;
+}
 
 function isFilled(cell: string): boolean {
   return cell.trim() !== '';

@@ -1,0 +1,88 @@
+import fc from 'fast-check';
+
+import type { TreeFields } from '@/domain/inventory/createTree';
+import { formatTreesCsv } from '@/domain/inventory/formatTreesCsv';
+import { matchColumns } from '@/domain/inventory/importColumns';
+import { parseTreeTable } from '@/domain/inventory/parseTreeTable';
+import { createTestTreeSummary } from '@/domain/inventory/testing/createTestTreeSummary';
+import { SMALL_LEAVED_LIME_ID, TEST_TAXON_INDEX } from '@/domain/inventory/testing/testTaxa';
+import { runTaskSync } from '@/domain/task';
+
+import { checkImportRows } from './checkImportRows';
+
+function previewImport(text: string, existingTags: string[] = []) {
+  const table = runTaskSync(parseTreeTable(text));
+  const mapping = matchColumns(table.headers);
+  return runTaskSync(
+    checkImportRows(table, { mapping, existingTags, taxonIndex: TEST_TAXON_INDEX }),
+  );
+}
+
+describe('refused rows', () => {
+  it.each([
+    [',52,-1', 'Tag is empty. Enter a tag.'],
+    ['T-2,,-1', 'Latitude is empty. Enter degrees, such as 52.6447.'],
+    ['T-2,52,west', 'Longitude reads “west”. Enter degrees, such as -1.1339.'],
+    ['T-2,305600,458600', 'Latitude reads “305600”. Enter degrees from −90 to 90.'],
+    [`${'7'.repeat(61)},52,-1`, `Tag reads “${'7'.repeat(24)}…”. Use at most 60 characters.`],
+    ['Ch\ufffdne,52,-1', 'Tag reads “Ch\ufffdne”. Save the file as “CSV UTF-8”.'],
+    [' t-1 ,52,-1', 'Row 2 has the same tag.'],
+    ['old-1,52,-1', 'You already have a tree with this tag.'],
+    ['T-2,52,6,-1,1', 'It has more cells than there are columns. Look for a stray separator.'],
+  ])('gives the reason for %s', (row, reason) => {
+    expect(previewImport(`tag,lat,lon\nT-1,52,-1\n${row}`, ['OLD-1'])).toMatchObject({
+      acceptedTrees: [{ tag: 'T-1' }],
+      refusedRows: [{ rowNumber: 3, reason }],
+    });
+  });
+});
+
+describe('species', () => {
+  function importSpecies(commonName: string, scientificName: string) {
+    const text = `tag,lat,lon,species,latin name\nT-1,52,-1,${commonName},${scientificName}`;
+    return previewImport(text).acceptedTrees[0];
+  }
+
+  it('links a name that belongs to one taxon', () => {
+    expect(importSpecies('small leaved lime', '').taxonId).toBe(SMALL_LEAVED_LIME_ID);
+  });
+
+  it('keeps an ambiguous name as free text', () => {
+    expect(importSpecies('Sycamore', '')).toMatchObject({ speciesName: 'Sycamore', taxonId: null });
+  });
+
+  it('takes the scientific name when there is no other', () => {
+    expect(importSpecies('', 'Tilia cordata').speciesName).toBe('Tilia cordata');
+  });
+});
+
+describe('trees.csv', () => {
+  const FIELDS: TreeFields = {
+    tag: '007',
+    speciesName: 'Sycamore',
+    taxonId: 6,
+    lat: -33.868819734,
+    lon: -0.0000001,
+    siteName: 'Parc de la Tête d’Or; "north", gate',
+    notes: '=SUM(A1:A9)\nCavité à 2 m 🌳',
+  };
+
+  function exportAndImport(fields: TreeFields) {
+    const text = formatTreesCsv([createTestTreeSummary(fields)], TEST_TAXON_INDEX);
+    return previewImport(text).acceptedTrees;
+  }
+
+  it('imports back unchanged', () => {
+    expect(exportAndImport(FIELDS)).toEqual([FIELDS]);
+  });
+
+  it('imports back any mix of separators, quotes and formula signs in the notes', () => {
+    const notesArbitrary = fc
+      .string({ unit: fc.constantFrom(...`'"=+-@,;|\t\n aé`) })
+      .map((text) => text.trim());
+    const property = fc.property(notesArbitrary, (notes) => {
+      expect(exportAndImport({ ...FIELDS, notes })).toMatchObject([{ notes }]);
+    });
+    fc.assert(property, { seed: 1, numRuns: 200 });
+  });
+});
