@@ -1,0 +1,76 @@
+import { greatest } from 'd3-array';
+import type { ReactElement } from 'react';
+import Svg from 'react-native-svg';
+
+import { DiagramLabel } from '@/components/illustrations/DiagramLabel';
+import { Card } from '@/components/ui/Card';
+import { MeasuredView } from '@/components/ui/MeasuredView';
+import { getImportedDecay } from '@/domain/crossSection/decayEdits';
+import { describeSectionDecay } from '@/domain/crossSection/describeSection';
+import { fitViewport, projectPoint, type Viewport } from '@/domain/crossSection/viewport';
+import { computeArea, computeBounds, computeCentroid } from '@/domain/geometry/polygon';
+import type { CrossSection } from '@/domain/records';
+import { useTomographyFile } from '@/hooks/useTomographyFile';
+import { useUnits } from '@/hooks/useUnits';
+
+import { TomogramLegend } from './decay/TomogramLegend';
+import { NorthArrow } from './layers/NorthArrow';
+import { ScaleBar, ScaleGrid } from './layers/ScaleGrid';
+import { TomogramLayers } from './layers/TomogramLayers';
+
+const PADDING = 24;
+/** In square points. On a smaller decay area the label would hide the heat map. */
+const MIN_LABELLED_AREA = 7000;
+
+interface TomogramViewProps {
+  section: CrossSection;
+  /** Of the drawing, without the legend. */
+  height?: number;
+}
+
+function DecayLabel({
+  section,
+  viewport,
+}: {
+  section: CrossSection;
+  viewport: Viewport;
+}): ReactElement | null {
+  if (section.decayPolygons.length === 0) {
+    const text = section.tomogram ? 'No decay found' : 'Assumed solid';
+    return <DiagramLabel text={text} x={viewport.width / 2} y={viewport.height / 2} />;
+  }
+  const decay = greatest(getImportedDecay(section), computeArea);
+  if (!decay || computeArea(decay) * viewport.scale ** 2 < MIN_LABELLED_AREA) return null;
+  const [x, y] = projectPoint(computeCentroid(decay), viewport);
+  return <DiagramLabel text="Decay" x={x} y={y} />;
+}
+
+/** A read-only card of a section's decay, over its velocity heat map where it has one. */
+export function TomogramView({ section, height = 290 }: TomogramViewProps): ReactElement {
+  const units = useUnits();
+  const { data: file } = useTomographyFile(section.tomographyFileKey);
+  return (
+    <Card variant="flush">
+      <MeasuredView
+        accessible
+        role="img"
+        aria-label={describeSectionDecay(section, units)}
+        style={{ height }}
+      >
+        {(size) => {
+          const viewport = fitViewport(computeBounds(section.outline), size, PADDING);
+          return (
+            <Svg {...size}>
+              <ScaleGrid viewport={viewport} units={units} />
+              <ScaleBar viewport={viewport} units={units} />
+              <TomogramLayers section={section} file={file} viewport={viewport} />
+              <DecayLabel section={section} viewport={viewport} />
+              <NorthArrow />
+            </Svg>
+          );
+        }}
+      </MeasuredView>
+      <TomogramLegend section={section} />
+    </Card>
+  );
+}

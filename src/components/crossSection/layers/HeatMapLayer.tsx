@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { G, Path } from 'react-native-svg';
+
+import { projectPoint, unprojectPoint, type Viewport } from '@/domain/crossSection/viewport';
+import { subtractPoints } from '@/domain/geometry/points';
+import type { Point } from '@/domain/geometry/types';
+import type { Tomogram } from '@/domain/records';
+import { placePolygon } from '@/domain/tomography/placement';
+import type { TomographyFile } from '@/domain/tomography/readTomographyFile';
+import { computeVelocityBands } from '@/domain/tomography/velocityBands';
+
+import { ClippedGroup } from './ClippedGroup';
+import { createPolygonPath } from './svgPaths';
+import { createVelocityScale } from './velocityScale';
+
+const PATH_UNITS_PER_CELL = 10;
+const BASIS_POINTS: Point[] = [
+  [0, 0],
+  [1, 0],
+  [0, 1],
+];
+
+interface HeatMapLayerProps {
+  file: TomographyFile;
+  tomogram: Tomogram;
+  viewport: Viewport;
+}
+
+/** Band paths are written once in this fixed frame; zooming and aligning only change a matrix. */
+function getBandFrame({ grid }: TomographyFile): Viewport {
+  const scale = PATH_UNITS_PER_CELL / grid.cellSizeM;
+  return { centerM: [grid.originXM, grid.originYM], scale, width: 0, height: 0 };
+}
+
+function createBandTransform({ file, tomogram, viewport }: HeatMapLayerProps): string {
+  const filePoints = BASIS_POINTS.map((point) => unprojectPoint(point, getBandFrame(file)));
+  const [origin, unitX, unitY] = placePolygon(filePoints, tomogram).map((point) =>
+    projectPoint(point, viewport),
+  );
+  return `matrix(${[...subtractPoints(unitX, origin), ...subtractPoints(unitY, origin), ...origin].join(' ')})`;
+}
+
+function VelocityBands({
+  file,
+  referenceVelocityMs,
+}: {
+  file: TomographyFile;
+  referenceVelocityMs: number;
+}): ReactElement {
+  const { getColor } = createVelocityScale(referenceVelocityMs, file.statistics);
+  const frame = getBandFrame(file);
+  return (
+    <>
+      {computeVelocityBands(file.grid).map(({ velocityMs, rings }) => (
+        <Path
+          key={velocityMs}
+          d={rings.map((ring) => createPolygonPath(ring, frame)).join('')}
+          fill={getColor(velocityMs)}
+          fillRule="evenodd"
+        />
+      ))}
+    </>
+  );
+}
+
+/** Colours the area that the file's points cover, and nothing beyond it. */
+export function HeatMapLayer({ file, tomogram, viewport }: HeatMapLayerProps): ReactElement {
+  return (
+    <ClippedGroup path={createPolygonPath(placePolygon(tomogram.extent, tomogram), viewport)}>
+      <G transform={createBandTransform({ file, tomogram, viewport })}>
+        <VelocityBands file={file} referenceVelocityMs={tomogram.referenceVelocityMs} />
+      </G>
+    </ClippedGroup>
+  );
+}
