@@ -50,7 +50,10 @@ export function computeRepeatValues(
   });
 }
 
-function createShots({ target, observations }: Step): Shot[] {
+export function createShots({
+  target,
+  observations,
+}: Pick<Step, 'target' | 'observations'>): Shot[] {
   return observations.map(({ reading, takenAt }) => ({
     target,
     slopeDistanceM: reading.slopeDistanceM ?? null,
