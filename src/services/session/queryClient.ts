@@ -1,9 +1,10 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import type { Database } from '@/services/storage/database';
+import type { SyncEngine } from '@/services/sync/syncEngine';
 
 /**
- * For queries that read the store, whose keys start with the table's name. They are dropped when
+ * For queries that read the store, whose keys start with their subject. They are dropped when
  * unused, so a screen never mounts with data from before an edit.
  */
 export const STORE_QUERY_OPTIONS = { staleTime: Infinity, gcTime: 0 };
@@ -19,14 +20,25 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export function invalidateQueriesOnChange(queryClient: QueryClient, database: Database): void {
-  const createInvalidator = (table: string) => (): void =>
-    void queryClient.invalidateQueries({ queryKey: [table] });
+export function invalidateQueriesOnChange(
+  queryClient: QueryClient,
+  { trees, assessments, scans, queue, uploads, rescued, notices, cursor }: Database,
+  sync: SyncEngine,
+): void {
+  function createInvalidator(...subjects: string[]): () => void {
+    return () => {
+      for (const subject of subjects) void queryClient.invalidateQueries({ queryKey: [subject] });
+    };
+  }
 
-  database.trees.changes.subscribe(createInvalidator('trees'));
-  database.assessments.summaries.changes.subscribe(createInvalidator('trees'));
-  database.assessments.summaries.changes.subscribe(createInvalidator('assessments'));
-  database.assessments.writes.subscribe(createInvalidator('assessments'));
-  database.scans.changes.subscribe(createInvalidator('scans'));
-  database.uploads.changes.subscribe(createInvalidator('scans'));
+  trees.changes.subscribe(createInvalidator('trees', 'sync'));
+  assessments.summaries.changes.subscribe(createInvalidator('trees', 'assessments', 'sync'));
+  assessments.writes.subscribe(createInvalidator('assessments'));
+  scans.changes.subscribe(createInvalidator('scans', 'sync'));
+  uploads.changes.subscribe(createInvalidator('scans', 'sync'));
+  queue.changes.subscribe(createInvalidator('sync'));
+  rescued.changes.subscribe(createInvalidator('sync'));
+  notices.changes.subscribe(createInvalidator('sync'));
+  cursor.changes.subscribe(createInvalidator('sync'));
+  sync.state.subscribe(createInvalidator('sync'));
 }

@@ -33,7 +33,7 @@ export async function openSession(
   const files = new FileStore(environment.files, api, user.id);
   const sync = new SyncEngine(environment, { database, files, api }, token);
   const queryClient = createQueryClient();
-  invalidateQueriesOnChange(queryClient, database);
+  invalidateQueriesOnChange(queryClient, database, sync);
   await startFileCleanup(database, files);
   return { userId: user.id, store, files, api, sync, draft: new DraftStore(store), queryClient };
 }

@@ -10,6 +10,7 @@ import type { ConflictNotice, RescuedAssessment, Tombstone, Upload } from './typ
 
 const FORMAT_VERSION = 1;
 export const ROOT_KEY_PREFIX = `windfirm:v${FORMAT_VERSION}:`;
+export const CURSOR_ID = 'since';
 
 /** One user's data on this device. An operation that spans collections holds `mutex`. */
 export interface Database {
@@ -50,7 +51,7 @@ export async function loadDatabase(
     uploads: define<Upload>('uploads', (upload) => upload.fileKey),
     rescued: define<RescuedAssessment>('rescued', (rescued) => rescued.assessment.id),
     notices: define<ConflictNotice>('notices', (notice) => notice.recordId),
-    cursor: define<string>('cursor', () => 'since'),
+    cursor: define<string>('cursor', () => CURSOR_ID),
   };
 
   const storageKeys = await storage.getAllKeys();

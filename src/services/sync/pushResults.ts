@@ -36,7 +36,7 @@ function findConflict({ item, result }: PushExchange): ConflictNotice | null {
   return null;
 }
 
-async function findNewUploads(
+async function findUploads(
   database: Database,
   files: FileStore,
   exchanges: readonly PushExchange[],
@@ -44,8 +44,9 @@ async function findNewUploads(
   const uploads: Upload[] = [];
   for (const { item, result } of exchanges) {
     for (const fileKey of result.missingFileKeys) {
-      if (database.uploads.has(fileKey) || !(await files.hasLocalFile(fileKey))) continue;
-      uploads.push({ fileKey, treeId: findTreeId(database, item), failedAttemptCount: 0 });
+      if (!(await files.hasLocalFile(fileKey))) continue;
+      const failedAttemptCount = database.uploads.get(fileKey)?.failedAttemptCount ?? 0;
+      uploads.push({ fileKey, treeId: findTreeId(database, item), failedAttemptCount });
     }
   }
   return uploads;
@@ -60,7 +61,7 @@ export async function storePushResults(
   files: FileStore,
   exchanges: readonly PushExchange[],
 ): Promise<void> {
-  await database.uploads.write(await findNewUploads(database, files, exchanges));
+  await database.uploads.write(await findUploads(database, files, exchanges));
   await database.notices.write(exchanges.flatMap((exchange) => findConflict(exchange) ?? []));
 
   const results = exchanges

@@ -5,6 +5,7 @@ import { ApiError, getSessionEndReason, type SessionEndReason } from '@/services
 import { Emitter } from '@/services/emitter';
 import type { Environment } from '@/services/environment';
 import { Mutex } from '@/services/mutex';
+import { countUnreadableRecords, CURSOR_ID } from '@/services/storage/database';
 
 import { computeBackoffDelayMs } from './backoff';
 import { connectLiveUpdates } from './liveUpdates';
@@ -49,7 +50,7 @@ export class SyncEngine {
   private abortController = new AbortController();
   private failureCount = 0;
   private timer: { id: ReturnType<typeof setTimeout>; dueTimeMs: number } | null = null;
-  private unsubscribers: (() => void)[] = [];
+  private stopWatchingOnline: (() => void) | null = null;
   /** Set while the engine is started and the device is online. */
   private disconnectLiveUpdates: (() => void) | null = null;
 
@@ -61,22 +62,20 @@ export class SyncEngine {
     this.uploader = new Uploader(context, environment.getTimeMs, (delayMs) =>
       this.requestSync(delayMs),
     );
+    context.database.queue.edits.subscribe(() => this.handleEdit());
   }
 
   start(): void {
-    this.unsubscribers = [
-      this.context.database.queue.edits.subscribe(() => this.requestSync(EDIT_DELAY_MS)),
-      this.environment.connectivity.watchOnline((isOnline) => {
-        this.state.setState({ isOnline });
-        if (isOnline) this.connect();
-        else this.disconnect();
-      }),
-    ];
+    this.stopWatchingOnline = this.environment.connectivity.watchOnline((isOnline) => {
+      this.state.setState({ isOnline });
+      if (isOnline) this.connect();
+      else this.disconnect();
+    });
   }
 
   /** Aborts the requests in flight and resolves once the engine writes nothing more. */
   async stop(): Promise<void> {
-    for (const unsubscribe of this.unsubscribers) unsubscribe();
+    this.stopWatchingOnline?.();
     this.disconnect();
     await this.mutex.waitUntilIdle();
     await this.uploader.waitUntilIdle();
@@ -107,6 +106,16 @@ export class SyncEngine {
     await this.uploader.uploadDueFiles(signal).catch((error) => this.reportFailure(error));
   }
 
+  /** Syncs now, tries failed uploads again, and pulls everything if a stored record is damaged. */
+  async retryAll(): Promise<void> {
+    const { database } = this.context;
+    if (countUnreadableRecords(database) > 0) {
+      await this.mutex.runExclusive(() => database.cursor.remove([CURSOR_ID]));
+    }
+    await this.uploader.resetAttempts();
+    await this.synchronise();
+  }
+
   /** Returns whether the push and the pull succeeded. */
   private async exchangeRecords(signal: AbortSignal): Promise<boolean> {
     try {
@@ -121,6 +130,15 @@ export class SyncEngine {
     this.state.setState({ failure: null, lastSyncedAt });
     this.requestSync(POLL_INTERVAL_MS);
     return true;
+  }
+
+  /** An edit may be the fix for a refusal, so the record counts as waiting again. */
+  private handleEdit(): void {
+    const { queue } = this.context.database;
+    this.state.setState(({ refusedRecords }) => ({
+      refusedRecords: refusedRecords.filter(({ recordId }) => queue.isUnchangedSinceSent(recordId)),
+    }));
+    this.requestSync(EDIT_DELAY_MS);
   }
 
   private reportFailure(error: unknown): void {

@@ -16,7 +16,7 @@ export interface ActiveUpload {
   progress: number;
 }
 
-const MAX_RETRY_COUNT = 5;
+export const MAX_RETRY_COUNT = 5;
 
 export function hasUploadFailed(upload: Upload): boolean {
   return upload.failedAttemptCount > MAX_RETRY_COUNT;
@@ -49,7 +49,7 @@ export class Uploader {
         if (hasUploadFailed(upload)) continue;
         const delayMs = (this.retryTimesMs.get(upload.fileKey) ?? 0) - this.getTimeMs();
         if (delayMs > 0) this.requestSync(delayMs);
-        else await this.attemptUpload(upload.fileKey, signal);
+        else await this.attemptUpload(upload, signal);
       }
     });
   }
@@ -67,33 +67,37 @@ export class Uploader {
     return this.mutex.waitUntilIdle();
   }
 
-  private async attemptUpload(fileKey: string, signal: AbortSignal): Promise<void> {
+  private async attemptUpload(upload: Upload, signal: AbortSignal): Promise<void> {
+    const { fileKey } = upload;
+    const { database, files } = this.context;
+    const onProgress = (progress: number): void => this.reportProgress({ fileKey, progress });
     this.activeUpload.setState({ fileKey, progress: 0 }, true);
     try {
-      await this.sendFile(fileKey, signal);
-      await this.context.database.uploads.remove([fileKey]);
+      await files.uploadFile(fileKey, { signal, onProgress });
+      await database.uploads.remove([fileKey]);
       // The server has changed the scan's `uploadState` or `job`.
       this.requestSync(0);
     } catch (error) {
       if (getSessionEndReason(error)) throw error;
-      if (!signal.aborted) await this.recordFailedAttempt(fileKey);
+      if (hasErrorCode(error, 'notFound')) await this.dropUnreferenced(upload);
+      else if (!signal.aborted) await this.recordFailedAttempt(fileKey);
     } finally {
       this.activeUpload.setState(null, true);
     }
   }
 
-  private async sendFile(fileKey: string, signal: AbortSignal): Promise<void> {
-    // A progress event can arrive after its upload has ended.
-    const onProgress = (progress: number): void => {
-      if (this.activeUpload.getState()?.fileKey !== fileKey) return;
-      this.activeUpload.setState({ fileKey, progress }, true);
-    };
-    try {
-      await this.context.files.uploadFile(fileKey, { signal, onProgress });
-    } catch (error) {
-      // No record on the server names the file now. A push that names it again queues it again.
-      if (!hasErrorCode(error, 'notFound')) throw error;
-    }
+  /** A progress event can arrive after its upload has ended. */
+  private reportProgress(upload: ActiveUpload): void {
+    const isActive = this.activeUpload.getState()?.fileKey === upload.fileKey;
+    if (isActive) this.activeUpload.setState(upload, true);
+  }
+
+  /** Drops a file that no record on the server names, unless a push has requested it since. */
+  private dropUnreferenced(upload: Upload): Promise<void> {
+    const { mutex, uploads } = this.context.database;
+    return mutex.runExclusive(async () => {
+      if (uploads.get(upload.fileKey) === upload) await uploads.remove([upload.fileKey]);
+    });
   }
 
   private recordFailedAttempt(fileKey: string): Promise<void> {
