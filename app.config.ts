@@ -6,6 +6,10 @@ import { version } from './package.json';
 const APPLICATION_ID = 'app.windfirm';
 const BRAND_COLOR = '#0F4A2F';
 const ASYNC_STORAGE_LIMIT_MB = 2048;
+const CAMERA_PERMISSIONS = {
+  cameraPermission: 'Windfirm uses the camera to sight, scan and photograph trees.',
+  microphonePermission: false,
+};
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const androidMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
@@ -41,6 +45,8 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     // A backup would copy the session token out of AsyncStorage.
     allowBackup: false,
+    // expo-sensors declares this for its pedometer.
+    blockedPermissions: ['android.permission.ACTIVITY_RECOGNITION'],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
@@ -58,6 +64,32 @@ const config: ExpoConfig = {
           'Windfirm uses your location to record where a tree stands and to show the trees near you.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    [
+      'react-native-ble-manager',
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission:
+          'Windfirm uses Bluetooth to receive readings from your range finder or altimeter.',
+      },
+    ],
+    [
+      'expo-sensors',
+      {
+        motionPermission:
+          'Windfirm reads the tilt and air pressure sensors to measure tree height.',
+      },
+    ],
+    [
+      'expo-camera',
+      { ...CAMERA_PERMISSIONS, recordAudioAndroid: false, barcodeScannerEnabled: false },
+    ],
+    [
+      'expo-image-picker',
+      {
+        ...CAMERA_PERMISSIONS,
+        photosPermission: 'Windfirm adds the photos that you choose to an assessment.',
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsApiKey }],

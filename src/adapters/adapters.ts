@@ -1,10 +1,30 @@
+import type { BarometerAdapter } from './barometer/barometerAdapter';
+import type { BluetoothAdapter } from './bluetooth/bluetoothAdapter';
+import type { CameraAdapter } from './camera/cameraAdapter';
+import type { ConnectivityAdapter } from './connectivity/connectivityAdapter';
+import type { DatePickerAdapter } from './datePicker/datePickerAdapter';
 import type { DeviceSettingsAdapter } from './deviceSettings/deviceSettingsAdapter';
 import type { DocumentPickerAdapter } from './documentPicker/documentPickerAdapter';
+import type { FilesAdapter } from './files/filesAdapter';
 import type { HapticsAdapter } from './haptics/hapticsAdapter';
+import type { LocationAdapter } from './location/locationAdapter';
+import type { MapAdapter } from './map/mapAdapter';
+import type { MotionAdapter } from './motion/motionAdapter';
+import type { PhotoPickerAdapter } from './photoPicker/photoPickerAdapter';
 
 /** Every capability that needs a phone. The entry point passes the implementations. */
 export interface Adapters {
+  barometer: BarometerAdapter;
+  bluetooth: BluetoothAdapter;
+  camera: CameraAdapter;
+  connectivity: ConnectivityAdapter;
+  datePicker: DatePickerAdapter;
   deviceSettings: DeviceSettingsAdapter;
   documentPicker: DocumentPickerAdapter;
+  files: FilesAdapter;
   haptics: HapticsAdapter;
+  location: LocationAdapter;
+  map: MapAdapter;
+  motion: MotionAdapter;
+  photoPicker: PhotoPickerAdapter;
 }

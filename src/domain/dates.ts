@@ -14,3 +14,8 @@ export function formatMonth(isoDate: string): string {
 export function formatDateTime(isoTimestamp: string): string {
   return dayjs(isoTimestamp).format('D MMM YYYY, HH:mm');
 }
+
+/** Returns the ISO 8601 calendar date of `date` in local time. */
+export function formatCalendarDate(date: Date): string {
+  return dayjs(date).format('YYYY-MM-DD');
+}

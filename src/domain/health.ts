@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { formatCalendarDate } from './dates';
 import { formatCount } from './numbers';
 import type { Health, Priority } from './records';
 
@@ -67,11 +68,6 @@ export function summariseHealth(health: Health): string | null {
     health.nextInspectionOn && 'Next inspection set',
   ];
   return parts.filter(Boolean).join(' · ') || null;
-}
-
-/** Returns the ISO 8601 calendar date of `date` in local time. */
-export function formatCalendarDate(date: Date): string {
-  return dayjs(date).format('YYYY-MM-DD');
 }
 
 export function computeInspectionDate(startDate: Date, intervalMonths: number): string {

@@ -1,5 +1,11 @@
 import type { Adapters } from '@/adapters/adapters';
 import type { PickedDocument } from '@/adapters/documentPicker/documentPickerAdapter';
+import type { PhotoPickResult } from '@/adapters/photoPicker/photoPickerAdapter';
+import { createSimulatedConnectivity } from '@dev/standIns/connectivity/simulatedConnectivity';
+import { createFieldSimulator } from '@dev/standIns/field/fieldSimulator';
+import { createMemoryFiles } from '@dev/standIns/files/memoryFiles';
+import { createSimulatedLocation } from '@dev/standIns/location/simulatedLocation';
+import { drawnMap } from '@dev/standIns/map/drawnMap';
 
 export function createTestDocument(name: string, content: string | Uint8Array): PickedDocument {
   const buffer = Buffer.from(content);
@@ -12,10 +18,20 @@ export function createTestDocument(name: string, content: string | Uint8Array): 
 }
 
 export function createTestAdapters() {
+  const connectivity = createSimulatedConnectivity();
   return {
+    ...createFieldSimulator().adapters,
+    connectivity,
+    datePicker: { DatePicker: () => null },
     deviceSettings: { openSettings: jest.fn(async () => {}) },
     documentPicker: { pickDocument: jest.fn(async (): Promise<PickedDocument | null> => null) },
+    files: createMemoryFiles(connectivity),
     haptics: { playTick: jest.fn(), playSuccess: jest.fn() },
+    location: createSimulatedLocation(),
+    map: drawnMap,
+    photoPicker: {
+      pickPhoto: jest.fn(async (): Promise<PhotoPickResult> => ({ outcome: 'cancelled' })),
+    },
   } satisfies Adapters;
 }
 
