@@ -1,6 +1,5 @@
-import { sort } from 'd3-array';
-
 import type { Assessment } from '@/domain/records';
+import { compareBySequence } from '@/domain/treeSummary';
 
 import { hasResult, type AssessmentWithResult } from './hasResult';
 
@@ -11,7 +10,7 @@ export const ASSESSMENT_STATE_LABELS: Record<Assessment['state'], string> = {
 };
 
 export function sortBySequence(assessments: Assessment[]): Assessment[] {
-  return sort(assessments, ({ sequence }) => sequence);
+  return [...assessments].sort(compareBySequence);
 }
 
 /** Returns the final assessments, oldest first. */

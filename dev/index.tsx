@@ -1,0 +1,58 @@
+/** The browser entry: the whole app, with stand-ins for everything that needs a phone. */
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+
+import type { Adapters } from '@/adapters/adapters';
+import { createApp } from '@/App';
+import { parseApiUrl } from '@/services/api/parseApiUrl';
+
+import { useDevSettings } from './devSettings';
+import { DevPanel } from './panel/DevPanel';
+import { InstrumentSections } from './panel/InstrumentSections';
+import { PhoneSection } from './panel/PhoneSection';
+import { browserDatePicker } from './standIns/browserDatePicker';
+import { browserDocumentPicker } from './standIns/browserDocumentPicker';
+import { createBrowserPhotoPicker } from './standIns/browserPhotoPicker';
+import { createSimulatedConnectivity } from './standIns/connectivity/simulatedConnectivity';
+import { createFieldSimulator } from './standIns/field/fieldSimulator';
+import { createBrowserFiles } from './standIns/files/browserFiles';
+import { createSimulatedLocation } from './standIns/location/simulatedLocation';
+import { drawnMap } from './standIns/map/drawnMap';
+
+const initialSettings = useDevSettings.getState();
+const simulator = createFieldSimulator();
+
+const connectivity = createSimulatedConnectivity();
+connectivity.setOnline(!initialSettings.isOffline);
+useDevSettings.subscribe(({ isOffline }) => connectivity.setOnline(!isOffline));
+
+const adapters: Adapters = {
+  ...simulator.adapters,
+  connectivity,
+  datePicker: browserDatePicker,
+  deviceSettings: {
+    openSettings: async () => window.alert('A phone opens its settings here. Use the Dev panel.'),
+  },
+  documentPicker: browserDocumentPicker,
+  files: createBrowserFiles(connectivity),
+  haptics: { playTick: () => {}, playSuccess: () => {} },
+  location: createSimulatedLocation(() => useDevSettings.getState().locationProblem),
+  map: initialSettings.isMapsKeyMissing ? { MapView: null } : drawnMap,
+  photoPicker: createBrowserPhotoPicker(() => simulator.conditions.getState().isCameraDenied),
+};
+const apiUrl = initialSettings.apiUrl ?? process.env.EXPO_PUBLIC_API_URL;
+const App = createApp(adapters, parseApiUrl(apiUrl, { isRelease: false }));
+
+function DevRoot(): ReactElement {
+  return (
+    <>
+      <App />
+      <DevPanel>
+        <PhoneSection />
+        <InstrumentSections simulator={simulator} />
+      </DevPanel>
+    </>
+  );
+}
+
+registerRootComponent(DevRoot);

@@ -1,0 +1,20 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { Credentials } from '@/domain/records';
+
+import { getButton, getField } from './controls';
+
+export async function enterCredentials(page: Page, { email, password }: Credentials) {
+  await getField(page, 'E-mail').fill(email);
+  await getField(page, 'Password').fill(password);
+}
+
+export async function submitSignIn(page: Page, credentials: Credentials) {
+  await enterCredentials(page, credentials);
+  await getButton(page, 'Sign in').click();
+}
+
+export async function signIn(page: Page, credentials: Credentials) {
+  await submitSignIn(page, credentials);
+  await expect(page.getByRole('tab', { name: 'Settings' })).toBeVisible();
+}

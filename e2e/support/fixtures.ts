@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+
+import { test as base, expect, type Page } from '@playwright/test';
+
+import type { AuthSession, Credentials } from '@/domain/records';
+import { DEV_SETTINGS_KEY, type DevSettings } from '@dev/devSettings';
+
+import { getServices } from './services';
+
+export { expect };
+
+export type Account = Credentials & AuthSession;
+
+interface Fixtures {
+  /** The simulated phone's initial conditions. Set them with `test.use`. */
+  devSettings: Partial<DevSettings>;
+  /** A new account on the server. No device is signed in to it yet. */
+  account: Account;
+  /** Another device, with its own storage. */
+  secondPage: Page;
+}
+
+export function createCredentials(): Credentials {
+  return { email: `robin-${randomUUID().slice(0, 8)}@example.com`, password: 'quercus-robur' };
+}
+
+/** Opens the app in `page`, runs the test, and fails it on any uncaught exception. */
+async function runDevice(
+  page: Page,
+  devSettings: Partial<DevSettings>,
+  runTest: (page: Page) => Promise<void>,
+) {
+  const { appUrl, apiUrl } = getServices();
+  const uncaughtErrors: Error[] = [];
+  page.on('pageerror', (error) => uncaughtErrors.push(error));
+  await page.addInitScript(
+    ([key, value]) => localStorage.setItem(key, localStorage.getItem(key) ?? value),
+    [DEV_SETTINGS_KEY, JSON.stringify({ state: { apiUrl, ...devSettings }, version: 0 })],
+  );
+  await emulateSafeArea(page);
+  await page.goto(appUrl);
+  await runTest(page);
+  expect(uncaughtErrors).toEqual([]);
+}
+
+/** Gives a tall viewport a notch and a home indicator, and a short one a status bar. */
+async function emulateSafeArea(page: Page) {
+  const hasNotch = (page.viewportSize()?.height ?? 0) > 800;
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: hasNotch ? { top: 47, bottom: 34 } : { top: 24 },
+  });
+}
+
+export const test = base.extend<Fixtures>({
+  devSettings: [{}, { option: true }],
+
+  page: ({ page, devSettings }, runTest) => runDevice(page, devSettings, runTest),
+
+  secondPage: async ({ browser }, runTest) => {
+    const page = await browser.newPage();
+    await runDevice(page, {}, runTest);
+    await page.close();
+  },
+
+  account: async ({ request }, runTest) => {
+    const credentials = createCredentials();
+    const response = await request.post(`${getServices().apiUrl}/auth/register`, {
+      data: { ...credentials, displayName: 'Robin Ash' },
+      failOnStatusCode: true,
+    });
+    await runTest({ ...credentials, ...(await response.json()) });
+  },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { HeaderPanel } from '@/components/ui/HeaderPanel';
+import { colors, radii } from '@/constants/theme';
+import { WIZARD_STEPS, type WizardProgress } from '@/domain/assessment/wizardProgress';
+import { formatCount } from '@/domain/numbers';
+import type { SaveState } from '@/services/session/draftStore';
+
+import { SAVE_STATE_LABELS } from './stepAppearance';
+
+function describeProgress({ problems, steps }: WizardProgress): string {
+  if (problems.length === 0) {
+    return steps.Result.state === 'done' ? 'Ready to finalise' : 'Ready to compute';
+  }
+  const areAllMissing = problems.every(({ code }) => code === 'missing');
+  return `${formatCount(problems.length, 'input')} ${areAllMissing ? 'missing' : 'to check'}`;
+}
+
+interface WizardOverviewProps {
+  progress: WizardProgress;
+  saveState: SaveState;
+}
+
+export function WizardOverview({ progress, saveState }: WizardOverviewProps): ReactElement {
+  return (
+    <HeaderPanel>
+      <View style={styles.titleRow}>
+        <AppText variant="bodyStrong" color={colors.textOnPrimary}>
+          {describeProgress(progress)}
+        </AppText>
+        <AppText variant="caption" color={colors.textMutedOnPrimary}>
+          {SAVE_STATE_LABELS[saveState]}
+        </AppText>
+      </View>
+      <View style={styles.bars}>
+        {WIZARD_STEPS.map((step) => (
+          <View
+            key={step}
+            style={[styles.bar, progress.steps[step].state === 'done' && styles.doneBar]}
+          />
+        ))}
+      </View>
+      <AppText variant="caption" color={colors.textMutedOnPrimary}>
+        Take the steps in any order.
+      </AppText>
+    </HeaderPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  bars: { flexDirection: 'row', gap: 3 },
+  bar: { flex: 1, height: 8, backgroundColor: colors.highlightOnDark, borderRadius: radii.pill },
+  doneBar: { backgroundColor: colors.accent },
+});

@@ -1,0 +1,50 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createStaticNavigation } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { AssessmentWizardScreen } from '@/screens/assessment/AssessmentWizardScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { TreeDetailScreen } from '@/screens/trees/TreeDetailScreen';
+
+import { inventoryScreens, inventoryTabs } from './inventoryScreens';
+import { measurementScreens } from './measurementScreens';
+import { resultScreens } from './resultScreens';
+import { scanScreens } from './scanScreens';
+import { sectionScreens } from './sectionScreens';
+import { STACK_SCREEN_OPTIONS } from './stackOptions';
+import { syncScreens } from './syncScreens';
+import { TabBar } from './TabBar';
+import { viewerScreens } from './viewerScreens';
+
+const Tabs = createBottomTabNavigator({
+  tabBar: (props) => <TabBar {...props} />,
+  screenOptions: { headerShown: false },
+  screens: { ...inventoryTabs, Settings: SettingsScreen },
+});
+
+const MainStack = createNativeStackNavigator({
+  layout: ({ children }) => <BottomSheetModalProvider>{children}</BottomSheetModalProvider>,
+  screenOptions: STACK_SCREEN_OPTIONS,
+  screens: {
+    Tabs,
+    TreeDetail: TreeDetailScreen,
+    AssessmentWizard: AssessmentWizardScreen,
+    ...inventoryScreens,
+    ...scanScreens,
+    ...measurementScreens,
+    ...sectionScreens,
+    ...resultScreens,
+    ...viewerScreens,
+    ...syncScreens,
+  },
+});
+
+export const MainNavigation = createStaticNavigation(MainStack);
+
+type MainStackType = typeof MainStack;
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation
+  interface RootNavigator extends MainStackType {}
+}

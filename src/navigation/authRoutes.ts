@@ -1,0 +1,14 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** `email` is what the user has typed on the Sign in screen. */
+export type AuthParamList = {
+  SignIn: undefined;
+  Register: { email: string };
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
+};
+
+export type AuthScreenProps<Route extends keyof AuthParamList> = NativeStackScreenProps<
+  AuthParamList,
+  Route
+>;

@@ -1,0 +1,3 @@
+export const inventoryTabs = {};
+
+export const inventoryScreens = {};

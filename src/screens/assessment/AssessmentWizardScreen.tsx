@@ -1,0 +1,93 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { DraftNotices } from '@/components/wizard/DraftNotices';
+import { STEP_APPEARANCES } from '@/components/wizard/stepAppearance';
+import { StepCard } from '@/components/wizard/StepCard';
+import { WizardOverview } from '@/components/wizard/WizardOverview';
+import { spacing } from '@/constants/theme';
+import { WIZARD_STEPS } from '@/domain/assessment/wizardProgress';
+import { useDiscardDraft } from '@/hooks/useDiscardDraft';
+import { useDraft } from '@/hooks/useDraft';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useTree } from '@/hooks/useTree';
+import { useWizardProgress } from '@/hooks/useWizardProgress';
+
+export function AssessmentWizardScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { assessment, saveState } = useDraft();
+  const { data: tree } = useTree(assessment.treeId);
+  const progress = useWizardProgress();
+  const discarding = useDiscardDraft();
+  const { requestConfirmation, showToast } = useFeedback();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Discard this draft?',
+      message: 'Everything entered in it will be deleted. Earlier assessments are kept.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    discarding.mutate(assessment.id, {
+      onSuccess: () => navigation.goBack(),
+      onError: () => showToast('The draft could not be discarded', 'error'),
+    });
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          variant="rounded"
+          title={`Assessment ${assessment.sequence}`}
+          subtitle={tree?.tag}
+          action={{ icon: 'dots-horizontal', label: 'More', onPress: () => setIsMenuOpen(true) }}
+        >
+          <WizardOverview progress={progress} saveState={saveState} />
+        </ScreenHeader>
+      }
+      footer={
+        <Button
+          label={`Continue with ${STEP_APPEARANCES[progress.nextStep].title}`}
+          onPress={() => navigation.dispatch(CommonActions.navigate(progress.nextStep))}
+        />
+      }
+    >
+      <DraftNotices />
+      <View style={styles.grid}>
+        {WIZARD_STEPS.map((step) => (
+          <StepCard
+            key={step}
+            step={step}
+            progress={progress.steps[step]}
+            onPress={() => navigation.dispatch(CommonActions.navigate(step))}
+          />
+        ))}
+      </View>
+      <ActionSheet
+        title={`Assessment ${assessment.sequence}`}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        actions={[
+          {
+            title: 'Discard draft',
+            icon: 'trash-can-outline',
+            isDestructive: true,
+            onPress: confirmDiscard,
+          },
+        ]}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.betweenCards },
+});
