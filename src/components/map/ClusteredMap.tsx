@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ComponentType, type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { MapViewProps } from '@/adapters/map/mapAdapter';
+import type { Coordinates } from '@/domain/inventory/coordinates';
+import {
+  findExpansionRegion,
+  getMapContent,
+  listClusterTrees,
+  type TreeCluster,
+} from '@/domain/inventory/treeClusters';
+import type { TreeSummary } from '@/domain/treeSummary';
+import { useAdapters } from '@/hooks/useAdapters';
+import { useClusterIndex } from '@/hooks/useClusterIndex';
+import type { MapRegionControl } from '@/hooks/useMapRegion';
+
+import { ClusterSheet } from './ClusterSheet';
+import { createClusterMarker, createTreeMarker } from './treeMarkers';
+
+interface ClusteredMapProps extends Pick<MapViewProps, 'isSatellite' | 'showsUserLocation'> {
+  MapView: ComponentType<MapViewProps>;
+  trees: readonly TreeSummary[];
+  regionControl: MapRegionControl;
+}
+
+/** Pins and clusters of `trees`. A pin opens its tree, and a long press adds one. */
+export function ClusteredMap({
+  MapView,
+  trees,
+  regionControl: { region, showRegion, regionProps },
+  ...mapProps
+}: ClusteredMapProps): ReactElement {
+  const navigation = useNavigation();
+  const { haptics } = useAdapters();
+  const { width: widthPx } = useWindowDimensions();
+  const clusterIndex = useClusterIndex(trees);
+  const [listedTrees, setListedTrees] = useState<TreeSummary[]>([]);
+  const content = getMapContent(clusterIndex, { region, widthPx });
+
+  function openTree(tree: TreeSummary): void {
+    setListedTrees([]);
+    navigation.navigate('TreeDetail', { treeId: tree.id });
+  }
+
+  function openCluster(cluster: TreeCluster): void {
+    const expansionRegion = findExpansionRegion(clusterIndex, cluster, { region, widthPx });
+    if (expansionRegion) showRegion(expansionRegion);
+    else setListedTrees(listClusterTrees(clusterIndex, cluster));
+  }
+
+  function addTreeAt(position: Coordinates): void {
+    haptics.playTick();
+    navigation.navigate('TreeForm', { position });
+  }
+
+  const markers = [
+    ...content.clusters.map((cluster) => createClusterMarker(cluster, () => openCluster(cluster))),
+    ...content.trees.map((tree) => createTreeMarker(tree, () => openTree(tree))),
+  ];
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <MapView {...regionProps} {...mapProps} markers={markers} onLongPress={addTreeAt} />
+      <ClusterSheet trees={listedTrees} onSelect={openTree} onClose={() => setListedTrees([])} />
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { StatCard } from '@/components/ui/StatCard';
+import { formatCoordinate } from '@/domain/inventory/coordinates';
+import type { TreeFields } from '@/domain/inventory/createTree';
+import { formatTreeTitle } from '@/domain/inventory/describeTree';
+import { abbreviateCell } from '@/domain/inventory/parseTreeTable';
+import { formatNumber } from '@/domain/numbers';
+import type { ImportPreview, RefusedRow } from '@/services/trees/checkImportRows';
+
+import { RowGroup } from './RowGroup';
+
+function renderAcceptedTree(tree: TreeFields): ReactElement {
+  const positionText = `${formatCoordinate(tree.lat)}, ${formatCoordinate(tree.lon)}`;
+  const subtitle = [tree.siteName, positionText].filter(Boolean).join(' · ');
+  return <ListRow key={tree.tag} icon="tree" title={formatTreeTitle(tree)} subtitle={subtitle} />;
+}
+
+function renderRefusedRow({ rowNumber, tag, reason }: RefusedRow): ReactElement {
+  const title = [`Row ${rowNumber}`, abbreviateCell(tag)].filter(Boolean).join(' · ');
+  return <ListRow key={rowNumber} icon="close" tone="critical" title={title} subtitle={reason} />;
+}
+
+export function PreviewRows({ acceptedTrees, refusedRows }: ImportPreview): ReactElement {
+  return (
+    <>
+      <StatCard
+        stats={[
+          { label: 'Rows', value: formatNumber(acceptedTrees.length + refusedRows.length) },
+          { label: 'Ready', value: formatNumber(acceptedTrees.length) },
+          { label: 'Refused', value: formatNumber(refusedRows.length) },
+        ]}
+      />
+      <RowGroup title="Ready to import" rows={acceptedTrees} renderRow={renderAcceptedTree} />
+      <RowGroup title="Refused rows" rows={refusedRows} renderRow={renderRefusedRow} />
+    </>
+  );
+}

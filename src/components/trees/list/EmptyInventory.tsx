@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { TreeFigure } from '@/components/illustrations/TreeFigure';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { TextButton } from '@/components/ui/TextButton';
+import { colors } from '@/constants/theme';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+const GROUND_Y = 186;
+
+function GroveIllustration(): ReactElement {
+  return (
+    <Svg aria-hidden width={250} height={204}>
+      <Circle cx={125} cy={102} r={102} fill={colors.primaryTint} />
+      <TreeFigure
+        x={54}
+        groundY={GROUND_Y}
+        height={98}
+        crownBase={24}
+        crownWidth={66}
+        opacity={0.55}
+      />
+      <TreeFigure
+        x={201}
+        groundY={GROUND_Y}
+        height={108}
+        crownBase={26}
+        crownWidth={72}
+        opacity={0.55}
+      />
+      <TreeFigure x={125} groundY={GROUND_Y} height={170} crownBase={42} crownWidth={116} />
+      <Path
+        d={`M4 ${GROUND_Y}H246`}
+        stroke={colors.primary}
+        strokeWidth={3}
+        strokeLinecap="round"
+      />
+    </Svg>
+  );
+}
+
+export function EmptyInventory(): ReactElement {
+  const navigation = useNavigation();
+  const { kind, description, isAwaitingFirstPull } = useSyncStatus();
+  if (isAwaitingFirstPull) return <LoadingState message="Fetching your trees…" />;
+  return (
+    <>
+      {kind === 'failing' && (
+        <Banner
+          tone="critical"
+          message={description}
+          detail="Trees from your other devices appear once syncing works. You can add trees meanwhile."
+        />
+      )}
+      <EmptyState
+        illustration={<GroveIllustration />}
+        title="No trees yet"
+        message="Add the tree in front of you, then see how it stands up to wind."
+      >
+        <Button label="Add tree" icon="plus" onPress={() => navigation.navigate('TreeForm', {})} />
+        <TextButton label="Import a tree list" onPress={() => navigation.navigate('TreeImport')} />
+      </EmptyState>
+    </>
+  );
+}
