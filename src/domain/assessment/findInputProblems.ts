@@ -5,11 +5,14 @@ import { EXPOSURE_FACTORS } from '@/domain/statics/windLoad';
 import { findGeometryViolation, findSectionHeightViolation } from './findSectionViolations';
 import type { FieldViolation, InputProblem, InputStep } from './inputProblem';
 
-function checkOptionalField(input: AssessmentInput, field: NumericField): FieldViolation | null {
-  const value = input[field];
+export function findRangeViolation(field: NumericField, value: number | null): FieldViolation | null {
   const limits = INPUT_LIMITS[field];
   if (typeof value !== 'number' || isWithinLimits(value, limits)) return null;
   return { code: 'outOfRange', field, value, limits };
+}
+
+function checkOptionalField(input: AssessmentInput, field: NumericField): FieldViolation | null {
+  return findRangeViolation(field, input[field]);
 }
 
 function checkRequiredField(input: AssessmentInput, field: NumericField): FieldViolation | null {

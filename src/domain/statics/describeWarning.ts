@@ -1,3 +1,4 @@
+import { formatSectionHeight } from '@/domain/crossSection/describeSection';
 import { formatDate } from '@/domain/dates';
 import { formatNumber, formatPercent } from '@/domain/numbers';
 import type { Measurement, SectionsWarning } from '@/domain/records';
@@ -47,7 +48,7 @@ function formatKinds(kinds: Measurement['kind'][]): string {
 
 export function describeWarning(warning: ResultWarning, units: UnitFormatter): string {
   const formatHeights = (heightsM: number[]): string =>
-    formatList(heightsM.map((heightM) => units.formatQuantity('length', heightM)));
+    formatList(heightsM.map((heightM) => formatSectionHeight(heightM, units)));
 
   switch (warning.code) {
     case 'lean':

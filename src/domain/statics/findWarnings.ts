@@ -2,6 +2,7 @@ import { groups } from 'd3-array';
 
 import { formatDate } from '@/domain/dates';
 import type { Measurement, SectionResult, SectionsWarning } from '@/domain/records';
+import { findSizeMismatch } from '@/domain/tomography/placement';
 import { CM_PER_METRE } from '@/domain/units';
 
 import type { AssessmentInput, ResultWarning, SectionInput } from './types';
@@ -10,11 +11,22 @@ export const MAX_REGULAR_AREA_DEVIATION = 0.2;
 export const MIN_WALL_RATIO = 0.3;
 const MAX_LEAN_DEG = 10;
 
-function warnAboutSections(
+const DATA_CHECKS: [SectionsWarning['code'], (section: SectionInput) => unknown][] = [
+  ['tomogramSizeMismatch', (section) => findSizeMismatch(section)],
+  ['slowTomogram', ({ tomogram }) => tomogram?.isSlowThroughout],
+  ['percentileReference', ({ tomogram }) => tomogram?.reference === 'percentile95'],
+  ['decayPositionUnconfirmed', (section) => section.isDecayPositionUnconfirmed],
+  ['outlineInferred', ({ extraction }) => extraction && extraction.inferredEdgeIndices.length > 0],
+  ['outlineNeedsReview', ({ extraction }) => extraction?.needsReview],
+];
+
+function warnAboutSections<Section extends { heightM: number }>(
   code: SectionsWarning['code'],
-  sections: { heightM: number }[],
+  sections: Section[],
+  isAffected: (section: Section) => unknown,
 ): ResultWarning[] {
-  return sections.length === 0 ? [] : [{ code, sectionHeightsM: listHeights(sections) }];
+  const sectionHeightsM = listHeights(sections.filter(isAffected));
+  return sectionHeightsM.length === 0 ? [] : [{ code, sectionHeightsM }];
 }
 
 function listHeights(sections: { heightM: number }[]): number[] {
@@ -27,44 +39,22 @@ function isIrregular({ outlineAreaM2 }: SectionResult, dbhCm: number | null): bo
   return Math.abs(outlineAreaM2 / circleAreaM2 - 1) > MAX_REGULAR_AREA_DEVIATION;
 }
 
-export function hasThinWall({ wallRatio }: Pick<SectionResult, 'wallRatio'>): boolean {
+function hasThinWall({ wallRatio }: SectionResult): boolean {
   return wallRatio !== null && wallRatio < MIN_WALL_RATIO;
 }
 
 function findShapeWarnings(sections: SectionResult[], dbhCm: number | null): ResultWarning[] {
   const sectionsWithWood = sections.filter(({ pieceCount }) => pieceCount > 0);
   return [
-    ...warnAboutSections(
-      'noSoundWood',
-      sections.filter(({ pieceCount }) => pieceCount === 0),
-    ),
-    ...warnAboutSections(
-      'splitWood',
-      sections.filter(({ pieceCount }) => pieceCount > 1),
-    ),
-    ...warnAboutSections('thinWall', sectionsWithWood.filter(hasThinWall)),
-    ...warnAboutSections(
-      'irregularTrunk',
-      sections.filter((section) => isIrregular(section, dbhCm)),
-    ),
+    ...warnAboutSections('noSoundWood', sections, ({ pieceCount }) => pieceCount === 0),
+    ...warnAboutSections('splitWood', sections, ({ pieceCount }) => pieceCount > 1),
+    ...warnAboutSections('thinWall', sectionsWithWood, hasThinWall),
+    ...warnAboutSections('irregularTrunk', sections, (section) => isIrregular(section, dbhCm)),
   ];
 }
 
 function findDataWarnings(sections: SectionInput[]): ResultWarning[] {
-  const inferredSections = sections.filter(
-    ({ extraction }) => extraction?.inferredEdgeIndices.length,
-  );
-  const unreviewedSections = sections.filter(({ extraction }) => extraction?.needsReview);
-  const slowSections = sections.filter(({ tomogram }) => tomogram?.isSlowThroughout);
-  return [
-    ...warnAboutSections('slowTomogram', slowSections),
-    ...warnAboutSections(
-      'percentileReference',
-      sections.filter(({ tomogram }) => tomogram?.reference === 'percentile95'),
-    ),
-    ...warnAboutSections('outlineInferred', inferredSections),
-    ...warnAboutSections('outlineNeedsReview', unreviewedSections),
-  ];
+  return DATA_CHECKS.flatMap(([code, isAffected]) => warnAboutSections(code, sections, isAffected));
 }
 
 function findStemWarnings(sections: SectionInput[]): ResultWarning[] {

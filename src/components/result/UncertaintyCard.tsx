@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { MeasuredView } from '@/components/ui/MeasuredView';
+import { colors } from '@/constants/theme';
+import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
+import { formatPercent } from '@/domain/numbers';
+import type { TreeStatus, Uncertainty } from '@/domain/records';
+import { formatSafetyFactor, getTreeStatus, TREE_STATUS_LABELS } from '@/domain/treeStatus';
+import type { UnitFormatter } from '@/domain/units';
+import { useUnits } from '@/hooks/useUnits';
+
+import { UncertaintyBar } from './UncertaintyBar';
+
+/** Returns a different status that the range reaches, the worse one if it reaches two. */
+function findAlternativeStatus({ safetyFactor, result }: AssessmentWithResult): TreeStatus | undefined {
+  const { minSafetyFactor, maxSafetyFactor } = result.uncertainty;
+  return [minSafetyFactor, maxSafetyFactor].map(getTreeStatus).find((status) => status !== getTreeStatus(safetyFactor));
+}
+
+function describeAllowances(uncertainty: Uncertainty, units: UnitFormatter): string {
+  const height = units.formatQuantity('length', uncertainty.heightM);
+  const crownBase = units.formatQuantity('length', uncertainty.crownBaseM);
+  const crownWidth = units.formatQuantity('length', uncertainty.crownWidthM);
+  const diameter = formatPercent(uncertainty.sectionSizeFraction);
+  return `Allows for height ±${height}, crown base ±${crownBase}, crown width ±${crownWidth} and stem diameter ±${diameter}. Wind, wood strength and the share of decay are taken as given.`;
+}
+
+export function UncertaintyCard({ assessment }: { assessment: AssessmentWithResult }): ReactElement {
+  const units = useUnits();
+  const { uncertainty } = assessment.result;
+  const alternativeStatus = findAlternativeStatus(assessment);
+  return (
+    <Card>
+      <View style={styles.titleRow}>
+        <AppText variant="figure">
+          {formatSafetyFactor(uncertainty.minSafetyFactor)} to {formatSafetyFactor(uncertainty.maxSafetyFactor)}
+        </AppText>
+        {alternativeStatus ? (
+          <Badge label={`Could be ${TREE_STATUS_LABELS[alternativeStatus]}`} tone={alternativeStatus} />
+        ) : (
+          <Badge label="Same status throughout" tone="unassessed" />
+        )}
+      </View>
+      <MeasuredView aria-hidden style={styles.bar}>
+        {(size) => <UncertaintyBar assessment={assessment} size={size} />}
+      </MeasuredView>
+      <AppText variant="caption" color={colors.textMuted}>
+        {describeAllowances(uncertainty, units)}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  bar: { height: 42 },
+});

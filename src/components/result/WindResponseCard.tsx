@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { MeasuredView } from '@/components/ui/MeasuredView';
+import { SafetyFactorSummary } from '@/components/ui/SafetyFactorSummary';
+import { colors, spacing } from '@/constants/theme';
+import { formatWindSpeed } from '@/domain/assessment/describeInputs';
+import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
+import { HURRICANE_WIND_SPEED } from '@/domain/statics/safetyFactor';
+import { formatSafetyFactor } from '@/domain/treeStatus';
+import { useUnits } from '@/hooks/useUnits';
+
+import { WindChart } from './WindChart';
+
+export function WindResponseCard({ assessment }: { assessment: AssessmentWithResult }): ReactElement {
+  const units = useUnits();
+  const { safetyFactor, windSpeed, result } = assessment;
+  const criticalWind = units.formatQuantity('windSpeed', result.criticalWindSpeed);
+  const summary = `The factor is ${formatSafetyFactor(safetyFactor)} at ${formatWindSpeed(windSpeed, units)} and 1.0 at the critical wind of ${criticalWind}.`;
+  return (
+    <ListCard>
+      <View style={styles.figure}>
+        <AppText variant="label" color={colors.textMuted}>
+          Safety factor against gust speed, {units.getUnit('windSpeed').symbol}
+        </AppText>
+        <MeasuredView accessible role="img" aria-label={summary} style={styles.chart}>
+          {(size) => <WindChart assessment={assessment} size={size} />}
+        </MeasuredView>
+      </View>
+      <ListRow
+        icon="weather-hurricane"
+        title={`At ${formatWindSpeed(HURRICANE_WIND_SPEED, units)}`}
+        subtitle="Hurricane force"
+        trailing={<SafetyFactorSummary safetyFactor={result.hurricaneSafetyFactor} />}
+      />
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { gap: 4, paddingTop: spacing.insideCard, paddingBottom: 10 },
+  chart: { height: 190 },
+});

@@ -1,0 +1,11 @@
+import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
+import type { Tree } from '@/domain/records';
+
+export interface ResultProps {
+  tree: Tree;
+  assessment: AssessmentWithResult;
+}
+
+export function formatResultSubtitle({ tree, assessment }: ResultProps): string {
+  return `${tree.tag} · Assessment ${assessment.sequence}`;
+}

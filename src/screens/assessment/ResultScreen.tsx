@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ComputeStep } from '@/components/result/ComputeStep';
+import { FinaliseActions } from '@/components/result/FinaliseActions';
+import { PendingReferenceBanner } from '@/components/result/PendingReferenceBanner';
+import { ResultDetails } from '@/components/result/ResultDetails';
+import { ResultFrame } from '@/components/result/ResultFrame';
+import { DraftNotices } from '@/components/wizard/DraftNotices';
+import { findPendingReferenceSections } from '@/domain/assessment/finaliseAssessment';
+import { hasResult } from '@/domain/assessment/hasResult';
+import { useDraft } from '@/hooks/useDraft';
+import { useResultLinks } from '@/hooks/useResultLinks';
+import { useTree } from '@/hooks/useTree';
+
+export function ResultScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { assessment } = useDraft();
+  const { data: tree } = useTree(assessment.treeId);
+  const links = useResultLinks(assessment);
+  if (!tree || !hasResult(assessment)) return <ComputeStep />;
+  return (
+    <ResultFrame title="Result" tree={tree} assessment={assessment} footer={<FinaliseActions tree={tree} assessment={assessment} />}>
+      <DraftNotices />
+      {findPendingReferenceSections(assessment).map((section) => (
+        <PendingReferenceBanner key={section.id} section={section} />
+      ))}
+      <ResultDetails assessment={assessment} links={{ ...links, editInputs: navigation.goBack }} />
+    </ResultFrame>
+  );
+}
