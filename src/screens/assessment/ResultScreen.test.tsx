@@ -1,0 +1,99 @@
+import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+
+import { createTestComputedAssessment } from '@/domain/assessment/testing/assessments';
+import { createSectionWithTomogram } from '@/domain/crossSection/testing/sections';
+import { createMeasurement } from '@/domain/measurements/createMeasurement';
+import { recordMeasurement } from '@/domain/measurements/recordMeasurement';
+import type { Assessment, Health } from '@/domain/records';
+import { createTestTomographyFile, GRADUAL_FIELD } from '@/domain/tomography/testing/tomograms';
+import { createTestAssessment, createTestTree, TEST_TIMESTAMP } from '@/testing/records';
+import { renderWithSession } from '@/testing/renderWithSession';
+
+import { ResultScreen } from './ResultScreen';
+
+function renderResult(draft: Assessment) {
+  return renderWithSession(<ResultScreen />, { trees: [createTestTree({ id: draft.treeId })], draft });
+}
+
+function createMonitorAssessment(health: Partial<Health> = {}) {
+  const assessment = createTestComputedAssessment({ safetyFactor: 1.2 });
+  return { ...assessment, health: { ...assessment.health, ...health } };
+}
+
+async function pressButton(name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
+}
+
+async function confirmFinalise() {
+  const dialog = within(screen.getByLabelText('Finalise this assessment?'));
+  await fireEventAsync.press(dialog.getByRole('button', { name: 'Finalise' }));
+}
+
+describe('before Compute', () => {
+  it('disables Compute while an input is missing', async () => {
+    await renderResult(createTestAssessment({ heightM: null }));
+
+    expect(screen.getByRole('button', { name: 'Compute' })).toBeDisabled();
+  });
+
+  it('links a missing input to its step', async () => {
+    const { onNavigate } = await renderResult(createTestAssessment({ crossSections: [] }));
+
+    await pressButton(/A cross-section is missing/);
+
+    expect(onNavigate).toHaveBeenCalledWith('CrossSections', undefined);
+  });
+
+  it('shows the source and date of the wider crown width, and that it is the one used', async () => {
+    const width = createMeasurement('crownWidthYM', { id: crypto.randomUUID(), value: 14, source: 'rangefinder', measuredAt: TEST_TIMESTAMP });
+
+    await renderResult(recordMeasurement(createTestAssessment(), width));
+
+    expect(screen.getByText('Range finder · 12 Mar 2026 · Used for the wind load')).toBeOnTheScreen();
+  });
+});
+
+it('suggests a crown reduction in metres', async () => {
+  await renderResult(createMonitorAssessment());
+
+  expect(screen.getByText('About 1.5 after a 1.3 m reduction')).toBeOnTheScreen();
+});
+
+it('suggests no crown reduction for a tree marked urgent', async () => {
+  await renderResult(createMonitorAssessment({ priority: 'urgent' }));
+
+  expect(screen.queryByText(/reduction/)).not.toBeOnTheScreen();
+});
+
+describe('Finalise', () => {
+  it('is disabled while the decay area of a gradual tomogram is not chosen', async () => {
+    const crossSections = [createSectionWithTomogram(createTestTomographyFile(GRADUAL_FIELD))];
+
+    await renderResult(createTestComputedAssessment({ crossSections }));
+
+    expect(screen.getByRole('button', { name: 'Finalise' })).toBeDisabled();
+  });
+
+  it('asks for the priority when root decay is recorded, and stores it', async () => {
+    const draft = createMonitorAssessment({ defects: ['rootDecay'] });
+    const { session, onNavigate } = await renderResult(draft);
+
+    await pressButton('Finalise');
+    await pressButton(/^Urgent/);
+    await confirmFinalise();
+
+    await waitFor(() => expect(onNavigate).toHaveBeenCalled());
+    expect(await session.store.readAssessment(draft.id)).toMatchObject({ state: 'final', health: { priority: 'urgent' } });
+  });
+
+  it('stays on the result when the final cannot be stored', async () => {
+    const { session, onNavigate } = await renderResult(createMonitorAssessment());
+    jest.spyOn(session.store, 'saveAssessment').mockRejectedValue(new Error('storage is full'));
+
+    await pressButton('Finalise');
+    await confirmFinalise();
+
+    expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
+    expect(onNavigate).not.toHaveBeenCalled();
+  });
+});
