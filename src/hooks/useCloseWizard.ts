@@ -18,7 +18,10 @@ export function useCloseWizard(): UseMutationResult<void, Error, CloseAction> {
   return useMutation({
     async mutationFn(action) {
       if (action === 'finalise') {
-        const signature = { assessorName: displayName || email, finalisedAt: new Date().toISOString() };
+        const signature = {
+          assessorName: displayName || email,
+          finalisedAt: new Date().toISOString(),
+        };
         updateAssessment((draft) => finaliseAssessment(draft, signature));
       }
       await flush();

@@ -20,8 +20,10 @@ export function useResultLinks({ treeId, id }: Assessment): ResultLinks {
   const navigation = useNavigation();
   const assessmentRef = { treeId, assessmentId: id };
   return {
-    openSection: (sectionId) => navigation.navigate('SectionDetail', { ...assessmentRef, sectionId }),
-    openCalculation: (sectionId) => navigation.navigate('Calculation', { ...assessmentRef, sectionId }),
+    openSection: (sectionId) =>
+      navigation.navigate('SectionDetail', { ...assessmentRef, sectionId }),
+    openCalculation: (sectionId) =>
+      navigation.navigate('Calculation', { ...assessmentRef, sectionId }),
     openCrownReduction: () => navigation.navigate('CrownReduction', assessmentRef),
     openViewer: () => navigation.dispatch(CommonActions.navigate('Viewer', assessmentRef)),
   };

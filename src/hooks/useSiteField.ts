@@ -32,7 +32,11 @@ export function useSiteField(
     error: problem && describeInputProblem(problem, units),
     onChange(value) {
       setIsZeroTyped(value === 0);
-      editInputs((draft) => ({ ...draft, ...accompanyingChanges, [fieldName]: value ?? EMPTY_VALUE }));
+      editInputs((draft) => ({
+        ...draft,
+        ...accompanyingChanges,
+        [fieldName]: value ?? EMPTY_VALUE,
+      }));
     },
   };
 }

@@ -18,8 +18,14 @@ export function RecommendationActions({ reduction }: { reduction: CrownReduction
 
   return (
     <ButtonRow>
-      {assessment.crownReduction && <Button label="Remove" variant="outline" onPress={() => saveRecommendation(null)} />}
-      <Button label={assessment.crownReduction ? 'Update' : 'Add as recommendation'} isDisabled={reduction.fraction === 0} onPress={() => saveRecommendation(reduction)} />
+      {assessment.crownReduction && (
+        <Button label="Remove" variant="outline" onPress={() => saveRecommendation(null)} />
+      )}
+      <Button
+        label={assessment.crownReduction ? 'Update' : 'Add as recommendation'}
+        isDisabled={reduction.fraction === 0}
+        onPress={() => saveRecommendation(reduction)}
+      />
     </ButtonRow>
   );
 }

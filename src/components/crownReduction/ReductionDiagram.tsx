@@ -21,14 +21,21 @@ interface ReductionDiagramProps {
 }
 
 /** Draws the reduced tree to scale inside the dashed outline of its measured crown. */
-export function ReductionDiagram({ measuredCrown, effect, height }: ReductionDiagramProps): ReactElement {
+export function ReductionDiagram({
+  measuredCrown,
+  effect,
+  height,
+}: ReductionDiagramProps): ReactElement {
   const units = useUnits();
   const { crown, reduction } = effect;
 
   function renderDrawing({ width }: Size): ReactElement {
     const centerX = width / 2;
     const groundY = height - MARGIN;
-    const pointsPerMetre = Math.min((groundY - MARGIN) / measuredCrown.heightM, (width - 2 * MARGIN) / measuredCrown.crownWidthM);
+    const pointsPerMetre = Math.min(
+      (groundY - MARGIN) / measuredCrown.heightM,
+      (width - 2 * MARGIN) / measuredCrown.crownWidthM,
+    );
     return (
       <>
         <Ellipse
@@ -49,9 +56,27 @@ export function ReductionDiagram({ measuredCrown, effect, height }: ReductionDia
           crownWidth={crown.crownWidthM * pointsPerMetre}
           trunkWidth={height * 0.045}
         />
-        <Line x1={2 * MARGIN} x2={width - 2 * MARGIN} y1={groundY} y2={groundY} stroke={colors.primary} strokeWidth={2} strokeLinecap="round" />
-        <DiagramLabel x={width - 10} y={24} anchor="end" text={`Height ${units.formatQuantity('length', -reduction.heightReductionM)}`} />
-        <DiagramLabel x={10} y={groundY - 24} anchor="start" text={`Width ${units.formatQuantity('length', -reduction.widthReductionM)}`} />
+        <Line
+          x1={2 * MARGIN}
+          x2={width - 2 * MARGIN}
+          y1={groundY}
+          y2={groundY}
+          stroke={colors.primary}
+          strokeWidth={2}
+          strokeLinecap="round"
+        />
+        <DiagramLabel
+          x={width - 10}
+          y={24}
+          anchor="end"
+          text={`Height ${units.formatQuantity('length', -reduction.heightReductionM)}`}
+        />
+        <DiagramLabel
+          x={10}
+          y={groundY - 24}
+          anchor="start"
+          text={`Width ${units.formatQuantity('length', -reduction.widthReductionM)}`}
+        />
       </>
     );
   }

@@ -20,7 +20,12 @@ interface ReductionSliderProps {
   onChange: (percent: number) => void;
 }
 
-export function ReductionSlider({ percent, maxPercent, sufficientPercent, onChange }: ReductionSliderProps): ReactElement {
+export function ReductionSlider({
+  percent,
+  maxPercent,
+  sufficientPercent,
+  onChange,
+}: ReductionSliderProps): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -30,9 +35,17 @@ export function ReductionSlider({ percent, maxPercent, sufficientPercent, onChan
         <AppText variant="subtitle">{percent}%</AppText>
       </View>
       <View style={[styles.row, styles.controls]}>
-        <IconButton icon="minus" label="Reduce less" variant="plain" isDisabled={percent === 0} onPress={() => onChange(percent - 1)} />
+        <IconButton
+          icon="minus"
+          label="Reduce less"
+          variant="plain"
+          isDisabled={percent === 0}
+          onPress={() => onChange(percent - 1)}
+        />
         <View style={styles.fill}>
-          {sufficientPercent !== null && <SufficientMarker position={sufficientPercent / maxPercent} />}
+          {sufficientPercent !== null && (
+            <SufficientMarker position={sufficientPercent / maxPercent} />
+          )}
           <Slider
             aria-label="Crown reduction"
             aria-valuenow={percent}
@@ -56,7 +69,13 @@ export function ReductionSlider({ percent, maxPercent, sufficientPercent, onChan
             ))}
           </View>
         </View>
-        <IconButton icon="plus" label="Reduce more" variant="plain" isDisabled={percent === maxPercent} onPress={() => onChange(percent + 1)} />
+        <IconButton
+          icon="plus"
+          label="Reduce more"
+          variant="plain"
+          isDisabled={percent === maxPercent}
+          onPress={() => onChange(percent + 1)}
+        />
       </View>
     </Card>
   );
@@ -83,5 +102,11 @@ const styles = StyleSheet.create({
   slider: { height: sizes.touchTarget },
   scale: { position: 'absolute', top: 40, left: 4, right: 0, pointerEvents: 'none' },
   markerTrack: { marginHorizontal: THUMB_SIZE / 2 },
-  marker: { position: 'absolute', bottom: -9, width: MARKER_WIDTH, marginLeft: -MARKER_WIDTH / 2, alignItems: 'center' },
+  marker: {
+    position: 'absolute',
+    bottom: -9,
+    width: MARKER_WIDTH,
+    marginLeft: -MARKER_WIDTH / 2,
+    alignItems: 'center',
+  },
 });

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { describeBarkDeduction, describeMeasuredInputs, describeSiteInputs } from '@/domain/assessment/describeInputs';
+import {
+  describeBarkDeduction,
+  describeMeasuredInputs,
+  describeSiteInputs,
+} from '@/domain/assessment/describeInputs';
 import type { Assessment } from '@/domain/records';
 import { useUnits } from '@/hooks/useUnits';
 

@@ -40,7 +40,14 @@ export function CalculationStepCard({ stepNumber, step }: CalculationStepCardPro
 const styles = StyleSheet.create({
   card: { gap: 10 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  stepNumber: { minWidth: 26, minHeight: 26, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, backgroundColor: tones.primary.tint },
+  stepNumber: {
+    minWidth: 26,
+    minHeight: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: tones.primary.tint,
+  },
   title: { flex: 1 },
   equation: { gap: 4, padding: 10, borderRadius: radii.chip, backgroundColor: colors.background },
 });

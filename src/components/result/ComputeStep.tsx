@@ -20,11 +20,22 @@ export function ComputeStep(): ReactElement {
   const { assessment, updateAssessment } = useDraft();
   const problems = findInputProblems(assessment);
   const isComplete = problems.length === 0;
-  const footer = <Button label="Compute" icon="calculator-variant-outline" isDisabled={!isComplete} onPress={() => updateAssessment(applyComputedResult)} />;
+  const footer = (
+    <Button
+      label="Compute"
+      icon="calculator-variant-outline"
+      isDisabled={!isComplete}
+      onPress={() => updateAssessment(applyComputedResult)}
+    />
+  );
   return (
     <WizardStepScreen step="Result" footer={footer}>
       <Card style={styles.status}>
-        <IconTile icon={isComplete ? 'gauge' : 'clipboard-alert-outline'} tone={isComplete ? 'primary' : 'monitor'} size={56} />
+        <IconTile
+          icon={isComplete ? 'gauge' : 'clipboard-alert-outline'}
+          tone={isComplete ? 'primary' : 'monitor'}
+          size={56}
+        />
         <AppText role="heading" variant="figure" align="center">
           {isComplete ? 'Ready to compute' : `${formatCount(problems.length, 'input')} to complete`}
         </AppText>
@@ -34,7 +45,11 @@ export function ComputeStep(): ReactElement {
             : 'The safety factor needs the height, the crown and at least one cross-section.'}
         </AppText>
       </Card>
-      {isComplete ? <AssessmentInputs assessment={assessment} /> : <InputProblemsCard problems={problems} />}
+      {isComplete ? (
+        <AssessmentInputs assessment={assessment} />
+      ) : (
+        <InputProblemsCard problems={problems} />
+      )}
     </WizardStepScreen>
   );
 }

@@ -17,7 +17,12 @@ function FactorColumn({ label, safetyFactor }: LabelledFactor): ReactElement {
   const status = getTreeStatus(safetyFactor);
   const factorText = formatSafetyFactor(safetyFactor);
   return (
-    <View accessible role="group" aria-label={`${label}: ${factorText}, ${TREE_STATUS_LABELS[status]}`} style={styles.column}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${factorText}, ${TREE_STATUS_LABELS[status]}`}
+      style={styles.column}
+    >
       <AppText variant="caption" color={colors.textMuted}>
         {label}
       </AppText>
@@ -27,7 +32,10 @@ function FactorColumn({ label, safetyFactor }: LabelledFactor): ReactElement {
   );
 }
 
-export function FactorComparisonCard({ before, after }: Record<'before' | 'after', LabelledFactor>): ReactElement {
+export function FactorComparisonCard({
+  before,
+  after,
+}: Record<'before' | 'after', LabelledFactor>): ReactElement {
   return (
     <Card style={styles.card}>
       <FactorColumn {...before} />

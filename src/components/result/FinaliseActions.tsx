@@ -40,16 +40,29 @@ export function FinaliseActions({ tree, assessment }: ResultProps): ReactElement
   return (
     <>
       <ButtonRow>
-        <Button label="Keep as draft" variant="outline" onPress={() => closeWizard.mutate('keepAsDraft')} />
+        <Button
+          label="Keep as draft"
+          variant="outline"
+          onPress={() => closeWizard.mutate('keepAsDraft')}
+        />
         <Button
           label="Finalise"
           icon="lock-check-outline"
           isDisabled={findPendingReferenceSections(assessment).length > 0}
           isLoading={closeWizard.isPending && closeWizard.variables === 'finalise'}
-          onPress={unprioritisedDefects.length > 0 ? () => setIsPrioritySheetOpen(true) : confirmAndFinalise}
+          onPress={
+            unprioritisedDefects.length > 0
+              ? () => setIsPrioritySheetOpen(true)
+              : confirmAndFinalise
+          }
         />
       </ButtonRow>
-      <PrioritySheet defects={unprioritisedDefects} isOpen={isPrioritySheetOpen} onChoose={choosePriority} onClose={() => setIsPrioritySheetOpen(false)} />
+      <PrioritySheet
+        defects={unprioritisedDefects}
+        isOpen={isPrioritySheetOpen}
+        onChoose={choosePriority}
+        onClose={() => setIsPrioritySheetOpen(false)}
+      />
     </>
   );
 }

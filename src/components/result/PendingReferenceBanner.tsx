@@ -17,7 +17,8 @@ export function PendingReferenceBanner({ section }: { section: CrossSection }): 
       action={{
         label: 'Choose',
         accessibilityLabel: `Choose the decay area at ${height}`,
-        onPress: () => navigation.dispatch(StackActions.replace('Tomography', { sectionId: section.id })),
+        onPress: () =>
+          navigation.dispatch(StackActions.replace('Tomography', { sectionId: section.id })),
       }}
     />
   );

@@ -15,7 +15,10 @@ interface ReductionAdviceCardProps {
 }
 
 /** Without `onPress` it shows only a saved recommendation. */
-export function ReductionAdviceCard({ assessment, onPress }: ReductionAdviceCardProps): ReactElement | null {
+export function ReductionAdviceCard({
+  assessment,
+  onPress,
+}: ReductionAdviceCardProps): ReactElement | null {
   const summary = summariseReduction(assessment, useUnits());
   if (!summary || !(onPress || assessment.crownReduction)) return null;
   return (
@@ -34,6 +37,10 @@ export function ReductionAdviceCard({ assessment, onPress }: ReductionAdviceCard
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.insideCard, paddingVertical: 3, backgroundColor: colors.primaryTint },
+  card: {
+    paddingHorizontal: spacing.insideCard,
+    paddingVertical: 3,
+    backgroundColor: colors.primaryTint,
+  },
   tile: { padding: 10, borderRadius: radii.control, backgroundColor: colors.surface },
 });

@@ -34,7 +34,10 @@ export function ResultDetails({ assessment, links, healthCard }: ResultDetailsPr
     <>
       <StatCard
         stats={[
-          { label: 'Critical wind', value: units.formatQuantity('windSpeed', result.criticalWindSpeed) },
+          {
+            label: 'Critical wind',
+            value: units.formatQuantity('windSpeed', result.criticalWindSpeed),
+          },
           { label: 'Wind load', value: units.formatQuantity('force', result.windLoadN) },
           { label: 'Moment', value: units.formatQuantity('moment', result.bendingMomentNm) },
         ]}
@@ -50,13 +53,32 @@ export function ResultDetails({ assessment, links, healthCard }: ResultDetailsPr
       <WindResponseCard assessment={assessment} />
       <GroupHeading title="Uncertainty" />
       <UncertaintyCard assessment={assessment} />
-      <GroupHeading title="Inputs used" action={links?.editInputs && { label: 'Edit', accessibilityLabel: 'Edit the inputs', onPress: links.editInputs }} />
+      <GroupHeading
+        title="Inputs used"
+        action={
+          links?.editInputs && {
+            label: 'Edit',
+            accessibilityLabel: 'Edit the inputs',
+            onPress: links.editInputs,
+          }
+        }
+      />
       <AssessmentInputs assessment={assessment} />
       {links && (
         <ListCard>
-          <ListRow icon="calculator-variant-outline" title="Calculation" subtitle="Step by step, with these numbers" onPress={() => links.openCalculation(assessment.governingSectionId)} />
+          <ListRow
+            icon="calculator-variant-outline"
+            title="Calculation"
+            subtitle="Step by step, with these numbers"
+            onPress={() => links.openCalculation(assessment.governingSectionId)}
+          />
           {assessment.scanIds.length > 0 && (
-            <ListRow icon="rotate-3d-variant" title="3D view" subtitle="The scan with its sections" onPress={links.openViewer} />
+            <ListRow
+              icon="rotate-3d-variant"
+              title="3D view"
+              subtitle="The scan with its sections"
+              onPress={links.openViewer}
+            />
           )}
         </ListCard>
       )}

@@ -17,12 +17,24 @@ interface ResultFrameProps extends PropsWithChildren, ResultProps {
 }
 
 /** A screen whose gauge scrolls away under its title bar, which leaves room on a small phone. */
-export function ResultFrame({ tree, assessment, title, action, footer, children }: ResultFrameProps): ReactElement {
+export function ResultFrame({
+  tree,
+  assessment,
+  title,
+  action,
+  footer,
+  children,
+}: ResultFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
   const header = (
     <View style={styles.titleBar}>
-      <ScreenHeader title={title} subtitle={formatResultSubtitle({ tree, assessment })} action={action} variant={isScrolled ? 'flat' : 'transparent'} />
+      <ScreenHeader
+        title={title}
+        subtitle={formatResultSubtitle({ tree, assessment })}
+        action={action}
+        variant={isScrolled ? 'flat' : 'transparent'}
+      />
     </View>
   );
   return (

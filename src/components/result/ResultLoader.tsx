@@ -21,5 +21,11 @@ export function ResultLoader({ title, assessmentRef, children }: ResultLoaderPro
   const tree = treeQuery.data;
   const assessment = assessmentQuery.data;
   if (tree && assessment && hasResult(assessment)) return children({ tree, assessment });
-  return <RecordFallbackScreen title={title} recordName="assessment" queries={[treeQuery, assessmentQuery]} />;
+  return (
+    <RecordFallbackScreen
+      title={title}
+      recordName="assessment"
+      queries={[treeQuery, assessmentQuery]}
+    />
+  );
 }

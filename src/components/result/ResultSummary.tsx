@@ -33,5 +33,11 @@ export function ResultSummary({ assessment }: { assessment: AssessmentWithResult
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: 8 },
-  statusRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: 8 },
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+  },
 });

@@ -6,7 +6,11 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { ChartText } from '@/components/charts/ChartText';
 import { colors, tones } from '@/constants/theme';
 import { formatNumber } from '@/domain/numbers';
-import { formatSafetyFactor, MIN_MONITOR_SAFETY_FACTOR, MIN_STABLE_SAFETY_FACTOR } from '@/domain/treeStatus';
+import {
+  formatSafetyFactor,
+  MIN_MONITOR_SAFETY_FACTOR,
+  MIN_STABLE_SAFETY_FACTOR,
+} from '@/domain/treeStatus';
 
 const WIDTH = 220;
 const HEIGHT = 132;
@@ -20,7 +24,11 @@ const BAND_GAP = 0.085;
 
 const BANDS = [
   { start: 0, end: MIN_MONITOR_SAFETY_FACTOR - BAND_GAP, color: tones.critical.fill },
-  { start: MIN_MONITOR_SAFETY_FACTOR + BAND_GAP, end: MIN_STABLE_SAFETY_FACTOR - BAND_GAP, color: tones.monitor.fill },
+  {
+    start: MIN_MONITOR_SAFETY_FACTOR + BAND_GAP,
+    end: MIN_STABLE_SAFETY_FACTOR - BAND_GAP,
+    color: tones.monitor.fill,
+  },
   { start: MIN_STABLE_SAFETY_FACTOR + BAND_GAP, end: MAX_SAFETY_FACTOR, color: colors.accent },
 ];
 
@@ -45,14 +53,45 @@ export function SafetyGauge({ safetyFactor }: { safetyFactor: number }): ReactEl
     <View accessible role="img" aria-label={`Safety factor ${factorText}`}>
       <Svg width={WIDTH} height={HEIGHT}>
         {BANDS.map(({ start, end, color }) => (
-          <Path key={color} d={createArcPath(start, end)} fill="none" stroke={color} strokeWidth={13} strokeLinecap="round" />
+          <Path
+            key={color}
+            d={createArcPath(start, end)}
+            fill="none"
+            stroke={color}
+            strokeWidth={13}
+            strokeLinecap="round"
+          />
         ))}
         {[MIN_MONITOR_SAFETY_FACTOR, MIN_STABLE_SAFETY_FACTOR].map((threshold) => (
-          <ChartText key={threshold} {...getPosition(threshold, LABEL_RADIUS)} text={formatNumber(threshold, 1)} variant="badge" color={colors.textMutedOnPrimary} />
+          <ChartText
+            key={threshold}
+            {...getPosition(threshold, LABEL_RADIUS)}
+            text={formatNumber(threshold, 1)}
+            variant="badge"
+            color={colors.textMutedOnPrimary}
+          />
         ))}
-        <Circle cx={marker.x} cy={marker.y} r={10} fill={colors.surface} stroke={colors.primary} strokeWidth={4} />
-        <ChartText x={CENTER.x} y={CENTER.y - 33} text={factorText} variant={safetyFactor < 100 ? 'display' : 'title'} color={colors.textOnPrimary} />
-        <ChartText {...CENTER} text="Safety factor" variant="label" color={colors.textMutedOnPrimary} />
+        <Circle
+          cx={marker.x}
+          cy={marker.y}
+          r={10}
+          fill={colors.surface}
+          stroke={colors.primary}
+          strokeWidth={4}
+        />
+        <ChartText
+          x={CENTER.x}
+          y={CENTER.y - 33}
+          text={factorText}
+          variant={safetyFactor < 100 ? 'display' : 'title'}
+          color={colors.textOnPrimary}
+        />
+        <ChartText
+          {...CENTER}
+          text="Safety factor"
+          variant="label"
+          color={colors.textMutedOnPrimary}
+        />
       </Svg>
     </View>
   );

@@ -12,14 +12,27 @@ interface SectionChipsProps {
   onSelect: (sectionId: string) => void;
 }
 
-export function SectionChips({ assessment, selectedId, onSelect }: SectionChipsProps): ReactElement {
+export function SectionChips({
+  assessment,
+  selectedId,
+  onSelect,
+}: SectionChipsProps): ReactElement {
   const units = useUnits();
   return (
     <ChipRow>
-      {listComputedSections(assessment).reverse().map((computedSection) => {
-        const { id } = computedSection.section;
-        return <Chip key={id} label={formatSectionTitle(computedSection, units)} isSelected={id === selectedId} onPress={() => onSelect(id)} />;
-      })}
+      {listComputedSections(assessment)
+        .reverse()
+        .map((computedSection) => {
+          const { id } = computedSection.section;
+          return (
+            <Chip
+              key={id}
+              label={formatSectionTitle(computedSection, units)}
+              isSelected={id === selectedId}
+              onPress={() => onSelect(id)}
+            />
+          );
+        })}
     </ChipRow>
   );
 }

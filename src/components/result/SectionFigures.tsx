@@ -10,23 +10,39 @@ import { useUnits } from '@/hooks/useUnits';
 
 import { FactorComparisonCard } from './FactorComparisonCard';
 
-export function SectionFigures({ computedSection }: { computedSection: ComputedSection }): ReactElement {
+export function SectionFigures({
+  computedSection,
+}: {
+  computedSection: ComputedSection;
+}): ReactElement {
   const units = useUnits();
   const { result } = computedSection;
   return (
     <>
       {result.thinnestWallCm === null ? (
         <ListCard>
-          <ListRow title="Safety factor" subtitle={summariseDecay(computedSection)} trailing={<SafetyFactorSummary safetyFactor={result.safetyFactor} />} />
+          <ListRow
+            title="Safety factor"
+            subtitle={summariseDecay(computedSection)}
+            trailing={<SafetyFactorSummary safetyFactor={result.safetyFactor} />}
+          />
         </ListCard>
       ) : (
         <>
-          <FactorComparisonCard before={{ label: 'If solid', safetyFactor: result.solidSafetyFactor }} after={{ label: 'With decay', safetyFactor: result.safetyFactor }} />
+          <FactorComparisonCard
+            before={{ label: 'If solid', safetyFactor: result.solidSafetyFactor }}
+            after={{ label: 'With decay', safetyFactor: result.safetyFactor }}
+          />
           <StatCard
             stats={[
               { label: 'Decayed area', value: formatPercent(result.decayFraction) },
               { label: 'Strength lost', value: formatPercent(result.strengthLossFraction) },
-              { label: 'Thinnest wall', value: result.isCavityOpen ? 'Open' : units.formatQuantity('diameter', result.thinnestWallCm) },
+              {
+                label: 'Thinnest wall',
+                value: result.isCavityOpen
+                  ? 'Open'
+                  : units.formatQuantity('diameter', result.thinnestWallCm),
+              },
             ]}
           />
         </>
@@ -34,7 +50,10 @@ export function SectionFigures({ computedSection }: { computedSection: ComputedS
       <StatCard
         stats={[
           { label: 'Sound wood', value: units.formatQuantity('sectionArea', result.areaM2) },
-          { label: 'Section modulus', value: units.formatQuantity('sectionModulus', result.sectionModulusM3) },
+          {
+            label: 'Section modulus',
+            value: units.formatQuantity('sectionModulus', result.sectionModulusM3),
+          },
           { label: 'Moment', value: units.formatQuantity('moment', result.bendingMomentNm) },
         ]}
       />

@@ -4,7 +4,11 @@ import { SectionDrawing } from '@/components/crossSection/SectionDrawing';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SafetyFactorSummary } from '@/components/ui/SafetyFactorSummary';
-import { type ComputedSection, formatSectionTitle, listComputedSections, summariseDecay } from '@/domain/assessment/computedSections';
+import {
+  formatSectionTitle,
+  listComputedSections,
+  summariseDecay,
+} from '@/domain/assessment/computedSections';
 import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
 import { formatSafetyFactor, getTreeStatus, TREE_STATUS_LABELS } from '@/domain/treeStatus';
 import { useUnits } from '@/hooks/useUnits';
@@ -16,7 +20,10 @@ interface SectionResultsCardProps {
   onSelect?: (sectionId: string) => void;
 }
 
-export function SectionResultsCard({ assessment, onSelect }: SectionResultsCardProps): ReactElement {
+export function SectionResultsCard({
+  assessment,
+  onSelect,
+}: SectionResultsCardProps): ReactElement {
   const units = useUnits();
   return (
     <ListCard>

@@ -7,5 +7,11 @@ import type { Assessment } from '@/domain/records';
 export function SignatureBanner({ assessment }: { assessment: Assessment }): ReactElement | null {
   const { finalisedAt, assessorName } = assessment;
   if (!finalisedAt) return null;
-  return <Banner tone="unassessed" icon="lock-outline" message={`Finalised on ${formatDate(finalisedAt)} by ${assessorName}`} />;
+  return (
+    <Banner
+      tone="unassessed"
+      icon="lock-outline"
+      message={`Finalised on ${formatDate(finalisedAt)} by ${assessorName}`}
+    />
+  );
 }

@@ -8,7 +8,11 @@ import type { Size } from '@/components/ui/MeasuredView';
 import { colors, radii, tones } from '@/constants/theme';
 import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
 import { formatNumber } from '@/domain/numbers';
-import { getTreeStatus, MIN_MONITOR_SAFETY_FACTOR, MIN_STABLE_SAFETY_FACTOR } from '@/domain/treeStatus';
+import {
+  getTreeStatus,
+  MIN_MONITOR_SAFETY_FACTOR,
+  MIN_STABLE_SAFETY_FACTOR,
+} from '@/domain/treeStatus';
 
 const BAR_HEIGHT = 24;
 const LABEL_WIDTH = 22;
@@ -23,7 +27,10 @@ interface UncertaintyBarProps {
 /** Draws the safety factor with its error bar over the status bands. */
 export function UncertaintyBar({ assessment, size }: UncertaintyBarProps): ReactElement {
   const { minSafetyFactor, maxSafetyFactor } = assessment.result.uncertainty;
-  const scaleX = scaleLinear([0, Math.max(MIN_AXIS_END, maxSafetyFactor * AXIS_MARGIN)], [radii.badge, size.width]);
+  const scaleX = scaleLinear(
+    [0, Math.max(MIN_AXIS_END, maxSafetyFactor * AXIS_MARGIN)],
+    [radii.badge, size.width],
+  );
   const monitorX = scaleX(MIN_MONITOR_SAFETY_FACTOR);
   const stableX = scaleX(MIN_STABLE_SAFETY_FACTOR);
   const centerY = BAR_HEIGHT / 2;
@@ -34,9 +41,21 @@ export function UncertaintyBar({ assessment, size }: UncertaintyBarProps): React
       <Rect width={size.width} height={BAR_HEIGHT} rx={radii.badge} fill={tones.stable.tint} />
       <Rect width={stableX} height={BAR_HEIGHT} rx={radii.badge} fill={tones.critical.tint} />
       <Rect x={monitorX} width={stableX - monitorX} height={BAR_HEIGHT} fill={tones.monitor.tint} />
-      <Path d={errorBarPath} fill="none" stroke={colors.primary} strokeWidth={2.5} strokeLinecap="round" />
-      <ChartMarker x={scaleX(assessment.safetyFactor)} y={centerY} tone={getTreeStatus(assessment.safetyFactor)} />
-      {stableX - monitorX >= LABEL_WIDTH && <ChartText x={monitorX} y={labelY} text={formatNumber(MIN_MONITOR_SAFETY_FACTOR, 1)} />}
+      <Path
+        d={errorBarPath}
+        fill="none"
+        stroke={colors.primary}
+        strokeWidth={2.5}
+        strokeLinecap="round"
+      />
+      <ChartMarker
+        x={scaleX(assessment.safetyFactor)}
+        y={centerY}
+        tone={getTreeStatus(assessment.safetyFactor)}
+      />
+      {stableX - monitorX >= LABEL_WIDTH && (
+        <ChartText x={monitorX} y={labelY} text={formatNumber(MIN_MONITOR_SAFETY_FACTOR, 1)} />
+      )}
       <ChartText x={stableX} y={labelY} text={formatNumber(MIN_STABLE_SAFETY_FACTOR, 1)} />
     </Svg>
   );

@@ -16,9 +16,14 @@ import { useUnits } from '@/hooks/useUnits';
 import { UncertaintyBar } from './UncertaintyBar';
 
 /** Returns a different status that the range reaches, the worse one if it reaches two. */
-function findAlternativeStatus({ safetyFactor, result }: AssessmentWithResult): TreeStatus | undefined {
+function findAlternativeStatus({
+  safetyFactor,
+  result,
+}: AssessmentWithResult): TreeStatus | undefined {
   const { minSafetyFactor, maxSafetyFactor } = result.uncertainty;
-  return [minSafetyFactor, maxSafetyFactor].map(getTreeStatus).find((status) => status !== getTreeStatus(safetyFactor));
+  return [minSafetyFactor, maxSafetyFactor]
+    .map(getTreeStatus)
+    .find((status) => status !== getTreeStatus(safetyFactor));
 }
 
 function describeAllowances(uncertainty: Uncertainty, units: UnitFormatter): string {
@@ -29,7 +34,11 @@ function describeAllowances(uncertainty: Uncertainty, units: UnitFormatter): str
   return `Allows for height ±${height}, crown base ±${crownBase}, crown width ±${crownWidth} and stem diameter ±${diameter}. Wind, wood strength and the share of decay are taken as given.`;
 }
 
-export function UncertaintyCard({ assessment }: { assessment: AssessmentWithResult }): ReactElement {
+export function UncertaintyCard({
+  assessment,
+}: {
+  assessment: AssessmentWithResult;
+}): ReactElement {
   const units = useUnits();
   const { uncertainty } = assessment.result;
   const alternativeStatus = findAlternativeStatus(assessment);
@@ -37,10 +46,14 @@ export function UncertaintyCard({ assessment }: { assessment: AssessmentWithResu
     <Card>
       <View style={styles.titleRow}>
         <AppText variant="figure">
-          {formatSafetyFactor(uncertainty.minSafetyFactor)} to {formatSafetyFactor(uncertainty.maxSafetyFactor)}
+          {formatSafetyFactor(uncertainty.minSafetyFactor)} to{' '}
+          {formatSafetyFactor(uncertainty.maxSafetyFactor)}
         </AppText>
         {alternativeStatus ? (
-          <Badge label={`Could be ${TREE_STATUS_LABELS[alternativeStatus]}`} tone={alternativeStatus} />
+          <Badge
+            label={`Could be ${TREE_STATUS_LABELS[alternativeStatus]}`}
+            tone={alternativeStatus}
+          />
         ) : (
           <Badge label="Same status throughout" tone="unassessed" />
         )}
@@ -56,6 +69,12 @@ export function UncertaintyCard({ assessment }: { assessment: AssessmentWithResu
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
   bar: { height: 42 },
 });

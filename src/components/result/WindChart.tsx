@@ -37,11 +37,17 @@ interface WindChartProps {
 export function WindChart({ assessment, size }: WindChartProps): ReactElement {
   const units = useUnits();
   const { safetyFactor } = assessment;
-  const [designWind, criticalWind, hurricaneWind] = [assessment.windSpeed, assessment.result.criticalWindSpeed, HURRICANE_WIND_SPEED].map(
-    (windSpeed) => units.convertToDisplay('windSpeed', windSpeed),
-  );
+  const [designWind, criticalWind, hurricaneWind] = [
+    assessment.windSpeed,
+    assessment.result.criticalWindSpeed,
+    HURRICANE_WIND_SPEED,
+  ].map((windSpeed) => units.convertToDisplay('windSpeed', windSpeed));
   const maxFactor = Math.max(MIN_FACTOR_AXIS_END, safetyFactor * FACTOR_AXIS_MARGIN);
-  const maxWind = Math.max(designWind * DESIGN_WIND_MARGIN, criticalWind * CRITICAL_WIND_MARGIN, hurricaneWind);
+  const maxWind = Math.max(
+    designWind * DESIGN_WIND_MARGIN,
+    criticalWind * CRITICAL_WIND_MARGIN,
+    hurricaneWind,
+  );
 
   const area = getPlotArea(size);
   const scaleX = scaleLinear([0, maxWind], [area.left, area.right]);
@@ -59,15 +65,41 @@ export function WindChart({ assessment, size }: WindChartProps): ReactElement {
       <StatusBands area={area} scaleY={scaleY} />
       <ChartAxes
         area={area}
-        xTicks={scaleX.ticks(5).map((wind) => ({ position: scaleX(wind), label: formatNumber(wind) }))}
-        yTicks={scaleY.ticks(4).map((factor) => ({ position: scaleY(factor), label: String(factor) }))}
+        xTicks={scaleX
+          .ticks(5)
+          .map((wind) => ({ position: scaleX(wind), label: formatNumber(wind) }))}
+        yTicks={scaleY
+          .ticks(4)
+          .map((factor) => ({ position: scaleY(factor), label: String(factor) }))}
       />
-      <Line x1={criticalX} x2={criticalX} y1={area.top} y2={area.bottom} stroke={tones.critical.fill} strokeDasharray="3 4" opacity={0.6} />
-      <ChartText x={criticalX + 6} y={area.top + 12} anchor="start" text="Critical" variant="badge" color={tones.critical.text} />
+      <Line
+        x1={criticalX}
+        x2={criticalX}
+        y1={area.top}
+        y2={area.bottom}
+        stroke={tones.critical.fill}
+        strokeDasharray="3 4"
+        opacity={0.6}
+      />
+      <ChartText
+        x={criticalX + 6}
+        y={area.top + 12}
+        anchor="start"
+        text="Critical"
+        variant="badge"
+        color={tones.critical.text}
+      />
       <ChartLine points={curve} />
-      {safetyFactor > 0 && <Circle cx={criticalX} cy={scaleY(1)} r={3.5} fill={tones.critical.text} />}
+      {safetyFactor > 0 && (
+        <Circle cx={criticalX} cy={scaleY(1)} r={3.5} fill={tones.critical.text} />
+      )}
       <ChartMarker {...designPoint} tone={getTreeStatus(safetyFactor)} />
-      <DiagramLabel x={designPoint.x + 4} y={designPoint.y - 19} anchor="start" text={`${formatSafetyFactor(safetyFactor)} at ${formatWindSpeed(assessment.windSpeed, units)}`} />
+      <DiagramLabel
+        x={designPoint.x + 4}
+        y={designPoint.y - 19}
+        anchor="start"
+        text={`${formatSafetyFactor(safetyFactor)} at ${formatWindSpeed(assessment.windSpeed, units)}`}
+      />
     </Svg>
   );
 }

@@ -14,7 +14,11 @@ import { computeCentroid } from '@/domain/geometry/polygon';
 import { getBearingVector } from '@/domain/geometry/transforms';
 import type { Polygon } from '@/domain/geometry/types';
 import type { CrossSection } from '@/domain/records';
-import { describeWeakestAxis, type DirectionalFactor, findWeakestAxis } from '@/domain/statics/windDirections';
+import {
+  describeWeakestAxis,
+  type DirectionalFactor,
+  findWeakestAxis,
+} from '@/domain/statics/windDirections';
 import { formatSafetyFactor, getTreeStatus } from '@/domain/treeStatus';
 
 const DRAWING_HEIGHT = 300;
@@ -32,7 +36,13 @@ function fitInsideArrows(outline: Polygon, width: number): Viewport {
   return { width, height: DRAWING_HEIGHT, centerM, scale: SECTION_RADIUS / radiusM };
 }
 
-function WindArrow({ factor, isWeakest }: { factor: DirectionalFactor; isWeakest: boolean }): ReactElement {
+function WindArrow({
+  factor,
+  isWeakest,
+}: {
+  factor: DirectionalFactor;
+  isWeakest: boolean;
+}): ReactElement {
   const [east, north] = getBearingVector(factor.bearingDeg);
   return (
     <G>
@@ -45,7 +55,12 @@ function WindArrow({ factor, isWeakest }: { factor: DirectionalFactor; isWeakest
         strokeLinecap="round"
         strokeLinejoin="round"
       />
-      <DiagramLabel x={east * LABEL_RADIUS.x} y={-north * LABEL_RADIUS.y} text={formatSafetyFactor(factor.safetyFactor)} tone={isWeakest ? getTreeStatus(factor.safetyFactor) : undefined} />
+      <DiagramLabel
+        x={east * LABEL_RADIUS.x}
+        y={-north * LABEL_RADIUS.y}
+        text={formatSafetyFactor(factor.safetyFactor)}
+        tone={isWeakest ? getTreeStatus(factor.safetyFactor) : undefined}
+      />
     </G>
   );
 }
@@ -60,20 +75,34 @@ export function WindDirectionsCard({ section, factors }: WindDirectionsCardProps
   const { outline, decayPolygons, extraction } = section;
   const weakestAxis = findWeakestAxis(factors);
   const caption = describeWeakestAxis(factors);
-  const spokenFactors = factors.map(({ compassPoint, safetyFactor }) => `${compassPoint} ${formatSafetyFactor(safetyFactor)}`);
+  const spokenFactors = factors.map(
+    ({ compassPoint, safetyFactor }) => `${compassPoint} ${formatSafetyFactor(safetyFactor)}`,
+  );
   return (
-    <DiagramCard summary={`${caption}. Factors: ${spokenFactors.join(', ')}`} height={DRAWING_HEIGHT + CAPTION_HEIGHT}>
+    <DiagramCard
+      summary={`${caption}. Factors: ${spokenFactors.join(', ')}`}
+      height={DRAWING_HEIGHT + CAPTION_HEIGHT}
+    >
       {({ width }) => {
         const viewport = fitInsideArrows(outline, width);
         return (
           <>
             <NorthArrow />
             <WoodLayer outline={outline} viewport={viewport} hasGrowthRings />
-            <BarkLayer outline={outline} viewport={viewport} strokeWidth={2.5} inferredEdgeIndices={extraction?.inferredEdgeIndices} />
+            <BarkLayer
+              outline={outline}
+              viewport={viewport}
+              strokeWidth={2.5}
+              inferredEdgeIndices={extraction?.inferredEdgeIndices}
+            />
             <DecayLayer polygons={decayPolygons} viewport={viewport} strokeWidth={1.5} />
             <G transform={`translate(${width / 2} ${DRAWING_HEIGHT / 2})`}>
               {factors.map((factor) => (
-                <WindArrow key={factor.bearingDeg} factor={factor} isWeakest={weakestAxis.includes(factor)} />
+                <WindArrow
+                  key={factor.bearingDeg}
+                  factor={factor}
+                  isWeakest={weakestAxis.includes(factor)}
+                />
               ))}
             </G>
             <ChartText x={width / 2} y={DRAWING_HEIGHT + 6} text={caption} variant="label" />

@@ -15,7 +15,11 @@ import { useUnits } from '@/hooks/useUnits';
 
 import { WindChart } from './WindChart';
 
-export function WindResponseCard({ assessment }: { assessment: AssessmentWithResult }): ReactElement {
+export function WindResponseCard({
+  assessment,
+}: {
+  assessment: AssessmentWithResult;
+}): ReactElement {
   const units = useUnits();
   const { safetyFactor, windSpeed, result } = assessment;
   const criticalWind = units.formatQuantity('windSpeed', result.criticalWindSpeed);

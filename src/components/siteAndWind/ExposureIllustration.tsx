@@ -30,8 +30,21 @@ export function ExposureIllustration({ exposure }: { exposure: Exposure }): Reac
       <Rect {...SIZE} rx={radii.chip} fill={colors.primaryTint} />
       {buildings && <Path d={buildings} fill={tones.unassessed.fill} />}
       {windows && <Path d={windows} stroke={colors.surface} strokeWidth={3} />}
-      <TreeFigure x={54} groundY={GROUND_Y} height={43} crownBase={10} crownWidth={29} trunkWidth={3.5} />
-      <Path d={`${wind}M5 ${GROUND_Y}h74`} fill="none" stroke={colors.primary} strokeWidth={1.5} strokeLinecap="round" />
+      <TreeFigure
+        x={54}
+        groundY={GROUND_Y}
+        height={43}
+        crownBase={10}
+        crownWidth={29}
+        trunkWidth={3.5}
+      />
+      <Path
+        d={`${wind}M5 ${GROUND_Y}h74`}
+        fill="none"
+        stroke={colors.primary}
+        strokeWidth={1.5}
+        strokeLinecap="round"
+      />
     </Svg>
   );
 }

@@ -26,11 +26,17 @@ export function WindMapForm({ assessment, onSubmit }: WindMapFormProps): ReactEl
   const [meanSpeed, setMeanSpeed] = useState<number | null>(null);
   const { heightM, crownBaseM } = assessment;
   if (heightM === null || crownBaseM === null) {
-    return <Banner message="Enter the height and crown base first" detail="They are on the Measure step. The gust depends on how high the middle of the crown is." />;
+    return (
+      <Banner
+        message="Enter the height and crown base first"
+        detail="They are on the Measure step. The gust depends on how high the middle of the crown is."
+      />
+    );
   }
 
   const loadHeightM = computeLoadHeight({ heightM, crownBaseM });
-  const gustSpeed = meanSpeed === null ? null : roundUpToTenth(convertMeanWindToGust(meanSpeed, loadHeightM));
+  const gustSpeed =
+    meanSpeed === null ? null : roundUpToTenth(convertMeanWindToGust(meanSpeed, loadHeightM));
   const violation = findRangeViolation('windSpeed', gustSpeed);
   return (
     <>
@@ -45,10 +51,18 @@ export function WindMapForm({ assessment, onSubmit }: WindMapFormProps): ReactEl
       <Banner
         tone={gustSpeed === null || violation ? 'unassessed' : 'primary'}
         icon="weather-windy"
-        message={gustSpeed === null ? 'Converted to a peak gust' : `Peak gust of ${formatWindSpeed(gustSpeed, units)}`}
+        message={
+          gustSpeed === null
+            ? 'Converted to a peak gust'
+            : `Peak gust of ${formatWindSpeed(gustSpeed, units)}`
+        }
         detail={`At mid-crown, ${units.formatQuantity('length', loadHeightM)} up, by EN 1991-1-4 for open country (terrain II).`}
       />
-      <Button label="Use this gust" isDisabled={gustSpeed === null || violation !== null} onPress={() => gustSpeed !== null && onSubmit(gustSpeed)} />
+      <Button
+        label="Use this gust"
+        isDisabled={gustSpeed === null || violation !== null}
+        onPress={() => gustSpeed !== null && onSubmit(gustSpeed)}
+      />
     </>
   );
 }

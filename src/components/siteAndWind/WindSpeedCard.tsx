@@ -25,7 +25,10 @@ export function WindSpeedCard(): ReactElement {
   const { assessment } = useDraft();
   const field = useSiteField('windSpeed');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const options = PRESETS.map(({ name, windSpeed }) => ({ value: windSpeed, label: `${name}\n${formatWindSpeed(windSpeed, units)}` }));
+  const options = PRESETS.map(({ name, windSpeed }) => ({
+    value: windSpeed,
+    label: `${name}\n${formatWindSpeed(windSpeed, units)}`,
+  }));
 
   function applyGustSpeed(gustSpeed: number): void {
     field.onChange(gustSpeed);
@@ -34,10 +37,23 @@ export function WindSpeedCard(): ReactElement {
 
   return (
     <>
-      <GroupHeading title="Wind" action={{ label: 'From a wind map', onPress: () => setIsSheetOpen(true) }} />
+      <GroupHeading
+        title="Wind"
+        action={{ label: 'From a wind map', onPress: () => setIsSheetOpen(true) }}
+      />
       <Card>
-        <SegmentedControl label="Wind presets" options={options} value={field.value} onChange={field.onChange} />
-        <QuantityField label="Design wind speed" quantity="windSpeed" hint="The peak gust in open country, not a mean speed. Exposure then reduces it." {...field} />
+        <SegmentedControl
+          label="Wind presets"
+          options={options}
+          value={field.value}
+          onChange={field.onChange}
+        />
+        <QuantityField
+          label="Design wind speed"
+          quantity="windSpeed"
+          hint="The peak gust in open country, not a mean speed. Exposure then reduces it."
+          {...field}
+        />
       </Card>
       <Sheet title="From a wind map" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
         <WindMapForm assessment={assessment} onSubmit={applyGustSpeed} />

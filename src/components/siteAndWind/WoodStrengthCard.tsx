@@ -11,12 +11,16 @@ import { useDraft } from '@/hooks/useDraft';
 import { useSiteField } from '@/hooks/useSiteField';
 import { useUnits } from '@/hooks/useUnits';
 
-const BASIS_APPEARANCES: Record<Assessment['woodStrengthBasis'], { tone: Tone; detail?: string }> = {
-  species: { tone: 'stable', detail: '82% of the mean for green wood of this species.' },
-  genus: { tone: 'primary', detail: 'This species has no figure, so its weakest relative stands in.' },
-  fallback: { tone: 'monitor', detail: 'Neither this species nor its genus has a figure.' },
-  override: { tone: 'unassessed' },
-};
+const BASIS_APPEARANCES: Record<Assessment['woodStrengthBasis'], { tone: Tone; detail?: string }> =
+  {
+    species: { tone: 'stable', detail: '82% of the mean for green wood of this species.' },
+    genus: {
+      tone: 'primary',
+      detail: 'This species has no figure, so its weakest relative stands in.',
+    },
+    fallback: { tone: 'monitor', detail: 'Neither this species nor its genus has a figure.' },
+    override: { tone: 'unassessed' },
+  };
 
 export function WoodStrengthCard({ tree }: { tree: Tree }): ReactElement {
   const units = useUnits();
@@ -25,7 +29,9 @@ export function WoodStrengthCard({ tree }: { tree: Tree }): ReactElement {
   const field = useSiteField('woodStrengthMPa', { woodStrengthBasis: 'override' });
   const { tone, detail } = BASIS_APPEARANCES[assessment.woodStrengthBasis];
   // The default also differs when the tree's species was changed after the draft was started.
-  const isDefault = assessment.woodStrengthBasis === woodStrengthBasis && assessment.woodStrengthMPa === woodStrengthMPa;
+  const isDefault =
+    assessment.woodStrengthBasis === woodStrengthBasis &&
+    assessment.woodStrengthMPa === woodStrengthMPa;
   const resetAction = {
     label: 'Reset',
     accessibilityLabel: 'Reset the wood strength',
@@ -33,11 +39,20 @@ export function WoodStrengthCard({ tree }: { tree: Tree }): ReactElement {
   };
   return (
     <Card>
-      <QuantityField label="Wood strength" quantity="strength" hint="Green wood in compression along the grain, not the modulus of rupture." {...field} />
+      <QuantityField
+        label="Wood strength"
+        quantity="strength"
+        hint="Green wood in compression along the grain, not the modulus of rupture."
+        {...field}
+      />
       <Banner
         tone={tone}
         message={WOOD_STRENGTH_BASIS_LABELS[assessment.woodStrengthBasis]}
-        detail={isDefault ? detail : `The default for this tree is ${units.formatQuantity('strength', woodStrengthMPa)}.`}
+        detail={
+          isDefault
+            ? detail
+            : `The default for this tree is ${units.formatQuantity('strength', woodStrengthMPa)}.`
+        }
         action={isDefault ? undefined : resetAction}
       />
     </Card>

@@ -8,7 +8,9 @@ import { createTestComputedAssessment } from './testing/assessments';
 function listEquations(units: UnitFormatter) {
   const crossSections = [createTestCrossSection({ decayPolygons: [createCircle(0.15)] })];
   const assessment = createTestComputedAssessment({ crossSections });
-  return listCalculationSteps(assessment, assessment.result.sections[0], units).map(({ substitution, result }) => `${substitution} = ${result}`);
+  return listCalculationSteps(assessment, assessment.result.sections[0], units).map(
+    ({ substitution, result }) => `${substitution} = ${result}`,
+  );
 }
 
 it('carries each result into the next step', () => {
@@ -25,5 +27,7 @@ it('carries each result into the next step', () => {
 });
 
 it('uses the customary 0.00256 psf per mph² in imperial units', () => {
-  expect(listEquations(UNIT_FORMATTERS.imperial)).toContain('0.002559 × (55.92 mph)² × 0.25 × 1,184 ft² = 2,368 lbf');
+  expect(listEquations(UNIT_FORMATTERS.imperial)).toContain(
+    '0.002559 × (55.92 mph)² × 0.25 × 1,184 ft² = 2,368 lbf',
+  );
 });

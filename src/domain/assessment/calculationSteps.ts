@@ -21,7 +21,9 @@ export interface CalculationStep {
 
 /** Formats a quantity to four significant digits, without trailing zeros. */
 function formatTerm(units: UnitFormatter, quantity: Quantity, storedValue: number): string {
-  const value = Number(units.convertToDisplay(quantity, storedValue).toPrecision(SIGNIFICANT_DIGIT_COUNT));
+  const value = Number(
+    units.convertToDisplay(quantity, storedValue).toPrecision(SIGNIFICANT_DIGIT_COUNT),
+  );
   const digits = formatNumber(value, MAX_DECIMAL_COUNT).replace(/\.?0+$/, '');
   return `${digits} ${units.getUnit(quantity).symbol}`;
 }
@@ -34,10 +36,27 @@ function formatAirConstant(units: UnitFormatter): string {
 }
 
 type TermName =
-  | 'height' | 'crownBase' | 'crownWidth' | 'crownArea' | 'designWind' | 'crownWind' | 'windLoad' | 'loadHeight'
-  | 'sectionHeight' | 'moment' | 'solidModulus' | 'lostModulus' | 'modulus' | 'strength' | 'capacity';
+  | 'height'
+  | 'crownBase'
+  | 'crownWidth'
+  | 'crownArea'
+  | 'designWind'
+  | 'crownWind'
+  | 'windLoad'
+  | 'loadHeight'
+  | 'sectionHeight'
+  | 'moment'
+  | 'solidModulus'
+  | 'lostModulus'
+  | 'modulus'
+  | 'strength'
+  | 'capacity';
 
-function formatTerms(assessment: AssessmentWithResult, section: SectionResult, units: UnitFormatter): Record<TermName, string> {
+function formatTerms(
+  assessment: AssessmentWithResult,
+  section: SectionResult,
+  units: UnitFormatter,
+): Record<TermName, string> {
   const { result, woodStrengthMPa } = assessment;
   const { sectionModulusM3, solidSectionModulusM3 } = section;
   const capacityNm = computeMomentCapacity(woodStrengthMPa, sectionModulusM3);
@@ -61,7 +80,11 @@ function formatTerms(assessment: AssessmentWithResult, section: SectionResult, u
 }
 
 /** Lays out the stored calculation of one section, from the crown to its safety factor. */
-export function listCalculationSteps(assessment: AssessmentWithResult, section: SectionResult, units: UnitFormatter): CalculationStep[] {
+export function listCalculationSteps(
+  assessment: AssessmentWithResult,
+  section: SectionResult,
+  units: UnitFormatter,
+): CalculationStep[] {
   const terms = formatTerms(assessment, section, units);
   return [
     {

@@ -17,27 +17,38 @@ export function listComputedSections(assessment: AssessmentWithResult): Computed
   return assessment.crossSections
     .flatMap((section) => {
       const result = assessment.result.sections.find(({ id }) => id === section.id);
-      return result ? { section, result, isGoverning: section.id === assessment.governingSectionId } : [];
+      return result
+        ? { section, result, isGoverning: section.id === assessment.governingSectionId }
+        : [];
     })
     .sort((first, second) => second.section.heightM - first.section.heightM);
 }
 
 /** Returns the section with `sectionId`, or the governing section if there is none. */
-export function getComputedSection(assessment: AssessmentWithResult, sectionId?: string): ComputedSection {
+export function getComputedSection(
+  assessment: AssessmentWithResult,
+  sectionId?: string,
+): ComputedSection {
   const sections = listComputedSections(assessment);
-  const match = sections.find(({ section }) => section.id === sectionId) ?? sections.find(({ isGoverning }) => isGoverning);
+  const match =
+    sections.find(({ section }) => section.id === sectionId) ??
+    sections.find(({ isGoverning }) => isGoverning);
   if (!match) throw new Error(`governingSectionId ${assessment.governingSectionId} has no result`);
   return match;
 }
 
 /** Returns a title such as "1.0 m · Governing". */
-export function formatSectionTitle({ section, isGoverning }: ComputedSection, units: UnitFormatter): string {
+export function formatSectionTitle(
+  { section, isGoverning }: ComputedSection,
+  units: UnitFormatter,
+): string {
   const height = formatSectionHeight(section.heightM, units);
   return isGoverning ? `${height} · Governing` : height;
 }
 
 export function summariseDecay({ section, result }: ComputedSection): string {
   if (isAssumedSolid(section)) return 'Assumed solid';
-  return section.decayPolygons.length === 0 ? 'No decay' : `${formatPercent(result.decayFraction)} decay`;
+  return section.decayPolygons.length === 0
+    ? 'No decay'
+    : `${formatPercent(result.decayFraction)} decay`;
 }
-

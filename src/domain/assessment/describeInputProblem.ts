@@ -32,7 +32,7 @@ const FIELD_QUANTITIES: Record<NumericField, Quantity | null> = {
 const POLYGON_LABELS = { outline: 'An outline', decayPolygons: 'A decay area' };
 
 /** Formats `limits` rounded inwards to one decimal, so that both displayed bounds are valid. */
-function formatLimits(
+export function formatLimits(
   { min, max }: Limits,
   quantity: Quantity | null,
   units: UnitFormatter,

@@ -15,7 +15,11 @@ export interface InputDescription {
   note?: string;
 }
 
-export const EXPOSURE_LABELS: Record<Exposure, string> = { open: 'Open', suburban: 'Suburban', urban: 'Urban' };
+export const EXPOSURE_LABELS: Record<Exposure, string> = {
+  open: 'Open',
+  suburban: 'Suburban',
+  urban: 'Urban',
+};
 
 export const WOOD_STRENGTH_BASIS_LABELS: Record<Assessment['woodStrengthBasis'], string> = {
   species: 'Species default',
@@ -46,7 +50,10 @@ function findWiderCrownField({ crownWidthXM, crownWidthYM }: Assessment): FieldN
   return crownWidthYM > crownWidthXM ? 'crownWidthYM' : 'crownWidthXM';
 }
 
-export function describeMeasuredInputs(assessment: Assessment, units: UnitFormatter): InputDescription[] {
+export function describeMeasuredInputs(
+  assessment: Assessment,
+  units: UnitFormatter,
+): InputDescription[] {
   return FIELD_NAMES.flatMap((fieldName) => {
     const value = assessment[fieldName];
     if (value === null) return [];
@@ -57,25 +64,54 @@ export function describeMeasuredInputs(assessment: Assessment, units: UnitFormat
       measurement && describeDate(measurement.measuredAt, measurement.isCarriedOver),
       fieldName === findWiderCrownField(assessment) && 'Used for the wind load',
     ];
-    return { label, value: units.formatQuantity(quantity, value), note: notes.filter(Boolean).join(' · ') };
+    return {
+      label,
+      value: units.formatQuantity(quantity, value),
+      note: notes.filter(Boolean).join(' · '),
+    };
   });
 }
 
-export function describeSiteInputs(assessment: Assessment, units: UnitFormatter): InputDescription[] {
+export function describeSiteInputs(
+  assessment: Assessment,
+  units: UnitFormatter,
+): InputDescription[] {
   const { windSpeed, exposure, dragCoeff, woodStrengthMPa, woodStrengthBasis } = assessment;
   return [
-    { label: 'Design wind speed', value: formatWindSpeed(windSpeed, units), note: 'Peak gust in open country' },
-    { label: 'Exposure', value: EXPOSURE_LABELS[exposure], note: `Wind speed × ${formatNumber(EXPOSURE_FACTORS[exposure], 2)}` },
-    { label: 'Drag coefficient', value: String(dragCoeff), note: dragCoeff === DEFAULT_DRAG_COEFF ? 'Default' : 'Set by the assessor' },
-    { label: 'Wood strength', value: units.formatQuantity('strength', woodStrengthMPa), note: WOOD_STRENGTH_BASIS_LABELS[woodStrengthBasis] },
+    {
+      label: 'Design wind speed',
+      value: formatWindSpeed(windSpeed, units),
+      note: 'Peak gust in open country',
+    },
+    {
+      label: 'Exposure',
+      value: EXPOSURE_LABELS[exposure],
+      note: `Wind speed × ${formatNumber(EXPOSURE_FACTORS[exposure], 2)}`,
+    },
+    {
+      label: 'Drag coefficient',
+      value: String(dragCoeff),
+      note: dragCoeff === DEFAULT_DRAG_COEFF ? 'Default' : 'Set by the assessor',
+    },
+    {
+      label: 'Wood strength',
+      value: units.formatQuantity('strength', woodStrengthMPa),
+      note: WOOD_STRENGTH_BASIS_LABELS[woodStrengthBasis],
+    },
   ];
 }
 
-export function describeBarkDeduction(sections: CrossSection[], units: UnitFormatter): InputDescription {
+export function describeBarkDeduction(
+  sections: CrossSection[],
+  units: UnitFormatter,
+): InputDescription {
   const label = 'Bark';
   const deductions = sections
     .filter(({ barkThicknessCm }) => barkThicknessCm > 0)
-    .map(({ barkThicknessCm, heightM }) => `${units.formatQuantity('diameter', barkThicknessCm, 1)} at ${formatSectionHeight(heightM, units)}`);
+    .map(
+      ({ barkThicknessCm, heightM }) =>
+        `${units.formatQuantity('diameter', barkThicknessCm, 1)} at ${formatSectionHeight(heightM, units)}`,
+    );
   if (deductions.length === 0) return { label, value: 'Not deducted', note: 'Counted as wood' };
   const value = deductions.length === sections.length ? 'Deducted' : 'Partly deducted';
   return { label, value, note: deductions.join(', ') };
@@ -87,12 +123,23 @@ export function isAssumedSolid({ decayMeasuredAt, decayPolygons }: CrossSection)
 
 function describeDecayInput(section: CrossSection): InputDescription {
   const { tomogram, decayMeasuredAt, isDecayCarriedOver } = section;
-  if (isAssumedSolid(section)) return { label: 'Decay', value: 'Assumed solid', note: 'Not tested' };
-  const notes = [tomogram?.fileName, decayMeasuredAt && describeDate(decayMeasuredAt, isDecayCarriedOver)];
-  return { label: 'Decay', value: tomogram ? 'Tomogram' : 'Drawn', note: notes.filter(Boolean).join(' · ') };
+  if (isAssumedSolid(section))
+    return { label: 'Decay', value: 'Assumed solid', note: 'Not tested' };
+  const notes = [
+    tomogram?.fileName,
+    decayMeasuredAt && describeDate(decayMeasuredAt, isDecayCarriedOver),
+  ];
+  return {
+    label: 'Decay',
+    value: tomogram ? 'Tomogram' : 'Drawn',
+    note: notes.filter(Boolean).join(' · '),
+  };
 }
 
-export function describeSectionInputs(section: CrossSection, units: UnitFormatter): InputDescription[] {
+export function describeSectionInputs(
+  section: CrossSection,
+  units: UnitFormatter,
+): InputDescription[] {
   return [
     {
       label: 'Outline',

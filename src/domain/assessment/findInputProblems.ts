@@ -5,7 +5,10 @@ import { EXPOSURE_FACTORS } from '@/domain/statics/windLoad';
 import { findGeometryViolation, findSectionHeightViolation } from './findSectionViolations';
 import type { FieldViolation, InputProblem, InputStep } from './inputProblem';
 
-export function findRangeViolation(field: NumericField, value: number | null): FieldViolation | null {
+export function findRangeViolation(
+  field: NumericField,
+  value: number | null,
+): FieldViolation | null {
   const limits = INPUT_LIMITS[field];
   if (typeof value !== 'number' || isWithinLimits(value, limits)) return null;
   return { code: 'outOfRange', field, value, limits };

@@ -16,7 +16,10 @@ export function describeReduction(reduction: CrownReduction, units: UnitFormatte
 }
 
 /** Words the saved recommendation, or else the advice. Returns null for an urgent tree without one. */
-export function summariseReduction(assessment: AssessmentWithResult, units: UnitFormatter): { title: string; subtitle: string } | null {
+export function summariseReduction(
+  assessment: AssessmentWithResult,
+  units: UnitFormatter,
+): { title: string; subtitle: string } | null {
   const { crownReduction } = assessment;
   if (crownReduction) {
     return {

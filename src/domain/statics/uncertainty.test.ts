@@ -5,7 +5,13 @@ import { computeUncertainty } from './uncertainty';
 
 const CROWN = { heightM: 20, crownBaseM: 6, crownWidthM: 10 };
 const SECTIONS = [{ heightM: 1, safetyFactor: 2 }];
-const HEIGHT_READING = createMeasurement('heightM', { id: 'height', value: 20, uncertainty: 0.2, source: 'rangefinder', measuredAt: TEST_TIMESTAMP });
+const HEIGHT_READING = createMeasurement('heightM', {
+  id: 'height',
+  value: 20,
+  uncertainty: 0.2,
+  source: 'rangefinder',
+  measuredAt: TEST_TIMESTAMP,
+});
 
 it('combines the default uncertainties as a root sum of squares', () => {
   // The moment is proportional to width · (19² − 5²). Height ±1 m changes it by 11.31%, crown base
@@ -17,7 +23,9 @@ it('combines the default uncertainties as a root sum of squares', () => {
 });
 
 it('uses the uncertainty that the selected measurement states', () => {
-  expect(computeUncertainty(CROWN, SECTIONS, [{ ...HEIGHT_READING, isSelected: true }]).heightM).toBe(0.2);
+  expect(
+    computeUncertainty(CROWN, SECTIONS, [{ ...HEIGHT_READING, isSelected: true }]).heightM,
+  ).toBe(0.2);
 });
 
 it('ignores a measurement that is not selected', () => {

@@ -21,7 +21,12 @@ function createExtraction(overrides: Partial<OutlineExtraction>) {
 }
 
 function createReading(fieldName: FieldName, flags: Partial<Measurement>): Measurement {
-  const details = { id: fieldName, value: 10, source: 'manual', measuredAt: TEST_TIMESTAMP } as const;
+  const details = {
+    id: fieldName,
+    value: 10,
+    source: 'manual',
+    measuredAt: TEST_TIMESTAMP,
+  } as const;
   return { ...createMeasurement(fieldName, details), ...flags };
 }
 
@@ -43,23 +48,40 @@ it.each<[string, Partial<CrossSection>]>([
   ['one stem of 3', createExtraction({ stemCount: 3 })],
   ['was replaced after its decay was recorded', { isDecayPositionUnconfirmed: true }],
   ['outline at 1.0 m is carried over from 12 Mar 2026', { isOutlineCarriedOver: true }],
-  ['Decay at 1.0 m is carried over from 12 Mar 2026', { isDecayCarriedOver: true, decayMeasuredAt: TEST_TIMESTAMP }],
-  ['is slow throughout', createSectionWithTomogram(createTestTomographyFile(() => 500, { stepM: 0.05 }))],
-  ['does not match the size of its outline', createSectionWithTomogram(createTestTomographyFile(() => 1500, { radiusM: 0.15, stepM: 0.05 }))],
+  [
+    'Decay at 1.0 m is carried over from 12 Mar 2026',
+    { isDecayCarriedOver: true, decayMeasuredAt: TEST_TIMESTAMP },
+  ],
+  [
+    'is slow throughout',
+    createSectionWithTomogram(createTestTomographyFile(() => 500, { stepM: 0.05 })),
+  ],
+  [
+    'does not match the size of its outline',
+    createSectionWithTomogram(createTestTomographyFile(() => 1500, { radiusM: 0.15, stepM: 0.05 })),
+  ],
 ])('warns "%s"', (expectedText, section) => {
-  expect(listWarnings({ crossSections: [createTestCrossSection(section)] })).toEqual([expect.stringContaining(expectedText)]);
+  expect(listWarnings({ crossSections: [createTestCrossSection(section)] })).toEqual([
+    expect.stringContaining(expectedText),
+  ]);
 });
 
 it('says when a mostly decayed section is not measured against its median', () => {
   const file = createTestTomographyFile(createHollowField(0.24), { stepM: 0.03 });
 
-  expect(listWarnings({ crossSections: [createSectionWithTomogram(file)] })).toContainEqual(expect.stringContaining('instead of the median'));
+  expect(listWarnings({ crossSections: [createSectionWithTomogram(file)] })).toContainEqual(
+    expect.stringContaining('instead of the median'),
+  );
 });
 
 it('warns when decay splits the wood', () => {
-  const section = createTestCrossSection({ decayPolygons: [createRectangle(-0.01, -0.3, 0.01, 0.3)] });
+  const section = createTestCrossSection({
+    decayPolygons: [createRectangle(-0.01, -0.3, 0.01, 0.3)],
+  });
 
-  expect(listWarnings({ crossSections: [section] })).toContainEqual(expect.stringContaining('Decay splits the wood at 1.0 m'));
+  expect(listWarnings({ crossSections: [section] })).toContainEqual(
+    expect.stringContaining('Decay splits the wood at 1.0 m'),
+  );
 });
 
 it('names every height whose area is over 20% above or below the circle at DBH', () => {
@@ -69,22 +91,35 @@ it('names every height whose area is over 20% above or below the circle at DBH',
     createTestCrossSection({ heightM: 0.3, outline: createCircle(0.3 * Math.sqrt(1.21)) }),
   ];
 
-  expect(listWarnings({ crossSections })).toEqual(['Irregular trunk: the area at 0.3 m and 1.3 m differs by more than 20% from the circle at DBH.']);
+  expect(listWarnings({ crossSections })).toEqual([
+    'Irregular trunk: the area at 0.3 m and 1.3 m differs by more than 20% from the circle at DBH.',
+  ]);
 });
 
 it('names carried-over measurements of one day in one warning', () => {
   const flags = { isSelected: true, isCarriedOver: true };
-  const measurements = [createReading('heightM', flags), createReading('crownWidthXM', flags), createReading('crownWidthYM', flags), createReading('dbhCm', flags)];
+  const measurements = [
+    createReading('heightM', flags),
+    createReading('crownWidthXM', flags),
+    createReading('crownWidthYM', flags),
+    createReading('dbhCm', flags),
+  ];
 
-  expect(listWarnings({ measurements })).toEqual(['The height, crown width and DBH are carried over from 12 Mar 2026.']);
+  expect(listWarnings({ measurements })).toEqual([
+    'The height, crown width and DBH are carried over from 12 Mar 2026.',
+  ]);
 });
 
 it('warns about a reading that awaits a decision', () => {
-  expect(listWarnings({ measurements: [createReading('heightM', { isPending: true })] })).toEqual([expect.stringContaining('conflicting reading of the height')]);
+  expect(listWarnings({ measurements: [createReading('heightM', { isPending: true })] })).toEqual([
+    expect.stringContaining('conflicting reading of the height'),
+  ]);
 });
 
 it('words the stored warning about a fallback wood strength in imperial units', () => {
-  const { result } = computeAssessment(createTestAssessment({ woodStrengthBasis: 'fallback', woodStrengthMPa: 14 }));
+  const { result } = computeAssessment(
+    createTestAssessment({ woodStrengthBasis: 'fallback', woodStrengthMPa: 14 }),
+  );
 
   expect(describeWarning(result.warnings[0], UNIT_FORMATTERS.imperial)).toContain('2,031 psi');
 });

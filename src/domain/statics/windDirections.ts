@@ -15,7 +15,10 @@ export interface DirectionalFactor {
 }
 
 /** Returns the safety factor of `section` in its 8 wind directions, starting with the weakest. */
-export function listDirectionalFactors(section: SectionResult, woodStrengthMPa: number): DirectionalFactor[] {
+export function listDirectionalFactors(
+  section: SectionResult,
+  woodStrengthMPa: number,
+): DirectionalFactor[] {
   return section.directions.map(({ bearingDeg, sectionModulusM3 }) => {
     const pointIndex = Math.round((bearingDeg / 360) * COMPASS_POINTS.length);
     return {
@@ -29,11 +32,17 @@ export function listDirectionalFactors(section: SectionResult, woodStrengthMPa: 
 /** Returns the weakest direction and its opposite, or none if all are equally strong. */
 export function findWeakestAxis(factors: DirectionalFactor[]): DirectionalFactor[] {
   const [weakest] = factors;
-  const isUniform = factors.every(({ safetyFactor }) => safetyFactor <= weakest.safetyFactor * MAX_UNIFORM_RATIO);
+  const isUniform = factors.every(
+    ({ safetyFactor }) => safetyFactor <= weakest.safetyFactor * MAX_UNIFORM_RATIO,
+  );
   return isUniform ? [] : [weakest, factors[factors.length / 2]];
 }
 
 export function describeWeakestAxis(factors: DirectionalFactor[]): string {
-  const names = findWeakestAxis(factors).map(({ compassPoint, bearingDeg }) => `${compassPoint} (${Math.round(bearingDeg) % 360}°)`);
-  return names.length === 0 ? 'Equally strong in every wind direction' : `Weakest in wind from ${names.join(' or ')}`;
+  const names = findWeakestAxis(factors).map(
+    ({ compassPoint, bearingDeg }) => `${compassPoint} (${Math.round(bearingDeg) % 360}°)`,
+  );
+  return names.length === 0
+    ? 'Equally strong in every wind direction'
+    : `Weakest in wind from ${names.join(' or ')}`;
 }

@@ -24,18 +24,25 @@ export function CalculationScreen({ route }: StaticScreenProps<SectionRef>): Rea
   );
 }
 
-function Calculation({ tree, assessment, initialSectionId }: ResultProps & { initialSectionId: string }): ReactElement {
+function Calculation({
+  tree,
+  assessment,
+  initialSectionId,
+}: ResultProps & { initialSectionId: string }): ReactElement {
   const [sectionId, setSectionId] = useState(initialSectionId);
   const { section, result } = getComputedSection(assessment, sectionId);
   const steps = listCalculationSteps(assessment, result, useUnits());
   return (
-    <Screen header={<ScreenHeader title={TITLE} subtitle={formatResultSubtitle({ tree, assessment })} />}>
+    <Screen
+      header={<ScreenHeader title={TITLE} subtitle={formatResultSubtitle({ tree, assessment })} />}
+    >
       <SectionChips assessment={assessment} selectedId={section.id} onSelect={setSectionId} />
       {steps.map((step, index) => (
         <CalculationStepCard key={step.title} stepNumber={index + 1} step={step} />
       ))}
       <AppText variant="caption" color={colors.textMuted} align="center">
-        The tree takes the lowest factor of its sections. Method version {assessment.result.methodVersion}.
+        The tree takes the lowest factor of its sections. Method version{' '}
+        {assessment.result.methodVersion}.
       </AppText>
     </Screen>
   );

@@ -13,7 +13,12 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StatCard } from '@/components/ui/StatCard';
 import { formatPercent } from '@/domain/numbers';
-import { computeReductionEffect, findReductionAdvice, listReductionPercents, reduceCrown } from '@/domain/statics/crownReduction';
+import {
+  computeReductionEffect,
+  findReductionAdvice,
+  listReductionPercents,
+  reduceCrown,
+} from '@/domain/statics/crownReduction';
 import type { AssessmentRef } from '@/hooks/useAssessment';
 import { useUnits } from '@/hooks/useUnits';
 
@@ -39,22 +44,41 @@ function CrownReduction({ tree, assessment }: ResultProps): ReactElement {
   const window = useWindowDimensions();
   const advice = findReductionAdvice(assessment);
   const suggestedReduction = advice.kind === 'sufficient' ? advice.reduction : null;
-  const [percent, setPercent] = useState(convertToPercent(assessment.crownReduction ?? suggestedReduction) ?? 0);
+  const [percent, setPercent] = useState(
+    convertToPercent(assessment.crownReduction ?? suggestedReduction) ?? 0,
+  );
   const effect = computeReductionEffect(assessment, percent / 100);
   return (
     <Screen
       header={<ScreenHeader title={TITLE} subtitle={formatResultSubtitle({ tree, assessment })} />}
-      footer={assessment.state !== 'final' && <RecommendationActions reduction={effect.reduction} />}
+      footer={
+        assessment.state !== 'final' && <RecommendationActions reduction={effect.reduction} />
+      }
     >
-      <ReductionDiagram measuredCrown={reduceCrown(assessment, 0)} effect={effect} height={Math.round(window.height * DIAGRAM_HEIGHT_FRACTION)} />
-      <ReductionSlider percent={percent} maxPercent={Math.max(...listReductionPercents(assessment))} sufficientPercent={convertToPercent(advice.reduction)} onChange={setPercent} />
-      <FactorComparisonCard before={{ label: 'Now', safetyFactor: assessment.safetyFactor }} after={{ label: 'After pruning', safetyFactor: effect.reduction.safetyFactor }} />
+      <ReductionDiagram
+        measuredCrown={reduceCrown(assessment, 0)}
+        effect={effect}
+        height={Math.round(window.height * DIAGRAM_HEIGHT_FRACTION)}
+      />
+      <ReductionSlider
+        percent={percent}
+        maxPercent={Math.max(...listReductionPercents(assessment))}
+        sufficientPercent={convertToPercent(advice.reduction)}
+        onChange={setPercent}
+      />
+      <FactorComparisonCard
+        before={{ label: 'Now', safetyFactor: assessment.safetyFactor }}
+        after={{ label: 'After pruning', safetyFactor: effect.reduction.safetyFactor }}
+      />
       <ReductionAdviceBanner advice={advice} fraction={effect.reduction.fraction} />
       <StatCard
         stats={[
           { label: 'Crown area', value: formatPercent(effect.crownAreaChange) },
           { label: 'Moment', value: formatPercent(effect.bendingMomentChange) },
-          { label: 'Critical wind', value: units.formatQuantity('windSpeed', effect.criticalWindSpeed) },
+          {
+            label: 'Critical wind',
+            value: units.formatQuantity('windSpeed', effect.criticalWindSpeed),
+          },
         ]}
       />
     </Screen>

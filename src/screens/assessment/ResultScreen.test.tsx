@@ -12,7 +12,10 @@ import { renderWithSession } from '@/testing/renderWithSession';
 import { ResultScreen } from './ResultScreen';
 
 function renderResult(draft: Assessment) {
-  return renderWithSession(<ResultScreen />, { trees: [createTestTree({ id: draft.treeId })], draft });
+  return renderWithSession(<ResultScreen />, {
+    trees: [createTestTree({ id: draft.treeId })],
+    draft,
+  });
 }
 
 function createMonitorAssessment(health: Partial<Health> = {}) {
@@ -45,11 +48,18 @@ describe('before Compute', () => {
   });
 
   it('shows the source and date of the wider crown width, and that it is the one used', async () => {
-    const width = createMeasurement('crownWidthYM', { id: crypto.randomUUID(), value: 14, source: 'rangefinder', measuredAt: TEST_TIMESTAMP });
+    const width = createMeasurement('crownWidthYM', {
+      id: crypto.randomUUID(),
+      value: 14,
+      source: 'rangefinder',
+      measuredAt: TEST_TIMESTAMP,
+    });
 
     await renderResult(recordMeasurement(createTestAssessment(), width));
 
-    expect(screen.getByText('Range finder · 12 Mar 2026 · Used for the wind load')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Range finder · 12 Mar 2026 · Used for the wind load'),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -83,7 +93,10 @@ describe('Finalise', () => {
     await confirmFinalise();
 
     await waitFor(() => expect(onNavigate).toHaveBeenCalled());
-    expect(await session.store.readAssessment(draft.id)).toMatchObject({ state: 'final', health: { priority: 'urgent' } });
+    expect(await session.store.readAssessment(draft.id)).toMatchObject({
+      state: 'final',
+      health: { priority: 'urgent' },
+    });
   });
 
   it('stays on the result when the final cannot be stored', async () => {

@@ -20,7 +20,12 @@ export function ResultScreen(): ReactElement {
   const links = useResultLinks(assessment);
   if (!tree || !hasResult(assessment)) return <ComputeStep />;
   return (
-    <ResultFrame title="Result" tree={tree} assessment={assessment} footer={<FinaliseActions tree={tree} assessment={assessment} />}>
+    <ResultFrame
+      title="Result"
+      tree={tree}
+      assessment={assessment}
+      footer={<FinaliseActions tree={tree} assessment={assessment} />}
+    >
       <DraftNotices />
       {findPendingReferenceSections(assessment).map((section) => (
         <PendingReferenceBanner key={section.id} section={section} />

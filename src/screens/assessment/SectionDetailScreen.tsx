@@ -28,16 +28,25 @@ export function SectionDetailScreen({ route }: StaticScreenProps<SectionRef>): R
   );
 }
 
-function SectionDetail({ tree, assessment, initialSectionId }: ResultProps & { initialSectionId: string }): ReactElement {
+function SectionDetail({
+  tree,
+  assessment,
+  initialSectionId,
+}: ResultProps & { initialSectionId: string }): ReactElement {
   const units = useUnits();
   const { openCalculation } = useResultLinks(assessment);
   const [sectionId, setSectionId] = useState(initialSectionId);
   const computedSection = getComputedSection(assessment, sectionId);
   const { section, result } = computedSection;
   return (
-    <Screen header={<ScreenHeader title={TITLE} subtitle={formatResultSubtitle({ tree, assessment })} />}>
+    <Screen
+      header={<ScreenHeader title={TITLE} subtitle={formatResultSubtitle({ tree, assessment })} />}
+    >
       <SectionChips assessment={assessment} selectedId={section.id} onSelect={setSectionId} />
-      <WindDirectionsCard section={section} factors={listDirectionalFactors(result, assessment.woodStrengthMPa)} />
+      <WindDirectionsCard
+        section={section}
+        factors={listDirectionalFactors(result, assessment.woodStrengthMPa)}
+      />
       <SectionFigures computedSection={computedSection} />
       {section.tomogram && (
         <>
@@ -47,7 +56,12 @@ function SectionDetail({ tree, assessment, initialSectionId }: ResultProps & { i
       )}
       <GroupHeading title="Sources" />
       <InputsCard inputs={describeSectionInputs(section, units)} />
-      <Button label="Follow the calculation" icon="calculator-variant-outline" variant="outline" onPress={() => openCalculation(section.id)} />
+      <Button
+        label="Follow the calculation"
+        icon="calculator-variant-outline"
+        variant="outline"
+        onPress={() => openCalculation(section.id)}
+      />
     </Screen>
   );
 }

@@ -20,7 +20,10 @@ export function SiteAndWindScreen(): ReactElement {
     <WizardStepScreen step="SiteAndWind">
       <WindSpeedCard />
       <GroupHeading title="Exposure" />
-      <ExposureCard value={assessment.exposure} onChange={(exposure) => editInputs((draft) => ({ ...draft, exposure }))} />
+      <ExposureCard
+        value={assessment.exposure}
+        onChange={(exposure) => editInputs((draft) => ({ ...draft, exposure }))}
+      />
       <GroupHeading title="Wood and crown" />
       {tree && <WoodStrengthCard tree={tree} />}
       <Card>
