@@ -1,1 +1,3 @@
-export const syncScreens = {};
+import { SyncScreen } from '@/screens/settings/SyncScreen';
+
+export const syncScreens = { Sync: SyncScreen };

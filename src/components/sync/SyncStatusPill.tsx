@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +16,7 @@ export function SyncStatusPill(): ReactElement {
   return (
     <Touchable
       aria-label={`Sync status: ${label}`}
-      onPress={() => navigation.dispatch(CommonActions.navigate('Sync'))}
+      onPress={() => navigation.navigate('Sync')}
       style={styles.touchTarget}
     >
       <View style={styles.pill}>
