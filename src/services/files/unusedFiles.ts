@@ -36,7 +36,9 @@ export async function startFileCleanup(database: Database, files: FileStore): Pr
     database.mutex.runExclusive(() => deleteUnusedFiles(candidateKeys)).catch(() => undefined);
   }
 
-  scheduleCleanup(await files.listLocalFileKeys());
+  // Another device's version of a draft may name a file that only this device can upload.
+  const localKeys = await files.listLocalFileKeys();
+  scheduleCleanup(localKeys.filter((fileKey) => !database.uploads.has(fileKey)));
   database.assessments.summaries.changes.subscribe(({ removed }) =>
     scheduleCleanup(removed.flatMap((summary) => summary.fileKeys)),
   );

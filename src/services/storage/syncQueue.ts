@@ -25,6 +25,7 @@ export class SyncQueue extends CachedCollection<QueueItem> {
 
   /** Call before writing the records, so that process termination leaves none without an item. */
   async enqueue(table: Table, recordIds: readonly string[]): Promise<void> {
+    if (recordIds.length === 0) return;
     for (const recordId of recordIds) this.sentRecordIds.delete(recordId);
     const newItems = recordIds
       .filter((recordId) => !this.has(recordId))

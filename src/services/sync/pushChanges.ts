@@ -84,6 +84,20 @@ async function sendBatch(
   }
 }
 
+/** Removes refused scans whose assessment is neither on the server nor in this store. */
+async function removeOrphanedScans(
+  { scans, assessments, queue }: Database,
+  refusedRecords: RefusedRecord[],
+): Promise<void> {
+  const scanIds = refusedRecords
+    .filter((refused) => refused.code === 'parentNotFound')
+    .flatMap((refused) => scans.get(refused.recordId) ?? [])
+    .filter((scan) => !assessments.summaries.has(scan.assessmentId))
+    .map((scan) => scan.id);
+  await scans.remove(scanIds);
+  await queue.remove(scanIds);
+}
+
 /**
  * Pushes the queue and returns the records that the server refused. Those and their descendants
  * are held: they stay in the queue for the next push, and everything else is sent.
@@ -113,5 +127,6 @@ export async function pushChanges(
       refusedRecords = refusedRecords.concat(newlyRefused);
     } while (newlyRefused.length > 0);
   }
-  return refusedRecords;
+  await database.mutex.runExclusive(() => removeOrphanedScans(database, refusedRecords));
+  return refusedRecords.filter(({ recordId }) => database.queue.isUnchangedSinceSent(recordId));
 }

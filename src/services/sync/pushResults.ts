@@ -52,6 +52,13 @@ async function findUploads(
   return uploads;
 }
 
+/** A discarded draft's scans are deleted with it, so a copy of it needs them pushed again. */
+function listScansOfKeptCopies(database: Database, exchanges: readonly PushExchange[]): string[] {
+  return exchanges
+    .filter(({ result }) => result.conflictCopyId !== null && !result.serverRecord.record)
+    .flatMap(({ item }) => database.assessments.summaries.get(item.recordId)?.scanIds ?? []);
+}
+
 /**
  * Stores the results of one batch. A record that was edited since it was sent keeps its local
  * version and its item. Items are removed last, so an interrupted call is repeated. Hold the mutex.
@@ -63,6 +70,7 @@ export async function storePushResults(
 ): Promise<void> {
   await database.uploads.write(await findUploads(database, files, exchanges));
   await database.notices.write(exchanges.flatMap((exchange) => findConflict(exchange) ?? []));
+  await database.queue.enqueue('scans', listScansOfKeptCopies(database, exchanges));
 
   const results = exchanges
     .map((exchange) => exchange.result)
