@@ -22,3 +22,13 @@ export function createMeasurement(measurand: Measurand, details: MeasurementDeta
     ...details,
   };
 }
+
+/** Returns `distance` with a new note and value. A changed value makes its source manual. */
+export function editDistance(
+  distance: Measurement,
+  { note, value, measuredAt }: Pick<Measurement, 'note' | 'value' | 'measuredAt'>,
+): Measurement {
+  if (value === distance.value) return { ...distance, note };
+  const { id } = distance;
+  return { ...createMeasurement('distance', { id, value, source: 'manual', measuredAt }), note };
+}

@@ -1,4 +1,4 @@
-import type { Measurement } from '@/domain/records';
+import type { Assessment, Measurement } from '@/domain/records';
 
 /** The measured properties of an assessment, in the order of the Measurements step. */
 export const FIELD_NAMES = [
@@ -10,6 +10,8 @@ export const FIELD_NAMES = [
 ] as const;
 
 export type FieldName = (typeof FIELD_NAMES)[number];
+
+export type FieldValues = Pick<Assessment, FieldName>;
 
 /** What a measurement is of. A plain distance fills no field, and an assessment can have many. */
 export type Measurand = FieldName | 'distance';

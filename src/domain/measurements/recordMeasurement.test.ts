@@ -1,6 +1,6 @@
 import {
   clearField,
-  confirmMeasurement,
+  confirmMeasurements,
   offerMeasurement,
   overtypeField,
   recordMeasurement,
@@ -137,13 +137,13 @@ it('clearField keeps an instrument reading as an alternative', () => {
   expect(assessment).toMatchObject({ heightM: null, measurements: [{ isSelected: false }] });
 });
 
-it('confirmMeasurement dates a carried-over value to the confirmation', () => {
+it('confirmMeasurements dates a carried-over value to the confirmation', () => {
   const carriedOver = { ...createLaserHeight(20), isCarriedOver: true };
   const measuredAt = '2027-05-01T09:00:00.000Z';
 
-  const assessment = confirmMeasurement(
+  const assessment = confirmMeasurements(
     createMeasuredAssessment(carriedOver),
-    carriedOver,
+    [carriedOver],
     measuredAt,
   );
 

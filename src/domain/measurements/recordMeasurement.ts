@@ -46,7 +46,7 @@ export function recordMeasurement(assessment: Assessment, measurement: Measureme
   const measurand = getMeasurand(measurement);
   const earlier =
     measurand === 'distance'
-      ? getMeasurements(assessment, measurand)
+      ? getMeasurements(assessment, measurand).filter(({ id }) => id !== measurement.id)
       : getRetainedMeasurements(assessment, measurement).map(deselectMeasurement);
   const selected = { ...measurement, isSelected: true, isPending: false };
   return replaceMeasurements(assessment, measurand, [...earlier, selected]);
@@ -103,17 +103,15 @@ export function overtypeField(
   return submitMeasurement(clearField(assessment, fieldName), measurement);
 }
 
-/** Marks a carried-over value as checked at `confirmedAt`. */
-export function confirmMeasurement(
+/** Marks carried-over values as checked at `confirmedAt`. */
+export function confirmMeasurements(
   assessment: Assessment,
-  measurement: Measurement,
+  measurements: Measurement[],
   confirmedAt: string,
 ): Assessment {
-  return recordMeasurement(assessment, {
-    ...measurement,
-    isCarriedOver: false,
-    measuredAt: confirmedAt,
-  });
+  return measurements
+    .map((measurement) => ({ ...measurement, isCarriedOver: false, measuredAt: confirmedAt }))
+    .reduce(recordMeasurement, assessment);
 }
 
 export function removeMeasurement(assessment: Assessment, measurement: Measurement): Assessment {

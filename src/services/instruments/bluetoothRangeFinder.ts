@@ -3,15 +3,15 @@ import { createStore } from 'zustand/vanilla';
 
 import type { BluetoothAdapter, BluetoothState } from '@/adapters/bluetooth/bluetoothAdapter';
 
+import { runOnAbort } from './abortSignals';
 import type { ReadingListener } from './drivers/instrumentDriver';
-import { runOnAbort } from './instrumentLink';
 import { loadInstrument, removeInstrument, saveInstrument } from './instrumentSettings';
 import { type Instrument, openConnection } from './openConnection';
 import type { RangeFinderSource, RangeFinderState } from './rangeFinderSource';
 
 const RECONNECT_INTERVAL_MS = 2000;
 
-export class BluetoothRangeFinder implements RangeFinderSource {
+class BluetoothRangeFinder implements RangeFinderSource {
   readonly store = createStore<RangeFinderState>(() => ({
     bluetoothState: 'unknown',
     instrument: null,
@@ -109,4 +109,13 @@ export class BluetoothRangeFinder implements RangeFinderSource {
     this.connection?.abort();
     this.store.setState({ connectionStatus: 'disconnected' });
   }
+}
+
+const sourcesByAdapter = new WeakMap<BluetoothAdapter, RangeFinderSource>();
+
+/** Returns the one source of `bluetooth`, so that every screen shares its connection. */
+export function getRangeFinderSource(bluetooth: BluetoothAdapter): RangeFinderSource {
+  const source = sourcesByAdapter.get(bluetooth) ?? new BluetoothRangeFinder(bluetooth);
+  sourcesByAdapter.set(bluetooth, source);
+  return source;
 }

@@ -1,5 +1,7 @@
 import type { BluetoothAdapter, Characteristic } from '@/adapters/bluetooth/bluetoothAdapter';
 
+import { runOnAbort } from './abortSignals';
+
 /** What a driver can do with a connected device. Characteristics are addressed by UUID. */
 export interface InstrumentLink {
   characteristics: Characteristic[];
@@ -10,12 +12,6 @@ export interface InstrumentLink {
   subscribe(uuid: string, listener: (bytes: Uint8Array) => void): Promise<void>;
   read(uuid: string): Promise<Uint8Array>;
   write(uuid: string, bytes: Uint8Array): Promise<void>;
-}
-
-/** Runs `cleanUp` when `signal` aborts, or at once if it already has. */
-export function runOnAbort(signal: AbortSignal, cleanUp: () => void): void {
-  if (signal.aborted) cleanUp();
-  else signal.addEventListener('abort', cleanUp);
 }
 
 export function createInstrumentLink(

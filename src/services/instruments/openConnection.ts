@@ -1,8 +1,9 @@
 import type { BluetoothAdapter } from '@/adapters/bluetooth/bluetoothAdapter';
 import type { Capability } from '@/domain/instruments/reading';
 
+import { runOnAbort } from './abortSignals';
 import type { InstrumentDriver, ReadingListener } from './drivers/instrumentDriver';
-import { createInstrumentLink, runOnAbort } from './instrumentLink';
+import { createInstrumentLink } from './instrumentLink';
 
 const CONNECT_TIMEOUT_MS = 15_000;
 /** Nobody fires twice this quickly, so an identical reading within it is a repeated message. */

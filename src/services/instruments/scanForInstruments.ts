@@ -1,7 +1,7 @@
 import type { BluetoothAdapter } from '@/adapters/bluetooth/bluetoothAdapter';
 
+import { waitUnlessAborted } from './abortSignals';
 import { DRIVERS } from './drivers/driverTable';
-import { runOnAbort } from './instrumentLink';
 import type { Instrument } from './openConnection';
 
 const SCAN_DURATION_MS = 10_000;
@@ -25,12 +25,6 @@ export async function scanForInstruments(
     onChange([...instrumentsById.values()]);
   });
 
-  await new Promise<void>((resolve) => {
-    const timer = setTimeout(resolve, SCAN_DURATION_MS);
-    runOnAbort(signal, () => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
+  await waitUnlessAborted(SCAN_DURATION_MS, signal);
   await stopScan();
 }

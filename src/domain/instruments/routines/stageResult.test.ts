@@ -1,7 +1,7 @@
 import { createShot, runRoutine } from '@/domain/instruments/testing/sessions';
-import { TEST_TIMESTAMP } from '@/testing/records';
+import { createTestAssessment, TEST_TIMESTAMP } from '@/testing/records';
 
-import { computeRepeatValues, createStageMeasurement, findDoubt } from './stageResult';
+import { computeRepeatValues, createStageMeasurement, reviewStages } from './stageResult';
 
 const BASE = createShot(20, -1.6);
 const TOP = createShot(20, 18.4);
@@ -39,11 +39,21 @@ it('computes the height that each repeated shot gives alone', () => {
 });
 
 it.each([
-  [null, 'heightM', [BASE, TOP]],
+  [undefined, 'heightM', [BASE, TOP]],
   ['belowBase', 'heightM', [TOP, BASE]],
   ['outOfRange', 'heightM', [TOP, TOP]],
   ['aboveTop', 'crownBaseM', [BASE, TOP]],
   ['unconfirmedUnit', 'heightM', [BASE, { ...TOP, isUnitUnconfirmed: true }]],
-] as const)('findDoubt returns %s for %s on a tree of 15 m', (expected, measurand, shots) => {
-  expect(findDoubt(runRoutine(measurand, 'sine', ...shots), 15)).toBe(expected);
+] as const)('finds the doubt %s for %s on a tree of 15 m', (expected, measurand, shots) => {
+  const stage = runRoutine(measurand, 'sine', ...shots);
+
+  const { doubts } = reviewStages([stage], createTestAssessment({ heightM: 15 }));
+
+  expect(doubts[0]?.doubt).toBe(expected);
+});
+
+it('does not count a top below the base as usable', () => {
+  const stage = runRoutine('heightM', 'sine', TOP, BASE);
+
+  expect(reviewStages([stage], createTestAssessment()).usableStages).toEqual([]);
 });

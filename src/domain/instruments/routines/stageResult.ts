@@ -1,4 +1,5 @@
 import { createMeasurement } from '@/domain/measurements/createMeasurement';
+import type { FieldValues } from '@/domain/measurements/fields';
 import type { Measurement, MeasurementSource, Shot } from '@/domain/records';
 import { INPUT_LIMITS, isWithinLimits } from '@/domain/statics/inputLimits';
 
@@ -26,7 +27,7 @@ function getObservations(stage: Stage): Observation[] {
 }
 
 /** `heightM` is the tree's total height, if it is known. */
-export function findDoubt(stage: FinishedStage, heightM: number | null): Doubt | null {
+function findDoubt(stage: FinishedStage, heightM: number | null): Doubt | null {
   const { measurand, estimate } = stage;
   if (estimate.value < 0) return 'belowBase';
   if (measurand !== 'distance' && !isWithinLimits(estimate.value, INPUT_LIMITS[measurand])) {
@@ -35,6 +36,25 @@ export function findDoubt(stage: FinishedStage, heightM: number | null): Doubt |
   if (measurand === 'crownBaseM' && estimate.value >= (heightM ?? Infinity)) return 'aboveTop';
   const isUnconfirmed = getObservations(stage).some(({ reading }) => reading.isUnitUnconfirmed);
   return isUnconfirmed ? 'unconfirmedUnit' : null;
+}
+
+export interface StageReview {
+  /** The assessment's values as they would be with the usable results. */
+  values: FieldValues;
+  usableStages: FinishedStage[];
+  doubts: { stage: FinishedStage; doubt: Doubt }[];
+}
+
+export function reviewStages(stages: Stage[], currentValues: FieldValues): StageReview {
+  const finishedStages = stages.filter(isFinished);
+  const usableStages = finishedStages.filter((stage) => !isBlocking(findDoubt(stage, null)));
+  const results = usableStages.map(({ measurand, estimate }) => [measurand, estimate.value]);
+  const values: FieldValues = { ...currentValues, ...Object.fromEntries(results) };
+  const doubts = finishedStages.flatMap((stage) => {
+    const doubt = findDoubt(stage, values.heightM);
+    return doubt ? [{ stage, doubt }] : [];
+  });
+  return { values, usableStages, doubts };
 }
 
 /** Returns the result that each reading of `repeatedStep` gives alone. */

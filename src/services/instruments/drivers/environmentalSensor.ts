@@ -1,6 +1,7 @@
 import { ACCURACIES } from '@/domain/instruments/accuracy';
 import { createDataView, LITTLE_ENDIAN } from '@/domain/instruments/bytes';
-import { type InstrumentLink, runOnAbort } from '@/services/instruments/instrumentLink';
+import { runOnAbort } from '@/services/instruments/abortSignals';
+import type { InstrumentLink } from '@/services/instruments/instrumentLink';
 
 import type { InstrumentDriver, ReadingListener } from './instrumentDriver';
 

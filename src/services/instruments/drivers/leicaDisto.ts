@@ -6,7 +6,8 @@ import {
   isValidInclination,
 } from '@/domain/instruments/reading';
 import { convertToDegrees } from '@/domain/numbers';
-import { type InstrumentLink, runOnAbort } from '@/services/instruments/instrumentLink';
+import { runOnAbort } from '@/services/instruments/abortSignals';
+import type { InstrumentLink } from '@/services/instruments/instrumentLink';
 
 import type { InstrumentDriver, ReadingListener } from './instrumentDriver';
 

@@ -1,0 +1,61 @@
+import { useEffect, useState } from 'react';
+
+import type { InstrumentReading } from '@/domain/instruments/reading';
+import {
+  type Equipment,
+  getInputMode,
+  type InputMode,
+} from '@/domain/instruments/routines/equipment';
+import { createSession, receiveReading } from '@/domain/instruments/routines/session';
+import { reviewStages, type StageReview } from '@/domain/instruments/routines/stageResult';
+import {
+  findActivePosition,
+  type Position,
+  resolveStages,
+  type Session,
+  type Stage,
+} from '@/domain/instruments/routines/stages';
+import type { Measurand } from '@/domain/measurements/fields';
+
+import { useAdapters } from './useAdapters';
+import { useDraft } from './useDraft';
+
+export interface GuidedSession extends StageReview {
+  session: Session;
+  stages: Stage[];
+  position: Position | null;
+  inputMode: InputMode | null;
+  addReading(reading: InstrumentReading, inputMode: InputMode): void;
+  updateSession(update: (session: Session) => Session): void;
+}
+
+/** Runs the routines of `measurands`, with a haptic tick for each accepted reading. */
+export function useGuidedSession(
+  measurands: readonly Measurand[],
+  equipment: Equipment,
+): GuidedSession {
+  const { haptics } = useAdapters();
+  const { assessment } = useDraft();
+  const [session, updateSession] = useState(() => createSession(measurands));
+  const stages = resolveStages(session, equipment);
+  const position = findActivePosition(session, stages);
+
+  useEffect(() => {
+    if (session.acceptedCount > 0) haptics.playTick();
+  }, [haptics, session.acceptedCount]);
+
+  function addReading(reading: InstrumentReading, inputMode: InputMode): void {
+    const takenAt = new Date().toISOString();
+    updateSession((current) => receiveReading(current, equipment, { reading, inputMode, takenAt }));
+  }
+
+  return {
+    session,
+    stages,
+    position,
+    inputMode: position && getInputMode(position.stage.equipment, position.step.readingKind),
+    ...reviewStages(stages, assessment),
+    addReading,
+    updateSession,
+  };
+}
