@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import type { BluetoothState } from '@/adapters/bluetooth/bluetoothAdapter';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { useAdapters } from '@/hooks/useAdapters';
+
+const PROBLEMS = {
+  off: {
+    icon: 'bluetooth-off',
+    title: 'Bluetooth is off',
+    message: 'Swipe down from the top of the screen and switch it on. The search starts by itself.',
+  },
+  denied: {
+    icon: 'lock-outline',
+    title: 'Bluetooth isn’t allowed',
+    message:
+      'Allow Bluetooth for Windfirm in Settings. Android calls it Nearby devices, or Location before Android 12.',
+  },
+  unsupported: {
+    icon: 'bluetooth-off',
+    title: 'No Bluetooth on this phone',
+    message: 'You can still type in what your instrument shows. Each value keeps its source.',
+  },
+} as const;
+
+export function BluetoothProblem({
+  state,
+}: {
+  state: Exclude<BluetoothState, 'on'>;
+}): ReactElement {
+  const { deviceSettings } = useAdapters();
+  return (
+    <Card>
+      {state === 'unknown' ? (
+        <LoadingState message="Starting Bluetooth…" />
+      ) : (
+        <EmptyState {...PROBLEMS[state]} tone="monitor">
+          {state === 'denied' && (
+            <Button label="Open Settings" onPress={deviceSettings.openSettings} />
+          )}
+        </EmptyState>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import {
+  type Doubt,
+  type FinishedStage,
+  isBlocking,
+} from '@/domain/instruments/routines/stageResult';
+import { formatMeasurand } from '@/domain/measurements/describeMeasurement';
+import { MEASURANDS } from '@/domain/measurements/fields';
+import type { UnitFormatter } from '@/domain/units';
+import { useUnits } from '@/hooks/useUnits';
+
+export function describeDoubt(
+  doubt: Doubt,
+  { measurand, estimate }: FinishedStage,
+  units: UnitFormatter,
+): { message: string; detail: string } {
+  const value = formatMeasurand(measurand, estimate.value, units);
+  switch (doubt) {
+    case 'belowBase':
+      return {
+        message: `The ${measurand === 'heightM' ? 'top' : 'crown base'} came out below the trunk base`,
+        detail: 'Were the readings taken the other way round?',
+      };
+    case 'outOfRange':
+      return {
+        message: `${MEASURANDS[measurand].label} can’t be ${value}`,
+        detail: 'Check each reading and redo the wrong one.',
+      };
+    case 'aboveTop':
+      return {
+        message: `A crown base of ${value} is above the top`,
+        detail: 'Either this or the total height is wrong.',
+      };
+    case 'unconfirmedUnit':
+      return {
+        message: 'Do the distances match the display?',
+        detail:
+          'The instrument may be sending feet. If they differ, set it to metres and redo the shots.',
+      };
+  }
+}
+
+interface DoubtBannerProps {
+  doubt: Doubt;
+  stage: FinishedStage;
+  onSwap: () => void;
+}
+
+export function DoubtBanner({ doubt, stage, onSwap }: DoubtBannerProps): ReactElement {
+  const { method } = stage.routine;
+  const canSwap = doubt === 'belowBase' && (method === 'sine' || method === 'tangent');
+  return (
+    <Banner
+      {...describeDoubt(doubt, stage, useUnits())}
+      tone={isBlocking(doubt) ? 'critical' : 'monitor'}
+      action={canSwap ? { label: 'Swap', onPress: onSwap } : undefined}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, type PropsWithChildren, type ReactElement } from 'react';
+
+import { describeConnection } from '@/components/instruments/connectionStatus';
+import { TreeDiagram } from '@/components/measurements/TreeDiagram';
+import { Banner } from '@/components/ui/Banner';
+import { GroupHeading } from '@/components/ui/GroupHeading';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { chooseMethod, swapLastSteps } from '@/domain/instruments/routines/session';
+import { isFinished } from '@/domain/instruments/routines/stageResult';
+import { MEASURANDS } from '@/domain/measurements/fields';
+import type { GuidedSession } from '@/hooks/useGuidedSession';
+import type { RangeFinderState } from '@/services/instruments/rangeFinderSource';
+
+import { DoubtBanner } from './DoubtBanner';
+import { RepeatedReadings } from './RepeatedReadings';
+import { RoutineDiagram } from './RoutineDiagram';
+import { StepList } from './StepList';
+import { StepPrompt } from './StepPrompt';
+
+interface SessionBodyProps extends PropsWithChildren {
+  guided: GuidedSession;
+  rangeFinder: RangeFinderState;
+  onType: () => void;
+}
+
+/** The routine in progress, then the finished ones. `children` go under the prompt. */
+export function SessionBody({
+  guided,
+  rangeFinder,
+  onType,
+  children,
+}: SessionBodyProps): ReactElement {
+  const navigation = useNavigation();
+  const { stages, position, inputMode, doubts, values, updateSession } = guided;
+  const stage = stages.length === 1 ? stages[0] : position?.stage;
+  const otherStages = stages.filter((other) => other !== stage && isFinished(other));
+  const awaitsLaser = inputMode === 'laser' || inputMode === 'laserWithPhoneAngle';
+  const isDisconnected =
+    stage?.equipment.kind === 'instrument' && rangeFinder.connectionStatus !== 'connected';
+
+  return (
+    <>
+      {stage && stage.offeredRoutines.length > 1 && (
+        <SegmentedControl
+          label="Method"
+          options={stage.offeredRoutines.map(({ method, label }) => ({ value: method, label }))}
+          value={stage.routine.method}
+          onChange={(method) =>
+            updateSession((session) => chooseMethod(session, stage.measurand, method))
+          }
+        />
+      )}
+      {stage ? (
+        <RoutineDiagram stage={stage} activeStep={position?.step} />
+      ) : (
+        <TreeDiagram values={values} />
+      )}
+      <StepPrompt
+        position={position}
+        triggerHint={awaitsLaser ? rangeFinder.instrument?.driver.triggerHint : undefined}
+      />
+      {isDisconnected && (
+        <Banner
+          icon="bluetooth-off"
+          message={describeConnection(rangeFinder).label}
+          detail="Your readings are kept while Windfirm reconnects."
+          action={{
+            label: 'Check',
+            accessibilityLabel: 'Check the instrument',
+            onPress: () => navigation.navigate('Instruments'),
+          }}
+        />
+      )}
+      {children}
+      {doubts.map((entry) => (
+        <DoubtBanner
+          key={entry.stage.measurand}
+          {...entry}
+          onSwap={() => updateSession((session) => swapLastSteps(session, entry.stage))}
+        />
+      ))}
+      {stage && <StepList steps={stage.steps} guided={guided} onType={onType} />}
+      {stage && isFinished(stage) && <RepeatedReadings stage={stage} />}
+      {otherStages.map(({ measurand, steps }) => (
+        <Fragment key={measurand}>
+          <GroupHeading title={MEASURANDS[measurand].label} variant="muted" />
+          <StepList steps={steps} guided={guided} onType={onType} />
+        </Fragment>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { colors, radii } from '@/constants/theme';
+import type { Stage } from '@/domain/instruments/routines/stages';
+import { formatMeasurand } from '@/domain/measurements/describeMeasurement';
+import { type Measurand, MEASURANDS } from '@/domain/measurements/fields';
+import { SHORT_LABELS } from '@/domain/measurements/labels';
+import { useUnits } from '@/hooks/useUnits';
+
+interface StageProgressProps {
+  stages: Stage[];
+  activeMeasurand?: Measurand;
+}
+
+/** The results so far of a chain of routines, for the screen header. */
+export function StageProgress({ stages, activeMeasurand }: StageProgressProps): ReactElement {
+  const units = useUnits();
+  return (
+    <View style={styles.row}>
+      {stages.map(({ measurand, estimate }) => {
+        const value = estimate && formatMeasurand(measurand, estimate.value, units);
+        return (
+          <View
+            key={measurand}
+            accessible
+            role="group"
+            aria-label={`${MEASURANDS[measurand].label}: ${value ?? 'not measured'}`}
+            style={styles.stage}
+          >
+            <View
+              style={[
+                styles.bar,
+                estimate && styles.done,
+                measurand === activeMeasurand && styles.active,
+              ]}
+            />
+            <AppText
+              variant="small"
+              color={colors.textMutedOnPrimary}
+              align="center"
+              numberOfLines={1}
+            >
+              {SHORT_LABELS[measurand]}
+            </AppText>
+            <AppText variant="bodyStrong" color={colors.textOnPrimary} align="center">
+              {value ?? '–'}
+            </AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 5 },
+  stage: { flex: 1 },
+  bar: {
+    height: 4,
+    marginBottom: 5,
+    backgroundColor: colors.highlightOnDark,
+    borderRadius: radii.pill,
+  },
+  done: { backgroundColor: colors.accent },
+  active: { backgroundColor: colors.surface },
+});
