@@ -1,6 +1,5 @@
 import { greatest } from 'd3-array';
 import type { ReactElement } from 'react';
-import Svg from 'react-native-svg';
 
 import { DiagramLabel } from '@/components/illustrations/DiagramLabel';
 import { Card } from '@/components/ui/Card';
@@ -14,8 +13,7 @@ import { useTomographyFile } from '@/hooks/useTomographyFile';
 import { useUnits } from '@/hooks/useUnits';
 
 import { TomogramLegend } from './decay/TomogramLegend';
-import { NorthArrow } from './layers/NorthArrow';
-import { ScaleBar, ScaleGrid } from './layers/ScaleGrid';
+import { SectionCanvas } from './layers/SectionCanvas';
 import { TomogramLayers } from './layers/TomogramLayers';
 
 const PADDING = 24;
@@ -60,13 +58,10 @@ export function TomogramView({ section, height = 290 }: TomogramViewProps): Reac
         {(size) => {
           const viewport = fitViewport(computeBounds(section.outline), size, PADDING);
           return (
-            <Svg {...size}>
-              <ScaleGrid viewport={viewport} units={units} />
-              <ScaleBar viewport={viewport} units={units} />
+            <SectionCanvas viewport={viewport}>
               <TomogramLayers section={section} file={file} viewport={viewport} />
               <DecayLabel section={section} viewport={viewport} />
-              <NorthArrow />
-            </Svg>
+            </SectionCanvas>
           );
         }}
       </MeasuredView>

@@ -12,8 +12,8 @@ import { createTestCircle, TEST_TIMESTAMP } from '@/testing/records';
 
 import { createSectionWithTomogram, EDIT_TIMESTAMP } from './testing/sections';
 import {
-  alignTomogram,
   detachTomogram,
+  moveTomogram,
   removeTomogram,
   setTomogramReference,
   simplifyHull,
@@ -132,21 +132,13 @@ describe('tomogram edits', () => {
   const section = createSectionWithTomogram(NORTH_CAVITY_FILE);
 
   it('moves decay from north to east with a 90° rotation', () => {
-    const { decayPolygons } = alignTomogram(section, {
-      placement: 'manual',
-      offsetM: [0, 0],
-      rotationDeg: 90,
-    });
+    const { decayPolygons } = moveTomogram(section, [0, 0], 90);
 
     expect(polygonCentroid(decayPolygons[0])).toEqual([expect.closeTo(0.15), expect.closeTo(0)]);
   });
 
   it('blocks Compute when the decay is moved off the outline', () => {
-    const movedSection = alignTomogram(section, {
-      placement: 'manual',
-      offsetM: [1, 0],
-      rotationDeg: 0,
-    });
+    const movedSection = moveTomogram(section, [1, 0], 0);
 
     expect(findGeometryViolation(movedSection)?.code).toBe('decayOutsideOutline');
   });

@@ -5,7 +5,7 @@ export type MeasuredOutline = Pick<
   CrossSection,
   'outline' | 'outlineSource' | 'outlineMeasuredAt'
 > &
-  Partial<Pick<CrossSection, 'extraction'>>;
+  Partial<Pick<CrossSection, 'extraction' | 'isOutlineCarriedOver'>>;
 
 export const NO_DECAY = {
   decayPolygons: [],
@@ -22,9 +22,9 @@ export function createCrossSection(
 ): CrossSection {
   return {
     extraction: null,
+    isOutlineCarriedOver: false,
     ...fields,
     ...NO_DECAY,
-    isOutlineCarriedOver: false,
     barkThicknessCm: 0,
     areaM2: null,
     sectionModulusM3: null,

@@ -5,7 +5,7 @@ import type { CrossSection } from '@/domain/records';
 import { NO_DECAY } from './createCrossSection';
 
 /** Leaves room in the record for the pieces that trimming splits polygons into. */
-export const MAX_DRAWN_DECAY_COUNT = 12;
+const MAX_DRAWN_DECAY_COUNT = 12;
 
 /** Returns the decay polygons that follow from the tomogram. */
 export function getImportedDecay({ decayPolygons, tomogram }: CrossSection): Polygon[] {
@@ -15,6 +15,10 @@ export function getImportedDecay({ decayPolygons, tomogram }: CrossSection): Pol
 /** Returns the decay polygons that were drawn or built from wall thicknesses. */
 export function getDrawnDecay({ decayPolygons, tomogram }: CrossSection): Polygon[] {
   return decayPolygons.slice(tomogram?.decayPolygonCount ?? 0);
+}
+
+export function canAddDrawnDecay(section: CrossSection): boolean {
+  return getDrawnDecay(section).length < MAX_DRAWN_DECAY_COUNT;
 }
 
 /** Replaces the drawn polygons. Carried-over decay keeps its date until it is confirmed. */

@@ -1,6 +1,7 @@
+import type { Point } from '@/domain/geometry/types';
 import { formatCount } from '@/domain/numbers';
 import type { CrossSection } from '@/domain/records';
-import type { UnitFormatter } from '@/domain/units';
+import { CM_PER_METRE, type UnitFormatter } from '@/domain/units';
 
 /** Formats a height with one decimal, or two where metres need it, such as "1.25 m". */
 export function formatSectionHeight(heightM: number, units: UnitFormatter): string {
@@ -15,4 +16,12 @@ export function describeSectionDecay(section: CrossSection, units: UnitFormatter
   if (decayPolygons.length > 0)
     return `${subject} with ${formatCount(decayPolygons.length, 'decay area')}`;
   return `${subject}, ${tomogram ? 'no decay found' : 'assumed solid'}`;
+}
+
+/** Returns a position as a screen reader says it, such as "12 cm east, 28 cm north". */
+export function describePosition([xM, yM]: Point, units: UnitFormatter): string {
+  const { decimalCount } = units.getUnit('diameter');
+  const formatDistance = (distanceM: number): string =>
+    units.formatQuantity('diameter', Math.abs(distanceM) * CM_PER_METRE, decimalCount);
+  return `${formatDistance(xM)} ${xM < 0 ? 'west' : 'east'}, ${formatDistance(yM)} ${yM < 0 ? 'south' : 'north'}`;
 }

@@ -28,8 +28,8 @@ export function replaceOutline(
   const replacedSection = {
     ...section,
     extraction: null,
-    ...measuredOutline,
     isOutlineCarriedOver: false,
+    ...measuredOutline,
     decayPolygons: section.decayPolygons.map((polygon) => translatePolygon(polygon, shiftM)),
     isDecayPositionUnconfirmed: section.decayPolygons.length > 0,
   };

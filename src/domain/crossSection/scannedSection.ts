@@ -1,3 +1,7 @@
+import { polygonContains } from 'd3-polygon';
+
+import { computeCentroid } from '@/domain/geometry/polygon';
+import type { Polygon } from '@/domain/geometry/types';
 import type { ExtractedSection } from '@/domain/pointCloud/types';
 import type { CrossSection } from '@/domain/records';
 
@@ -11,12 +15,14 @@ interface ScanSource {
   measuredAt: string;
   /** An index into `ExtractedSection.stems`. Defaults to the traced stem. */
   stemIndex?: number;
+  /** True when the scan was captured for an earlier assessment. */
+  isCarriedOver?: boolean;
 }
 
 /** Returns null when the slice is too sparse to show the stem. */
 export function createScannedOutline(
   { stems, originM, normal, leanDeg }: ExtractedSection,
-  { scanId, measuredAt, stemIndex = 0 }: ScanSource,
+  { scanId, measuredAt, stemIndex = 0, isCarriedOver = false }: ScanSource,
 ): MeasuredOutline | null {
   if (stemIndex >= stems.length) return null;
   const { outline, coverage, inferredEdgeIndices, needsReview } = stems[stemIndex];
@@ -24,6 +30,7 @@ export function createScannedOutline(
     outline,
     outlineSource: 'scan',
     outlineMeasuredAt: measuredAt,
+    isOutlineCarriedOver: isCarriedOver,
     extraction: {
       scanId,
       originM,
@@ -54,4 +61,13 @@ export function applyExtractedSection(
     ? replaceOutline(existingSection, measuredOutline)
     : createCrossSection({ id: source.id, heightM: extracted.heightM, ...measuredOutline });
   return upsertSection(sections, section);
+}
+
+/** Returns the index of the stem that `outline` was traced from, or else that of the traced stem. */
+export function findStemIndex({ stems }: ExtractedSection, outline: Polygon): number {
+  const centroid = computeCentroid(outline);
+  return Math.max(
+    0,
+    stems.findIndex((stem) => polygonContains(stem.outline, centroid)),
+  );
 }

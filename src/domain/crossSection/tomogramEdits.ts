@@ -1,15 +1,17 @@
 import { findOutlineViolation } from '@/domain/assessment/findSectionViolations';
+import { normaliseBearing } from '@/domain/geometry/bearings';
+import { addPoints } from '@/domain/geometry/points';
 import { computePerimeter } from '@/domain/geometry/polygon';
 import { simplifyPolygon } from '@/domain/geometry/simplifyPolygon';
-import type { Polygon } from '@/domain/geometry/types';
+import type { Point, Polygon } from '@/domain/geometry/types';
 import type { CrossSection, Tomogram } from '@/domain/records';
 import { findDecayPolygon } from '@/domain/tomography/findDecayPolygon';
-import { type Placement, placePolygon } from '@/domain/tomography/placement';
+import { computeCentringOffset, placePolygon } from '@/domain/tomography/placement';
 import type { TomographyFile } from '@/domain/tomography/readTomographyFile';
 import type { ReferenceVelocity } from '@/domain/tomography/referenceVelocity';
 
 import { NO_DECAY } from './createCrossSection';
-import { confirmDecayPosition, getDrawnDecay, trimPolygon } from './decayEdits';
+import { getDrawnDecay, trimPolygon } from './decayEdits';
 
 /** Keeps a convex polygon under 256 vertices and within 0.05% of its area. */
 const HULL_TOLERANCE_PER_PERIMETER = 5e-5;
@@ -53,11 +55,24 @@ export function setTomogramReference(
   });
 }
 
-export function alignTomogram(section: CrossSection, placement: Placement): CrossSection {
-  const alignedSection = updateTomogram(section, placement);
-  return getDrawnDecay(section).length === 0
-    ? confirmDecayPosition(alignedSection)
-    : alignedSection;
+/** Moves the section's tomogram by `offsetM` and turns it clockwise by `rotationDeg`. */
+export function moveTomogram(
+  section: CrossSection,
+  offsetM: Point,
+  rotationDeg: number,
+): CrossSection {
+  if (!section.tomogram) return section;
+  return updateTomogram(section, {
+    placement: 'manual',
+    offsetM: addPoints(section.tomogram.offsetM, offsetM),
+    rotationDeg: normaliseBearing(section.tomogram.rotationDeg + rotationDeg),
+  });
+}
+
+export function centreTomogram(section: CrossSection): CrossSection {
+  if (!section.tomogram) return section;
+  const offsetM = computeCentringOffset(section.tomogram.extent, section.outline);
+  return updateTomogram(section, { placement: 'centred', offsetM });
 }
 
 /** Removes the file. Its decay polygons stay, as drawn decay. */

@@ -28,11 +28,11 @@ function listEdgeLengths(polygon: Polygon): number[] {
   return listEdges(polygon).map(({ start, end }) => computeDistance(start, end));
 }
 
-/** Selects vertices about `spacingM` apart, both ends of each longer edge and `selectedIndex`. */
+/** Selects vertices about `spacingM` apart, both ends of each longer edge and `requiredIndex`. */
 export function selectHandleIndices(
   polygon: Polygon,
   spacingM: number,
-  selectedIndex: number | null,
+  requiredIndex: number | null,
 ): number[] {
   const vertexCount = polygon.length;
   if (vertexCount <= MAX_SPARSE_VERTEX_COUNT) return range(vertexCount);
@@ -51,7 +51,7 @@ export function selectHandleIndices(
   return range(vertexCount).filter(
     (index) =>
       evenIndices.has(index) ||
-      index === selectedIndex ||
+      index === requiredIndex ||
       isLongEdge(index - 1) ||
       isLongEdge(index),
   );
@@ -127,18 +127,17 @@ export function insertVertex(
   };
 }
 
-/** A polygon that is being drawn by taps or by tracing. */
-export interface Sketch {
-  vertices: Polygon;
-  isClosed: boolean;
-}
-
 /** Appends `position` unless it is within `spacingM` of the last vertex. Near the first, it closes. */
-export function extendSketch(sketch: Sketch, position: Point, spacingM: number): Sketch {
-  const { vertices, isClosed } = sketch;
+export function extendSketch(
+  vertices: Polygon,
+  position: Point,
+  spacingM: number,
+): { vertices: Polygon; isClosed: boolean } {
   const isNear = (index: number): boolean => computeDistance(vertices[index], position) < spacingM;
-  if (isClosed || vertices.length >= MAX_EDITED_VERTEX_COUNT) return sketch;
   if (vertices.length >= MIN_VERTEX_COUNT && isNear(0)) return { vertices, isClosed: true };
-  if (vertices.length > 0 && isNear(vertices.length - 1)) return sketch;
-  return { vertices: [...vertices, position], isClosed };
+  if (vertices.length > 0 && isNear(vertices.length - 1)) return { vertices, isClosed: false };
+  return {
+    vertices: [...vertices, position],
+    isClosed: vertices.length + 1 >= MAX_EDITED_VERTEX_COUNT,
+  };
 }

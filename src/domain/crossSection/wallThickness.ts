@@ -1,6 +1,7 @@
 import { max, range } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
+import { FULL_TURN_DEG } from '@/domain/geometry/bearings';
 import { listEdges } from '@/domain/geometry/edges';
 import { addPoints, scalePoint } from '@/domain/geometry/points';
 import { computeCentroid } from '@/domain/geometry/polygon';
@@ -11,8 +12,6 @@ import { CM_PER_METRE } from '@/domain/units';
 
 import { trimPolygon } from './decayEdits';
 
-export const MIN_WALL_READING_COUNT = 3;
-export const FULL_TURN_DEG = 360;
 const BEARING_STEP_DEG = 3;
 
 /** The sound wood that a drill passes through, aimed at the centre from `bearingDeg`. */

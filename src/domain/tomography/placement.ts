@@ -15,7 +15,7 @@ const INSIDE_TOLERANCE_M = 0.01;
 /** Tomogram diameter over outline diameter. Sensors sit under the bark, so 0.9 is typical. */
 const EXPECTED_SIZE_RATIO: Limits = { min: 0.75, max: 1.1 };
 
-export type Placement = Pick<Tomogram, 'placement' | 'offsetM' | 'rotationDeg'>;
+type Placement = Pick<Tomogram, 'placement' | 'offsetM' | 'rotationDeg'>;
 
 export interface SizeMismatch {
   tomogramDiameterCm: number;

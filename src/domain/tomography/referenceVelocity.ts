@@ -10,6 +10,8 @@ export const DECAY_VELOCITY_RATIO = 0.7;
 /** About 70% of the 1,100 to 1,200 m/s that the slowest sound wood carries across the grain. */
 export const SLOW_THROUGHOUT_VELOCITY_MS = 800;
 
+export const TYPED_VELOCITY_LIMITS_MS = { min: 500, max: 6000 };
+
 export interface VelocityStatistics {
   minMs: number;
   medianMs: number;

@@ -10,7 +10,8 @@ export function ClippedGroup({
   return (
     <>
       <Defs>
-        <ClipPath id={clipId}>
+        {/* Android caches a ClipPath's shape and misses changes to its child; the key remounts it. */}
+        <ClipPath key={path} id={clipId}>
           <Path d={path} />
         </ClipPath>
       </Defs>

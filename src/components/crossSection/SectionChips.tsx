@@ -1,0 +1,39 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { formatSectionHeight } from '@/domain/crossSection/describeSection';
+import type { CrossSection } from '@/domain/records';
+import { useUnits } from '@/hooks/useUnits';
+
+interface SectionChipsProps extends PropsWithChildren {
+  sections: CrossSection[];
+  selectedId: string;
+  /** A section that has something to fix or check gets an alert icon. */
+  needsAttention: (section: CrossSection) => boolean;
+  onSelect: (sectionId: string) => void;
+}
+
+export function SectionChips({
+  sections,
+  selectedId,
+  needsAttention,
+  onSelect,
+  children,
+}: SectionChipsProps): ReactElement {
+  const units = useUnits();
+  return (
+    <ChipRow layout="wrap">
+      {sections.map((section) => (
+        <Chip
+          key={section.id}
+          label={formatSectionHeight(section.heightM, units)}
+          icon={section.id !== selectedId && needsAttention(section) ? 'alert-outline' : undefined}
+          isSelected={section.id === selectedId}
+          onPress={() => onSelect(section.id)}
+        />
+      ))}
+      {children}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,78 @@
+import { type ReactElement, useState } from 'react';
+
+import { TomogramView } from '@/components/crossSection/TomogramView';
+import { useCanvasHeight } from '@/components/crossSection/useCanvasHeight';
+import { Banner } from '@/components/ui/Banner';
+import { Sheet } from '@/components/ui/Sheet';
+import type { CrossSection } from '@/domain/records';
+import { isMostlyDecayed } from '@/domain/tomography/referenceVelocity';
+import { useDraftSections } from '@/hooks/useDraftSections';
+import { useTomographyFile } from '@/hooks/useTomographyFile';
+import { useTomographyImport } from '@/hooks/useTomographyImport';
+
+import { DecayFigures } from './DecayFigures';
+import { DecayNotices } from './DecayNotices';
+import { DecaySources } from './DecaySources';
+import { ImportStatus } from './ImportStatus';
+import { ReferenceForm } from './ReferenceForm';
+import { TomogramLegend } from './TomogramLegend';
+
+/** The header, height chips, legend, figures, file row and footer. */
+const RESERVED_HEIGHT = 480;
+
+/** One section of the Tomography step. Its outline must be valid. */
+export function DecayOverview({ section }: { section: CrossSection }): ReactElement {
+  const { saveSection } = useDraftSections();
+  const tomographyImport = useTomographyImport(section.id);
+  const { data: file } = useTomographyFile(section.tomographyFileKey);
+  const canvasHeight = useCanvasHeight(RESERVED_HEIGHT);
+  const [isReferenceSheetOpen, setReferenceSheetOpen] = useState(false);
+  const openReferenceSheet = (): void => setReferenceSheetOpen(true);
+  const { tomogram } = section;
+
+  function saveReference(editedSection: CrossSection): void {
+    saveSection(editedSection);
+    setReferenceSheetOpen(false);
+  }
+
+  return (
+    <>
+      <DecayNotices
+        section={section}
+        onChange={saveSection}
+        onChooseReference={openReferenceSheet}
+      />
+      {file && tomogram?.reference === 'percentile95' && isMostlyDecayed(file.statistics) && (
+        <Banner
+          tone="primary"
+          message="Most of this section is decayed"
+          detail="Its median is decayed wood, so sound wood is taken from the 95th percentile."
+        />
+      )}
+      <TomogramView section={section} height={canvasHeight} />
+      {(tomogram !== null || section.decayPolygons.length > 0) && (
+        <DecayFigures section={section} onChange={saveSection} />
+      )}
+      <ImportStatus {...tomographyImport} />
+      {tomographyImport.progress === null && (
+        <DecaySources
+          section={section}
+          onChange={saveSection}
+          onImport={tomographyImport.startImport}
+          onChooseReference={openReferenceSheet}
+        />
+      )}
+      <Sheet
+        title="Sound-wood velocity"
+        isOpen={isReferenceSheetOpen}
+        onClose={() => setReferenceSheetOpen(false)}
+      >
+        {file && tomogram ? (
+          <ReferenceForm section={section} tomogram={tomogram} file={file} onSave={saveReference} />
+        ) : (
+          <TomogramLegend section={section} />
+        )}
+      </Sheet>
+    </>
+  );
+}
