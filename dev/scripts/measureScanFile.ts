@@ -5,10 +5,10 @@ import { checkFileSize } from '@/domain/pointCloud/formats/limits';
 import { parseScanFile } from '@/domain/pointCloud/formats/parseScanFile';
 import type { ScanFindings } from '@/domain/pointCloud/measureScan';
 import {
-  guessOrientation,
   METRES_PER_SCAN_UNIT,
   type ScanOrientation,
 } from '@/domain/pointCloud/normalise/orientation';
+import { guessOrientation } from '@/domain/pointCloud/normalise/guessOrientation';
 import { surveyScan } from '@/domain/pointCloud/normalise/surveyScan';
 import { prepareScan } from '@/domain/pointCloud/prepareScan';
 import { runTaskSync } from '@/domain/task';

@@ -4,8 +4,10 @@ import { createPlaneFrame } from '@/domain/planeFrame';
 import { scaleProgress, type Task } from '@/domain/task';
 
 import { cutSlice } from './cutSlice';
+import { findGround } from './findGround';
 import { createStemNode, findStems } from './findStems';
 import { indexByHeight } from './heightIndex';
+import { measureDrift } from './measureDrift';
 import { STEM_AXIS, STEM_SEARCH } from './parameters';
 import { computePlanDistance } from './planGrid';
 import { UP } from './stemAxis';
@@ -20,8 +22,10 @@ function computeBarkDistance({ centerM, radiusM }: StemNode): number {
 function* findSeedNode(scan: IndexedCloud): Task<StemNode | null> {
   for (const heightM of STEM_AXIS.seedHeightsM) {
     const frame = createPlaneFrame([0, 0, heightM], UP);
-    const stems = yield* findStems(cutSlice(scan, frame, STEM_SEARCH.maxBaseRadiusM));
-    const nodes = stems.map((stem) => createStemNode(stem, frame));
+    const stems = yield* findStems(cutSlice(scan, frame, STEM_SEARCH.maxBaseRadiusM).points);
+    const nodes = stems
+      .filter((stem) => measureDrift(scan, stem, frame))
+      .map((stem) => createStemNode(stem, frame));
     const nearest = least(nodes, computeBarkDistance);
     if (nearest && computeBarkDistance(nearest) < heightM * STEM_AXIS.maxLeanSlope) return nearest;
   }
@@ -32,6 +36,8 @@ function* findSeedNode(scan: IndexedCloud): Task<StemNode | null> {
 export function* buildScanModel(cloud: PointCloud): Task<ScanModel> {
   const scan = yield* scaleProgress(indexByHeight(cloud), 0, 0.3);
   const seed = yield* scaleProgress(findSeedNode(scan), 0.3, 0.4);
-  const stemAxis = seed ? yield* scaleProgress(traceStemAxis(scan, seed), 0.4, 1) : [];
-  return { ...scan, stemAxis };
+  if (!seed) return { ...scan, stemAxis: [] };
+  const { groundPlane } = yield* scaleProgress(findGround(scan, seed), 0.4, 0.5);
+  const stemAxis = yield* scaleProgress(traceStemAxis({ ...scan, groundPlane }, seed), 0.5, 1);
+  return { ...scan, groundPlane, stemAxis };
 }

@@ -1,12 +1,12 @@
 import type { Point } from '@/domain/geometry/types';
 import type { PlaneFrame } from '@/domain/planeFrame';
 
+import { getPlaneZ } from './fitPlane';
 import { getPointIndicesBetween } from './heightIndex';
-import { SLICE } from './parameters';
+import { GROUND, SLICE } from './parameters';
+import { computePlanDistance } from './planGrid';
 import { sampleItems } from './samplePositions';
 import type { IndexedCloud } from './types';
-
-const THICKENING_FACTOR = 1.7;
 
 function projectSlab(
   scan: IndexedCloud,
@@ -19,6 +19,11 @@ function projectSlab(
   const [normalX, normalY, normalZ] = normal;
   const halfHeightM = halfThicknessM + radiusM * Math.hypot(normalX, normalY);
   const pointIndices = getPointIndicesBetween(scan, originZ - halfHeightM, originZ + halfHeightM);
+  const { groundPlane } = scan;
+  const { slopeX, slopeY } = groundPlane ?? { slopeX: 0, slopeY: 0 };
+  const floorZM = groundPlane
+    ? getPlaneZ(groundPlane, origin) - originZ + GROUND.clearanceM
+    : -Infinity;
   const candidateCount = pointIndices.length;
   const points: Point[] = [];
   for (let index = 0; index < candidateCount; index += 1) {
@@ -28,6 +33,7 @@ function projectSlab(
     const z = positions[offset + 2] - originZ;
     const distanceM = x * normalX + y * normalY + z * normalZ;
     if (distanceM > halfThicknessM || distanceM < -halfThicknessM) continue;
+    if (z < floorZM + x * slopeX + y * slopeY) continue;
     const planeX = x * xAxis[0] + y * xAxis[1] + z * xAxis[2];
     const planeY = x * yAxis[0] + y * yAxis[1] + z * yAxis[2];
     if (planeX * planeX + planeY * planeY <= radiusM * radiusM) points.push([planeX, planeY]);
@@ -35,16 +41,32 @@ function projectSlab(
   return points;
 }
 
-/**
- * Returns the points within `radiusM` of the frame's origin, in its coordinates, from the
- * thinnest slab that holds enough of them.
- */
-export function cutSlice(scan: IndexedCloud, frame: PlaneFrame, radiusM: number): Point[] {
+/** Points in the coordinates of a plane. */
+export interface Slice {
+  /** Within the radius asked for. */
+  points: Point[];
+  /** In the margin beyond it. */
+  marginPoints: Point[];
+}
+
+/** Cuts the thinnest slab that has enough points within `radiusM` of the frame's origin. */
+export function cutSlice(
+  scan: IndexedCloud,
+  frame: PlaneFrame,
+  radiusM: number,
+  marginM = 0,
+): Slice {
   let halfThicknessM = SLICE.minHalfThicknessM;
   let points = projectSlab(scan, frame, radiusM, halfThicknessM);
-  while (points.length < SLICE.targetPointCount && halfThicknessM < SLICE.maxHalfThicknessM) {
-    halfThicknessM = Math.min(halfThicknessM * THICKENING_FACTOR, SLICE.maxHalfThicknessM);
+  if (points.length < SLICE.targetPointCount) {
+    const neededM = (halfThicknessM * SLICE.targetPointCount) / points.length;
+    halfThicknessM = Math.min(neededM, SLICE.maxHalfThicknessM);
     points = projectSlab(scan, frame, radiusM, halfThicknessM);
   }
-  return sampleItems(points, SLICE.maxPointCount);
+  const widePoints = marginM > 0 ? projectSlab(scan, frame, radiusM + marginM, halfThicknessM) : [];
+  const marginPoints = widePoints.filter((point) => computePlanDistance(point, [0, 0]) > radiusM);
+  return {
+    points: sampleItems(points, SLICE.maxPointCount),
+    marginPoints: sampleItems(marginPoints, SLICE.maxPointCount),
+  };
 }

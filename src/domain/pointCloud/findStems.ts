@@ -3,7 +3,7 @@ import type { Point } from '@/domain/geometry/types';
 import { convertToScenePosition, type PlaneFrame } from '@/domain/planeFrame';
 import type { Task } from '@/domain/task';
 
-import { chooseNodeSpacing, traceStems } from './outline/traceStems';
+import { chooseNodeSpacing, traceStems, type TracedStem } from './outline/traceStems';
 import { STEM_SEARCH } from './parameters';
 import { clusterPositions, computeOuterRadius, computePlanMean } from './planGrid';
 import type { ExtractedStem, StemNode } from './types';
@@ -18,9 +18,9 @@ export function createStemNode({ outline }: ExtractedStem, frame: PlaneFrame): S
 }
 
 /** Traces each separate object in a slice, without knowing where a stem stands or how wide. */
-export function* findStems(points: Point[]): Task<ExtractedStem[]> {
+export function* findStems(points: Point[]): Task<TracedStem[]> {
   const clusters = clusterPositions(points, STEM_SEARCH.clusterCellSizeM);
-  const stems: ExtractedStem[] = [];
+  const stems: TracedStem[] = [];
   for (const cluster of clusters.slice(0, STEM_SEARCH.maxClusterCount)) {
     yield 0;
     const outerRadiusM = computeOuterRadius(cluster, computePlanMean(cluster));

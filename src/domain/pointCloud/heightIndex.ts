@@ -40,7 +40,7 @@ export function* indexByHeight(cloud: PointCloud): Task<IndexedCloud> {
       pointIndices[nextSlots[layers[index]]++] = index;
   });
   yield* scaleProgress(sortPoints, 0.5, 1);
-  return { cloud, heightIndex: { minZM, layerStarts, pointIndices } };
+  return { cloud, heightIndex: { minZM, layerStarts, pointIndices }, groundPlane: null };
 }
 
 /** Returns the points of every layer that overlaps the range, lowest layer first. */

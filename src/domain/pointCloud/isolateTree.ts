@@ -5,7 +5,7 @@ import type { Vector3 } from '@/domain/vector3';
 
 import { forEachChunk } from './chunks';
 import { getPointIndicesBetween } from './heightIndex';
-import { CROWN, STEM_SEARCH } from './parameters';
+import { CROWN } from './parameters';
 import { computePlanDistance, findConnectedComponents } from './planGrid';
 import { getPosition, sampleIndices } from './samplePositions';
 import type { ScanModel } from './types';
@@ -62,7 +62,7 @@ export function* isolateTree(model: ScanModel): Task<Vector3[]> {
   const getPositions = (key: number): Vector3[] => voxels.get(key) ?? [];
   const stemTopM = model.stemAxis.at(-1)?.centerM ?? [0, 0, 0];
   const isOverStem = (key: number): boolean =>
-    computePlanDistance(getPositions(key)[0], stemTopM) <= 2 * STEM_SEARCH.siblingDistanceM;
+    computePlanDistance(getPositions(key)[0], stemTopM) <= CROWN.coreRadiusM;
   const treeKeys = greatest(components, (keys) => keys.filter(isOverStem).length) ?? [];
   return treeKeys.flatMap(getPositions);
 }

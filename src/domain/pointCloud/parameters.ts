@@ -2,53 +2,83 @@
 
 import { BREAST_HEIGHT_M } from '@/domain/statics/inputLimits';
 
+export const ORIENTATION = {
+  /** Over this share of its height, starting in its lower half, a tree is only a trunk. */
+  trunkHeightFraction: 0.2,
+  /** Z-up is the more common, so a scan must be this much narrower along Y to be Y-up. */
+  maxWaistRatioForYUp: 0.8,
+  /** Above the tallest tree, the unit cannot be metres. */
+  maxHeightM: 130,
+  /** Few trees are taller, so a greater height in centimetres is more likely in millimetres. */
+  maxLikelyHeightM: 45,
+};
+
 export const SLICE = {
   /** Thin enough that root flare moves the bark by less than a scanner's noise. */
   minHalfThicknessM: 0.025,
   /** A sparse scan needs a thicker slice, but beyond this taper and sweep blur the ring. */
   maxHalfThicknessM: 0.12,
-  /** A slice thickens until it holds about two points for each node of a ring. */
-  targetPointCount: 160,
+  /** A slice thickens until it holds about five points for each node of a ring. */
+  targetPointCount: 400,
   /** More points than this no longer move the mean position of the bark. */
   maxPointCount: 3000,
 };
 
 export const BARK_NODES = {
   /** Bark furrows and scanner noise are finer than this, and carry no load. */
-  minSpacingM: 0.02,
+  minSpacingM: 0.015,
   /** The two faces of a plank buttress, about 10 cm apart, must stay separate. */
   maxSpacingM: 0.05,
   /** About 80 nodes on a round stem, whose polygon keeps 99.8% of the section modulus. */
   spacingPerRadius: 1 / 15,
+  /** Moss, rough bark and drift in a phone scan can widen the band to about 8 cm. */
+  noisySpacingFactors: [1.5, 2.2, 3],
+  /** A fluted stem in a clean scan fits this well, so there is no need to try more coarsely. */
+  sufficientFit: 0.7,
+  /** A coarser spacing rounds off flutes and planks, so it must fit clearly better. */
+  minFitGain: 0.1,
   /** Bark is upright, so its points pile up in plan view. Leaves and stray returns do not. */
-  minRelativeDensity: 0.15,
-  /** Density is compared only this near, in spacings: a stem's far side can be much sparser. */
-  densityRadiusSpacings: 3,
+  minRelativeDensity: 0.3,
+  /** A stem's far side can be much sparser, but its nodes lie in a row, as leaves seldom do. */
+  minRowNodeCount: 4,
+  rowRadiusSpacings: 4,
+  /** A row is five times longer than wide. */
+  minRowAnisotropy: 0.92,
   /** Enough for 16 m of buttressed perimeter. It bounds the quadratic tour search. */
   maxCount: 300,
 };
 
 export const CLUTTER = {
   /** A twig makes the tour go out and back by at least one spacing each way. */
-  minDetourSpacings: 1.5,
+  minSavingSpacings: 1.5,
+  /** Leaving out a separate object saves about the whole gap that leads to it, or twice that. */
+  minSavingPerGap: 0.5,
   /** A lone bark point in the middle of a 150° gap lengthens the chord by 26%. */
-  minDetourFraction: 0.3,
+  maxDetourPerGap: 0.3,
 };
 
 export const OUTLINE = {
-  /** Fewer nodes cannot tell a ring from a clump. At 2 cm spacing this is a 6 cm stem. */
+  /** Fewer nodes cannot tell a ring from a clump. This is a stem of about 6 cm. */
   minNodeCount: 9,
+  /** A loop with less area per half perimeter, in spacings, is a twig or a clump of leaves. */
+  minWidthSpacings: 1.5,
+  /** A scanner cannot see into wood, so a loop round this many other nodes is undergrowth. */
+  maxInnerNodeFraction: 0.25,
   /** Neighbouring nodes on scanned bark are up to two spacings apart. Longer edges are gaps. */
   minGapSpacings: 3,
+  /** In a sparse scan an edge that spans under 20° of the ring still describes the bark, */
+  minGapPerPerimeter: 1 / 18,
+  /** unless it is long enough to hide a flute. */
+  maxSampledEdgeM: 0.12,
   /** A gap follows the fitted circle only if the visible bark does, within this share of it. */
-  maxCircleResidualPerRadius: 0.08,
-  /** Under a third of a ring, bark relief changes the fitted radius by tens of per cent. */
-  minCoverage: 0.33,
+  maxCircleResidualPerRadius: 0.07,
+  /** Under a quarter of a ring, bark relief changes the fitted radius by tens of per cent. */
+  minCoverage: 0.25,
   /** An unseen quarter of the ring can hide a flute or a cavity. */
   minConfidentCoverage: 0.75,
-  /** Mean turn per node beyond a convex ring's. A tour through random points has about 60°. */
-  maxRoughnessDeg: 42,
-  maxConfidentRoughnessDeg: 28,
+  /** At its median node, bark turns by up to about 20°, and a loop of leaves by 30° to 65°. */
+  maxTurnDeg: 30,
+  maxConfidentTurnDeg: 25,
   /** As many as can be edited with a finger. */
   maxVertexCount: 128,
 };
@@ -81,14 +111,19 @@ export const STEM_SEARCH = {
   clusterCellSizeM: 0.2,
   /** The widest buttressed bases reach this far from their centre. */
   maxBaseRadiusM: 3.5,
-  /** The stems of one tree stand within this distance of each other at section heights. */
-  siblingDistanceM: 1,
-  /** A second stem is scanned about as well as the first. Shrubs leave only fragments of rings. */
-  minSiblingCoverageRatio: 0.6,
-  /** Under a fifth of the main stem's diameter, a ring is a shoot, a stake or ivy. */
-  minSiblingAreaRatio: 0.04,
+  /** A stem shows the same ring this much higher. A chance ring of leaves does not. */
+  minLengthM: 0.2,
   /** Bark gives the densest clusters, so only the largest are traced. */
   maxClusterCount: 8,
+};
+
+export const SIBLINGS = {
+  /** The stems of one tree stand within this distance of each other at section heights. */
+  maxDistanceM: 1,
+  /** Points nearer than this to the main outline are its own noise band. */
+  minClearanceSpacings: 2,
+  /** Under a fifth of the main stem's diameter, a ring is a shoot, a stake or ivy. */
+  minAreaRatio: 0.04,
 };
 
 export const TERRAIN = {
@@ -98,22 +133,24 @@ export const TERRAIN = {
   maxStepM: 0.85,
   /** This share of a cell's points may be reflections below the ground. */
   lowOutlierFraction: 0.01,
-  /** Trunks are looked for this far above and below breast height. */
+  /** Trunks are looked for in a band of this half height round each seed height. */
   trunkBandHalfHeightM: 0.3,
   /** Points of that band in touching cells of this size are one object, even when sampled. */
   objectCellSizeM: 0.4,
+  /** Where no ring shows, the trunk is what stands here: above the grass, below any fork. */
+  roughTrunkHeightM: 0.7,
   /** The subject of a scan is among its most densely scanned objects. */
   maxObjectCount: 12,
 };
 
 export const GROUND = {
-  /** Undergrowth can hide this much of the stem below its lowest ring. */
-  searchDepthM: 3,
-  /** Uphill, the ground within the fitted ring can lie this far above the lowest ring. */
-  searchHeightM: 1,
-  /** The plane is fitted to a ring that starts outside the root flare. */
-  flareMarginM: 0.25,
-  /** The narrowest ring that shows the ground is used, since ground is flat only locally. */
+  /** Downhill, the ground within the fitted ring can lie this far below breast height. */
+  searchDepthM: 3.5,
+  /** Roots rise above the ground for this far beyond the stem's search radius. */
+  flareMarginM: 0.2,
+  /** Litter and grass stand this high above the plane. */
+  clearanceM: 0.06,
+  /** The plane is fitted to the narrowest ring outside the flare: ground is flat only locally. */
   ringWidthsM: [1, 3],
   /** The lowest point of a cell of this size is soil rather than grass. */
   cellSizeM: 0.2,
@@ -124,7 +161,7 @@ export const GROUND = {
 };
 
 export const THINNING = {
-  /** Half the finest node spacing, so that thinning does not show in an outline. */
+  /** Finer than the node spacing, so that thinning does not show in an outline. */
   trunkVoxelSizeM: 0.01,
   /** The dense zone also takes in buttresses and the other stems of a fork. */
   trunkMarginM: 0.6,
@@ -144,6 +181,9 @@ export const CROWN = {
   /** Ground and undergrowth stay below a cone of this height and slope round the base. */
   clearanceM: 0.75,
   clearanceSlope: 0.35,
+  /** Of several separate trees, this one is that which fills the column over the stem. */
+  coreRadiusM: 2,
+  /** The resolution of the crown base, which an arborist judges to half a metre. */
   layerHeightM: 0.25,
   /** A layer is crown where it spreads this share of the widest layer beyond the bark. */
   minSpreadFraction: 0.25,

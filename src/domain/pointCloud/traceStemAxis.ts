@@ -21,7 +21,7 @@ function findNextNode(
 ): StemNode | undefined {
   const frame = getAxisFrame(nodes, zM);
   const points = sampleItems(
-    cutSlice(scan, frame, getSearchRadius(previous)),
+    cutSlice(scan, frame, getSearchRadius(previous)).points,
     STEM_AXIS.maxPointCount,
   );
   const spacingM = chooseNodeSpacing(previous.outerRadiusM * STEM_AXIS.spacingFactor);

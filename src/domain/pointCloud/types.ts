@@ -1,6 +1,8 @@
 import type { Point, Polygon } from '@/domain/geometry/types';
 import type { Vector3 } from '@/domain/vector3';
 
+import type { Plane } from './fitPlane';
+
 export interface PointCloud {
   /** x, y and z of each point. In a stored scan: metres, Z-up, origin at the trunk base. */
   positions: Float32Array;
@@ -24,6 +26,8 @@ export interface IndexedCloud {
     layerStarts: Uint32Array;
     pointIndices: Uint32Array;
   };
+  /** The ground round the stem, which slices leave out. Null where none is known. */
+  groundPlane: Plane | null;
 }
 
 /** The stem at one height. */

@@ -1,10 +1,11 @@
+import { findGround, type Ground } from '@/domain/pointCloud/findGround';
+import { getPlaneZ } from '@/domain/pointCloud/fitPlane';
+import { getAxisFrame } from '@/domain/pointCloud/stemAxis';
 import { traceStemAxis } from '@/domain/pointCloud/traceStemAxis';
-import type { PointCloud } from '@/domain/pointCloud/types';
+import type { PointCloud, StemNode } from '@/domain/pointCloud/types';
 import { scaleProgress, type Task } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
-import { getAxisFrame } from '@/domain/pointCloud/stemAxis';
 
-import { findTrunkBase } from './findTrunkBase';
 import type { ScanSurvey } from './surveyScan';
 import { thinCloud } from './thinCloud';
 
@@ -24,13 +25,27 @@ export interface NormalisedScan {
   baseM: Vector3;
 }
 
+/** Each round cuts the error to the product of the ground's slope and the stem's. */
+const INTERSECTION_ROUND_COUNT = 4;
+
+/** Returns the level at which the stem's axis meets the ground or, without ground, the lowest. */
+function findGroundLevel(stemAxis: StemNode[], { groundPlane, lowestZM }: Ground): number {
+  let zM = lowestZM;
+  for (let round = 0; groundPlane && round < INTERSECTION_ROUND_COUNT; round += 1) {
+    zM = getPlaneZ(groundPlane, getAxisFrame(stemAxis, zM).origin);
+  }
+  return zM;
+}
+
 export function* normaliseScan(survey: ScanSurvey, choice: BaseChoice): Task<NormalisedScan> {
   const trunk = survey.trunks[choice.trunkIndex];
-  const stemAxis = trunk.hasRing
-    ? yield* scaleProgress(traceStemAxis(survey, trunk), 0, 0.25)
-    : [trunk];
-  const [, , groundZM] = yield* scaleProgress(findTrunkBase(survey, stemAxis), 0.25, 0.3);
-  const baseM = getAxisFrame(stemAxis, groundZM + choice.groundOffsetM).origin;
+  const ground = yield* scaleProgress(findGround(survey, trunk), 0, 0.05);
+  const scan = { ...survey, groundPlane: ground.groundPlane };
+  const stemAxis = yield* scaleProgress(traceStemAxis(scan, trunk), 0.05, 0.3);
+  const baseM = getAxisFrame(
+    stemAxis,
+    findGroundLevel(stemAxis, ground) + choice.groundOffsetM,
+  ).origin;
   const cloud = yield* scaleProgress(thinCloud(survey.cloud, stemAxis, baseM), 0.3, 1);
   return { cloud, baseM };
 }

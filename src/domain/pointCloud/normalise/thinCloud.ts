@@ -1,12 +1,14 @@
 import { quantile, range } from 'd3-array';
 
 import { forEachChunk } from '@/domain/pointCloud/chunks';
-import { THINNING } from '@/domain/pointCloud/parameters';
+import { ORIENTATION, THINNING } from '@/domain/pointCloud/parameters';
 import { samplePositions } from '@/domain/pointCloud/samplePositions';
 import { getSearchRadius, sortByHeightDistance } from '@/domain/pointCloud/stemAxis';
 import type { PointCloud, StemNode } from '@/domain/pointCloud/types';
 import { scaleProgress, type Task } from '@/domain/task';
 import { subtractVectors, type Vector3 } from '@/domain/vector3';
+
+import { copyPoints } from './copyPoints';
 
 /** The dense cylinder round one metre of the stem, relative to the trunk base. */
 interface TrunkZone {
@@ -18,7 +20,7 @@ interface TrunkZone {
 
 const HEIGHT_SAMPLE_COUNT = 2000;
 const HEIGHT_QUANTILE = 0.995;
-const MAX_HEIGHT_M = 130;
+const MAX_HEIGHT_M = ORIENTATION.maxHeightM;
 /** One flag per hashed voxel. Two voxels seldom share a flag, and then only one keeps a point. */
 const VOXEL_TABLE_BITS = 24;
 
@@ -90,18 +92,5 @@ export function* thinCloud(
   baseM: Vector3,
 ): Task<PointCloud> {
   const selectedIndices = yield* scaleProgress(selectPoints(cloud, stemAxis, baseM), 0, 0.8);
-  const positions = new Float32Array(selectedIndices.length * 3);
-  const colors = cloud.colors && new Uint8Array(positions.length);
-  const copyPoints = forEachChunk(selectedIndices.length, (start, end) => {
-    for (let index = start; index < end; index += 1) {
-      const source = selectedIndices[index] * 3;
-      for (let component = 0; component < 3; component += 1) {
-        const target = index * 3 + component;
-        positions[target] = cloud.positions[source + component] - baseM[component];
-        if (colors && cloud.colors) colors[target] = cloud.colors[source + component];
-      }
-    }
-  });
-  yield* scaleProgress(copyPoints, 0.8, 1);
-  return { positions, colors };
+  return yield* scaleProgress(copyPoints(cloud, selectedIndices, baseM), 0.8, 1);
 }

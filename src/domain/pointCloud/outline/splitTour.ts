@@ -1,50 +1,63 @@
+import type { Polygon } from '@/domain/geometry/types';
 import { CLUTTER, OUTLINE } from '@/domain/pointCloud/parameters';
+import { computePlanDistance } from '@/domain/pointCloud/planGrid';
 
-import type { DistanceMatrix, Tour } from './findShortestTour';
+import { findRoundCenter } from './findRoundCenter';
+import { findCloseEdgePairs, type EdgePair } from './tourEdges';
+
+/** Replacing edges a–b and c–d with a–d and b–c closes two separate loops. */
+interface Split extends EdgePair {
+  savingM: number;
+  /** The longer of a–b and c–d. */
+  gapM: number;
+}
+
+function measureSplit(tour: Polygon, { first, second }: EdgePair): Split {
+  const a = tour[first];
+  const b = tour[first + 1];
+  const c = tour[second];
+  const d = tour[(second + 1) % tour.length];
+  const firstEdgeM = computePlanDistance(a, b);
+  const secondEdgeM = computePlanDistance(c, d);
+  const savingM = firstEdgeM + secondEdgeM - computePlanDistance(a, d) - computePlanDistance(b, c);
+  return { first, second, savingM, gapM: Math.max(firstEdgeM, secondEdgeM) };
+}
+
+function cutLoops(tour: Polygon, { first, second }: EdgePair): Polygon[] {
+  return [
+    tour.slice(first + 1, second + 1),
+    [...tour.slice(0, first + 1), ...tour.slice(second + 1)],
+  ];
+}
 
 /**
- * Finds the two edges a–b and c–d whose replacement by a–d and b–c, which closes two separate
- * loops, saves the most length. Returns the tour indices of b and d, or null if none saves enough.
+ * A part that lies roughly in line with a gap is sparse bark, or a buttress seen from one side.
+ * It stays, unless it is a round stem itself.
  */
-function findBestSplit(
-  tour: Tour,
-  distances: DistanceMatrix,
-  spacingM: number,
-): [start: number, end: number] | null {
-  const nodeCount = tour.length;
-  let bestSavingM = CLUTTER.minDetourSpacings * spacingM;
-  let bestSplit: [number, number] | null = null;
-  for (let start = 1; start < nodeCount; start += 1) {
-    const fromA = distances[tour[start - 1]];
-    const fromB = distances[tour[start]];
-    const firstEdgeM = fromA[tour[start]];
-    for (let end = start + 1; end <= nodeCount; end += 1) {
-      const c = tour[end - 1];
-      const d = tour[end % nodeCount];
-      const savingM = firstEdgeM + distances[c][d] - fromA[d] - fromB[c];
-      if (savingM <= bestSavingM) continue;
+function separatesObjects(tour: Polygon, split: Split): boolean {
+  if (split.savingM >= CLUTTER.minSavingPerGap * split.gapM) return true;
+  return cutLoops(tour, split).every(
+    (loop) => loop.length >= OUTLINE.minNodeCount && findRoundCenter(loop),
+  );
+}
 
-      // A few nodes roughly in line with a gap are sparse bark, not clutter.
-      const innerCount = end - start;
-      const isFragment = Math.min(innerCount, nodeCount - innerCount) < OUTLINE.minNodeCount;
-      const gapM = innerCount < nodeCount / 2 ? fromA[d] : fromB[c];
-      if (isFragment && savingM < CLUTTER.minDetourFraction * gapM) continue;
-      bestSavingM = savingM;
-      bestSplit = [start, end];
-    }
-  }
-  return bestSplit;
+/** Lists the two edges that meet at each node. Splitting there removes that node alone. */
+function listAdjacentEdgePairs(tour: Polygon): EdgePair[] {
+  return tour.map((_, index) =>
+    index === 0 ? { first: 0, second: tour.length - 1 } : { first: index - 1, second: index },
+  );
 }
 
 /**
  * Cuts a tour wherever it travels out and back between separate things: two stems, or a stem
  * and a twig. Returns the loops that have enough nodes to be a stem.
  */
-export function splitTour(tour: Tour, distances: DistanceMatrix, spacingM: number): Tour[] {
+export function splitTour(tour: Polygon, spacingM: number): Polygon[] {
   if (tour.length < OUTLINE.minNodeCount) return [];
-  const split = findBestSplit(tour, distances, spacingM);
-  if (!split) return [tour];
-  const [start, end] = split;
-  const loops = [tour.slice(start, end), [...tour.slice(0, start), ...tour.slice(end)]];
-  return loops.flatMap((loop) => splitTour(loop, distances, spacingM));
+  const split = [...findCloseEdgePairs(tour), ...listAdjacentEdgePairs(tour)]
+    .map((pair) => measureSplit(tour, pair))
+    .filter(({ savingM }) => savingM >= CLUTTER.minSavingSpacings * spacingM)
+    .sort((first, second) => second.savingM - first.savingM)
+    .find((candidate) => separatesObjects(tour, candidate));
+  return split ? cutLoops(tour, split).flatMap((loop) => splitTour(loop, spacingM)) : [tour];
 }

@@ -1,21 +1,21 @@
-import { least, median } from 'd3-array';
+import { least, median, min } from 'd3-array';
 
-import { fitPlane, getPlaneZ, type Plane } from '@/domain/pointCloud/fitPlane';
-import { getPointIndicesBetween } from '@/domain/pointCloud/heightIndex';
-import { GROUND } from '@/domain/pointCloud/parameters';
-import { computePlanDistance, groupByCell } from '@/domain/pointCloud/planGrid';
-import { getPosition, sampleIndices } from '@/domain/pointCloud/samplePositions';
-import { getAxisFrame, getSearchRadius } from '@/domain/pointCloud/stemAxis';
-import type { IndexedCloud, StemNode } from '@/domain/pointCloud/types';
 import type { Task } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
 
-const SAMPLE_COUNT = 20_000;
+import { fitPlane, getPlaneZ, type Plane } from './fitPlane';
+import { getPointIndicesBetween } from './heightIndex';
+import { GROUND } from './parameters';
+import { computePlanDistance, groupByCell } from './planGrid';
+import { getPosition, sampleIndices } from './samplePositions';
+import { getSearchRadius } from './stemAxis';
+import type { IndexedCloud, StemNode } from './types';
+
+const SAMPLE_COUNT = 12_000;
 const SECTOR_COUNT = 24;
 const TRIMMING_ROUND_COUNT = 6;
 /** Residuals up to this multiple of their median are kept for the next fit. */
 const TRIMMING_FACTOR = 1.5;
-const INTERSECTION_ROUND_COUNT = 4;
 
 /** Fits a plane to the soil, dropping the cells of shrubs, roots and reflections round by round. */
 function fitSoil(floors: Vector3[]): { plane: Plane; inliers: Vector3[] } | null {
@@ -42,9 +42,7 @@ function computeSurroundFraction(positions: Vector3[], center: Vector3): number 
   return new Set(sectors).size / SECTOR_COUNT;
 }
 
-/** Returns null when the scan shows no ground round the stem, as after cutting a tree out. */
-function findGroundPlane(floors: Vector3[], { centerM, outerRadiusM }: StemNode): Plane | null {
-  const innerRadiusM = outerRadiusM + GROUND.flareMarginM;
+function findGroundPlane(floors: Vector3[], centerM: Vector3, innerRadiusM: number): Plane | null {
   for (const ringWidthM of GROUND.ringWidthsM) {
     const ring = floors.filter((floor) => {
       const distanceM = computePlanDistance(floor, centerM);
@@ -58,18 +56,20 @@ function findGroundPlane(floors: Vector3[], { centerM, outerRadiusM }: StemNode)
   return null;
 }
 
-/** Returns where the stem's axis meets the ground or, without ground, the scan's lowest level. */
-export function* findTrunkBase(scan: IndexedCloud, stemAxis: StemNode[]): Task<Vector3> {
-  const [lowestNode] = stemAxis;
-  const { centerM } = lowestNode;
-  const pointIndices = getPointIndicesBetween(
-    scan,
-    centerM[2] - GROUND.searchDepthM,
-    centerM[2] + GROUND.searchHeightM,
-  );
-  const radiusM = getSearchRadius(lowestNode) + Math.max(...GROUND.ringWidthsM);
-  const positions = sampleIndices(pointIndices.length, SAMPLE_COUNT)
-    .map((index) => getPosition(scan.cloud, pointIndices[index]))
+export interface Ground {
+  /** Null when the scan shows no ground round the stem, as after cutting a tree out. */
+  groundPlane: Plane | null;
+  lowestZM: number;
+}
+
+/** Finds the ground below `seed`, a ring of the stem. */
+export function* findGround(scan: IndexedCloud, seed: StemNode): Task<Ground> {
+  const { centerM } = seed;
+  const lowestFirst = getPointIndicesBetween(scan, centerM[2] - GROUND.searchDepthM, centerM[2]);
+  const innerRadiusM = getSearchRadius(seed) + GROUND.flareMarginM;
+  const radiusM = innerRadiusM + Math.max(...GROUND.ringWidthsM);
+  const positions = sampleIndices(lowestFirst.length, SAMPLE_COUNT)
+    .map((index) => getPosition(scan.cloud, lowestFirst[index]))
     .filter((position) => computePlanDistance(position, centerM) <= radiusM);
   yield 0.5;
   const floors = Array.from(
@@ -77,10 +77,11 @@ export function* findTrunkBase(scan: IndexedCloud, stemAxis: StemNode[]): Task<V
     (cell) => least(cell, (position) => position[2]) ?? cell[0],
   );
   yield 0.8;
-  const plane = findGroundPlane(floors, lowestNode);
-  let baseM = getAxisFrame(stemAxis, (least(floors, ([, , z]) => z) ?? centerM)[2]).origin;
-  for (let round = 0; plane && round < INTERSECTION_ROUND_COUNT; round += 1) {
-    baseM = getAxisFrame(stemAxis, getPlaneZ(plane, baseM)).origin;
-  }
-  return baseM;
+  const footFloors = floors.filter(
+    (floor) => computePlanDistance(floor, centerM) <= 2 * innerRadiusM,
+  );
+  return {
+    groundPlane: findGroundPlane(floors, centerM, innerRadiusM),
+    lowestZM: min(footFloors, ([, , z]) => z) ?? centerM[2],
+  };
 }

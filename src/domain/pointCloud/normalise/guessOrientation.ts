@@ -1,0 +1,59 @@
+import { group, mean, min, quantile, range } from 'd3-array';
+
+import { ORIENTATION } from '@/domain/pointCloud/parameters';
+import { computePlanDistance, computePlanMean } from '@/domain/pointCloud/planGrid';
+import { samplePositions } from '@/domain/pointCloud/samplePositions';
+import type { PointCloud } from '@/domain/pointCloud/types';
+import type { Vector3 } from '@/domain/vector3';
+
+import { METRES_PER_SCAN_UNIT, type ScanOrientation, type ScanUnit } from './orientation';
+
+const SAMPLE_COUNT = 3000;
+const LAYER_COUNT = 20;
+/** These quantiles leave stray points out of the scan's height and of a layer's radius. */
+const HEIGHT_QUANTILES = [0.002, 0.998];
+const RADIUS_QUANTILE = 0.9;
+
+/** A scan's shape along its z axis, in the file's unit. */
+interface Profile {
+  height: number;
+  /** The mean radius of the narrowest stretch that could be the trunk. */
+  waistRadius: number;
+}
+
+function measureRadius(layer: Vector3[]): number | undefined {
+  const center = computePlanMean(layer);
+  return quantile(layer, RADIUS_QUANTILE, (position) => computePlanDistance(position, center));
+}
+
+function measureProfile(positions: Vector3[]): Profile {
+  const levels = positions.map((position) => position[2]);
+  const [bottom, top] = HEIGHT_QUANTILES.map((fraction) => quantile(levels, fraction) ?? 0);
+  const height = top - bottom;
+  const layers = group(positions, (position) =>
+    Math.floor((LAYER_COUNT * (position[2] - bottom)) / height),
+  );
+  const radii = range(LAYER_COUNT).map((layer) => measureRadius(layers.get(layer) ?? []));
+  const stretchLength = Math.round(ORIENTATION.trunkHeightFraction * LAYER_COUNT);
+  const waistRadius = min(range(LAYER_COUNT / 2), (start) =>
+    mean(radii.slice(start, start + stretchLength)),
+  );
+  return { height, waistRadius: waistRadius ?? Infinity };
+}
+
+function guessUnit(height: number): ScanUnit {
+  if (height <= ORIENTATION.maxHeightM) return 'm';
+  return height * METRES_PER_SCAN_UNIT.cm <= ORIENTATION.maxLikelyHeightM ? 'cm' : 'mm';
+}
+
+/** Guesses that up is the axis along which the scan has the narrowest waist: the trunk. */
+export function guessOrientation(cloud: PointCloud): ScanOrientation {
+  const positions = samplePositions(cloud, SAMPLE_COUNT);
+  const alongZ = measureProfile(positions);
+  const alongY = measureProfile(
+    positions.map((position) => [position[0], position[2], position[1]]),
+  );
+  return alongY.waistRadius < ORIENTATION.maxWaistRatioForYUp * alongZ.waistRadius
+    ? { upAxis: 'y', unit: guessUnit(alongY.height) }
+    : { upAxis: 'z', unit: guessUnit(alongZ.height) };
+}
