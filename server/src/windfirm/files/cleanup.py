@@ -7,16 +7,14 @@ from uuid import UUID
 from sqlalchemy import delete, exists, select
 
 from windfirm.errors import AccountDeletedError
-from windfirm.files.models import FileReferenceRow, StoredFileRow
+from windfirm.files.models import IS_SAME_FILE, StoredFileRow
 from windfirm.files.storage import TEMPORARY_SUFFIX, get_file_path
 from windfirm.resources import Resources
 from windfirm.sync.transaction import open_account_transaction
 
 MAX_TEMPORARY_FILE_IDLE_S = 3600
 
-IS_UNREFERENCED = ~exists().where(
-    FileReferenceRow.owner_id == StoredFileRow.owner_id, FileReferenceRow.key == StoredFileRow.key
-)
+IS_UNREFERENCED = ~exists().where(IS_SAME_FILE)
 
 
 def remove_unreferenced_files(resources: Resources, owner_id: UUID) -> None:

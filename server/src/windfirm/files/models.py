@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import and_
 from sqlalchemy.orm import Mapped, mapped_column
 
 from windfirm.database import Base, OwnerId
@@ -27,3 +28,8 @@ class FileReferenceRow(Base):
     owner_id: Mapped[OwnerId]
     key: Mapped[str] = mapped_column(primary_key=True)
     record_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
+
+
+IS_SAME_FILE = and_(
+    FileReferenceRow.owner_id == StoredFileRow.owner_id, FileReferenceRow.key == StoredFileRow.key
+)

@@ -3,11 +3,11 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from windfirm.database import is_any_of
-from windfirm.files.models import FileReferenceRow, StoredFileRow
+from windfirm.files.models import IS_SAME_FILE, FileReferenceRow
 from windfirm.inventory.schemas.assessment import Assessment
 from windfirm.scans.schemas import Scan
 from windfirm.sync.transaction import AccountTransaction
@@ -35,14 +35,15 @@ def list_scan_upload_keys(scan: Scan) -> set[str]:
 
 
 def find_missing_file_keys(transaction: AccountTransaction, keys: set[str]) -> set[str]:
+    """Returns those of `keys` that a record refers to and that have not been uploaded."""
     if not keys:
         return set()
     statement = (
-        select(StoredFileRow.key)
+        select(FileReferenceRow.key)
         .filter_by(owner_id=transaction.owner_id)
-        .where(is_any_of(StoredFileRow.key, keys))
+        .where(is_any_of(FileReferenceRow.key, keys), ~exists().where(IS_SAME_FILE))
     )
-    return keys - set(transaction.session.scalars(statement))
+    return set(transaction.session.scalars(statement))
 
 
 def add_file_references(transaction: AccountTransaction, record_id: UUID, keys: set[str]) -> None:

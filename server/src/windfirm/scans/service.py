@@ -3,9 +3,9 @@ from uuid import UUID
 from sqlalchemy import select
 
 from windfirm.errors import ApiError
+from windfirm.files.models import StoredFileRow
 from windfirm.files.references import (
     add_file_references,
-    find_missing_file_keys,
     is_built_by_job,
     list_scan_upload_keys,
 )
@@ -19,12 +19,12 @@ from windfirm.sync.transaction import AccountTransaction
 def store_scan(transaction: AccountTransaction, scan: Scan, assessment_id: UUID) -> None:
     """Inserts or replaces a pushed scan, keeping the fields that the server writes."""
     row = transaction.find_row(ScanRow, scan.id) or ScanRow(job=None, point_count=0)
-    is_file_missing = bool(find_missing_file_keys(transaction, {scan.file_key}))
+    stored_file = transaction.session.get(StoredFileRow, (transaction.owner_id, scan.file_key))
     row.set_fields(
         scan,
         owner_id=transaction.owner_id,
         assessment_id=assessment_id,
-        upload_state="local" if is_file_missing else "uploaded",
+        upload_state="uploaded" if stored_file else "local",
         job=row.job,
         point_count=row.point_count if is_built_by_job(scan) else scan.point_count,
     )

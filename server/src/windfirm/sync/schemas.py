@@ -77,7 +77,7 @@ class PushResult(ApiModel):
         description="The new assessment that holds the pushed version, if one was stored."
     )
     missing_file_keys: list[FileKey] = Field(
-        description="Files that the stored record or its conflict copy needs uploaded."
+        description="Files of the pushed or stored record that the server is waiting for."
     )
 
 

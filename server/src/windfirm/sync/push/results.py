@@ -22,21 +22,18 @@ def create_results(
     transaction: AccountTransaction, items: Sequence[PushItem], report: PushReport
 ) -> list[PushResult]:
     """Describes what the server holds for each of `items` after the whole batch."""
-    changes = _load_changes_by_key(
-        transaction, [*report.outcomes, *report.conflict_copy_ids.values()]
-    )
+    changes = _load_changes_by_key(transaction, [item.record_id for item in items])
     results = []
     for item in items:
         change = changes[item.table, item.record_id]
-        upload_keys = _list_upload_keys(change)
-        if copy_id := report.conflict_copy_ids.get(item.record_id):
-            upload_keys |= _list_upload_keys(changes["assessments", copy_id])
+        # A stale item's files count too: another device may hold that version and finalise it.
+        upload_keys = _list_upload_keys(change) | _list_upload_keys(item)
         results.append(
             PushResult(
                 record_id=item.record_id,
                 outcome=report.outcomes[item.record_id],
                 server_record=change,
-                conflict_copy_id=copy_id,
+                conflict_copy_id=report.conflict_copy_ids.get(item.record_id),
                 missing_file_keys=sorted(find_missing_file_keys(transaction, upload_keys)),
             )
         )

@@ -17,12 +17,19 @@ def apply_scan_items(
     transaction: AccountTransaction, items: Sequence[ScanPushItem], report: PushReport
 ) -> None:
     for item in items:
-        if transaction.is_deleted("scans", item.record_id):
+        if _is_deleted_and_unused(transaction, item.record_id):
             report.outcomes[item.record_id] = "rejectedStale" if item.record else "applied"
         elif item.record:
             _apply_upsert(transaction, item.record, report)
         else:
             report.outcomes[item.record_id] = _apply_deletion(transaction, item)
+
+
+def _is_deleted_and_unused(transaction: AccountTransaction, scan_id: UUID) -> bool:
+    """A scan deleted with a draft may be stored again for the conflict copy of that draft."""
+    return transaction.is_deleted("scans", scan_id) and not list_assessments_using_scan(
+        transaction, scan_id
+    )
 
 
 def _apply_deletion(transaction: AccountTransaction, item: ScanPushItem) -> Outcome:
