@@ -1,6 +1,6 @@
 const appConfig = require('../jest.config');
 
-const { moduleNameMapper, transformIgnorePatterns } = appConfig.projects[0];
+const { moduleNameMapper, transform, transformIgnorePatterns } = appConfig.projects[0];
 
 module.exports = {
   rootDir: '..',
@@ -8,6 +8,7 @@ module.exports = {
   testEnvironment: 'node',
   testTimeout: appConfig.testTimeout,
   moduleNameMapper,
+  transform,
   transformIgnorePatterns,
   globalSetup: '<rootDir>/integration/support/globalSetup.ts',
   globalTeardown: '<rootDir>/integration/support/globalTeardown.ts',

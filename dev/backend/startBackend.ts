@@ -96,6 +96,7 @@ function startApi(options: BackendOptions): ChildProcess {
     `--host=${options.apiHost ?? LOOPBACK_ADDRESS}`,
     `--port=${options.apiPort}`,
     `--workers=${options.apiProcessCount ?? 1}`,
+    '--timeout-keep-alive=75',
     '--timeout-graceful-shutdown=2',
     '--timeout-worker-healthcheck=60',
     '--log-level=warning',
