@@ -1,5 +1,6 @@
 import { polygonHull } from 'd3-polygon';
 
+import { DEFAULT_SECTION_HEIGHTS_M } from '@/domain/crossSection/sectionList';
 import { computePerimeter } from '@/domain/geometry/polygon';
 import type { Polygon } from '@/domain/geometry/types';
 import { BREAST_HEIGHT_M } from '@/domain/statics/inputLimits';
@@ -8,8 +9,6 @@ import { scaleProgress, type Task } from '@/domain/task';
 import { extractSection } from './extractSection';
 import { measureCrown, type CrownDimensions } from './measureCrown';
 import type { ExtractedSection, ScanModel } from './types';
-
-const DEFAULT_SECTION_HEIGHTS_M = [0.3, 1, BREAST_HEIGHT_M];
 
 /** What a scan offers to an assessment. */
 export interface ScanFindings {
@@ -26,12 +25,17 @@ export function computeGirthDiameterCm(outline: Polygon): number {
   return (100 * computePerimeter(polygonHull(outline) ?? outline)) / Math.PI;
 }
 
-export function* measureScan(model: ScanModel): Task<ScanFindings> {
+export function* extractSections(model: ScanModel, heightsM: number[]): Task<ExtractedSection[]> {
   const sections: ExtractedSection[] = [];
-  for (const heightM of DEFAULT_SECTION_HEIGHTS_M) {
+  for (const heightM of heightsM) {
     sections.push(extractSection(model, heightM));
-    yield (0.5 * sections.length) / DEFAULT_SECTION_HEIGHTS_M.length;
+    yield sections.length / heightsM.length;
   }
+  return sections;
+}
+
+export function* measureScan(model: ScanModel): Task<ScanFindings> {
+  const sections = yield* scaleProgress(extractSections(model, DEFAULT_SECTION_HEIGHTS_M), 0, 0.5);
   const crown = yield* scaleProgress(measureCrown(model), 0.5, 1);
   const stem = sections.find(({ heightM }) => heightM === BREAST_HEIGHT_M)?.stems[0];
   return { crown, dbhCm: stem ? computeGirthDiameterCm(stem.outline) : null, sections };
