@@ -13,7 +13,9 @@ test('the demo account has a tree in every status', async ({ page }) => {
   await signIn(page, DEMO_LOGIN);
   for (const label of Object.values(TREE_STATUS_LABELS)) {
     await page.getByRole('radio', { name: label }).click();
-    await expect(page.getByRole('button', { name: new RegExp(`^T-.*${label}`) }).first()).toBeVisible();
+    await expect(
+      page.getByRole('button', { name: new RegExp(`^T-.*${label}`) }).first(),
+    ).toBeVisible();
   }
 });
 

@@ -1,1 +1,3 @@
-export const viewerScreens = {};
+import { ViewerScreen } from '@/screens/assessment/ViewerScreen';
+
+export const viewerScreens = { Viewer: ViewerScreen };

@@ -15,12 +15,7 @@ export interface PlaneLabel {
 }
 
 /** Spreads the ascending `positions` to at least `spacing` apart, between `min` and `max`. */
-export function spreadPositions(
-  positions: number[],
-  spacing: number,
-  min: number,
-  max: number,
-): number[] {
+function spreadPositions(positions: number[], spacing: number, min: number, max: number): number[] {
   const getStart = (cluster: number[]): number => {
     const extent = (cluster.length - 1) * spacing;
     return clampNumber((mean(cluster) ?? min) - extent / 2, min, max - extent);

@@ -2,6 +2,13 @@ import { polygonContains } from 'd3-polygon';
 import Delaunator from 'delaunator';
 
 import { listEdges, type Edge } from '@/domain/geometry/edges';
+import {
+  addPoints,
+  computeDistance,
+  interpolatePoints,
+  scalePoint,
+} from '@/domain/geometry/points';
+import { createCircle } from '@/domain/geometry/shapes';
 import type { Point, Polygon } from '@/domain/geometry/types';
 import { convertToScenePosition, type PlaneFrame } from '@/domain/planeFrame';
 import type { CrossSection } from '@/domain/records';
@@ -14,89 +21,87 @@ import {
 } from '@/domain/vector3';
 
 import { resamplePolygon } from './resamplePolygon';
+import type { SectionPlane } from './sectionPlanes';
 
 type Segment = Pick<Edge, 'start' | 'end'>;
 
+/** Each mesh is a list of triangles, nine scene coordinates to a triangle. */
+type PlaneMeshes = Record<'disc' | 'rim' | 'outline' | 'decayFill' | 'decayEdge', Float32Array>;
+
 const DASH_PERIOD_M = 0.06;
 const FILL_VERTEX_COUNT = 160;
+/** As fractions of the disc's radius. */
+const STROKE_WIDTHS = { rim: 0.009, outline: 0.026, decayEdge: 0.014 };
 
-function getSegmentLength({ start, end }: Segment): number {
-  return Math.hypot(end[0] - start[0], end[1] - start[1]);
-}
-
-function splitIntoDashes(segment: Segment): Segment[] {
-  const { start, end } = segment;
-  const dashCount = Math.ceil(getSegmentLength(segment) / DASH_PERIOD_M);
-  const getPoint = (dashPosition: number): Point => [
-    start[0] + ((end[0] - start[0]) * dashPosition) / dashCount,
-    start[1] + ((end[1] - start[1]) * dashPosition) / dashCount,
-  ];
+function splitIntoDashes({ start, end }: Segment): Segment[] {
+  const dashCount = Math.ceil(computeDistance(start, end) / DASH_PERIOD_M);
   return Array.from({ length: dashCount }, (_, index) => ({
-    start: getPoint(index + 0.25),
-    end: getPoint(index + 0.75),
+    start: interpolatePoints(start, end, (index + 0.25) / dashCount),
+    end: interpolatePoints(start, end, (index + 0.75) / dashCount),
   }));
 }
 
 /** Returns the outline's edges. Those that complete a gap in the scan are dashed. */
-export function listOutlineSegments({ outline, extraction }: CrossSection): Segment[] {
+function listOutlineSegments({ outline, extraction }: CrossSection): Segment[] {
   const inferredEdgeIndices = new Set(extraction?.inferredEdgeIndices);
   return listEdges(outline).flatMap((edge) =>
     inferredEdgeIndices.has(edge.index) ? splitIntoDashes(edge) : [edge],
   );
 }
 
-function createStrip(start: Vector3, end: Vector3, side: Vector3, widthM: number): number[] {
+function listStripCorners(start: Vector3, end: Vector3, side: Vector3, widthM: number): Vector3[] {
   const startLeft = addScaledVector(start, side, widthM / 2);
   const startRight = addScaledVector(start, side, -widthM / 2);
   const endLeft = addScaledVector(end, side, widthM / 2);
   const endRight = addScaledVector(end, side, -widthM / 2);
-  return [startLeft, startRight, endRight, startLeft, endRight, endLeft].flat();
+  return [startLeft, startRight, endRight, startLeft, endRight, endLeft];
 }
 
 /**
- * Returns triangles that draw each segment as two crossed strips, which show from every angle.
- * GL lines are one physical pixel wide on many phones.
+ * Draws each segment as two crossed strips, which show from every angle. GL lines are one physical
+ * pixel wide on many phones.
  */
-export function createStrokeMesh(
-  segments: Segment[],
-  frame: PlaneFrame,
-  widthM: number,
-): Float32Array {
-  const coordinates = segments
-    .filter((segment) => getSegmentLength(segment) > 0)
+function createStrokeMesh(segments: Segment[], frame: PlaneFrame, widthM: number): Float32Array {
+  const corners = segments
+    .filter(({ start, end }) => computeDistance(start, end) > 0)
     .flatMap((segment) => {
       const start = convertToScenePosition(frame, segment.start);
       const end = convertToScenePosition(frame, segment.end);
-      const inPlaneSide = normaliseVector(
-        computeCrossProduct(frame.normal, subtractVectors(end, start)),
-      );
-      return [inPlaneSide, frame.normal].flatMap((side) => createStrip(start, end, side, widthM));
+      const direction = normaliseVector(subtractVectors(end, start));
+      const sides = [frame.normal, computeCrossProduct(frame.normal, direction)];
+      return sides.flatMap((side) => listStripCorners(start, end, side, widthM));
     });
-  return new Float32Array(coordinates);
+  return new Float32Array(corners.flat());
 }
 
-/** Returns triangles that cover `polygon`, which may be concave. */
-export function createFillMesh(polygon: Polygon, frame: PlaneFrame): Float32Array {
+/** Returns the corners of triangles that cover `polygon`, which may be concave. */
+function triangulatePolygon(polygon: Polygon): Point[] {
+  if (polygon.length < 3) return [];
   // With closely spaced vertices, the polygon's edges are edges of the Delaunay triangulation.
   const vertices = resamplePolygon(polygon, FILL_VERTEX_COUNT);
   const { triangles } = Delaunator.from(vertices);
-  const coordinates: number[] = [];
+  const innerCorners: Point[] = [];
   for (let offset = 0; offset < triangles.length; offset += 3) {
     const corners = Array.from(triangles.subarray(offset, offset + 3), (index) => vertices[index]);
-    const [first, second, third] = corners;
-    const centroid: Point = [
-      (first[0] + second[0] + third[0]) / 3,
-      (first[1] + second[1] + third[1]) / 3,
-    ];
-    if (polygonContains(vertices, centroid)) {
-      coordinates.push(...corners.flatMap((corner) => convertToScenePosition(frame, corner)));
-    }
+    const centroid = scalePoint(corners.reduce(addPoints), 1 / 3);
+    if (polygonContains(polygon, centroid)) innerCorners.push(...corners);
   }
-  return new Float32Array(coordinates);
+  return innerCorners;
 }
 
-/** Returns a fan of triangles that covers the convex `polygon`. */
-export function createFanMesh(polygon: Polygon, frame: PlaneFrame): Float32Array {
-  const corners = listEdges(polygon).flatMap(({ start, end }) => [polygon[0], start, end]);
+function createFlatMesh(corners: Point[], frame: PlaneFrame): Float32Array {
   return new Float32Array(corners.flatMap((corner) => convertToScenePosition(frame, corner)));
+}
+
+export function createPlaneMeshes({ section, frame, center, radiusM }: SectionPlane): PlaneMeshes {
+  const rimEdges = listEdges(createCircle(radiusM, center));
+  const discCorners = rimEdges.flatMap(({ start, end }) => [center, start, end]);
+  const decayEdges = section.decayPolygons.flatMap(listEdges);
+  return {
+    disc: createFlatMesh(discCorners, frame),
+    rim: createStrokeMesh(rimEdges, frame, radiusM * STROKE_WIDTHS.rim),
+    outline: createStrokeMesh(listOutlineSegments(section), frame, radiusM * STROKE_WIDTHS.outline),
+    decayFill: createFlatMesh(section.decayPolygons.flatMap(triangulatePolygon), frame),
+    decayEdge: createStrokeMesh(decayEdges, frame, radiusM * STROKE_WIDTHS.decayEdge),
+  };
 }

@@ -3,17 +3,19 @@ import { max } from 'd3-array';
 import { convertToRadians } from '@/domain/numbers';
 import { interpolateVectors, subtractVectors } from '@/domain/vector3';
 
-import { getFocalLengthPx, type Orbit, type Viewport } from './projection';
+import { createProjection, getFocalLengthPx, type Orbit, type Viewport } from './projection';
 import type { SceneBounds, ViewerScene } from './prepareScene';
 import type { SectionPlane } from './sectionPlanes';
 import { getStemNodeAt } from './stemNodes';
 
 export type ViewName = 'wholeTree' | 'trunk' | 'fromAbove';
 
+export const LABEL_COLUMN_WIDTH_PX = 114;
+
 const MARGIN_FACTOR = 1.1;
 const MIN_TRUNK_VIEW_HEIGHT_M = 2.2;
 const HEIGHT_ABOVE_TOP_SECTION_M = 0.6;
-const LABEL_COLUMN_WIDTH_PX = 100;
+const EDGE_MARGIN_PX = 40;
 
 /** Returns the distance at which `widthM` by `heightM` fills the uncovered part of `viewport`. */
 function getFitDistanceM(widthM: number, heightM: number, viewport: Viewport): number {
@@ -76,4 +78,20 @@ export function getViewOrbit(
     case 'fromAbove':
       return getOrbitFromAbove(scene.bounds, viewport);
   }
+}
+
+/** Returns `orbit` itself if the stem at `heightM` is well in view, or else centred on it. */
+export function getOrbitShowingHeight(
+  heightM: number,
+  orbit: Orbit,
+  { stemAxis }: ViewerScene,
+  viewport: Viewport,
+): Orbit {
+  const { centerM } = getStemNodeAt(stemAxis, heightM);
+  const point = createProjection(orbit, viewport)(centerM);
+  const isInView =
+    point !== null &&
+    point[1] > viewport.topInset + EDGE_MARGIN_PX &&
+    point[1] < viewport.height - viewport.bottomInset - EDGE_MARGIN_PX;
+  return isInView ? orbit : { ...orbit, target: centerM };
 }

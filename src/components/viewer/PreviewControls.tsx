@@ -1,0 +1,107 @@
+import { range } from 'd3-array';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { colors, sizes } from '@/constants/theme';
+import { formatSectionHeight } from '@/domain/crossSection/describeSection';
+import type { Assessment, CrossSection } from '@/domain/records';
+import { describePreview } from '@/domain/viewer/describePlanes';
+import { describeAddRefusal, PREVIEW_STEPS_M } from '@/domain/viewer/slicePreview';
+import { useAddPreviewSection } from '@/hooks/useAddPreviewSection';
+import { useFeedback } from '@/hooks/useFeedback';
+import type { SlicePreview } from '@/hooks/useSlicePreview';
+import { useUnits } from '@/hooks/useUnits';
+
+import { SectionRow } from './SectionRow';
+
+interface PreviewControlsProps {
+  assessment: Assessment;
+  preview: SlicePreview;
+  section: CrossSection;
+  onMove: (heightM: number) => void;
+  onAdded: (sectionId: string) => void;
+}
+
+/** The panel's content while a slice is previewed: move it, pick its stem, add it or close it. */
+export function PreviewControls({
+  assessment,
+  preview,
+  section,
+  onMove,
+  onAdded,
+}: PreviewControlsProps): ReactElement {
+  const units = useUnits();
+  const { showToast } = useFeedback();
+  const addition = useAddPreviewSection(assessment);
+  const stepM = PREVIEW_STEPS_M[units.system];
+  const heightText = formatSectionHeight(section.heightM, units);
+  const stemCount = section.extraction?.stemCount ?? 0;
+  const refusal = describeAddRefusal(section, assessment, units);
+
+  function addSection(): void {
+    addition.mutate(section, {
+      onSuccess(sectionId) {
+        showToast(`Section added at ${heightText}`, 'success');
+        onAdded(sectionId);
+      },
+      onError: () => showToast("Can't save the section. Free some storage on this phone.", 'error'),
+    });
+  }
+
+  return (
+    <>
+      <SectionRow
+        section={section}
+        title={`Slice at ${heightText}`}
+        caption={describePreview(section, units)}
+      >
+        <IconButton icon="close" label="Close the slice" variant="onDark" onPress={preview.close} />
+      </SectionRow>
+      {stemCount > 1 && (
+        <SegmentedControl
+          label="Stem"
+          options={range(stemCount).map((value) => ({ value, label: `Stem ${value + 1}` }))}
+          value={preview.stemIndex}
+          onChange={preview.selectStem}
+          isOnDark
+        />
+      )}
+      <View style={styles.actions}>
+        <IconButton
+          icon="arrow-down"
+          label="Lower the slice"
+          variant="onDark"
+          onPress={() => onMove(section.heightM - stepM)}
+        />
+        <IconButton
+          icon="arrow-up"
+          label="Raise the slice"
+          variant="onDark"
+          onPress={() => onMove(section.heightM + stepM)}
+        />
+        {refusal && !addition.isPending ? (
+          <AppText variant="caption" color={colors.textMutedOnPrimary} style={styles.main}>
+            {refusal}
+          </AppText>
+        ) : (
+          <Button
+            label="Add as section"
+            variant="accent"
+            isLoading={addition.isPending}
+            onPress={addSection}
+            style={styles.main}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { minHeight: sizes.button, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  main: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import type { DoubleSide } from 'three';
+
+import { tones } from '@/constants/theme';
+import { createPlaneMeshes } from '@/domain/viewer/planeMeshes';
+import type { SectionPlane } from '@/domain/viewer/sectionPlanes';
+
+import { getGeometryKey } from './geometryKey';
+import { getSectionColor } from './sectionColor';
+
+interface SectionPlaneLayerProps {
+  plane: SectionPlane;
+  isSelected: boolean;
+}
+
+/** A value import from three would bundle a second copy of it. */
+const DOUBLE_SIDE: typeof DoubleSide = 2;
+
+const OPACITIES = {
+  selected: { disc: 0.26, rim: 0.9, decayFill: 0.6, line: 1 },
+  unselected: { disc: 0.08, rim: 0.45, decayFill: 0.28, line: 0.7 },
+};
+
+/** Draws a section's disc, outline and decay inside a `SceneCanvas`. */
+export function SectionPlaneLayer({ plane, isSelected }: SectionPlaneLayerProps): ReactElement {
+  const meshes = createPlaneMeshes(plane);
+  const color = getSectionColor(plane.section);
+  const decayColor = tones.critical.fill;
+  const opacity = isSelected ? OPACITIES.selected : OPACITIES.unselected;
+  return (
+    <>
+      <TriangleMesh positions={meshes.disc} color={color} opacity={opacity.disc} />
+      <TriangleMesh positions={meshes.rim} color={color} opacity={opacity.rim} />
+      <TriangleMesh
+        positions={meshes.decayFill}
+        color={decayColor}
+        opacity={opacity.decayFill}
+        isOnTop
+      />
+      <TriangleMesh
+        positions={meshes.decayEdge}
+        color={decayColor}
+        opacity={opacity.line}
+        isOnTop
+      />
+      <TriangleMesh positions={meshes.outline} color={color} opacity={opacity.line} isOnTop />
+    </>
+  );
+}
+
+interface TriangleMeshProps {
+  positions: Float32Array;
+  color: string;
+  opacity: number;
+  /** Shows through the trunk. */
+  isOnTop?: boolean;
+}
+
+function TriangleMesh({
+  positions,
+  color,
+  opacity,
+  isOnTop = false,
+}: TriangleMeshProps): ReactElement | null {
+  if (positions.length === 0) return null;
+  return (
+    <mesh renderOrder={isOnTop ? 1 : 0}>
+      <bufferGeometry key={getGeometryKey(positions)}>
+        <bufferAttribute attach="attributes-position" args={[positions, 3]} />
+      </bufferGeometry>
+      <meshBasicMaterial
+        color={color}
+        opacity={opacity}
+        transparent
+        forceSinglePass
+        side={DOUBLE_SIDE}
+        depthTest={!isOnTop}
+        depthWrite={false}
+      />
+    </mesh>
+  );
+}

@@ -1,0 +1,68 @@
+import { HEIGHT_COLORS } from '@/domain/viewer/palette';
+
+// three compiles these as GLSL ES 3.00. They use no extension, texture or render target.
+
+export const POINT_VERTEX_SHADER = /* glsl */ `
+  #define HEIGHT_COLOR_COUNT ${HEIGHT_COLORS.length}
+
+  // In view space. Light from the side rakes across the flutes.
+  const vec3 LIGHT_DIRECTION = vec3(-0.66, 0.38, 0.65);
+  const float AMBIENT_LIGHT = 0.26;
+  const float DIFFUSE_LIGHT = 0.9;
+  const float FAR_SIDE_BRIGHTNESS = 0.42;
+  const float POINT_DIAMETER_M = 0.015;
+
+  attribute vec3 scanColor;
+  uniform vec3 heightColors[HEIGHT_COLOR_COUNT];
+  uniform float topHeightM;
+  uniform float scanColorWeight;
+  uniform float canvasHeightPx;
+  uniform float minPointSizePx;
+  uniform float maxPointSizePx;
+  varying vec3 pointColor;
+
+  // The square root gives more of the ramp to the lower stem.
+  vec3 getHeightColor() {
+    float fraction = sqrt(clamp(position.z / topHeightM, 0.0, 1.0));
+    float rampPosition = fraction * float(HEIGHT_COLOR_COUNT - 1);
+    vec3 color = heightColors[0];
+    for (int index = 1; index < HEIGHT_COLOR_COUNT; index++) {
+      color = mix(color, heightColors[index], clamp(rampPosition - float(index - 1), 0.0, 1.0));
+    }
+    return color;
+  }
+
+  // A point without a normal keeps its colour.
+  float getLighting(vec3 viewPosition) {
+    if (dot(normal, normal) < 0.5) return 1.0;
+    vec3 viewNormal = normalize(normalMatrix * normal);
+    vec3 frontNormal = faceforward(viewNormal, viewPosition, viewNormal);
+    return AMBIENT_LIGHT + DIFFUSE_LIGHT * max(dot(frontNormal, LIGHT_DIRECTION), 0.0);
+  }
+
+  // Dims what lies behind the stem, relative to the viewing distance.
+  float getDepthCue(vec3 viewPosition) {
+    float depthBehindStemM = -(mat3(modelViewMatrix) * vec3(position.xy, 0.0)).z;
+    float farness = smoothstep(-0.04, 0.08, depthBehindStemM / -viewPosition.z);
+    return mix(1.0, FAR_SIDE_BRIGHTNESS, farness);
+  }
+
+  void main() {
+    vec4 viewPosition = modelViewMatrix * vec4(position, 1.0);
+    vec3 baseColor = mix(getHeightColor(), scanColor, scanColorWeight);
+    pointColor = baseColor * getLighting(viewPosition.xyz) * getDepthCue(viewPosition.xyz);
+
+    float pixelsPerMetre = 0.5 * canvasHeightPx * projectionMatrix[1][1] / -viewPosition.z;
+    gl_PointSize = clamp(POINT_DIAMETER_M * pixelsPerMetre, minPointSizePx, maxPointSizePx);
+    gl_Position = projectionMatrix * viewPosition;
+  }
+`;
+
+export const POINT_FRAGMENT_SHADER = /* glsl */ `
+  varying vec3 pointColor;
+
+  void main() {
+    if (length(gl_PointCoord - 0.5) > 0.5) discard;
+    gl_FragColor = vec4(pointColor, 1.0);
+  }
+`;

@@ -1,0 +1,56 @@
+import { useDeferredValue, useState } from 'react';
+
+import { extractSection } from '@/domain/pointCloud/extractSection';
+import type { ExtractedSection, ScanModel } from '@/domain/pointCloud/types';
+import type { CrossSection, Scan } from '@/domain/records';
+import { createPreviewSection, snapPreviewHeight } from '@/domain/viewer/slicePreview';
+
+import { useUnits } from './useUnits';
+
+export interface LoadedScan {
+  record: Scan;
+  model: ScanModel;
+}
+
+export interface SlicePreview {
+  /** Null while no preview is open. */
+  section: CrossSection | null;
+  stemIndex: number;
+  /** Opens or moves the preview, and returns the height that it snapped to. */
+  moveTo(heightM: number): number;
+  selectStem(stemIndex: number): void;
+  close(): void;
+}
+
+/** Cuts `scan` at a movable height, without changing any assessment. */
+export function useSlicePreview(scan: LoadedScan | undefined): SlicePreview {
+  const { system } = useUnits();
+  const [heightM, setHeightM] = useState<number | null>(null);
+  const [stemIndex, setStemIndex] = useState(0);
+  const extracted = useExtractedSection(scan?.model, heightM);
+  return {
+    section: scan && extracted ? createPreviewSection(extracted, scan.record, stemIndex) : null,
+    stemIndex,
+    moveTo(requestedHeightM) {
+      const snappedHeightM = snapPreviewHeight(
+        requestedHeightM,
+        scan?.model.stemAxis ?? [],
+        system,
+      );
+      setHeightM(snappedHeightM);
+      setStemIndex(0);
+      return snappedHeightM;
+    },
+    selectStem: setStemIndex,
+    close: () => setHeightM(null),
+  };
+}
+
+/** Extraction is slower than a drag, so heights that the finger has already left are skipped. */
+function useExtractedSection(
+  model: ScanModel | undefined,
+  heightM: number | null,
+): ExtractedSection | null {
+  const deferredHeightM = useDeferredValue(heightM);
+  return model && deferredHeightM !== null ? extractSection(model, deferredHeightM) : null;
+}
