@@ -7,6 +7,10 @@ import type { Health, Priority } from './records';
 export type Vitality = NonNullable<Health['vitality']>;
 export type Defect = Health['defects'][number];
 
+export const MAX_PHOTO_COUNT = 24;
+export const MAX_CAPTION_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 5000;
+
 /** From best to worst. */
 export const VITALITIES: readonly Vitality[] = ['good', 'fair', 'poor', 'dead'];
 

@@ -6,9 +6,8 @@ import { HeaderPanel } from '@/components/ui/HeaderPanel';
 import { colors, radii } from '@/constants/theme';
 import { WIZARD_STEPS, type WizardProgress } from '@/domain/assessment/wizardProgress';
 import { formatCount } from '@/domain/numbers';
+import { SAVE_STATE_LABELS } from '@/hooks/useDraftSubtitle';
 import type { SaveState } from '@/services/session/draftStore';
-
-import { SAVE_STATE_LABELS } from './stepAppearance';
 
 function describeProgress({ problems, steps }: WizardProgress): string {
   if (problems.length === 0) {

@@ -1,14 +1,14 @@
 import type { ComponentProps, ReactElement } from 'react';
 
+import { useGuideAction } from '@/components/guides/useGuideAction';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { WizardStep } from '@/domain/assessment/wizardProgress';
-import { useDraft } from '@/hooks/useDraft';
-import { useTree } from '@/hooks/useTree';
+import { useDraftSubtitle } from '@/hooks/useDraftSubtitle';
 
 import { DraftNotices } from './DraftNotices';
 import { NextStepButton } from './NextStepButton';
-import { SAVE_STATE_LABELS, STEP_APPEARANCES } from './stepAppearance';
+import { STEP_APPEARANCES } from './stepAppearance';
 import { StepTabs } from './StepTabs';
 
 interface WizardStepScreenProps extends Omit<ComponentProps<typeof Screen>, 'header'> {
@@ -22,17 +22,16 @@ export function WizardStepScreen({
   layout,
   children,
 }: WizardStepScreenProps): ReactElement {
-  const { assessment, saveState } = useDraft();
-  const { data: tree } = useTree(assessment.treeId);
-  const { title } = STEP_APPEARANCES[step];
-  const subtitle = [tree?.tag, SAVE_STATE_LABELS[saveState]].filter(Boolean).join(' · ');
+  const { title, guideId } = STEP_APPEARANCES[step];
+  const subtitle = useDraftSubtitle();
+  const guideAction = useGuideAction(guideId);
 
   return (
     <Screen
       layout={layout}
       footer={footer ?? <NextStepButton step={step} />}
       header={
-        <ScreenHeader title={title} subtitle={subtitle}>
+        <ScreenHeader title={title} subtitle={subtitle} action={guideAction}>
           <StepTabs currentStep={step} />
         </ScreenHeader>
       }

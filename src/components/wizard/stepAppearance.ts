@@ -1,24 +1,24 @@
+import type { GuideId } from '@/components/guides/guides';
 import type { IconName } from '@/components/ui/Icon';
 import type { WizardStep } from '@/domain/assessment/wizardProgress';
-import type { SaveState } from '@/services/session/draftStore';
 
 interface StepAppearance {
   title: string;
   tabLabel: string;
   icon: IconName;
+  guideId: GuideId;
 }
 
 export const STEP_APPEARANCES: Record<WizardStep, StepAppearance> = {
-  GeometryScan: { title: 'Geometry scan', tabLabel: 'Scan', icon: 'cube-scan' },
-  Measurements: { title: 'Measurements', tabLabel: 'Measure', icon: 'ruler' },
-  CrossSections: { title: 'Cross-sections', tabLabel: 'Sections', icon: 'vector-polygon' },
-  Tomography: { title: 'Tomography', tabLabel: 'Decay', icon: 'waveform' },
-  SiteAndWind: { title: 'Site and wind', tabLabel: 'Wind', icon: 'weather-windy' },
-  Result: { title: 'Result', tabLabel: 'Result', icon: 'gauge' },
-};
-
-export const SAVE_STATE_LABELS: Record<SaveState, string> = {
-  saved: 'Draft saved',
-  saving: 'Saving…',
-  failed: 'Not saved',
+  GeometryScan: { title: 'Geometry scan', tabLabel: 'Scan', icon: 'cube-scan', guideId: 'scan' },
+  Measurements: { title: 'Measurements', tabLabel: 'Measure', icon: 'ruler', guideId: 'height' },
+  CrossSections: {
+    title: 'Cross-sections',
+    tabLabel: 'Sections',
+    icon: 'vector-polygon',
+    guideId: 'sections',
+  },
+  Tomography: { title: 'Tomography', tabLabel: 'Decay', icon: 'waveform', guideId: 'tomography' },
+  SiteAndWind: { title: 'Site and wind', tabLabel: 'Wind', icon: 'weather-windy', guideId: 'wind' },
+  Result: { title: 'Result', tabLabel: 'Result', icon: 'gauge', guideId: 'method' },
 };

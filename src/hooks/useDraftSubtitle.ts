@@ -1,0 +1,17 @@
+import type { SaveState } from '@/services/session/draftStore';
+
+import { useDraft } from './useDraft';
+import { useTree } from './useTree';
+
+export const SAVE_STATE_LABELS: Record<SaveState, string> = {
+  saved: 'Draft saved',
+  saving: 'Saving…',
+  failed: 'Not saved',
+};
+
+/** Returns the open draft's tree and save state, such as "T-014 · Draft saved". */
+export function useDraftSubtitle(): string {
+  const { assessment, saveState } = useDraft();
+  const { data: tree } = useTree(assessment.treeId);
+  return [tree?.tag, SAVE_STATE_LABELS[saveState]].filter(Boolean).join(' · ');
+}
