@@ -4,6 +4,11 @@ import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AssessmentWizardScreen } from '@/screens/assessment/AssessmentWizardScreen';
+import { HealthScreen } from '@/screens/assessment/HealthScreen';
+import { CompareScreen } from '@/screens/history/CompareScreen';
+import { ChangePasswordScreen } from '@/screens/settings/ChangePasswordScreen';
+import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
+import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TreeDetailScreen } from '@/screens/trees/TreeDetailScreen';
 
@@ -30,6 +35,11 @@ const MainStack = createNativeStackNavigator({
     Tabs,
     TreeDetail: TreeDetailScreen,
     AssessmentWizard: AssessmentWizardScreen,
+    Health: HealthScreen,
+    Compare: CompareScreen,
+    ChangePassword: ChangePasswordScreen,
+    DeleteAccount: DeleteAccountScreen,
+    Privacy: PrivacyScreen,
     ...inventoryScreens,
     ...scanScreens,
     ...measurementScreens,

@@ -1,3 +1,4 @@
+import { formatSectionHeight } from '@/domain/crossSection/describeSection';
 import type { UnitFormatter } from '@/domain/units';
 
 import type { Cause, MainCause } from './findMainCause';
@@ -7,7 +8,7 @@ export function describeMainCause(mainCause: MainCause | null, units: UnitFormat
 
   const { cause, direction, sectionHeightM } = mainCause;
   const isDrop = direction === 'drop';
-  const height = units.formatQuantity('length', sectionHeightM);
+  const height = formatSectionHeight(sectionHeightM, units);
   const phrases: Record<Cause, string> = {
     decay: isDrop ? `decay at ${height}` : `less decay at ${height}`,
     decayData: isDrop

@@ -1,3 +1,4 @@
+import { formatSectionHeight } from '@/domain/crossSection/describeSection';
 import { FIELD_NAMES, MEASURANDS, type FieldName } from '@/domain/measurements/fields';
 import { SOURCE_LABELS } from '@/domain/measurements/labels';
 import { getSelectedMeasurement } from '@/domain/measurements/selectors';
@@ -45,7 +46,7 @@ export function describeSectionMethodChanges(pair: SectionPair, units: UnitForma
   if (!pair.earlier || !pair.later) return [];
   const earlier = pair.earlier.section;
   const later = pair.later.section;
-  const height = units.formatQuantity('length', pair.heightM);
+  const height = formatSectionHeight(pair.heightM, units);
 
   const sentences = [];
   if (earlier.outlineSource !== later.outlineSource) {

@@ -2,6 +2,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { HealthLinkCard } from '@/components/health/HealthSummaryCard';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -12,6 +13,7 @@ import { StepCard } from '@/components/wizard/StepCard';
 import { WizardOverview } from '@/components/wizard/WizardOverview';
 import { spacing } from '@/constants/theme';
 import { WIZARD_STEPS } from '@/domain/assessment/wizardProgress';
+import { formatTreeTitle } from '@/domain/inventory/describeTree';
 import { useDiscardDraft } from '@/hooks/useDiscardDraft';
 import { useDraft } from '@/hooks/useDraft';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -47,7 +49,7 @@ export function AssessmentWizardScreen(): ReactElement {
         <ScreenHeader
           variant="rounded"
           title={`Assessment ${assessment.sequence}`}
-          subtitle={tree?.tag}
+          subtitle={tree ? formatTreeTitle(tree) : undefined}
           action={{ icon: 'dots-horizontal', label: 'More', onPress: () => setIsMenuOpen(true) }}
         >
           <WizardOverview progress={progress} saveState={saveState} />
@@ -71,11 +73,21 @@ export function AssessmentWizardScreen(): ReactElement {
           />
         ))}
       </View>
+      <HealthLinkCard health={assessment.health} onPress={() => navigation.navigate('Health')} />
       <ActionSheet
         title={`Assessment ${assessment.sequence}`}
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         actions={[
+          {
+            title: '3D view',
+            icon: 'rotate-3d-variant',
+            onPress: () =>
+              navigation.navigate('Viewer', {
+                treeId: assessment.treeId,
+                assessmentId: assessment.id,
+              }),
+          },
           {
             title: 'Discard draft',
             icon: 'trash-can-outline',

@@ -1,0 +1,59 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { StatusBadge } from '@/components/ui/StatusBadge';
+import { Touchable } from '@/components/ui/Touchable';
+import { UrgentBadge } from '@/components/ui/UrgentBadge';
+import { colors, sizes } from '@/constants/theme';
+import { getAssessmentDate } from '@/domain/assessment/assessmentHistory';
+import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
+import { formatDate } from '@/domain/dates';
+import { formatSafetyFactor, getTreeStatus } from '@/domain/treeStatus';
+
+interface AssessmentColumnProps extends PropsWithChildren {
+  assessment: AssessmentWithResult;
+  onChoose: () => void;
+}
+
+/** One side of the comparison. Its child is drawn between the date and the result. */
+export function AssessmentColumn({
+  assessment,
+  onChoose,
+  children,
+}: AssessmentColumnProps): ReactElement {
+  const { sequence, state, safetyFactor, health } = assessment;
+  const date = state === 'final' ? formatDate(getAssessmentDate(assessment)) : 'Not final';
+  return (
+    <Card style={styles.column}>
+      <Touchable
+        aria-label={`Assessment ${sequence}, ${date}. Choose another`}
+        onPress={onChoose}
+        style={styles.chooser}
+      >
+        <View style={styles.row}>
+          <AppText variant="bodyStrong">Assessment {sequence}</AppText>
+          <Icon name="menu-down" size={18} color={colors.text} />
+        </View>
+        <AppText variant="caption" color={colors.textMuted}>
+          {date}
+        </AppText>
+      </Touchable>
+      {children}
+      <View accessible style={styles.result}>
+        <AppText variant="title">{formatSafetyFactor(safetyFactor)}</AppText>
+        <StatusBadge status={getTreeStatus(safetyFactor)} />
+        {health.priority === 'urgent' && <UrgentBadge />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, alignItems: 'center', gap: 6, paddingTop: 8, paddingHorizontal: 6 },
+  chooser: { minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  result: { alignItems: 'center', gap: 2 },
+});

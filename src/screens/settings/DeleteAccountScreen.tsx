@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { GroupHeading } from '@/components/ui/GroupHeading';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { formatCount } from '@/domain/numbers';
+import { useDeleteAccount } from '@/hooks/useAccountMutations';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useProfile } from '@/hooks/useProfile';
+import { useTrees } from '@/hooks/useTrees';
+import { describeAccountError } from '@/services/accounts/accountMessages';
+
+export function DeleteAccountScreen(): ReactElement {
+  const { email } = useProfile();
+  const { data: trees } = useTrees();
+  const { requestConfirmation } = useFeedback();
+  const deletion = useDeleteAccount();
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete everything for good?',
+      message: `${email} and all its data will be deleted. This cannot be undone.`,
+      confirmLabel: 'Delete everything',
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate();
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Delete account" subtitle={email} />}
+      footer={
+        <Button
+          label="Delete my account and data"
+          variant="danger"
+          isLoading={deletion.isPending}
+          onPress={confirmDeletion}
+        />
+      }
+    >
+      {deletion.isError && <Banner tone="critical" {...describeAccountError(deletion.error)} />}
+      <GroupHeading title="What will be deleted" />
+      <ListCard>
+        <ListRow
+          icon="tree-outline"
+          tone="critical"
+          title={formatCount(trees.length, 'tree')}
+          subtitle="With every assessment, final or draft"
+        />
+        <ListRow
+          icon="cube-scan"
+          tone="critical"
+          title="Scans, tomograms and photos"
+          subtitle="From the server and from this phone"
+        />
+        <ListRow
+          icon="account-outline"
+          tone="critical"
+          title="Your account"
+          subtitle="Name, e-mail, password and settings"
+        />
+      </ListCard>
+      <Banner
+        icon="file-export-outline"
+        message="Need to keep your records?"
+        detail="Save a copy from the Export tab first. Files that you have already shared are not affected."
+      />
+    </Screen>
+  );
+}
