@@ -1,5 +1,12 @@
 import { signIn, submitSignIn } from '../steps/accounts';
-import { getButton, getField, getVisibleText, openTab, pressDevControls } from '../steps/controls';
+import {
+  getButton,
+  getField,
+  getVisibleText,
+  navigateBack,
+  openTab,
+  pressDevControls,
+} from '../steps/controls';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -38,4 +45,31 @@ test('settings', async ({ page, account }) => {
   await signIn(page, account);
   await openTab(page, 'Settings');
   await captureScreen(page, 'settings');
+
+  await getButton(page, /^Default wind speed/).click();
+  await getField(page, 'Wind speed').click();
+  await getField(page, 'Wind speed').fill('75');
+  await captureScreen(page, 'settings-wind-speed');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, 'Privacy').click();
+  await captureScreen(page, 'privacy');
+  await navigateBack(page);
+
+  await getButton(page, 'Change password').click();
+  await getField(page, 'Current password').fill('not-the-password');
+  await getField(page, 'New password').fill('fagus-sylvatica');
+  await getButton(page, 'Change password').click();
+  await expect(getVisibleText(page, 'This is not your current password')).toBeVisible();
+  await captureScreen(page, 'change-password');
+  await navigateBack(page);
+
+  await getButton(page, 'Delete my account and data').click();
+  await captureScreen(page, 'delete-account');
+  await navigateBack(page);
+
+  await pressDevControls(page, 'Airplane mode');
+  await page.getByRole('radio', { name: 'Imperial' }).click();
+  await getButton(page, 'Sign out').click();
+  await captureScreen(page, 'sign-out-unsynced');
 });

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { Credentials } from '@/domain/records';
 
-import { getButton, getField } from './controls';
+import { answerDialog, getButton, getField, openTab } from './controls';
 
 export async function enterCredentials(page: Page, { email, password }: Credentials) {
   await getField(page, 'E-mail').fill(email);
@@ -17,4 +17,10 @@ export async function submitSignIn(page: Page, credentials: Credentials) {
 export async function signIn(page: Page, credentials: Credentials) {
   await submitSignIn(page, credentials);
   await expect(page.getByRole('tab', { name: 'Settings' })).toBeVisible();
+}
+
+export async function signOut(page: Page) {
+  await openTab(page, 'Settings');
+  await getButton(page, 'Sign out').click();
+  await answerDialog(page, 'Sign out');
 }

@@ -10,7 +10,7 @@ import { LOOPBACK_ADDRESS } from '@dev/backend/ports';
 import { startTestBackend } from '@dev/backend/startTestBackend';
 
 async function serveDevEntry(): Promise<Server> {
-  await promisify(execFile)('npx', ['expo', 'export', '--no-minify', '--platform', 'web', 'dev']);
+  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web', 'dev']);
   const server = express().use(express.static('dev/dist')).listen(0, LOOPBACK_ADDRESS);
   await once(server, 'listening');
   return server;
