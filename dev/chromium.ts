@@ -3,6 +3,12 @@ import which from 'which';
 
 export const CHROMIUM_LAUNCH_OPTIONS: LaunchOptions = {
   executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-  // Software WebGL, so that the 3D viewer renders without a GPU.
-  args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+  args: [
+    // Software WebGL, so that the 3D viewer renders without a GPU.
+    '--use-angle=swiftshader',
+    '--enable-unsafe-swiftshader',
+    // Everything else is several times cheaper to draw without the emulated GPU.
+    '--disable-gpu-compositing',
+    '--disable-gpu-rasterization',
+  ],
 };
