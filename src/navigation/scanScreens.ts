@@ -1,1 +1,7 @@
-export const scanScreens = {};
+import { GeometryScanScreen } from '@/screens/assessment/GeometryScanScreen';
+import { ScanImportScreen } from '@/screens/assessment/ScanImportScreen';
+
+export const scanScreens = {
+  GeometryScan: GeometryScanScreen,
+  ScanImport: ScanImportScreen,
+};

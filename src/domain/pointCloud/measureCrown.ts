@@ -9,8 +9,8 @@ import type { Vector3 } from '@/domain/vector3';
 import { isolateTree } from './isolateTree';
 import { CROWN } from './parameters';
 import { computeOuterRadius, computePlanDistance, computePlanMean, groupByCell } from './planGrid';
-import { sortByHeightDistance } from './stemAxis';
-import type { ScanModel, StemNode } from './types';
+import { getNearestNode } from './stemAxis';
+import type { ScanModel } from './types';
 
 export interface CrownDimensions {
   heightM: number;
@@ -22,12 +22,6 @@ export interface CrownDimensions {
 }
 
 const BEARING_STEP_DEG = 5;
-/** Stands in for the stem of a scan that is too sparse to trace. */
-const UNTRACED_STEM: StemNode = { centerM: [0, 0, 0], radiusM: 0, outerRadiusM: 0 };
-
-function getStemAt({ stemAxis }: ScanModel, heightM: number): StemNode {
-  return sortByHeightDistance(stemAxis, heightM)[0] ?? UNTRACED_STEM;
-}
 
 function measureWidths(positions: Vector3[]): [greatestM: number, acrossM: number] {
   const center = computePlanMean(positions);
@@ -50,7 +44,7 @@ function measureSpreads(model: ScanModel, positions: Vector3[], heightM: number)
   const layers = group(positions, (position) => Math.floor(position[2] / CROWN.layerHeightM));
   return range(heightM / CROWN.layerHeightM).map((layer) => {
     const layerPositions = layers.get(layer) ?? [];
-    const { outerRadiusM } = getStemAt(model, layer * CROWN.layerHeightM);
+    const { outerRadiusM } = getNearestNode(model.stemAxis, layer * CROWN.layerHeightM);
     return computeOuterRadius(layerPositions, computePlanMean(layerPositions)) - outerRadiusM;
   });
 }
@@ -70,7 +64,7 @@ function findCrownBase(spreadsM: number[]): number {
 export function* measureCrown(model: ScanModel): Task<CrownDimensions | null> {
   const positions = yield* scaleProgress(isolateTree(model), 0, 0.7);
   const heightM = max(positions, (position) => position[2]) ?? 0;
-  const stemDiameterM = 2 * getStemAt(model, BREAST_HEIGHT_M).radiusM;
+  const stemDiameterM = 2 * getNearestNode(model.stemAxis, BREAST_HEIGHT_M).radiusM;
   if (heightM < Math.max(CROWN.minHeightM, CROWN.minHeightPerDiameter * stemDiameterM)) return null;
   yield 0.8;
   const crownBaseM = findCrownBase(measureSpreads(model, positions, heightM));

@@ -30,6 +30,11 @@ export function sortByHeightDistance(nodes: StemNode[], zM: number): StemNode[] 
   return sort(nodes, ({ centerM }) => Math.abs(centerM[2] - zM));
 }
 
+/** For a scan that is too sparse to trace, returns a node of no size at the origin. */
+export function getNearestNode(nodes: StemNode[], zM: number): StemNode {
+  return sortByHeightDistance(nodes, zM)[0] ?? { centerM: [0, 0, zM], radiusM: 0, outerRadiusM: 0 };
+}
+
 /** Returns the plane square to the stem where its axis is at `zM`. `nodes` must not be empty. */
 export function getAxisFrame(nodes: StemNode[], zM: number): PlaneFrame {
   const nearestFirst = sortByHeightDistance(nodes, zM);

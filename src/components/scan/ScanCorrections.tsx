@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FieldFrame } from '@/components/forms/FieldFrame';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { SegmentedControl, type Option } from '@/components/ui/SegmentedControl';
+import { colors } from '@/constants/theme';
+import type { ScanOrientation, ScanUnit } from '@/domain/pointCloud/normalise/orientation';
+import { CM_PER_METRE, type UnitFormatter } from '@/domain/units';
+import type { ScanReview } from '@/hooks/useScanImport';
+import { useUnits } from '@/hooks/useUnits';
+
+const GROUND_STEP_M = 0.05;
+
+const UP_AXIS_OPTIONS: Option<ScanOrientation['upAxis']>[] = [
+  { value: 'z', label: 'Z' },
+  { value: 'y', label: 'Y' },
+];
+
+const UNIT_OPTIONS: Option<ScanUnit>[] = [
+  { value: 'm', label: 'm' },
+  { value: 'cm', label: 'cm' },
+  { value: 'mm', label: 'mm' },
+  { value: 'ft', label: 'ft' },
+];
+
+function describeGroundOffset(stepCount: number, units: UnitFormatter): string {
+  if (stepCount === 0) return 'As found in the scan';
+  const distance = units.formatQuantity(
+    'diameter',
+    Math.abs(stepCount) * GROUND_STEP_M * CM_PER_METRE,
+  );
+  return `${distance} ${stepCount > 0 ? 'higher' : 'lower'} than found`;
+}
+
+export function ScanCorrections({ review }: { review: ScanReview }): ReactElement {
+  const units = useUnits();
+  const { orientation, baseChoice, correctOrientation, correctBase } = review;
+  const groundStepCount = Math.round(baseChoice.groundOffsetM / GROUND_STEP_M);
+
+  function moveGround(stepCount: number): void {
+    correctBase({ ...baseChoice, groundOffsetM: (groundStepCount + stepCount) * GROUND_STEP_M });
+  }
+
+  return (
+    <Card>
+      <View style={styles.row}>
+        <View style={styles.groundTexts}>
+          <AppText variant="bodyStrong">Ground level</AppText>
+          <AppText variant="caption" color={colors.textMuted} aria-live="polite">
+            {describeGroundOffset(groundStepCount, units)}
+          </AppText>
+        </View>
+        <IconButton
+          variant="tinted"
+          icon="arrow-down"
+          label="Lower the ground level"
+          onPress={() => moveGround(-1)}
+        />
+        <IconButton
+          variant="tinted"
+          icon="arrow-up"
+          label="Raise the ground level"
+          onPress={() => moveGround(1)}
+        />
+      </View>
+      <View style={styles.row}>
+        <View style={styles.axisField}>
+          <FieldFrame label="Up axis">
+            <SegmentedControl
+              label="Up axis"
+              options={UP_AXIS_OPTIONS}
+              value={orientation.upAxis}
+              onChange={(upAxis) => correctOrientation({ ...orientation, upAxis })}
+            />
+          </FieldFrame>
+        </View>
+        <View style={styles.unitField}>
+          <FieldFrame label="Unit in the file">
+            <SegmentedControl
+              label="Unit in the file"
+              options={UNIT_OPTIONS}
+              value={orientation.unit}
+              onChange={(unit) => correctOrientation({ ...orientation, unit })}
+            />
+          </FieldFrame>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  groundTexts: { flex: 1 },
+  axisField: { flex: 1 },
+  unitField: { flex: 2 },
+});

@@ -1,0 +1,45 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { colors } from '@/constants/theme';
+
+import { ScanIllustration } from './ScanIllustration';
+import { useScanMethods } from './useScanMethods';
+
+/** The Geometry scan step before there is a scan. */
+export function ScanMethods(): ReactElement {
+  const navigation = useNavigation();
+  const methods = useScanMethods();
+  return (
+    <>
+      <ScanIllustration />
+      <View style={styles.introduction}>
+        <AppText role="heading" variant="subtitle" align="center">
+          Capture the trunk’s true shape
+        </AppText>
+        <AppText color={colors.textMuted} align="center">
+          A scan follows the flutes and buttresses that a tape bridges.
+        </AppText>
+      </View>
+      <ListCard>
+        {methods.map((method) => (
+          <ListRow key={method.title} {...method} />
+        ))}
+        <ListRow
+          icon="ruler"
+          title="Use manual measurements"
+          subtitle="Enough for a round, regular trunk"
+          onPress={() => navigation.dispatch(StackActions.replace('Measurements'))}
+        />
+      </ListCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: 4, paddingHorizontal: 8, paddingVertical: 4 },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useScanPreview } from '@/hooks/useScanPreview';
+
+import { ScanFigures } from './ScanFigures';
+import { ScanLimitNotice } from './ScanLimitNotice';
+import { ScanOutlines } from './ScanOutlines';
+import { ScanProgress } from './ScanProgress';
+import { SidePicture } from './SidePicture';
+
+const FAILURE_STATES = {
+  unavailable: {
+    icon: 'cloud-off-outline',
+    tone: 'monitor',
+    title: 'The scan is not on this phone',
+    message:
+      'It downloads once it has been uploaded and you have signal. Its outlines and measurements are already here.',
+  },
+  unreadable: {
+    icon: 'file-alert-outline',
+    tone: 'critical',
+    title: 'The scan could not be opened',
+    message: 'Its outlines and measurements are safe. Try again, or replace the scan.',
+  },
+} as const;
+
+/** A stored scan's picture and what it shows, or why it cannot be shown yet. */
+export function StoredScanPreview({ scanId }: { scanId: string }): ReactElement {
+  const { preview, progress, failure, retry } = useScanPreview(scanId);
+  if (failure) {
+    return (
+      <EmptyState {...FAILURE_STATES[failure]}>
+        <Button label="Try again" variant="outline" onPress={retry} />
+      </EmptyState>
+    );
+  }
+  if (!preview) {
+    return (
+      <ScanProgress
+        title="Loading the scan"
+        message="The other steps do not have to wait for it."
+        progress={progress}
+      />
+    );
+  }
+  return (
+    <>
+      <SidePicture preview={preview} />
+      <ScanFigures findings={preview.findings} />
+      <ScanOutlines sections={preview.findings.sections} />
+      <ScanLimitNotice findings={preview.findings} />
+    </>
+  );
+}

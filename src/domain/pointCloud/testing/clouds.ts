@@ -1,0 +1,54 @@
+import { guessOrientation } from '@/domain/pointCloud/normalise/guessOrientation';
+import type { BaseChoice } from '@/domain/pointCloud/normalise/normaliseScan';
+import { surveyScan } from '@/domain/pointCloud/normalise/surveyScan';
+import { prepareScan } from '@/domain/pointCloud/prepareScan';
+import { getPosition } from '@/domain/pointCloud/samplePositions';
+import type { PointCloud } from '@/domain/pointCloud/types';
+import { runTaskSync } from '@/domain/task';
+import { addVectors, type Vector3 } from '@/domain/vector3';
+import { sampleTrunk, type TrunkSamplingOptions } from '@dev/generators/sampleTrunk';
+import { createTrunkShape, type TrunkOptions } from '@dev/generators/trunkShape';
+
+export function createCloud(positions: Vector3[]): PointCloud {
+  return { positions: new Float32Array(positions.flat()), colors: null };
+}
+
+export function listPositions(cloud: PointCloud) {
+  return Array.from({ length: cloud.positions.length / 3 }, (_, index) => getPosition(cloud, index));
+}
+
+export function mapPositions(cloud: PointCloud, mapPosition: (position: Vector3) => Vector3) {
+  return createCloud(listPositions(cloud).map(mapPosition));
+}
+
+export function moveCloud(cloud: PointCloud, offset: Vector3) {
+  return mapPositions(cloud, (position) => addVectors(position, offset));
+}
+
+export function mergeClouds(...clouds: PointCloud[]) {
+  return createCloud(clouds.flatMap(listPositions));
+}
+
+/** Returns a small scan, up to 2.3 m, of a trunk that stands on the origin. */
+export function createTrunkCloud(shape: Partial<TrunkOptions> = {}, sampling: Partial<TrunkSamplingOptions> = {}) {
+  return sampleTrunk(createTrunkShape(shape), { topHeightM: 2.3, barkPointCount: 12_000, groundPointCount: 3000, ...sampling });
+}
+
+/** Returns trunks of 80, 50 and 36 cm on shared ground. The second stands at (2.5, 1). */
+export function createGroveCloud() {
+  const withoutGround = { groundPointCount: 0, barkPointCount: 8000 };
+  return mergeClouds(
+    createTrunkCloud({ radiusM: 0.4 }, { groundRadiusM: 5, groundPointCount: 10_000 }),
+    moveCloud(createTrunkCloud({ radiusM: 0.25 }, withoutGround), [2.5, 1, 0]),
+    moveCloud(createTrunkCloud({ radiusM: 0.18 }, withoutGround), [-2.2, -0.8, 0]),
+  );
+}
+
+export function surveyCloud(cloud: PointCloud) {
+  return runTaskSync(surveyScan(cloud, guessOrientation(cloud)));
+}
+
+/** Runs everything that an import does after parsing. */
+export function prepareCloud(cloud: PointCloud, choice?: BaseChoice) {
+  return runTaskSync(prepareScan(surveyCloud(cloud), choice));
+}

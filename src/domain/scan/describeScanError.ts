@@ -1,0 +1,59 @@
+import { formatNumber } from '@/domain/numbers';
+import { MAX_FILE_SIZE_MB, MAX_POINT_COUNT } from '@/domain/pointCloud/formats/limits';
+import { ScanError, type ScanErrorCode } from '@/domain/pointCloud/scanError';
+
+interface ScanErrorText {
+  title: string;
+  message: string;
+}
+
+const CROP_ADVICE = 'Crop it to one tree, or thin it, in your scanning software.';
+
+const TEXTS: Record<ScanErrorCode, ScanErrorText> = {
+  fileTooLarge: {
+    title: 'This file is too large',
+    message: `A scan can be up to ${MAX_FILE_SIZE_MB} MB. ${CROP_ADVICE}`,
+  },
+  tooManyPoints: {
+    title: 'This scan has too many points',
+    message: `A scan can have up to ${formatNumber(MAX_POINT_COUNT)} points. ${CROP_ADVICE}`,
+  },
+  tooFewPoints: {
+    title: 'This scan is almost empty',
+    message: 'It has too few points to show a tree. Export the whole point cloud.',
+  },
+  unknownFormat: {
+    title: 'This is not a scan file',
+    message: 'Choose a PLY or LAS file, or a plain text file with x, y and z on each line.',
+  },
+  compressedLas: {
+    title: 'This is a compressed LAZ file',
+    message: 'Save it as LAS or PLY in your scanning software to open it on the phone.',
+  },
+  invalidHeader: {
+    title: 'This file is damaged',
+    message: 'Its header does not describe points with x, y and z. Export the scan again.',
+  },
+  truncated: {
+    title: 'This file is incomplete',
+    message: 'It ends before its last point. Copy or download it again.',
+  },
+  invalidRow: {
+    title: 'A line could not be read',
+    message:
+      'Every line needs a number for each of x, y and z. Correct it or export the scan again.',
+  },
+};
+
+export function describeScanError(error: unknown): ScanErrorText {
+  if (!(error instanceof ScanError)) {
+    return {
+      title: 'This file could not be opened',
+      message: 'Check that it has finished downloading to this phone, then choose it again.',
+    };
+  }
+  const text = TEXTS[error.code];
+  return error.lineNumber === null
+    ? text
+    : { ...text, title: `Line ${formatNumber(error.lineNumber)} could not be read` };
+}

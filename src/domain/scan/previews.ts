@@ -1,0 +1,40 @@
+import { measureScan, type ScanFindings } from '@/domain/pointCloud/measureScan';
+import type { BaseChoice } from '@/domain/pointCloud/normalise/normaliseScan';
+import type { ScanOrientation } from '@/domain/pointCloud/normalise/orientation';
+import { surveyScan, type ScanSurvey } from '@/domain/pointCloud/normalise/surveyScan';
+import { prepareScan } from '@/domain/pointCloud/prepareScan';
+import type { PointCloud, ScanModel } from '@/domain/pointCloud/types';
+import { scaleProgress, type Task } from '@/domain/task';
+
+import type { Sketch } from './sketch';
+import { sketchFromAbove, sketchFromSide, type SideSketches } from './sketchScan';
+
+export interface SurveyPreview extends ScanSurvey {
+  planSketch: Sketch;
+}
+
+/** One tree of a scan, with what the screens show of it. */
+export interface ScanPreview {
+  model: ScanModel;
+  findings: ScanFindings;
+  sketches: SideSketches;
+}
+
+export function* previewSurvey(
+  cloud: PointCloud,
+  orientation: ScanOrientation,
+): Task<SurveyPreview> {
+  const survey = yield* surveyScan(cloud, orientation);
+  yield 1;
+  return { ...survey, planSketch: sketchFromAbove(survey) };
+}
+
+export function* previewScan(survey: ScanSurvey, choice: BaseChoice): Task<ScanPreview> {
+  const { model, findings } = yield* scaleProgress(prepareScan(survey, choice), 0, 0.95);
+  return { model, findings, sketches: yield* scaleProgress(sketchFromSide(model), 0.95, 1) };
+}
+
+export function* previewStoredScan(model: ScanModel): Task<ScanPreview> {
+  const findings = yield* scaleProgress(measureScan(model), 0, 0.8);
+  return { model, findings, sketches: yield* scaleProgress(sketchFromSide(model), 0.8, 1) };
+}
