@@ -1,7 +1,17 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { Assessment } from '@/domain/records';
+
+import type { Account } from '../support/fixtures';
 import { answerDialog, getButton } from './controls';
-import { openStep } from './wizard';
+import { openTreeWithHistory } from './history';
+import { openStep, startAssessment } from './wizard';
+
+/** Gives `account` a tree T-001 with `draft`, signs in and opens the wizard's overview. */
+export async function openDraft(page: Page, account: Account, draft: Assessment) {
+  await openTreeWithHistory(page, account, [draft]);
+  await startAssessment(page);
+}
 
 export async function readSafetyFactor(page: Page) {
   const label = await page

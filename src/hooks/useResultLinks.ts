@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import type { Assessment } from '@/domain/records';
 
@@ -12,8 +12,9 @@ export interface ResultLinks {
   openCalculation: (sectionId: string) => void;
   openCrownReduction: () => void;
   openViewer: () => void;
-  /** Absent once the assessment is final. */
+  /** These two are set only in the wizard. */
   editInputs?: () => void;
+  editHealth?: () => void;
 }
 
 export function useResultLinks({ treeId, id }: Assessment): ResultLinks {
@@ -25,6 +26,6 @@ export function useResultLinks({ treeId, id }: Assessment): ResultLinks {
     openCalculation: (sectionId) =>
       navigation.navigate('Calculation', { ...assessmentRef, sectionId }),
     openCrownReduction: () => navigation.navigate('CrownReduction', assessmentRef),
-    openViewer: () => navigation.dispatch(CommonActions.navigate('Viewer', assessmentRef)),
+    openViewer: () => navigation.navigate('Viewer', assessmentRef),
   };
 }

@@ -11,6 +11,11 @@ interface CalculationStepCardProps {
   step: CalculationStep;
 }
 
+/** Puts a non-breaking space before each unit symbol. */
+function joinUnitsToNumbers(text: string): string {
+  return text.replace(/(\d) ([a-z])/gi, '$1\u00A0$2');
+}
+
 export function CalculationStepCard({ stepNumber, step }: CalculationStepCardProps): ReactElement {
   return (
     <Card accessible style={styles.card}>
@@ -31,7 +36,7 @@ export function CalculationStepCard({ stepNumber, step }: CalculationStepCardPro
         <AppText variant="small" color={colors.textMuted}>
           {step.formula}
         </AppText>
-        <AppText variant="control">{step.substitution}</AppText>
+        <AppText variant="control">{joinUnitsToNumbers(step.substitution)}</AppText>
       </View>
     </Card>
   );

@@ -9,6 +9,7 @@ import { getTreeStatus, TREE_STATUS_LABELS } from '@/domain/treeStatus';
 import { useCloseWizard } from '@/hooks/useCloseWizard';
 import { useDraft } from '@/hooks/useDraft';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useWoodStrengthReset } from '@/hooks/useWoodStrengthReset';
 
 import { PrioritySheet } from './PrioritySheet';
 import type { ResultProps } from './resultProps';
@@ -18,6 +19,7 @@ export function FinaliseActions({ tree, assessment }: ResultProps): ReactElement
   const { updateAssessment } = useDraft();
   const { requestConfirmation } = useFeedback();
   const closeWizard = useCloseWizard();
+  const woodStrength = useWoodStrengthReset(tree);
   const [isPrioritySheetOpen, setIsPrioritySheetOpen] = useState(false);
   const unprioritisedDefects = findUnprioritisedDefects(assessment.health);
 
@@ -29,6 +31,11 @@ export function FinaliseActions({ tree, assessment }: ResultProps): ReactElement
       confirmLabel: 'Finalise',
     });
     if (isConfirmed) closeWizard.mutate('finalise');
+  }
+
+  function startFinalising(): void {
+    if (unprioritisedDefects.length > 0) setIsPrioritySheetOpen(true);
+    else void confirmAndFinalise();
   }
 
   function choosePriority(priority: Priority): void {
@@ -48,13 +55,11 @@ export function FinaliseActions({ tree, assessment }: ResultProps): ReactElement
         <Button
           label="Finalise"
           icon="lock-check-outline"
-          isDisabled={findPendingReferenceSections(assessment).length > 0}
-          isLoading={closeWizard.isPending && closeWizard.variables === 'finalise'}
-          onPress={
-            unprioritisedDefects.length > 0
-              ? () => setIsPrioritySheetOpen(true)
-              : confirmAndFinalise
+          isDisabled={
+            woodStrength.isOutdated || findPendingReferenceSections(assessment).length > 0
           }
+          isLoading={closeWizard.isPending && closeWizard.variables === 'finalise'}
+          onPress={startFinalising}
         />
       </ButtonRow>
       <PrioritySheet

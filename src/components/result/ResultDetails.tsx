@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { HealthSummaryCard } from '@/components/health/HealthSummaryCard';
 import { Banner } from '@/components/ui/Banner';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { ListCard } from '@/components/ui/ListCard';
@@ -21,12 +22,10 @@ interface ResultDetailsProps {
   assessment: AssessmentWithResult;
   /** Omit to render the result without controls, as for an image. */
   links?: ResultLinks;
-  /** Shown after the warnings. */
-  healthCard?: ReactElement;
 }
 
 /** The cards below the gauge. The parent lays them out in a column. */
-export function ResultDetails({ assessment, links, healthCard }: ResultDetailsProps): ReactElement {
+export function ResultDetails({ assessment, links }: ResultDetailsProps): ReactElement {
   const units = useUnits();
   const { result } = assessment;
   const warnings = result.warnings.map((warning) => describeWarning(warning, units));
@@ -43,12 +42,15 @@ export function ResultDetails({ assessment, links, healthCard }: ResultDetailsPr
         ]}
       />
       <ReductionAdviceCard assessment={assessment} onPress={links?.openCrownReduction} />
-      <GroupHeading title="Sections" />
+      <GroupHeading
+        title="Sections"
+        action={links && { label: '3D view', onPress: links.openViewer }}
+      />
       <SectionResultsCard assessment={assessment} onSelect={links?.openSection} />
       {warnings.map((message) => (
         <Banner key={message} message={message} />
       ))}
-      {healthCard}
+      <HealthSummaryCard health={assessment.health} onEdit={links?.editHealth} />
       <GroupHeading title="Wind" />
       <WindResponseCard assessment={assessment} />
       <GroupHeading title="Uncertainty" />
@@ -72,14 +74,6 @@ export function ResultDetails({ assessment, links, healthCard }: ResultDetailsPr
             subtitle="Step by step, with these numbers"
             onPress={() => links.openCalculation(assessment.governingSectionId)}
           />
-          {assessment.scanIds.length > 0 && (
-            <ListRow
-              icon="rotate-3d-variant"
-              title="3D view"
-              subtitle="The scan with its sections"
-              onPress={links.openViewer}
-            />
-          )}
         </ListCard>
       )}
       <Banner tone="unassessed" message="Scope" detail={SCOPE_STATEMENT} />

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,9 @@ import { contentColumn, sizes, spacing } from '@/constants/theme';
 
 import { formatResultSubtitle, type ResultProps } from './resultProps';
 import { ResultSummary } from './ResultSummary';
+
+/** A flat ScreenHeader's buttons and bottom padding. */
+const TITLE_BAR_HEIGHT = sizes.touchTarget + 10;
 
 interface ResultFrameProps extends PropsWithChildren, ResultProps {
   title: string;
@@ -26,14 +29,12 @@ export function ResultFrame({
   children,
 }: ResultFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const [isScrolled, setIsScrolled] = useState(false);
   const header = (
     <View style={styles.titleBar}>
       <ScreenHeader
         title={title}
         subtitle={formatResultSubtitle({ tree, assessment })}
         action={action}
-        variant={isScrolled ? 'flat' : 'transparent'}
       />
     </View>
   );
@@ -41,8 +42,6 @@ export function ResultFrame({
     <Screen header={header} footer={footer} layout="fill">
       <ScrollView
         bounces={false}
-        scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         contentContainerStyle={{ paddingBottom: footer ? 0 : insets.bottom }}
       >
         <HeaderSurface>
@@ -58,6 +57,6 @@ export function ResultFrame({
 
 const styles = StyleSheet.create({
   titleBar: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
-  summary: { marginTop: sizes.touchTarget + 4 },
+  summary: { marginTop: TITLE_BAR_HEIGHT },
   content: { ...contentColumn, gap: spacing.betweenCards, padding: spacing.screenEdge },
 });

@@ -5,9 +5,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SafetyFactorSummary } from '@/components/ui/SafetyFactorSummary';
 import { StatCard } from '@/components/ui/StatCard';
 import { type ComputedSection, summariseDecay } from '@/domain/assessment/computedSections';
-import { formatPercent } from '@/domain/numbers';
 import { useUnits } from '@/hooks/useUnits';
 
+import { DecayStatCard } from './DecayStatCard';
 import { FactorComparisonCard } from './FactorComparisonCard';
 
 export function SectionFigures({
@@ -33,18 +33,7 @@ export function SectionFigures({
             before={{ label: 'If solid', safetyFactor: result.solidSafetyFactor }}
             after={{ label: 'With decay', safetyFactor: result.safetyFactor }}
           />
-          <StatCard
-            stats={[
-              { label: 'Decayed area', value: formatPercent(result.decayFraction) },
-              { label: 'Strength lost', value: formatPercent(result.strengthLossFraction) },
-              {
-                label: 'Thinnest wall',
-                value: result.isCavityOpen
-                  ? 'Open'
-                  : units.formatQuantity('diameter', result.thinnestWallCm),
-              },
-            ]}
-          />
+          <DecayStatCard analysis={result} />
         </>
       )}
       <StatCard

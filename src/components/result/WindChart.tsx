@@ -23,10 +23,10 @@ import { useUnits } from '@/hooks/useUnits';
 const SEGMENT_COUNT = 60;
 const MIN_FACTOR_AXIS_END = 3;
 
-/** These leave room for the label above and to the right of the design point. */
+/** These leave room for the labels above and to the right of the marked points. */
 const FACTOR_AXIS_MARGIN = 1.3;
 const DESIGN_WIND_MARGIN = 1.8;
-const CRITICAL_WIND_MARGIN = 1.35;
+const CRITICAL_WIND_MARGIN = 1.55;
 
 interface WindChartProps {
   assessment: AssessmentWithResult;
@@ -85,7 +85,7 @@ export function WindChart({ assessment, size }: WindChartProps): ReactElement {
         x={criticalX + 6}
         y={area.top + 12}
         anchor="start"
-        text="Critical"
+        text="Critical wind"
         variant="badge"
         color={tones.critical.text}
       />

@@ -16,7 +16,7 @@ import { WindMapForm } from './WindMapForm';
 /** Gusts of Beaufort 10, 11 and 12. */
 const PRESETS = [
   { name: 'Storm', windSpeed: 25 },
-  { name: 'Violent', windSpeed: 28.5 },
+  { name: 'Severe', windSpeed: 28.5 },
   { name: 'Hurricane', windSpeed: HURRICANE_WIND_SPEED },
 ];
 

@@ -6,10 +6,10 @@ import { Card } from '@/components/ui/Card';
 import type { Tone } from '@/constants/theme';
 import { WOOD_STRENGTH_BASIS_LABELS } from '@/domain/assessment/describeInputs';
 import type { Assessment, Tree } from '@/domain/records';
-import { useDefaultWoodStrength } from '@/hooks/useDefaultWoodStrength';
 import { useDraft } from '@/hooks/useDraft';
 import { useSiteField } from '@/hooks/useSiteField';
 import { useUnits } from '@/hooks/useUnits';
+import { useWoodStrengthReset } from '@/hooks/useWoodStrengthReset';
 
 const BASIS_APPEARANCES: Record<Assessment['woodStrengthBasis'], { tone: Tone; detail?: string }> =
   {
@@ -24,18 +24,14 @@ const BASIS_APPEARANCES: Record<Assessment['woodStrengthBasis'], { tone: Tone; d
 
 export function WoodStrengthCard({ tree }: { tree: Tree }): ReactElement {
   const units = useUnits();
-  const { assessment, editInputs } = useDraft();
-  const { woodStrengthMPa, woodStrengthBasis } = useDefaultWoodStrength(tree);
+  const { assessment } = useDraft();
+  const { defaultStrengthMPa, isDefault, resetStrength } = useWoodStrengthReset(tree);
   const field = useSiteField('woodStrengthMPa', { woodStrengthBasis: 'override' });
   const { tone, detail } = BASIS_APPEARANCES[assessment.woodStrengthBasis];
-  // The default also differs when the tree's species was changed after the draft was started.
-  const isDefault =
-    assessment.woodStrengthBasis === woodStrengthBasis &&
-    assessment.woodStrengthMPa === woodStrengthMPa;
   const resetAction = {
     label: 'Reset',
     accessibilityLabel: 'Reset the wood strength',
-    onPress: () => editInputs((draft) => ({ ...draft, woodStrengthMPa, woodStrengthBasis })),
+    onPress: resetStrength,
   };
   return (
     <Card>
@@ -51,7 +47,7 @@ export function WoodStrengthCard({ tree }: { tree: Tree }): ReactElement {
         detail={
           isDefault
             ? detail
-            : `The default for this tree is ${units.formatQuantity('strength', woodStrengthMPa)}.`
+            : `The default is ${units.formatQuantity('strength', defaultStrengthMPa)}.`
         }
         action={isDefault ? undefined : resetAction}
       />

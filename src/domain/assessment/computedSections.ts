@@ -49,6 +49,6 @@ export function formatSectionTitle(
 export function summariseDecay({ section, result }: ComputedSection): string {
   if (isAssumedSolid(section)) return 'Assumed solid';
   return section.decayPolygons.length === 0
-    ? 'No decay'
+    ? 'No decay found'
     : `${formatPercent(result.decayFraction)} decay`;
 }

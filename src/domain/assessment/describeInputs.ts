@@ -60,14 +60,14 @@ export function describeMeasuredInputs(
     const { label, quantity } = MEASURANDS[fieldName];
     const measurement = getSelectedMeasurement(assessment, fieldName);
     const notes = [
-      measurement && SOURCE_LABELS[measurement.source],
-      measurement && describeDate(measurement.measuredAt, measurement.isCarriedOver),
+      measurement &&
+        `${SOURCE_LABELS[measurement.source]} · ${describeDate(measurement.measuredAt, measurement.isCarriedOver)}`,
       fieldName === findWiderCrownField(assessment) && 'Used for the wind load',
     ];
     return {
       label,
       value: units.formatQuantity(quantity, value),
-      note: notes.filter(Boolean).join(' · '),
+      note: notes.filter(Boolean).join('\n'),
     };
   });
 }

@@ -6,10 +6,8 @@ import {
   intersect,
   JoinType,
   type Paths64,
-  union,
 } from 'clipper2-ts';
 
-import { orientCounterClockwise } from './polygon';
 import type { Point, Polygon, Region } from './types';
 
 /** Clipper is robust because it works on integers. One unit is a micrometre. */
@@ -38,11 +36,6 @@ function runOperation(operation: PathOperation, subject: Region, clip: Region = 
   return operation(convertToPaths(subject), convertToPaths(clip), FillRule.NonZero).map((path) =>
     path.map(({ x, y }): Point => [originX + x / UNITS_PER_METRE, originY + y / UNITS_PER_METRE]),
   );
-}
-
-/** Returns the area covered by any of `polygons`, which may wind either way. */
-export function unitePolygons(polygons: Polygon[]): Region {
-  return runOperation(union, polygons.map(orientCounterClockwise));
 }
 
 /** Returns the pieces that two polygons have in common. */

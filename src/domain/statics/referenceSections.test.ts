@@ -2,7 +2,8 @@
  * Pilkey is W. D. Pilkey, Analysis and Design of Elastic Beams (2002), and Peery is D. J. Peery,
  * Aircraft Structures (1950), both as quoted in the validation tests of sectionproperties.
  */
-import { subtractPolygons, unitePolygons } from '@/domain/geometry/clipping';
+import { subtractPolygons } from '@/domain/geometry/clipping';
+import { orientCounterClockwise } from '@/domain/geometry/polygon';
 import { createCircle, createEllipse } from '@/domain/geometry/shapes';
 import { createArc, createRectangle, parsePolygon } from '@/domain/geometry/testing/shapes';
 import { rotatePolygon, translatePolygon } from '@/domain/geometry/transforms';
@@ -12,7 +13,7 @@ import { computeDirectionalModuli, createModulusFunction } from './sectionModulu
 import { computeSectionProperties } from './sectionProperties';
 
 function measureSection(outline: Polygon, holes: Polygon[]) {
-  const region = subtractPolygons(unitePolygons([outline]), holes);
+  const region = subtractPolygons([orientCounterClockwise(outline)], holes);
   const { area, centroid, ixx, iyy, ixy } = computeSectionProperties(region);
   const computeModulus = createModulusFunction(region);
   const mohrRadius = Math.hypot((ixx - iyy) / 2, ixy);

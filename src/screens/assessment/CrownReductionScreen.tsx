@@ -6,6 +6,7 @@ import { RecommendationActions } from '@/components/crownReduction/Recommendatio
 import { ReductionAdviceBanner } from '@/components/crownReduction/ReductionAdviceBanner';
 import { ReductionDiagram } from '@/components/crownReduction/ReductionDiagram';
 import { ReductionSlider } from '@/components/crownReduction/ReductionSlider';
+import { useGuideAction } from '@/components/guides/useGuideAction';
 import { FactorComparisonCard } from '@/components/result/FactorComparisonCard';
 import { ResultLoader } from '@/components/result/ResultLoader';
 import { formatResultSubtitle, type ResultProps } from '@/components/result/resultProps';
@@ -41,6 +42,7 @@ function convertToPercent(reduction: { fraction: number } | null): number | null
 
 function CrownReduction({ tree, assessment }: ResultProps): ReactElement {
   const units = useUnits();
+  const guideAction = useGuideAction('reduction');
   const window = useWindowDimensions();
   const advice = findReductionAdvice(assessment);
   const suggestedReduction = advice.kind === 'sufficient' ? advice.reduction : null;
@@ -50,7 +52,13 @@ function CrownReduction({ tree, assessment }: ResultProps): ReactElement {
   const effect = computeReductionEffect(assessment, percent / 100);
   return (
     <Screen
-      header={<ScreenHeader title={TITLE} subtitle={formatResultSubtitle({ tree, assessment })} />}
+      header={
+        <ScreenHeader
+          title={TITLE}
+          subtitle={formatResultSubtitle({ tree, assessment })}
+          action={guideAction}
+        />
+      }
       footer={
         assessment.state !== 'final' && <RecommendationActions reduction={effect.reduction} />
       }

@@ -6,6 +6,7 @@ import { createMeasurement } from '@/domain/measurements/createMeasurement';
 import { recordMeasurement } from '@/domain/measurements/recordMeasurement';
 import type { Assessment, Health } from '@/domain/records';
 import { createTestTomographyFile, GRADUAL_FIELD } from '@/domain/tomography/testing/tomograms';
+import { pressButton } from '@/testing/controls';
 import { createTestAssessment, createTestTree, TEST_TIMESTAMP } from '@/testing/records';
 import { renderWithSession } from '@/testing/renderWithSession';
 
@@ -21,10 +22,6 @@ function renderResult(draft: Assessment) {
 function createMonitorAssessment(health: Partial<Health> = {}) {
   const assessment = createTestComputedAssessment({ safetyFactor: 1.2 });
   return { ...assessment, health: { ...assessment.health, ...health } };
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 async function confirmFinalise() {
@@ -57,9 +54,7 @@ describe('before Compute', () => {
 
     await renderResult(recordMeasurement(createTestAssessment(), width));
 
-    expect(
-      screen.getByText('Range finder · 12 Mar 2026 · Used for the wind load'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Range finder · 12 Mar 2026 Used for the wind load')).toBeOnTheScreen();
   });
 });
 
@@ -73,6 +68,19 @@ it('suggests no crown reduction for a tree marked urgent', async () => {
   await renderResult(createMonitorAssessment({ priority: 'urgent' }));
 
   expect(screen.queryByText(/reduction/)).not.toBeOnTheScreen();
+});
+
+it("offers the current default when the tree's species no longer gives the wood strength", async () => {
+  const { session } = await renderResult(
+    createTestComputedAssessment({ woodStrengthBasis: 'species' }),
+  );
+
+  await pressButton('Update the wood strength');
+
+  expect(session.draft.state.getState().assessment).toMatchObject({
+    state: 'draft',
+    woodStrengthBasis: 'genus',
+  });
 });
 
 describe('Finalise', () => {

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { useGuideAction } from '@/components/guides/useGuideAction';
 import { ComputeStep } from '@/components/result/ComputeStep';
 import { FinaliseActions } from '@/components/result/FinaliseActions';
+import { OutdatedStrengthBanner } from '@/components/result/OutdatedStrengthBanner';
 import { PendingReferenceBanner } from '@/components/result/PendingReferenceBanner';
 import { ResultDetails } from '@/components/result/ResultDetails';
 import { ResultFrame } from '@/components/result/ResultFrame';
@@ -10,27 +12,34 @@ import { DraftNotices } from '@/components/wizard/DraftNotices';
 import { findPendingReferenceSections } from '@/domain/assessment/finaliseAssessment';
 import { hasResult } from '@/domain/assessment/hasResult';
 import { useDraft } from '@/hooks/useDraft';
-import { useResultLinks } from '@/hooks/useResultLinks';
+import { type ResultLinks, useResultLinks } from '@/hooks/useResultLinks';
 import { useTree } from '@/hooks/useTree';
 
 export function ResultScreen(): ReactElement {
   const navigation = useNavigation();
   const { assessment } = useDraft();
   const { data: tree } = useTree(assessment.treeId);
-  const links = useResultLinks(assessment);
+  const guideAction = useGuideAction('method');
+  const links: ResultLinks = {
+    ...useResultLinks(assessment),
+    editInputs: navigation.goBack,
+    editHealth: () => navigation.navigate('Health'),
+  };
   if (!tree || !hasResult(assessment)) return <ComputeStep />;
   return (
     <ResultFrame
       title="Result"
+      action={guideAction}
       tree={tree}
       assessment={assessment}
       footer={<FinaliseActions tree={tree} assessment={assessment} />}
     >
       <DraftNotices />
+      <OutdatedStrengthBanner tree={tree} />
       {findPendingReferenceSections(assessment).map((section) => (
         <PendingReferenceBanner key={section.id} section={section} />
       ))}
-      <ResultDetails assessment={assessment} links={{ ...links, editInputs: navigation.goBack }} />
+      <ResultDetails assessment={assessment} links={links} />
     </ResultFrame>
   );
 }

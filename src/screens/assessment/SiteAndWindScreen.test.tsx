@@ -1,7 +1,8 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestComputedAssessment } from '@/domain/assessment/testing/assessments';
 import type { UnitSystem } from '@/domain/records';
+import { enterText, pressButton, pressControl } from '@/testing/controls';
 import { createTestTree, createTestUser } from '@/testing/records';
 import { renderWithSession } from '@/testing/renderWithSession';
 
@@ -18,14 +19,10 @@ async function renderSiteAndWind(units: UnitSystem = 'metric') {
   return () => session.draft.state.getState().assessment;
 }
 
-async function enterText(label: string, text: string) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
-}
-
 it('applies a wind preset', async () => {
   const getDraft = await renderSiteAndWind();
 
-  await fireEventAsync.press(screen.getByRole('radio', { name: /Hurricane/ }));
+  await pressControl('radio', /Hurricane/);
 
   expect(getDraft()?.windSpeed).toBe(32.7);
 });
@@ -33,7 +30,7 @@ it('applies a wind preset', async () => {
 it('returns a computed assessment to draft when the exposure changes', async () => {
   const getDraft = await renderSiteAndWind();
 
-  await fireEventAsync.press(screen.getByRole('radio', { name: /^Urban/ }));
+  await pressControl('radio', /^Urban/);
 
   expect(getDraft()).toMatchObject({ exposure: 'urban', state: 'draft', safetyFactor: null });
 });
@@ -65,9 +62,9 @@ it('keeps the leading zero of a drag coefficient while it is typed', async () =>
 it("converts a wind map's mean speed to the gust at the load centre", async () => {
   const getDraft = await renderSiteAndWind();
 
-  await fireEventAsync.press(screen.getByRole('button', { name: 'From a wind map' }));
+  await pressButton('From a wind map');
   await enterText('Basic wind speed', '22');
-  await fireEventAsync.press(screen.getByRole('button', { name: 'Use this gust' }));
+  await pressButton('Use this gust');
 
   expect(getDraft()?.windSpeed).toBe(35.3);
 });
@@ -75,14 +72,14 @@ it("converts a wind map's mean speed to the gust at the load centre", async () =
 it('resets an overridden wood strength to the default and its basis', async () => {
   const getDraft = await renderSiteAndWind();
 
-  await fireEventAsync.press(screen.getByRole('button', { name: 'Reset the wood strength' }));
+  await pressButton('Reset the wood strength');
 
   expect(getDraft()).toMatchObject({ woodStrengthMPa: 14, woodStrengthBasis: 'fallback' });
 });
 
 it('marks a typed wood strength as an override', async () => {
   const getDraft = await renderSiteAndWind();
-  await fireEventAsync.press(screen.getByRole('button', { name: 'Reset the wood strength' }));
+  await pressButton('Reset the wood strength');
 
   await enterText('Wood strength', '22');
 
