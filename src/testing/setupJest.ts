@@ -10,3 +10,4 @@ jest.mock(
 );
 // The preset's mock of `randomUUID` returns undefined.
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
