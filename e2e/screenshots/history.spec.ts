@@ -85,8 +85,12 @@ test('a tree with thirty assessments', async ({ page, account }) => {
 
 test('a tree with two assessments on one day', async ({ page, account }) => {
   await openTreeWithHistory(page, account, [
-    createTestFinalAssessment({ safetyFactor: 126.4 }),
-    createTestFinalAssessment({ safetyFactor: 118.2, finalisedAt: '2026-03-12T10:40:00.000Z' }),
+    createTestFinalAssessment({ safetyFactor: 126.4, windSpeed: 10 }),
+    createTestFinalAssessment({
+      safetyFactor: 118.2,
+      windSpeed: 10,
+      finalisedAt: '2026-03-12T10:40:00.000Z',
+    }),
   ]);
   await captureScreen(page, 'tree-detail-same-day');
 });

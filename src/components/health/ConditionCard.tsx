@@ -76,7 +76,7 @@ export function ConditionCard(): ReactElement {
           detail={`The safety factor does not cover: ${describeDefects(unprioritisedDefects).toLowerCase()}.`}
         />
       )}
-      <FieldFrame label="Priority" hint="Urgent shows beside the status and does not change it.">
+      <FieldFrame label="Priority" hint="Urgent is shown beside the tree's status.">
         <SegmentedControl
           label="Priority"
           options={PRIORITY_OPTIONS}

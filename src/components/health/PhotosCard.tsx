@@ -36,7 +36,7 @@ export function PhotosCard(): ReactElement {
       {addition.data === 'cameraDenied' && (
         <Banner
           icon="camera-off-outline"
-          message="Windfirm may not use the camera."
+          message="Camera access is turned off."
           action={{ label: 'Settings', onPress: deviceSettings.openSettings }}
         />
       )}

@@ -16,9 +16,7 @@ import type { HistoryMetric, HistoryPoint } from '@/domain/history/historySeries
 import type { Assessment } from '@/domain/records';
 import { getTreeStatus } from '@/domain/treeStatus';
 
-import { getTargetSize, layOutHistoryChart } from './historyChartLayout';
-
-const LABEL_OFFSET = 16;
+import { getTargetSize, LABEL_OFFSET, layOutHistoryChart } from './historyChartLayout';
 
 interface HistoryChartProps {
   series: HistoryPoint[];

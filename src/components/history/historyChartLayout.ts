@@ -14,6 +14,8 @@ const TOP_INSET = 24;
 const MAX_TIME_TICK_COUNT = 5;
 const VALUE_TICK_COUNT = 4;
 const LABEL_SIZE = { width: 48, height: 26 };
+/** From a marker's centre up to its label's centre. */
+export const LABEL_OFFSET = 16;
 const TARGET_SIZE = { min: 16, max: 48 };
 
 /** Always in view, so that all three status bands show. */
@@ -63,6 +65,14 @@ function listTimeTicks(scaleX: ScaleTime<number, number>): Tick[] {
     .map((date) => ({ position: scaleX(date), label: dayjs(date).format(format) }));
 }
 
+/** Returns whether the label above `labelledPoint` would cover the marker of `point`. */
+function isUnderLabel(point: PlacedPoint, labelledPoint: PlacedPoint): boolean {
+  return (
+    Math.abs(point.x - labelledPoint.x) < LABEL_SIZE.width / 2 &&
+    Math.abs(point.y - (labelledPoint.y - LABEL_OFFSET)) < LABEL_SIZE.height / 2
+  );
+}
+
 function selectLabelledPoints(points: PlacedPoint[]): PlacedPoint[] {
   const labelledPoints: PlacedPoint[] = [];
   for (const point of [...points].reverse()) {
@@ -70,7 +80,8 @@ function selectLabelledPoints(points: PlacedPoint[]): PlacedPoint[] {
       ({ x, y }) =>
         Math.abs(x - point.x) < LABEL_SIZE.width && Math.abs(y - point.y) < LABEL_SIZE.height,
     );
-    if (!overlapsLabel) labelledPoints.push(point);
+    const isLabelClear = !overlapsLabel && !points.some((other) => isUnderLabel(other, point));
+    if (isLabelClear) labelledPoints.push(point);
   }
   return labelledPoints;
 }

@@ -16,7 +16,7 @@ export function HeaderSurface({ variant = 'rounded', children }: HeaderSurfacePr
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.surface, styles[variant], { paddingTop: insets.top + 8 }]}>
-      {variant !== 'transparent' && <View style={styles.circle} />}
+      {variant !== 'transparent' && <View style={[styles.circle, { marginTop: insets.top }]} />}
       <View style={styles.content}>{children}</View>
     </View>
   );
@@ -33,8 +33,8 @@ const styles = StyleSheet.create({
   transparent: { backgroundColor: 'transparent' },
   circle: {
     position: 'absolute',
-    top: -90,
-    right: -70,
+    top: -154,
+    right: -60,
     width: 220,
     height: 220,
     backgroundColor: colors.decorationOnDark,

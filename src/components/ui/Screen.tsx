@@ -6,19 +6,28 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, contentColumn, spacing } from '@/constants/theme';
 
 import { BottomBar } from './BottomBar';
+import { HeaderExtension } from './HeaderExtension';
 
 /** Keeps the focused field's error text visible above the keyboard. */
-export const KEYBOARD_CLEARANCE = 56;
+const KEYBOARD_CLEARANCE = 56;
 
 interface ScreenProps extends PropsWithChildren {
   header: ReactNode;
+  /** Continues the header, but scrolls away to leave a small screen to the content. */
+  hero?: ReactNode;
   /** The main action: a Button, or a ButtonRow. */
   footer?: ReactNode;
   /** `fill` gives the children the remaining space, without padding or scrolling. */
   layout?: 'scroll' | 'fill';
 }
 
-export function Screen({ header, footer, layout = 'scroll', children }: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  hero,
+  footer,
+  layout = 'scroll',
+  children,
+}: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const paddingBottom = spacing.screenEdge + (footer ? 0 : insets.bottom);
   return (
@@ -34,6 +43,7 @@ export function Screen({ header, footer, layout = 'scroll', children }: ScreenPr
           style={styles.body}
           contentContainerStyle={styles.scrollContent}
         >
+          {Boolean(hero) && <HeaderExtension>{hero}</HeaderExtension>}
           <View style={[styles.column, { paddingBottom }]}>{children}</View>
         </KeyboardAwareScrollView>
       )}

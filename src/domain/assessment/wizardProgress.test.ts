@@ -1,6 +1,7 @@
+import { createMeasurement } from '@/domain/measurements/createMeasurement';
 import type { Assessment } from '@/domain/records';
 import { UNIT_FORMATTERS } from '@/domain/units';
-import { createTestAssessment, createTestCrossSection } from '@/testing/records';
+import { createTestAssessment, createTestCrossSection, TEST_TIMESTAMP } from '@/testing/records';
 
 import { getWizardProgress } from './wizardProgress';
 
@@ -33,4 +34,15 @@ it('dates carried-over decay by its oldest section', () => {
     state: 'carriedOver',
     summary: 'Decay from Mar 2025',
   });
+});
+
+it('suggests Measurements while a value is carried over', () => {
+  const reading = { id: 'id', value: 20, source: 'manual' as const, measuredAt: TEST_TIMESTAMP };
+  const height = {
+    ...createMeasurement('heightM', reading),
+    isSelected: true,
+    isCarriedOver: true,
+  };
+
+  expect(getProgress({ measurements: [height] }).nextStep).toBe('Measurements');
 });

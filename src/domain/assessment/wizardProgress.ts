@@ -110,6 +110,15 @@ function getResultProgress({ safetyFactor }: Assessment, problemCount: number): 
   return { state: 'notComputed', summary };
 }
 
+function findNextStep(steps: WizardProgress['steps']): WizardStep {
+  const blockedStep = WIZARD_STEPS.find((step) =>
+    ['needed', 'invalid'].includes(steps[step].state),
+  );
+  if (blockedStep) return blockedStep;
+  const isUnmeasured = steps.Measurements.state === 'carriedOver' && steps.Result.state !== 'done';
+  return isUnmeasured ? 'Measurements' : 'Result';
+}
+
 export function getWizardProgress(
   assessment: Assessment,
   scan: Scan | null,
@@ -132,6 +141,5 @@ export function getWizardProgress(
     steps[step] = { state, summary: describeInputProblem(problem, units) };
   }
 
-  const nextStep = WIZARD_STEPS.find((step) => ['needed', 'invalid'].includes(steps[step].state));
-  return { steps, problems, nextStep: nextStep ?? 'Result' };
+  return { steps, problems, nextStep: findNextStep(steps) };
 }

@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -47,18 +47,16 @@ export function AssessmentWizardScreen(): ReactElement {
     <Screen
       header={
         <ScreenHeader
-          variant="rounded"
           title={`Assessment ${assessment.sequence}`}
           subtitle={tree ? formatTreeTitle(tree) : undefined}
           action={{ icon: 'dots-horizontal', label: 'More', onPress: () => setIsMenuOpen(true) }}
-        >
-          <WizardOverview progress={progress} saveState={saveState} />
-        </ScreenHeader>
+        />
       }
+      hero={<WizardOverview progress={progress} saveState={saveState} />}
       footer={
         <Button
           label={`Continue with ${STEP_APPEARANCES[progress.nextStep].title}`}
-          onPress={() => navigation.dispatch(CommonActions.navigate(progress.nextStep))}
+          onPress={() => navigation.navigate(progress.nextStep)}
         />
       }
     >
@@ -69,7 +67,7 @@ export function AssessmentWizardScreen(): ReactElement {
             key={step}
             step={step}
             progress={progress.steps[step]}
-            onPress={() => navigation.dispatch(CommonActions.navigate(step))}
+            onPress={() => navigation.navigate(step)}
           />
         ))}
       </View>

@@ -44,22 +44,22 @@ function TreeDetail({ tree, assessments }: TreeDetailProps): ReactElement {
     <Screen
       header={
         <ScreenHeader
-          variant="rounded"
           title={tree.tag}
           subtitle={tree.siteName}
           action={{ icon: 'dots-horizontal', label: 'More', onPress: () => setIsMenuOpen(true) }}
-        >
-          <TreeHero tree={tree}>
-            {latestFinal && (
-              <ModelThumbnail
-                assessment={latestFinal}
-                onPress={() =>
-                  navigation.navigate('Viewer', { treeId, assessmentId: latestFinal.id })
-                }
-              />
-            )}
-          </TreeHero>
-        </ScreenHeader>
+        />
+      }
+      hero={
+        <TreeHero tree={tree}>
+          {latestFinal && (
+            <ModelThumbnail
+              assessment={latestFinal}
+              onPress={() =>
+                navigation.navigate('Viewer', { treeId, assessmentId: latestFinal.id })
+              }
+            />
+          )}
+        </TreeHero>
       }
       footer={
         <Button
