@@ -3,8 +3,10 @@ import type { FilesAdapter } from '@/adapters/files/filesAdapter';
 
 import { createSimulatedFiles, type Disk } from './simulatedFiles';
 
+export const FILES_CACHE_NAME = 'windfirm-files';
+
 function openCache(): Promise<Cache> {
-  return caches.open('windfirm-files');
+  return caches.open(FILES_CACHE_NAME);
 }
 
 const cacheDisk: Disk = {

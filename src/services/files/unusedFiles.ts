@@ -8,8 +8,12 @@ function listRescuedFileKeys({ assessment, scans }: RescuedAssessment): string[]
   return [...listAssessmentFileKeys(assessment), ...scans.flatMap(listScanFileKeys)];
 }
 
-function collectUsedFileKeys({ assessments, scans, rescued }: Database): Set<string> {
+function collectUsedFileKeys(database: Database): Set<string> {
+  const { trees, assessments, scans, rescued, uploads } = database;
+  // The server can need a file for a record that is not here, such as a conflict copy.
+  const neededUploads = uploads.list().filter(({ treeId }) => treeId === null || trees.has(treeId));
   return new Set([
+    ...neededUploads.map((upload) => upload.fileKey),
     ...assessments.summaries.list().flatMap((summary) => summary.fileKeys),
     ...scans.list().flatMap(listScanFileKeys),
     ...rescued.list().flatMap(listRescuedFileKeys),
@@ -36,9 +40,7 @@ export async function startFileCleanup(database: Database, files: FileStore): Pr
     database.mutex.runExclusive(() => deleteUnusedFiles(candidateKeys)).catch(() => undefined);
   }
 
-  // Another device's version of a draft may name a file that only this device can upload.
-  const localKeys = await files.listLocalFileKeys();
-  scheduleCleanup(localKeys.filter((fileKey) => !database.uploads.has(fileKey)));
+  scheduleCleanup(await files.listLocalFileKeys());
   database.assessments.summaries.changes.subscribe(({ removed }) =>
     scheduleCleanup(removed.flatMap((summary) => summary.fileKeys)),
   );

@@ -1,9 +1,6 @@
 import type { Assessment } from '@/domain/records';
-import {
-  connectToStubServer,
-  createTombstone,
-  createUpsert,
-} from '@/services/sync/testing/stubServer';
+import { createTombstone, createUpsert } from '@/services/sync/testing/records';
+import { connectToStubServer } from '@/services/sync/testing/stubServer';
 import { createTestAssessment } from '@/testing/records';
 
 const assessment = createTestAssessment({ heightM: 20 });

@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { FileUnavailableError } from '@/services/files/fileStore';
 import type { Database } from '@/services/storage/database';
 import type { SyncEngine } from '@/services/sync/syncEngine';
 
@@ -41,4 +42,14 @@ export function invalidateQueriesOnChange(
   notices.changes.subscribe(createInvalidator('sync'));
   cursor.changes.subscribe(createInvalidator('sync'));
   sync.state.subscribe(createInvalidator('sync'));
+}
+
+/** After a successful sync the server is reachable, and may have received the missing files. */
+export function retryDownloadsAfterSync(queryClient: QueryClient, sync: SyncEngine): void {
+  sync.state.subscribe((state, previousState) => {
+    if (state.lastSyncedAt === previousState.lastSyncedAt) return;
+    void queryClient.invalidateQueries({
+      predicate: (query) => query.state.error instanceof FileUnavailableError,
+    });
+  });
 }

@@ -9,7 +9,7 @@ import { openLocalStore, type LocalStore } from '@/services/storage/localStore';
 import { SyncEngine } from '@/services/sync/syncEngine';
 
 import { DraftStore } from './draftStore';
-import { createQueryClient, invalidateQueriesOnChange } from './queryClient';
+import { createQueryClient, invalidateQueriesOnChange, retryDownloadsAfterSync } from './queryClient';
 
 /** Everything that belongs to the signed-in user. No part is shared with another user. */
 export interface Session {
@@ -34,6 +34,7 @@ export async function openSession(
   const sync = new SyncEngine(environment, { database, files, api }, token);
   const queryClient = createQueryClient();
   invalidateQueriesOnChange(queryClient, database, sync);
+  retryDownloadsAfterSync(queryClient, sync);
   await startFileCleanup(database, files);
   return { userId: user.id, store, files, api, sync, draft: new DraftStore(store), queryClient };
 }

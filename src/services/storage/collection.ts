@@ -11,6 +11,17 @@ export type KeyValueStorage = Pick<
 /** `AsyncStorage.multiGet` is quadratic in its key count, and merges concurrent calls. */
 const READ_CHUNK_SIZE = 200;
 
+/** Android stores a row of over 2 MB, but then fails every read that includes it. */
+const MAX_VALUE_LENGTH = 1_900_000;
+
+function serialiseValue(value: unknown): string {
+  const text = JSON.stringify(value);
+  if (text.length > MAX_VALUE_LENGTH) {
+    throw new Error(`value must have at most ${MAX_VALUE_LENGTH} characters, got ${text.length}`);
+  }
+  return text;
+}
+
 /** JSON values in storage, each under `<keyPrefix><id>`. */
 export class Collection<Value> {
   /** Ids whose stored text is not valid JSON. Their text is left in storage. */
@@ -41,7 +52,7 @@ export class Collection<Value> {
   async write(values: readonly Value[]): Promise<void> {
     if (values.length === 0) return;
     await this.storage.multiSet(
-      values.map((value) => [this.keyPrefix + this.getId(value), JSON.stringify(value)]),
+      values.map((value) => [this.keyPrefix + this.getId(value), serialiseValue(value)]),
     );
     for (const value of values) this.unreadableIds.delete(this.getId(value));
   }

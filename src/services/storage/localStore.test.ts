@@ -65,6 +65,14 @@ describe('saveTrees', () => {
   });
 });
 
+it('refuses a record that Android could not read back', async () => {
+  const { store } = await connectToStubServer({ assessments: [draft] });
+
+  await expect(store.saveAssessment({ ...draft, warnings: ['x'.repeat(2 ** 21)] })).rejects.toThrow(
+    'at most 1900000 characters',
+  );
+});
+
 describe('tree status', () => {
   it('follows the final with the highest sequence', async () => {
     const laterFinal = createTestAssessment({ ...final, id: otherTree.id, sequence: 2 });

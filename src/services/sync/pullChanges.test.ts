@@ -1,7 +1,7 @@
 import { createTestAssessment, createTestTree, createTestUser } from '@/testing/records';
 
-import { createTestScan } from './testing/records';
-import { connectToStubServer, createTombstone, createUpsert } from './testing/stubServer';
+import { createTestScan, createTombstone, createUpsert } from './testing/records';
+import { connectToStubServer } from './testing/stubServer';
 
 const tree = createTestTree({ tag: 'T-001' });
 const scan = createTestScan();

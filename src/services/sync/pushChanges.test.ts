@@ -3,15 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { RefusedRecord } from '@/domain/records';
 import { createTestAssessment, createTestTree } from '@/testing/records';
 
-import { createTestScan } from './testing/records';
-import {
-  connectToStubServer,
-  createErrorReply,
-  createResult,
-  createTombstone,
-  createUpsert,
-  type StubServer,
-} from './testing/stubServer';
+import { createTestScan, createTombstone, createUpsert } from './testing/records';
+import { connectToStubServer, createErrorReply, createResult, type StubServer } from './testing/stubServer';
 
 const tree = createTestTree({ tag: 'T-001' });
 const otherTree = createTestTree({ tag: 'T-002' });

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { createTestAssessment, createTestTree } from '@/testing/records';
 
 import { restoreRescuedWork } from './rescuedWork';
-import { createTestScan } from './testing/records';
-import { connectToStubServer, createResult, createTombstone } from './testing/stubServer';
+import { createTestScan, createTombstone } from './testing/records';
+import { connectToStubServer, createResult } from './testing/stubServer';
 
 const tree = createTestTree();
 const scan = createTestScan();

@@ -1,27 +1,13 @@
 import { AxiosError, type AxiosAdapter, type AxiosResponse } from 'axios';
 
-import type { Assessment, ErrorReply, PushResult, Scan, Tree, User } from '@/domain/records';
+import type { ErrorReply, PushResult } from '@/domain/records';
 import { openSession } from '@/services/session/session';
 import { InterruptibleStorage } from '@/services/storage/testing/interruptibleStorage';
-import type { Change, Table } from '@/services/storage/types';
+import type { Change } from '@/services/storage/types';
 import type { PushItem } from '@/services/sync/pushResults';
-import { createTestUser, TEST_TIMESTAMP } from '@/testing/records';
+import { createTestUser } from '@/testing/records';
 import { createTestEnvironment, createTestSession, type TestData } from '@/testing/testSession';
 import { createSimulatedConnectivity } from '@dev/standIns/connectivity/simulatedConnectivity';
-
-export function createUpsert(table: Table, record: User | Tree | Assessment | Scan): Change {
-  return {
-    table,
-    recordId: record.id,
-    op: 'upsert',
-    updatedAt: record.updatedAt,
-    record,
-  } as Change;
-}
-
-export function createTombstone(table: Table, recordId: string): Change {
-  return { table, recordId, op: 'delete', updatedAt: TEST_TIMESTAMP, record: null };
-}
 
 export function createResult(
   serverRecord: Change,
