@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { createUpsert } from '@/services/sync/testing/records';
 import { createTestTree } from '@/testing/records';
 
 import { signIn } from './steps/accounts';
@@ -11,7 +10,7 @@ import {
   navigateBack,
   pressDevControls,
 } from './steps/controls';
-import { getSyncPill, pushFromOtherDevice } from './steps/sync';
+import { getSyncPill, pushTreeFromOtherDevice } from './steps/sync';
 import { addTree, getTreeCard } from './steps/trees';
 import { expect, test } from './support/fixtures';
 import { getServices } from './support/services';
@@ -42,7 +41,7 @@ test('check 8: a tree added in airplane mode reaches a second device within 30 s
 test('a tag that another device took first syncs once renamed', async ({ page, account }) => {
   await addTreeInAirplaneMode(page, 'T-001');
   const otherTree = createTestTree({ ownerId: account.user.id, tag: 'T-001' });
-  await pushFromOtherDevice(page, account, [createUpsert('trees', otherTree)]);
+  await pushTreeFromOtherDevice(account, otherTree);
   await pressDevControls(page, 'Airplane mode');
 
   await getSyncPill(page, '1 to check').click();

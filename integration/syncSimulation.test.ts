@@ -1,11 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { range, sort } from 'd3-array';
 
 import type { Assessment } from '@/domain/records';
-import { registerAccount } from '@/services/api/accountRoutes';
-import { ApiClient } from '@/services/api/apiClient';
-import { createSimulatedConnectivity } from '@dev/standIns/connectivity/simulatedConnectivity';
+import { registerTestClient } from '@dev/backend/testClient';
 
 import { Device } from './simulation/device';
 import { Simulation } from './simulation/simulation';
@@ -42,11 +38,7 @@ describe.each(range(1, SEED_COUNT + 1))('three devices with seed %i:', (seed) =>
 
   beforeAll(async () => {
     const { apiUrl } = realServer;
-    const api = new ApiClient({ apiUrl, connectivity: createSimulatedConnectivity() });
-    const authSession = await registerAccount(api, {
-      email: `${randomUUID()}@example.com`,
-      password: randomUUID(),
-    });
+    const { session: authSession } = await registerTestClient(apiUrl);
     simulation = new Simulation(seed, apiUrl, authSession);
     await simulation.runWithFaults();
     await simulation.syncUntilIdle();

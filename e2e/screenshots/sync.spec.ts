@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import { openLocalStore, type LocalStore } from '@/services/storage/localStore';
-import { createUpsert } from '@/services/sync/testing/records';
 import { createTestAssessment, createTestTree } from '@/testing/records';
 import { createTestEnvironment } from '@/testing/testSession';
 import { FILES_CACHE_NAME } from '@dev/standIns/files/browserFiles';
@@ -9,12 +8,16 @@ import { createMemoryStorage } from '@dev/standIns/memoryStorage';
 
 import { signIn } from '../steps/accounts';
 import { getButton, getVisibleText, pressDevControls } from '../steps/controls';
-import { getSyncPill, pushFromOtherDevice } from '../steps/sync';
+import { getSyncPill, pushTreeFromOtherDevice } from '../steps/sync';
 import { expect, test, type Account } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
 /** Leaves on the phone what `edit` writes, as an earlier session of the account would have. */
-async function seedPhone(page: Page, { user }: Account, edit: (store: LocalStore) => Promise<void>) {
+async function seedPhone(
+  page: Page,
+  { user }: Account,
+  edit: (store: LocalStore) => Promise<void>,
+) {
   const entries = new Map<string, string>();
   const environment = createTestEnvironment({ storage: createMemoryStorage(entries) });
   await edit(await openLocalStore(environment, user));
@@ -50,11 +53,13 @@ test('sync: refused, rescued and conflicting work', async ({ page, account }) =>
   const lime = createLime(account);
   const oak = createTestTree({ ownerId: lime.ownerId, tag: 'T-002', speciesName: 'English oak' });
   const assessment = createTestAssessment({ treeId: oak.id, ownerId: oak.ownerId });
-  await pushFromOtherDevice(page, account, [createUpsert('trees', createLime(account))]);
+  await pushTreeFromOtherDevice(account, createLime(account));
   await seedPhone(page, account, async (store) => {
     await store.saveTrees([lime]);
     await store.database.rescued.write([{ assessment, tree: oak, scans: [] }]);
-    await store.database.notices.write([{ kind: 'keptAsCopy', recordId: lime.id, treeId: lime.id }]);
+    await store.database.notices.write([
+      { kind: 'keptAsCopy', recordId: lime.id, treeId: lime.id },
+    ]);
   });
   await signIn(page, account);
   await expect(getSyncPill(page, '3 to check')).toBeVisible();
@@ -84,10 +89,16 @@ test('sync: uploads', async ({ page, account }) => {
     await store.saveTrees([lime]);
     await store.database.uploads.write(uploads);
   });
-  await page.evaluate(async ([cacheName, path]) => {
-    const cache = await caches.open(cacheName);
-    await cache.put(path, new Response(new Uint8Array(5_000_000)));
-  }, [FILES_CACHE_NAME, `/${account.user.id}/scan.ply`]);
+  await page.evaluate(
+    async ({ cacheName, paths }) => {
+      const cache = await caches.open(cacheName);
+      for (const path of paths) await cache.put(path, new Response(new Uint8Array(5_000_000)));
+    },
+    {
+      cacheName: FILES_CACHE_NAME,
+      paths: uploads.map(({ fileKey }) => `/${account.user.id}/${fileKey}`),
+    },
+  );
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Network.enable');
   await devTools.send('Network.emulateNetworkConditions', {

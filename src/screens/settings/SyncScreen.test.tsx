@@ -86,6 +86,8 @@ describe('rescued work', () => {
 
     await pressButton('Discard for good');
 
-    await waitFor(() => expect(screen.queryByText('1 assessment kept aside')).not.toBeOnTheScreen());
+    await waitFor(() =>
+      expect(screen.queryByText('1 assessment kept aside')).not.toBeOnTheScreen(),
+    );
   });
 });

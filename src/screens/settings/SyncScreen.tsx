@@ -5,13 +5,12 @@ import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { RefusedChangeCard } from '@/components/sync/RefusedChangeCard';
 import { RescuedWorkCard } from '@/components/sync/RescuedWorkCard';
 import { RetrySyncButton } from '@/components/sync/RetrySyncButton';
-import { StoredCountsCard } from '@/components/sync/StoredCountsCard';
+import { SyncOverview } from '@/components/sync/SyncOverview';
 import { SyncSection } from '@/components/sync/SyncSection';
 import { SyncStatusPanel } from '@/components/sync/SyncStatusPanel';
 import { UploadRow } from '@/components/sync/UploadRow';
 import { WaitingChangeRow } from '@/components/sync/WaitingChangeRow';
 import { Banner } from '@/components/ui/Banner';
-import { GroupHeading } from '@/components/ui/GroupHeading';
 import { ListCard } from '@/components/ui/ListCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -80,13 +79,7 @@ export function SyncScreen(): ReactElement {
           ))}
         </ListCard>
       </SyncSection>
-      <GroupHeading title="Your records" />
-      <StoredCountsCard {...activity.storedCounts} />
-      <Banner
-        tone="primary"
-        message="Windfirm works without signal"
-        detail="Your work is saved on this phone first and sent when there is a connection. Scans and photos from your other devices download when you open them."
-      />
+      <SyncOverview counts={activity.storedCounts} />
     </Screen>
   );
 }

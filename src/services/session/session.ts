@@ -9,7 +9,11 @@ import { openLocalStore, type LocalStore } from '@/services/storage/localStore';
 import { SyncEngine } from '@/services/sync/syncEngine';
 
 import { DraftStore } from './draftStore';
-import { createQueryClient, invalidateQueriesOnChange, retryDownloadsAfterSync } from './queryClient';
+import {
+  createQueryClient,
+  invalidateQueriesOnChange,
+  retryDownloadsAfterSync,
+} from './queryClient';
 
 /** Everything that belongs to the signed-in user. No part is shared with another user. */
 export interface Session {

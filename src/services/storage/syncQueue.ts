@@ -34,9 +34,8 @@ export class SyncQueue extends CachedCollection<QueueItem> {
     this.edits.emit();
   }
 
-  listTableItems(table: Table): QueueItem[] {
-    const items = this.list().filter((item) => item.table === table);
-    return items.sort((first, second) => first.position - second.position);
+  listInOrder(): QueueItem[] {
+    return [...this.list()].sort((first, second) => first.position - second.position);
   }
 
   markSent(recordId: string): void {

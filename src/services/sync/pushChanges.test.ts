@@ -4,7 +4,12 @@ import type { RefusedRecord } from '@/domain/records';
 import { createTestAssessment, createTestTree } from '@/testing/records';
 
 import { createTestScan, createTombstone, createUpsert } from './testing/records';
-import { connectToStubServer, createErrorReply, createResult, type StubServer } from './testing/stubServer';
+import {
+  connectToStubServer,
+  createErrorReply,
+  createResult,
+  type StubServer,
+} from './testing/stubServer';
 
 const tree = createTestTree({ tag: 'T-001' });
 const otherTree = createTestTree({ tag: 'T-002' });
@@ -16,11 +21,11 @@ describe('queue', () => {
   it('keeps the id and position of an item when its record is edited again', async () => {
     const { store, database } = await connectToStubServer();
     await store.saveTrees([tree, otherTree]);
-    const items = database.queue.listTableItems('trees');
+    const items = database.queue.listInOrder();
 
     await store.saveTrees([{ ...tree, notes: 'Leans east' }]);
 
-    expect(database.queue.listTableItems('trees')).toEqual(items);
+    expect(database.queue.listInOrder()).toEqual(items);
   });
 
   it('pushes all trees in one batch, then assessments, then scans', async () => {

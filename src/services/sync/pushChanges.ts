@@ -110,9 +110,11 @@ export async function pushChanges(
   const heldIds = new Set<string>();
   let refusedRecords: RefusedRecord[] = [];
   // One snapshot of all tables, so that a child added meanwhile cannot overtake its new parent.
-  const chunks = PUSH_ORDER.flatMap(({ table, batchSize }) =>
-    splitIntoChunks(database.queue.listTableItems(table), batchSize),
-  );
+  const queueItems = database.queue.listInOrder();
+  const chunks = PUSH_ORDER.flatMap(({ table, batchSize }) => {
+    const tableItems = queueItems.filter((item) => item.table === table);
+    return splitIntoChunks(tableItems, batchSize);
+  });
 
   for (const chunk of chunks) {
     const batch = await database.mutex.runExclusive(() => prepareBatch(database, chunk));

@@ -72,7 +72,7 @@ export function getSyncActivity(database: Database, { refusedRecords }: SyncStat
   }
 
   const refusedIds = new Set(refusedRecords.map((refused) => refused.recordId));
-  const waitingItems = queue.list().filter((item) => !refusedIds.has(item.recordId));
+  const waitingItems = queue.listInOrder().filter((item) => !refusedIds.has(item.recordId));
   const refusedItems = refusedRecords.flatMap(({ recordId, code }) => {
     const item = queue.get(recordId);
     return item ? [{ ...item, code }] : [];

@@ -49,7 +49,7 @@ function getHeadline(database: Database, state: SyncState): SyncHeadline {
   const problemCount = countProblems(database, state);
   const backlog = describeBacklog(database);
   if (problemCount > 0) {
-    const description = `${formatCount(problemCount, 'item needs', 'items need')} your attention`;
+    const description = 'Some of your work needs attention';
     return { kind: 'needsAttention', label: `${formatNumber(problemCount)} to check`, description };
   }
   if (!state.isOnline) {

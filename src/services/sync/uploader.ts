@@ -73,7 +73,8 @@ export class Uploader {
     const onProgress = (progress: number): void => this.reportProgress({ fileKey, progress });
     this.activeUpload.setState({ fileKey, progress: 0 }, true);
     try {
-      await files.uploadFile(fileKey, { signal, onProgress });
+      if (await files.hasLocalFile(fileKey))
+        await files.uploadFile(fileKey, { signal, onProgress });
       await database.uploads.remove([fileKey]);
       // The server has changed the scan's `uploadState` or `job`.
       this.requestSync(0);

@@ -41,4 +41,3 @@ export function createUpsert(table: Table, record: User | Tree | Assessment | Sc
 export function createTombstone(table: Table, recordId: string): Change {
   return { table, recordId, op: 'delete', updatedAt: TEST_TIMESTAMP, record: null };
 }
-
