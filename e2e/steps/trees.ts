@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, getField } from './controls';
+import { getButton, getField, pickFile } from './controls';
 
 interface TreeEntry {
   tag: string;
@@ -35,4 +35,13 @@ export async function addTree(page: Page, entry: TreeEntry) {
 export async function openTree(page: Page, tag: string) {
   await getField(page, 'Search tag or species').fill(tag);
   await getTreeCard(page, tag).click();
+}
+
+/** Picks a CSV file made of `lines` on the import screen. */
+export async function chooseTreeList(page: Page, lines: string[]) {
+  await pickFile(getButton(page, /^Choose (a CSV|another) file$/), {
+    name: 'Winter survey.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\r\n')),
+  });
 }

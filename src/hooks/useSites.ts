@@ -5,5 +5,5 @@ import { useTrees } from './useTrees';
 /** Returns the user's sites, the largest first. */
 export function useSites(): Site[] {
   const { data: trees } = useTrees();
-  return listSites(trees ?? []);
+  return listSites(trees);
 }

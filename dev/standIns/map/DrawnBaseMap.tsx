@@ -9,13 +9,15 @@ import { type MapCamera, projectToScreen } from './mapCamera';
 const STANDARD_PALETTE = {
   ground: '#EDF0E8',
   park: '#CFE7CB',
+  canopy: '#C3E0BF',
   footpath: '#F6F2E4',
   road: '#FFFFFF',
   water: '#B4D6EF',
 };
 const SATELLITE_PALETTE: typeof STANDARD_PALETTE = {
   ground: '#565A4C',
-  park: '#33522F',
+  park: '#4F6B3C',
+  canopy: '#2C4828',
   footpath: '#8C8468',
   road: '#7C7E7A',
   water: '#27424F',
@@ -32,6 +34,8 @@ const PARKS =
   'M362 352L628 306L672 640L388 700Z M760 70L905 52L920 190L778 214Z M60 430L200 410L215 560L78 590Z M420 850L560 838L570 950L432 962Z';
 const FOOTPATHS =
   'M508 330C490 420 500 480 520 540S532 630 522 668 M372 462C430 440 470 480 510 512S600 552 658 544 M70 505C120 480 160 520 208 490';
+const TREE_ROWS =
+  'M385 370L610 330L650 620L405 675Z M400 430C450 400 470 450 492 462S540 480 600 440 M410 520C450 490 470 510 490 530S500 600 450 630 M530 380C520 440 515 490 550 505S610 520 620 580L545 600';
 const RIVER = 'M0 760C160 760 240 775 380 735S580 730 700 675S860 760 1000 760';
 const MAIN_ROADS =
   'M0 300C130 300 220 362 340 342L700 280C820 260 880 300 1000 300 M340 0V160L382 790L340 900V1000 M620 0V130L700 660L620 880V1000';
@@ -42,6 +46,7 @@ function Town({ palette }: { palette: typeof STANDARD_PALETTE }): ReactElement {
   return (
     <G fill="none" strokeLinejoin="round" strokeLinecap="round">
       <Path d={PARKS} fill={palette.park} />
+      <Path d={TREE_ROWS} stroke={palette.canopy} strokeWidth={13} strokeDasharray="0.1 9 0.1 21" />
       <Path d={FOOTPATHS} stroke={palette.footpath} strokeWidth={4} />
       <Path d={RIVER} stroke={palette.water} strokeWidth={26} />
       <Path d={SIDE_STREETS} stroke={palette.road} strokeWidth={7} />

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { type ReactElement, useImperativeHandle, useRef } from 'react';
+import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { type LatLng, Marker, type Region } from 'react-native-maps';
 
@@ -66,10 +66,17 @@ function NativeMapView({
   onLongPress,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  const [requestedRegion, setRequestedRegion] = useState<Region | null>(null);
   useImperativeHandle(ref, () => ({
-    showRegion: (region) =>
-      mapRef.current?.animateToRegion(convertToNativeRegion(region), MOVE_DURATION_MS),
+    showRegion: (region) => setRequestedRegion(convertToNativeRegion(region)),
   }));
+  // Android drops a move that is requested before the map is ready.
+  useEffect(() => {
+    if (isReady && requestedRegion) {
+      mapRef.current?.animateToRegion(requestedRegion, MOVE_DURATION_MS);
+    }
+  }, [isReady, requestedRegion]);
 
   return (
     <MapView
@@ -86,6 +93,7 @@ function NativeMapView({
       // A MapRegion describes a north-up, top-down view.
       rotateEnabled={false}
       pitchEnabled={false}
+      onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={(region) => onRegionChange?.(convertFromNativeRegion(region))}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') {

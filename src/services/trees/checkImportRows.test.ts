@@ -5,7 +5,11 @@ import { formatTreesCsv } from '@/domain/inventory/formatTreesCsv';
 import { matchColumns } from '@/domain/inventory/importColumns';
 import { parseTreeTable } from '@/domain/inventory/parseTreeTable';
 import { createTestTreeSummary } from '@/domain/inventory/testing/createTestTreeSummary';
-import { SMALL_LEAVED_LIME_ID, TEST_TAXON_INDEX } from '@/domain/inventory/testing/testTaxa';
+import {
+  CASUARINA_GENUS_ID,
+  SMALL_LEAVED_LIME_ID,
+  TEST_TAXON_INDEX,
+} from '@/domain/inventory/testing/testTaxa';
 import { runTaskSync } from '@/domain/task';
 
 import { checkImportRows } from './checkImportRows';
@@ -49,6 +53,10 @@ describe('species', () => {
 
   it('keeps an ambiguous name as free text', () => {
     expect(importSpecies('Sycamore', '')).toMatchObject({ speciesName: 'Sycamore', taxonId: null });
+  });
+
+  it('links an unlisted scientific name to its genus', () => {
+    expect(importSpecies('Oak', 'Casuarina glauca').taxonId).toBe(CASUARINA_GENUS_ID);
   });
 
   it('takes the scientific name when there is no other', () => {

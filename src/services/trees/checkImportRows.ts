@@ -8,7 +8,8 @@ import {
 } from '@/domain/inventory/importColumns';
 import { abbreviateCell, type TreeTable } from '@/domain/inventory/parseTreeTable';
 import { normaliseTag } from '@/domain/inventory/tags';
-import { findTaxonByName, type TaxonIndex } from '@/domain/inventory/taxonIndex';
+import { findTaxonByName, getGenus, type TaxonIndex } from '@/domain/inventory/taxonIndex';
+import type { Taxon } from '@/domain/records';
 import type { Task } from '@/domain/task';
 
 import { describeTreeFieldIssue, treeFieldsSchema } from './treeFieldsSchema';
@@ -58,6 +59,18 @@ function describeCell(rowText: RowText, field: ImportField): string {
   return `${IMPORT_FIELD_LABELS[field]} reads “${abbreviateCell(text)}”`;
 }
 
+/** A scientific name that is not in the table, such as a cultivar's, still gives its genus. */
+function findRowTaxon(
+  { speciesName, scientificName }: RowText,
+  taxonIndex: TaxonIndex,
+): Taxon | null {
+  if (scientificName === '') return findTaxonByName(taxonIndex, speciesName);
+  return (
+    findTaxonByName(taxonIndex, scientificName) ??
+    findTaxonByName(taxonIndex, getGenus(scientificName))
+  );
+}
+
 function parseRow(rowText: RowText, taxonIndex: TaxonIndex): RowOutcome {
   const garbledField = IMPORT_FIELDS.find((name) => rowText[name].includes(REPLACEMENT_CHARACTER));
   if (garbledField) {
@@ -65,7 +78,7 @@ function parseRow(rowText: RowText, taxonIndex: TaxonIndex): RowOutcome {
   }
 
   const speciesName = rowText.speciesName || rowText.scientificName;
-  const taxon = findTaxonByName(taxonIndex, rowText.scientificName || rowText.speciesName);
+  const taxon = findRowTaxon(rowText, taxonIndex);
   const result = treeFieldsSchema.safeParse(
     { ...rowText, speciesName, taxonId: taxon?.id ?? null },
     { error: describeTreeFieldIssue },

@@ -50,7 +50,7 @@ export function ImportIntroduction({ onChooseFile }: { onChooseFile: () => void 
     <Screen
       header={<ScreenHeader title="Import a tree list" />}
       footer={
-        <Button label="Choose a CSV file" icon="file-import-outline" onPress={onChooseFile} />
+        <Button label="Choose a CSV file" icon="folder-open-outline" onPress={onChooseFile} />
       }
     >
       <Card>

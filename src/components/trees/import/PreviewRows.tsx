@@ -13,7 +13,7 @@ import { RowGroup } from './RowGroup';
 
 function renderAcceptedTree(tree: TreeFields): ReactElement {
   const positionText = `${formatCoordinate(tree.lat)}, ${formatCoordinate(tree.lon)}`;
-  const subtitle = [tree.siteName, positionText].filter(Boolean).join(' · ');
+  const subtitle = [tree.siteName, positionText].filter(Boolean).join('\n');
   return <ListRow key={tree.tag} icon="tree" title={formatTreeTitle(tree)} subtitle={subtitle} />;
 }
 
@@ -32,8 +32,8 @@ export function PreviewRows({ acceptedTrees, refusedRows }: ImportPreview): Reac
           { label: 'Refused', value: formatNumber(refusedRows.length) },
         ]}
       />
-      <RowGroup title="Ready to import" rows={acceptedTrees} renderRow={renderAcceptedTree} />
       <RowGroup title="Refused rows" rows={refusedRows} renderRow={renderRefusedRow} />
+      <RowGroup title="Ready to import" rows={acceptedTrees} renderRow={renderAcceptedTree} />
     </>
   );
 }

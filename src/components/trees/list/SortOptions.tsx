@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { LocationBanner } from '@/components/map/LocationBanner';
@@ -26,10 +26,14 @@ const SORT_HINTS: Record<SortKey, string> = {
 export function SortOptions(): ReactElement {
   const { sort, setSort } = useTreeListOptions();
   const { isLocating, problem, requestFix } = useDeviceLocation();
+  const chosenKeyRef = useRef(sort.key);
 
-  async function sortByDistance(): Promise<void> {
+  async function chooseSort(key: SortKey): Promise<void> {
+    chosenKeyRef.current = key;
+    if (key !== 'distance') return setSort({ key });
     const { fix } = await requestFix();
-    if (fix) setSort({ key: 'distance', origin: fix });
+    // The user may have chosen another order while waiting for the fix.
+    if (fix && chosenKeyRef.current === key) setSort({ key, origin: fix });
   }
 
   return (
@@ -42,7 +46,7 @@ export function SortOptions(): ReactElement {
           label="Sort by"
           options={SORT_OPTIONS}
           value={sort.key}
-          onChange={(key) => (key === 'distance' ? sortByDistance() : setSort({ key }))}
+          onChange={chooseSort}
         />
       </FieldFrame>
       {problem && <LocationBanner problem={problem} detail="Sorting by distance needs it." />}

@@ -1,6 +1,6 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -43,6 +43,7 @@ export function TreeList({ trees }: { trees: readonly TreeSummary[] }): ReactEle
   );
   const { matchingTrees, statusCounts } = useFilteredTrees(trees);
   const listRef = useRef<FlashListRef<TreeSummary>>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   useScrollToTop(listRef);
 
   return (
@@ -71,11 +72,12 @@ export function TreeList({ trees }: { trees: readonly TreeSummary[] }): ReactEle
         ListEmptyComponent={NoMatchState}
         // By default the list would follow its first card to that card's new index after a sort.
         maintainVisibleContentPosition={{ disabled: true }}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      <View style={[styles.statusBarFill, { height: insets.top }]} />
+      {isScrolled && <View style={[styles.statusBarFill, { height: insets.top }]} />}
       <FloatingButton
         label="Add tree"
         icon="plus"

@@ -58,7 +58,7 @@ export function TreeListHeader({
             onPress={() => setIsSheetOpen(true)}
           />
           <IconButton
-            icon="file-import-outline"
+            icon="table-arrow-down"
             label="Import a tree list"
             onPress={() => navigation.navigate('TreeImport')}
           />

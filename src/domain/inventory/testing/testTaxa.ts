@@ -4,6 +4,7 @@ import type { Taxon } from '@/domain/records';
 type TaxonRow = [number, string, string[], number, Taxon['woodStrengthBasis']];
 
 export const SMALL_LEAVED_LIME_ID = 1;
+export const CASUARINA_GENUS_ID = 9;
 
 const TAXON_ROWS: TaxonRow[] = [
   [SMALL_LEAVED_LIME_ID, 'Tilia cordata', ['Small-leaved lime', 'Littleleaf linden'], 12, 'genus'],
@@ -14,7 +15,7 @@ const TAXON_ROWS: TaxonRow[] = [
   [6, 'Acer pseudoplatanus', ['Sycamore'], 22, 'species'],
   [7, 'Platanus occidentalis', ['Sycamore'], 16, 'species'],
   [8, 'Ginkgo biloba', ['Maidenhair tree'], 14, 'fallback'],
-  [9, 'Casuarina sp.', ['Sheoak'], 14, 'fallback'],
+  [CASUARINA_GENUS_ID, 'Casuarina sp.', ['Sheoak'], 14, 'fallback'],
 ];
 
 /** A small table whose strengths are round numbers, not measurements. */
