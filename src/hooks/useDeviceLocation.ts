@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import type { LocationFix } from '@/adapters/location/locationAdapter';
 import {
@@ -21,20 +21,21 @@ interface DeviceLocation {
 /** Holds the outcome of the latest location request. */
 export function useDeviceLocation(): DeviceLocation {
   const { location } = useAdapters();
-  const { data, isPending, mutateAsync, reset } = useMutation({
-    mutationFn: () => locateDevice(location),
-  });
+  const [outcome, setOutcome] = useState<LocationOutcome | null>(null);
+  const [isLocating, setIsLocating] = useState(false);
+
+  async function requestFix(): Promise<LocationOutcome> {
+    setIsLocating(true);
+    const nextOutcome = await locateDevice(location).finally(() => setIsLocating(false));
+    setOutcome(nextOutcome);
+    return nextOutcome;
+  }
 
   useAppForeground(async () => {
-    if (!data?.problem) return;
+    if (!outcome?.problem) return;
     const isPermitted = (await location.getPermission()) === 'granted';
-    if (isPermitted && (await location.hasServicesEnabled())) reset();
+    if (isPermitted && (await location.hasServicesEnabled())) setOutcome(null);
   });
 
-  return {
-    fix: data?.fix ?? null,
-    problem: data?.problem ?? null,
-    isLocating: isPending,
-    requestFix: mutateAsync,
-  };
+  return { fix: outcome?.fix ?? null, problem: outcome?.problem ?? null, isLocating, requestFix };
 }
