@@ -1,6 +1,7 @@
 """The API's entry point: `uvicorn --factory windfirm.app:create_app`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -20,10 +21,14 @@ from windfirm.sync.notifications import ChangeListener
 from windfirm.sync.router import router as sync_router
 from windfirm.taxa.router import router as taxa_router
 
+# At Python's default, garbage collection takes half the time of a push of 10,000 trees.
+GC_ALLOCATION_THRESHOLD = 50_000
+
 
 def create_app(settings: Settings | None = None) -> FastAPI:
     """Returns the runnable app. Without `settings`, it reads them from the environment."""
     settings = settings or Settings()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     app = create_unconfigured_app()
     app.state.resources = Resources(settings)
     app.state.change_listener = ChangeListener(settings)

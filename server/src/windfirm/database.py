@@ -2,6 +2,7 @@
 
 from collections.abc import Collection
 from datetime import datetime
+from functools import cache
 from typing import Annotated, Any, ClassVar, Self
 from uuid import UUID
 
@@ -48,20 +49,29 @@ class RecordRow(Base):
         row.set_fields(record, **overrides)
         return row
 
+    @classmethod
+    @cache
+    def get_column_names(cls) -> set[str]:
+        return set(cls.__table__.columns.keys())
+
     def set_fields(self, record: ApiModel, **overrides: Any) -> None:
         """Copies `record` into this row, with `overrides` replacing or adding attributes."""
-        column_names = set(self.__table__.columns.keys())
-        values = record.model_dump(by_alias=False, include=column_names) | overrides
+        values = record.model_dump(by_alias=False, include=self.get_column_names()) | overrides
         self.details = record.model_dump(mode="json", exclude=set(values))
         for name, value in values.items():
             setattr(self, name, value)
 
     def get_fields(self, record_type: type[ApiModel]) -> dict[str, Any]:
         """Returns the stored fields of `record_type`, for its `model_validate`."""
-        names = record_type.model_fields.keys() & self.__table__.columns.keys()
+        names = record_type.model_fields.keys() & self.get_column_names()
         return self.details | {name: getattr(self, name) for name in names}
+
+
+def bind_array(column: QueryableAttribute[Any], values: Collection[Any]) -> ColumnElement[Any]:
+    """Returns `values` as one parameter: an array of the type of `column`."""
+    return literal(list(values), ARRAY(column.type))
 
 
 def is_any_of(column: QueryableAttribute[Any], values: Collection[Any]) -> ColumnElement[bool]:
     """Like `column.in_(values)`, with one array parameter: a statement takes at most 65,535."""
-    return column == any_(literal(list(values), ARRAY(column.type)))
+    return column == any_(bind_array(column, values))

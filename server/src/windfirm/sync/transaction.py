@@ -6,12 +6,12 @@ from datetime import UTC, datetime, timedelta
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from windfirm.accounts.models import UserRow
-from windfirm.database import RecordRow, is_any_of
+from windfirm.database import RecordRow, bind_array, is_any_of
 from windfirm.errors import AccountDeletedError
 from windfirm.resources import Resources
 from windfirm.sync.models import ChangeRow
@@ -60,23 +60,24 @@ class AccountTransaction:
     def _log_changes(self, table: Table, op: str, updated_at_by_id: UpdatedAtById) -> None:
         if not updated_at_by_id:
             return
-        statement = insert(ChangeRow)
-        statement = statement.on_conflict_do_update(
-            index_elements=["record_id", "owner_id", "table_name"],
-            set_={name: statement.excluded[name] for name in ("op", "updated_at", "changed_at")},
+        cursors = [self._advance_cursor() for _ in updated_at_by_id]
+        columns = {
+            "record_id": func.unnest(bind_array(ChangeRow.record_id, updated_at_by_id.keys())),
+            "owner_id": literal(self.owner_id),
+            "table_name": literal(table),
+            "op": literal(op),
+            "updated_at": func.unnest(bind_array(ChangeRow.updated_at, updated_at_by_id.values())),
+            "changed_at": func.unnest(bind_array(ChangeRow.changed_at, cursors)),
+        }
+        statement = insert(ChangeRow).from_select(list(columns), select(*columns.values()))
+        self.session.execute(
+            statement.on_conflict_do_update(
+                index_elements=["record_id", "owner_id", "table_name"],
+                set_={
+                    name: statement.excluded[name] for name in ("op", "updated_at", "changed_at")
+                },
+            )
         )
-        rows = [
-            {
-                "record_id": record_id,
-                "owner_id": self.owner_id,
-                "table_name": table,
-                "op": op,
-                "updated_at": updated_at,
-                "changed_at": self._advance_cursor(),
-            }
-            for record_id, updated_at in updated_at_by_id.items()
-        ]
-        self.session.execute(statement, rows)
 
     def _advance_cursor(self) -> datetime:
         """Increases strictly, even if this server's clock is behind another's."""
