@@ -8,6 +8,7 @@ import { isPortFree } from '@dev/backend/ports';
 import { startProcess } from '@dev/backend/processes';
 import { DATABASE_URL, REDIS_URL } from '@dev/backend/serviceUrls';
 import { startBackend } from '@dev/backend/startBackend';
+import { DEMO_LOGIN, seedDemoAccount } from '@dev/demo/seedDemoAccount';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const API_PORT = Number(process.env.API_PORT ?? 8000);
@@ -18,7 +19,8 @@ function findLanAddress(): string {
   const lanInterface = Object.values(networkInterfaces())
     .flat()
     .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal);
-  if (!lanInterface) throw new Error('No network address found: join the same network as the phone');
+  if (!lanInterface)
+    throw new Error('No network address found: join the same network as the phone');
   return lanInterface.address;
 }
 
@@ -29,6 +31,12 @@ function startExpo(args: string[], apiUrl: string): ChildProcess {
     env: { ...process.env, EXPO_PUBLIC_API_URL: apiUrl },
     stdio: 'inherit',
   });
+}
+
+async function prepareDemoAccount(apiUrl: string): Promise<void> {
+  console.log('Preparing the demo account…');
+  await seedDemoAccount(apiUrl);
+  console.log(`Demo account: ${DEMO_LOGIN.email}, password ${DEMO_LOGIN.password}`);
 }
 
 async function startDev(target: string | undefined): Promise<void> {
@@ -51,7 +59,7 @@ async function startDev(target: string | undefined): Promise<void> {
     target === 'device'
       ? startExpo(['--dev-client'], `http://${findLanAddress()}:${API_PORT}`)
       : startExpo(['dev', '--web'], backend.apiUrl);
-  await once(expo, 'exit');
+  await Promise.all([once(expo, 'exit'), prepareDemoAccount(backend.apiUrl)]);
   await backend.stop();
   process.exitCode = expo.exitCode ?? 0;
 }
