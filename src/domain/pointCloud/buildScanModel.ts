@@ -1,4 +1,4 @@
-import { least } from 'd3-array';
+import { sort } from 'd3-array';
 
 import { createPlaneFrame } from '@/domain/planeFrame';
 import { scaleProgress, type Task } from '@/domain/task';
@@ -12,7 +12,7 @@ import { STEM_AXIS, STEM_SEARCH } from './parameters';
 import { computePlanDistance } from './planGrid';
 import { UP } from './stemAxis';
 import { traceStemAxis } from './traceStemAxis';
-import type { IndexedCloud, PointCloud, ScanModel, StemNode } from './types';
+import type { ExtractedStem, IndexedCloud, PointCloud, ScanModel, StemNode } from './types';
 
 function computeBarkDistance({ centerM, radiusM }: StemNode): number {
   return computePlanDistance(centerM, [0, 0]) - radiusM;
@@ -23,11 +23,12 @@ function* findSeedNode(scan: IndexedCloud): Task<StemNode | null> {
   for (const heightM of STEM_AXIS.seedHeightsM) {
     const frame = createPlaneFrame([0, 0, heightM], UP);
     const stems = yield* findStems(cutSlice(scan, frame, STEM_SEARCH.maxBaseRadiusM).points);
-    const nodes = stems
-      .filter((stem) => measureDrift(scan, stem, frame))
-      .map((stem) => createStemNode(stem, frame));
-    const nearest = least(nodes, computeBarkDistance);
-    if (nearest && computeBarkDistance(nearest) < heightM * STEM_AXIS.maxLeanSlope) return nearest;
+    const computeDistance = (stem: ExtractedStem): number =>
+      computeBarkDistance(createStemNode(stem, frame));
+    for (const stem of sort(stems, computeDistance)) {
+      if (computeDistance(stem) > heightM * STEM_AXIS.maxLeanSlope) break;
+      if (yield* measureDrift(scan, stem, frame)) return createStemNode(stem, frame);
+    }
   }
   return null;
 }

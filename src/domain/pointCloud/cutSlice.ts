@@ -1,4 +1,5 @@
 import type { Point } from '@/domain/geometry/types';
+import { clampNumber } from '@/domain/numbers';
 import type { PlaneFrame } from '@/domain/planeFrame';
 
 import { getPlaneZ } from './fitPlane';
@@ -56,7 +57,11 @@ export function cutSlice(
   radiusM: number,
   marginM = 0,
 ): Slice {
-  let halfThicknessM = SLICE.minHalfThicknessM;
+  let halfThicknessM = clampNumber(
+    SLICE.halfThicknessPerRadius * radiusM,
+    SLICE.minHalfThicknessM,
+    SLICE.maxHalfThicknessM,
+  );
   let points = projectSlab(scan, frame, radiusM, halfThicknessM);
   if (points.length < SLICE.targetPointCount) {
     const neededM = (halfThicknessM * SLICE.targetPointCount) / points.length;

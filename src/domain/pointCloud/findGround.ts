@@ -1,5 +1,7 @@
 import { least, median, min } from 'd3-array';
 
+import type { Point } from '@/domain/geometry/types';
+import { convertToScenePosition, type PlaneFrame } from '@/domain/planeFrame';
 import type { Task } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
 
@@ -8,7 +10,6 @@ import { getPointIndicesBetween } from './heightIndex';
 import { GROUND } from './parameters';
 import { computePlanDistance, groupByCell } from './planGrid';
 import { getPosition, sampleIndices } from './samplePositions';
-import { getSearchRadius } from './stemAxis';
 import type { IndexedCloud, StemNode } from './types';
 
 const SAMPLE_COUNT = 12_000;
@@ -42,14 +43,21 @@ function computeSurroundFraction(positions: Vector3[], center: Vector3): number 
   return new Set(sectors).size / SECTOR_COUNT;
 }
 
-function findGroundPlane(floors: Vector3[], centerM: Vector3, innerRadiusM: number): Plane | null {
+/** `clearFloors` are those that cannot be the cut-off foot of a buttress. */
+function findGroundPlane(
+  floors: Vector3[],
+  clearFloors: Set<Vector3>,
+  centerM: Vector3,
+  innerRadiusM: number,
+): Plane | null {
   for (const ringWidthM of GROUND.ringWidthsM) {
     const ring = floors.filter((floor) => {
       const distanceM = computePlanDistance(floor, centerM);
       return distanceM >= innerRadiusM && distanceM <= innerRadiusM + ringWidthM;
     });
     const soil = fitSoil(ring);
-    if (soil && computeSurroundFraction(soil.inliers, centerM) >= GROUND.minSurroundFraction) {
+    const evidence = soil?.inliers.filter((floor) => clearFloors.has(floor)) ?? [];
+    if (soil && computeSurroundFraction(evidence, centerM) >= GROUND.minSurroundFraction) {
       return soil.plane;
     }
   }
@@ -66,22 +74,43 @@ export interface Ground {
 export function* findGround(scan: IndexedCloud, seed: StemNode): Task<Ground> {
   const { centerM } = seed;
   const lowestFirst = getPointIndicesBetween(scan, centerM[2] - GROUND.searchDepthM, centerM[2]);
-  const innerRadiusM = getSearchRadius(seed) + GROUND.flareMarginM;
+  const innerRadiusM = seed.outerRadiusM + GROUND.flareMarginM;
   const radiusM = innerRadiusM + Math.max(...GROUND.ringWidthsM);
   const positions = sampleIndices(lowestFirst.length, SAMPLE_COUNT)
     .map((index) => getPosition(scan.cloud, lowestFirst[index]))
     .filter((position) => computePlanDistance(position, centerM) <= radiusM);
   yield 0.5;
-  const floors = Array.from(
-    groupByCell(positions, GROUND.cellSizeM).values(),
-    (cell) => least(cell, (position) => position[2]) ?? cell[0],
-  );
+  const cells = [...groupByCell(positions, GROUND.cellSizeM).values()];
+  const floors = cells.map((cell) => least(cell, (position) => position[2]) ?? cell[0]);
   yield 0.8;
-  const footFloors = floors.filter(
-    (floor) => computePlanDistance(floor, centerM) <= 2 * innerRadiusM,
-  );
+  const isNearStem = (floor: Vector3): boolean =>
+    computePlanDistance(floor, centerM) <= GROUND.footRadiusFactor * innerRadiusM;
+  // Each cell is ordered from the lowest layer up, so its middle point has the median height.
+  const clearFloors = floors.filter((floor, index) => {
+    const medianZM = cells[index][Math.floor(cells[index].length / 2)][2];
+    return medianZM - floor[2] <= GROUND.toleranceM || !isNearStem(floor);
+  });
   return {
-    groundPlane: findGroundPlane(floors, centerM, innerRadiusM),
-    lowestZM: min(footFloors, ([, , z]) => z) ?? centerM[2],
+    groundPlane: findGroundPlane(floors, new Set(clearFloors), centerM, innerRadiusM),
+    lowestZM: min(floors.filter(isNearStem), (floor) => floor[2]) ?? centerM[2],
   };
+}
+
+/** Returns whether a ring of `radiusM` in `frame` dips into the ground, as uphill of a low cut. */
+export function isRingBuried(
+  { groundPlane }: IndexedCloud,
+  frame: PlaneFrame,
+  radiusM: number,
+): boolean {
+  if (!groundPlane) return false;
+  const getClearance = (point: Point): number => {
+    const position = convertToScenePosition(frame, point);
+    return position[2] - getPlaneZ(groundPlane, position);
+  };
+  const centerM = getClearance([0, 0]);
+  const dipM = Math.hypot(
+    getClearance([radiusM, 0]) - centerM,
+    getClearance([0, radiusM]) - centerM,
+  );
+  return centerM - dipM < GROUND.clearanceM;
 }

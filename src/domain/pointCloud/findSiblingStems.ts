@@ -1,14 +1,15 @@
-import { intersectPolygons } from '@/domain/geometry/clipping';
+import { polygonContains } from 'd3-polygon';
+
 import { computeArea, computeCentroid } from '@/domain/geometry/polygon';
 import type { Point, Polygon } from '@/domain/geometry/types';
 import type { PlaneFrame } from '@/domain/planeFrame';
-import { runTaskSync } from '@/domain/task';
+import type { Task } from '@/domain/task';
 
 import { findStems } from './findStems';
 import { measureDrift } from './measureDrift';
 import type { TracedStem } from './outline/traceStems';
 import { BARK_NODES, SIBLINGS } from './parameters';
-import { createRadiusSearch } from './planGrid';
+import { computePlanMean, createRadiusSearch, groupByCell } from './planGrid';
 import type { ExtractedStem, IndexedCloud } from './types';
 
 /** An oblique cut stretches a stem along its drift by 1 / cos(tilt). This undoes the stretch. */
@@ -21,27 +22,40 @@ function squareOutline(outline: Polygon, [driftX, driftY]: Point): Polygon {
   });
 }
 
+/** Returns the points away from the main stem that are packed about as densely as its bark. */
+function selectCandidatePoints(
+  points: Point[],
+  { outline, spacingM, barkDensityPerM }: TracedStem,
+): Point[] {
+  const cellSizeM = SIBLINGS.minClearanceSpacings * spacingM;
+  const minPointCount = BARK_NODES.minRelativeDensity * barkDensityPerM * cellSizeM;
+  const findNearbyVertices = createRadiusSearch(outline, cellSizeM);
+  return [...groupByCell(points, cellSizeM).values()]
+    .filter(
+      (cell) =>
+        cell.length >= minPointCount && findNearbyVertices(computePlanMean(cell)).length === 0,
+    )
+    .flat();
+}
+
 /** Finds the other stems among `points`, each as if cut square to its own axis. */
-export function findSiblingStems(
+export function* findSiblingStems(
   scan: IndexedCloud,
   frame: PlaneFrame,
   points: Point[],
   mainStem: TracedStem,
-): ExtractedStem[] {
+): Task<ExtractedStem[]> {
   const minAreaM2 = SIBLINGS.minAreaRatio * computeArea(mainStem.outline);
-  const minDensityPerM = BARK_NODES.minRelativeDensity * mainStem.barkDensityPerM;
-  const findNearbyPoints = createRadiusSearch(
-    points,
-    SIBLINGS.minClearanceSpacings * mainStem.spacingM,
-  );
-  const mainPoints = new Set(mainStem.outline.flatMap(findNearbyPoints));
-  const otherPoints = points.filter((point) => !mainPoints.has(point));
-  return runTaskSync(findStems(otherPoints))
-    .filter(({ barkDensityPerM }) => barkDensityPerM >= minDensityPerM)
-    .filter(({ outline }) => computeArea(outline) >= minAreaM2)
-    .filter(({ outline }) => intersectPolygons(outline, mainStem.outline).length === 0)
-    .flatMap((stem) => {
-      const drift = measureDrift(scan, stem, frame);
-      return drift ? { ...stem, outline: squareOutline(stem.outline, drift) } : [];
-    });
+  const siblings: ExtractedStem[] = [];
+  for (const stem of yield* findStems(selectCandidatePoints(points, mainStem))) {
+    const { outline } = stem;
+    if (
+      computeArea(outline) < minAreaM2 ||
+      polygonContains(mainStem.outline, computeCentroid(outline))
+    )
+      continue;
+    const drift = yield* measureDrift(scan, stem, frame);
+    if (drift) siblings.push({ ...stem, outline: squareOutline(outline, drift) });
+  }
+  return siblings;
 }

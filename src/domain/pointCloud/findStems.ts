@@ -22,9 +22,8 @@ export function* findStems(points: Point[]): Task<TracedStem[]> {
   const clusters = clusterPositions(points, STEM_SEARCH.clusterCellSizeM);
   const stems: TracedStem[] = [];
   for (const cluster of clusters.slice(0, STEM_SEARCH.maxClusterCount)) {
-    yield 0;
     const outerRadiusM = computeOuterRadius(cluster, computePlanMean(cluster));
-    stems.push(...traceStems(cluster, chooseNodeSpacing(outerRadiusM)));
+    stems.push(...(yield* traceStems(cluster, chooseNodeSpacing(outerRadiusM))));
   }
   return stems;
 }

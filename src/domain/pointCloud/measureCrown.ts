@@ -1,42 +1,23 @@
-import { extent, greatest, group, max, maxIndex, range } from 'd3-array';
-import { polygonHull } from 'd3-polygon';
+import { group, max, maxIndex, range } from 'd3-array';
 
-import { scaleProgress, type Task } from '@/domain/task';
 import { BREAST_HEIGHT_M } from '@/domain/statics/inputLimits';
-import { getBearingVector } from '@/domain/geometry/transforms';
+import { scaleProgress, type Task } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
 
 import { isolateTree } from './isolateTree';
+import { measureCrownWidths } from './measureCrownWidths';
 import { CROWN } from './parameters';
-import { computeOuterRadius, computePlanDistance, computePlanMean, groupByCell } from './planGrid';
+import { computeOuterRadius, computePlanMean } from './planGrid';
 import { getNearestNode } from './stemAxis';
 import type { ScanModel } from './types';
 
 export interface CrownDimensions {
   heightM: number;
   crownBaseM: number;
-  /** The greatest width. */
-  crownWidthXM: number;
+  /** The greatest width. Both widths are null when the scan cuts off the crown's sides. */
+  crownWidthXM: number | null;
   /** The width at right angles to the greatest. */
-  crownWidthYM: number;
-}
-
-const BEARING_STEP_DEG = 5;
-
-function measureWidths(positions: Vector3[]): [greatestM: number, acrossM: number] {
-  const center = computePlanMean(positions);
-  const outermost = Array.from(
-    groupByCell(positions, CROWN.voxelSizeM).values(),
-    (cell) => greatest(cell, (position) => computePlanDistance(position, center)) ?? cell[0],
-  );
-  const hull = polygonHull(outermost.map(([x, y]) => [x, y])) ?? [];
-  const measureWidth = (bearingDeg: number): number => {
-    const [east, north] = getBearingVector(bearingDeg);
-    const [low = 0, high = 0] = extent(hull, ([x, y]) => x * east + y * north);
-    return high - low;
-  };
-  const widestBearingDeg = greatest(range(0, 180, BEARING_STEP_DEG), measureWidth) ?? 0;
-  return [measureWidth(widestBearingDeg), measureWidth(widestBearingDeg + 90)];
+  crownWidthYM: number | null;
 }
 
 /** Returns how far each layer of the tree reaches beyond the bark, from the ground up. */
@@ -70,7 +51,12 @@ export function* measureCrown(model: ScanModel): Task<CrownDimensions | null> {
   const crownBaseM = findCrownBase(measureSpreads(model, positions, heightM));
   yield 0.9;
   const crownPositions = positions.filter((position) => position[2] >= crownBaseM);
-  const [crownWidthXM, crownWidthYM] = measureWidths(crownPositions);
-  if (crownWidthYM < CROWN.minWidthPerDiameter * stemDiameterM) return null;
-  return { heightM, crownBaseM, crownWidthXM, crownWidthYM };
+  const { greatestM, acrossM, isCropped } = yield* scaleProgress(
+    measureCrownWidths(crownPositions, heightM - crownBaseM),
+    0.9,
+    1,
+  );
+  if (acrossM < CROWN.minWidthPerDiameter * stemDiameterM) return null;
+  if (isCropped) return { heightM, crownBaseM, crownWidthXM: null, crownWidthYM: null };
+  return { heightM, crownBaseM, crownWidthXM: greatestM, crownWidthYM: acrossM };
 }

@@ -5,9 +5,11 @@ import { computePerimeter } from '@/domain/geometry/polygon';
 import type { Polygon } from '@/domain/geometry/types';
 import { BREAST_HEIGHT_M } from '@/domain/statics/inputLimits';
 import { scaleProgress, type Task } from '@/domain/task';
+import { CM_PER_METRE } from '@/domain/units';
 
-import { extractSection } from './extractSection';
+import { cutSection } from './extractSection';
 import { measureCrown, type CrownDimensions } from './measureCrown';
+import { STEM_AXIS } from './parameters';
 import type { ExtractedSection, ScanModel } from './types';
 
 /** What a scan offers to an assessment. */
@@ -22,14 +24,14 @@ export interface ScanFindings {
 
 /** Returns the diameter that a girth tape reads: the convex hull's perimeter divided by π. */
 export function computeGirthDiameterCm(outline: Polygon): number {
-  return (100 * computePerimeter(polygonHull(outline) ?? outline)) / Math.PI;
+  return (CM_PER_METRE * computePerimeter(polygonHull(outline) ?? outline)) / Math.PI;
 }
 
 export function* extractSections(model: ScanModel, heightsM: number[]): Task<ExtractedSection[]> {
   const sections: ExtractedSection[] = [];
   for (const heightM of heightsM) {
-    sections.push(extractSection(model, heightM));
-    yield sections.length / heightsM.length;
+    const progress = sections.length / heightsM.length;
+    sections.push(yield* scaleProgress(cutSection(model, heightM), progress, progress));
   }
   return sections;
 }
@@ -38,5 +40,8 @@ export function* measureScan(model: ScanModel): Task<ScanFindings> {
   const sections = yield* scaleProgress(extractSections(model, DEFAULT_SECTION_HEIGHTS_M), 0, 0.5);
   const crown = yield* scaleProgress(measureCrown(model), 0.5, 1);
   const stem = sections.find(({ heightM }) => heightM === BREAST_HEIGHT_M)?.stems[0];
-  return { crown, dbhCm: stem ? computeGirthDiameterCm(stem.outline) : null, sections };
+  const tracedTopM = model.stemAxis.at(-1)?.centerM[2] ?? 0;
+  const isStemTraced = tracedTopM > BREAST_HEIGHT_M - STEM_AXIS.minStepM;
+  const dbhCm = stem && isStemTraced ? computeGirthDiameterCm(stem.outline) : null;
+  return { crown, dbhCm, sections };
 }

@@ -16,10 +16,12 @@ export const ORIENTATION = {
 export const SLICE = {
   /** Thin enough that root flare moves the bark by less than a scanner's noise. */
   minHalfThicknessM: 0.025,
+  /** A large stem changes shape more slowly, and its deep flutes get few returns. */
+  halfThicknessPerRadius: 0.025,
   /** A sparse scan needs a thicker slice, but beyond this taper and sweep blur the ring. */
   maxHalfThicknessM: 0.12,
-  /** A slice thickens until it holds about five points for each node of a ring. */
-  targetPointCount: 400,
+  /** A slice thickens until it holds about ten points per node, whose mean has a third of their noise. */
+  targetPointCount: 700,
   /** More points than this no longer move the mean position of the bark. */
   maxPointCount: 3000,
 };
@@ -44,8 +46,8 @@ export const BARK_NODES = {
   rowRadiusSpacings: 4,
   /** A row is five times longer than wide. */
   minRowAnisotropy: 0.92,
-  /** Enough for 16 m of buttressed perimeter. It bounds the quadratic tour search. */
-  maxCount: 300,
+  /** Enough for 25 m of buttressed perimeter. It bounds the time of the tour search. */
+  maxCount: 400,
 };
 
 export const CLUTTER = {
@@ -57,9 +59,28 @@ export const CLUTTER = {
   maxDetourPerGap: 0.3,
 };
 
+export const PLANKS = {
+  /** A fluted stem fills over two thirds of its hull, and one with plank buttresses less. */
+  maxSolidity: 0.6,
+  /** Only large trees grow planks. */
+  minPerimeterM: 5,
+  /** One plank can hide this much of the next from the scanner. */
+  maxShadowM: 0.5,
+  /** Between planks, the bark lies at about this share of their reach. */
+  coreRadiusFraction: 0.2,
+};
+
 export const OUTLINE = {
   /** Fewer nodes cannot tell a ring from a clump. This is a stem of about 6 cm. */
   minNodeCount: 9,
+  /** A loop without gaps that fills this share of its hull is an oval. */
+  minOvalSolidity: 0.95,
+  /** A loop that is neither round nor oval needs this many to show a shape: a few for each lobe. */
+  minIrregularNodeCount: 24,
+  /** Where one straight edge closes over this share of the perimeter, only one side was scanned. */
+  oneSidedGapFraction: 0.22,
+  /** One side of a stem bulges and nearly fills its hull. Crossing branches do not. */
+  minOneSidedSolidity: 0.7,
   /** A loop with less area per half perimeter, in spacings, is a twig or a clump of leaves. */
   minWidthSpacings: 1.5,
   /** A scanner cannot see into wood, so a loop round this many other nodes is undergrowth. */
@@ -90,7 +111,9 @@ export const STEM_AXIS = {
   maxLeanSlope: 0.7,
   /** The axis is sampled closely near the base, where sections are cut, and more widely above. */
   minStepM: 0.2,
-  stepPerHeight: 0.1,
+  stepPerHeight: 0.15,
+  /** Locating the base and the dense zone needs only every other ring. */
+  quickStepFactor: 2,
   /** How far flare and sweep can move the bark between two nodes. */
   searchMarginM: 0.1,
   searchMarginPerRadius: 0.35,
@@ -99,7 +122,7 @@ export const STEM_AXIS = {
   /** A ring that is this many times wider or narrower than the last one is not the same stem. */
   maxRadiusRatio: 1.6,
   /** The centre needs only the overall shape, so it is traced more coarsely than a section. */
-  maxPointCount: 800,
+  maxPointCount: 500,
   spacingFactor: 1.5,
   /** Lean is fitted over this distance each way, so that a burr or buttress does not tilt it. */
   minLeanWindowM: 0.8,
@@ -146,8 +169,10 @@ export const TERRAIN = {
 export const GROUND = {
   /** Downhill, the ground within the fitted ring can lie this far below breast height. */
   searchDepthM: 3.5,
-  /** Roots rise above the ground for this far beyond the stem's search radius. */
-  flareMarginM: 0.2,
+  /** Roots rise above the ground for this far beyond the bark at breast height. */
+  flareMarginM: 0.25,
+  /** Plank buttresses run out this many times farther. */
+  footRadiusFactor: 2.5,
   /** Litter and grass stand this high above the plane. */
   clearanceM: 0.06,
   /** The plane is fitted to the narrowest ring outside the flare: ground is flat only locally. */
@@ -157,7 +182,7 @@ export const GROUND = {
   /** Soil and litter lie this close to a plane. */
   toleranceM: 0.1,
   /** Ground surrounds a stem, even in a one-sided scan. Cut-off buttresses cover less. */
-  minSurroundFraction: 0.45,
+  minSurroundFraction: 0.55,
 };
 
 export const THINNING = {
@@ -168,11 +193,13 @@ export const THINNING = {
   /** Higher up a stem is nearly round, and sections are rare. */
   denseTrunkHeightM: 4,
   upperTrunkVoxelSizeM: 0.02,
+  /** The stem and its fork continue above the last ring that a quick trace finds. */
+  stemOverrunM: 2,
   /** Crown and ground need only look right: about two pixels with the whole tree on a phone. */
   crownVoxelsPerHeight: 250,
-  minCrownVoxelSizeM: 0.02,
+  minCrownVoxelSizeM: 0.04,
   /** No crown reaches farther from its trunk. */
-  maxRadiusM: 30,
+  maxDistanceM: 30,
 };
 
 export const CROWN = {
@@ -192,6 +219,12 @@ export const CROWN = {
   /** Below these ratios to the stem's diameter, a scan shows a trunk with the stubs of limbs. */
   minHeightPerDiameter: 8,
   minWidthPerDiameter: 5,
+  /** A crown is widest at one level. A crop leaves the same edge over half of its depth, */
+  croppedDepthFraction: 0.5,
+  /** to within this share of its width, */
+  croppedEdgeTolerance: 0.01,
+  /** in this share of all directions. Whole crowns do so by chance in a tenth of them. */
+  minCroppedDirectionFraction: 0.25,
   /** Phone LiDAR ends near 5 m, so a lower top is the sensor's range and not the tree's. */
   minHeightM: 5,
 };

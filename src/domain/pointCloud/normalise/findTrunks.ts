@@ -13,7 +13,7 @@ import {
 } from '@/domain/pointCloud/planGrid';
 import { UP } from '@/domain/pointCloud/stemAxis';
 import type { IndexedCloud, StemNode } from '@/domain/pointCloud/types';
-import { scaleProgress, type Task } from '@/domain/task';
+import type { Task } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
 
 import type { TerrainCell } from './findTerrain';
@@ -45,13 +45,11 @@ function findStandingObjects(terrain: TerrainCell[], heightM: number): Trunk[] {
 
 function* findRingedTrunks(scan: IndexedCloud, objects: Trunk[]): Task<Trunk[]> {
   const rings: Trunk[] = [];
-  for (const [index, { centerM, outerRadiusM }] of objects.entries()) {
+  for (const { centerM, outerRadiusM } of objects) {
     const frame = createPlaneFrame(centerM, UP);
     const { points } = cutSlice(scan, frame, outerRadiusM + TERRAIN.objectCellSizeM);
-    const progress = index / objects.length;
-    for (const stem of yield* scaleProgress(findStems(points), progress, progress)) {
-      if (!measureDrift(scan, stem, frame)) continue;
-      yield progress;
+    for (const stem of yield* findStems(points)) {
+      if (!(yield* measureDrift(scan, stem, frame))) continue;
       const node = createStemNode(stem, frame);
       rings.push({ ...node, score: node.radiusM * stem.coverage ** 2 });
     }

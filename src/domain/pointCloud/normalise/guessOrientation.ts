@@ -9,10 +9,11 @@ import type { Vector3 } from '@/domain/vector3';
 import { METRES_PER_SCAN_UNIT, type ScanOrientation, type ScanUnit } from './orientation';
 
 const SAMPLE_COUNT = 3000;
-const LAYER_COUNT = 20;
+const LAYER_COUNT = 10;
+const MIN_STRETCH_POINT_COUNT = 10;
 /** These quantiles leave stray points out of the scan's height and of a layer's radius. */
 const HEIGHT_QUANTILES = [0.002, 0.998];
-const RADIUS_QUANTILE = 0.9;
+const RADIUS_QUANTILE = 0.95;
 
 /** A scan's shape along its z axis, in the file's unit. */
 interface Profile {
@@ -21,9 +22,10 @@ interface Profile {
   waistRadius: number;
 }
 
-function measureRadius(layer: Vector3[]): number | undefined {
-  const center = computePlanMean(layer);
-  return quantile(layer, RADIUS_QUANTILE, (position) => computePlanDistance(position, center));
+function measureRadius(stretch: Vector3[]): number | undefined {
+  if (stretch.length < MIN_STRETCH_POINT_COUNT) return undefined;
+  const center = computePlanMean(stretch);
+  return quantile(stretch, RADIUS_QUANTILE, (position) => computePlanDistance(position, center));
 }
 
 function measureProfile(positions: Vector3[]): Profile {
@@ -33,10 +35,9 @@ function measureProfile(positions: Vector3[]): Profile {
   const layers = group(positions, (position) =>
     Math.floor((LAYER_COUNT * (position[2] - bottom)) / height),
   );
-  const radii = range(LAYER_COUNT).map((layer) => measureRadius(layers.get(layer) ?? []));
   const stretchLength = Math.round(ORIENTATION.trunkHeightFraction * LAYER_COUNT);
-  const waistRadius = min(range(LAYER_COUNT / 2), (start) =>
-    mean(radii.slice(start, start + stretchLength)),
+  const waistRadius = min(range(LAYER_COUNT / 2 + 1), (start) =>
+    measureRadius(range(start, start + stretchLength).flatMap((layer) => layers.get(layer) ?? [])),
   );
   return { height, waistRadius: waistRadius ?? Infinity };
 }

@@ -1,5 +1,6 @@
 import { findGround, type Ground } from '@/domain/pointCloud/findGround';
 import { getPlaneZ } from '@/domain/pointCloud/fitPlane';
+import { STEM_AXIS } from '@/domain/pointCloud/parameters';
 import { getAxisFrame } from '@/domain/pointCloud/stemAxis';
 import { traceStemAxis } from '@/domain/pointCloud/traceStemAxis';
 import type { PointCloud, StemNode } from '@/domain/pointCloud/types';
@@ -41,7 +42,11 @@ export function* normaliseScan(survey: ScanSurvey, choice: BaseChoice): Task<Nor
   const trunk = survey.trunks[choice.trunkIndex];
   const ground = yield* scaleProgress(findGround(survey, trunk), 0, 0.05);
   const scan = { ...survey, groundPlane: ground.groundPlane };
-  const stemAxis = yield* scaleProgress(traceStemAxis(scan, trunk), 0.05, 0.3);
+  const stemAxis = yield* scaleProgress(
+    traceStemAxis(scan, trunk, STEM_AXIS.quickStepFactor),
+    0.05,
+    0.3,
+  );
   const baseM = getAxisFrame(
     stemAxis,
     findGroundLevel(stemAxis, ground) + choice.groundOffsetM,

@@ -1,12 +1,12 @@
 import { maxIndex, minIndex } from 'd3-array';
 
-import { listEdges } from '@/domain/geometry/edges';
 import { findSelfIntersection } from '@/domain/geometry/findSelfIntersection';
 import type { Point, Polygon } from '@/domain/geometry/types';
 import { BARK_NODES } from '@/domain/pointCloud/parameters';
 import { clusterPositions, computePlanDistance } from '@/domain/pointCloud/planGrid';
 
 import { findShortestTour } from './findShortestTour';
+import { computeEdgeLengths } from './tourEdges';
 
 function rotateRing(ring: Polygon, startIndex: number): Polygon {
   return [...ring.slice(startIndex), ...ring.slice(0, startIndex)];
@@ -15,10 +15,7 @@ function rotateRing(ring: Polygon, startIndex: number): Polygon {
 /** Orders `nodes` into an open path: their shortest tour without its longest edge. */
 function orderIntoChain(nodes: Point[]): Point[] {
   const ring = findShortestTour(nodes);
-  const longestEdge = maxIndex(listEdges(ring), ({ start, end }) =>
-    computePlanDistance(start, end),
-  );
-  return rotateRing(ring, longestEdge + 1);
+  return rotateRing(ring, maxIndex(computeEdgeLengths(ring)) + 1);
 }
 
 /** Reroutes `ring` along `chain`, provided that both ends of the chain meet the ring. */

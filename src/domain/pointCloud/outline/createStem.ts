@@ -1,4 +1,4 @@
-import { median, range, sum } from 'd3-array';
+import { range, sum } from 'd3-array';
 
 import { findSelfIntersection } from '@/domain/geometry/findSelfIntersection';
 import {
@@ -8,29 +8,17 @@ import {
   computeSignedArea,
 } from '@/domain/geometry/polygon';
 import type { Polygon } from '@/domain/geometry/types';
-import { convertToDegrees } from '@/domain/numbers';
 import { OUTLINE } from '@/domain/pointCloud/parameters';
-import { computePlanDistance } from '@/domain/pointCloud/planGrid';
 import type { ExtractedStem } from '@/domain/pointCloud/types';
 
 import { completeGaps, type RingVertex } from './completeGaps';
 import { findRoundCenter } from './findRoundCenter';
 import { limitVertexCount } from './limitVertexCount';
+import { computeMedianTurn, hasStemShape, isOval } from './loopShape';
+import { computeEdgeLengths } from './tourEdges';
 
 /** π/3 from averaging over one spacing each way, and π/6 from chords one spacing long. */
 const AREA_LOSS_SQUARE_SPACINGS = Math.PI / 2;
-
-/** Returns the median angle in degrees by which `ring` turns at a vertex. */
-export function computeMedianTurn(ring: Polygon): number {
-  const headingsRad = ring.map((start, index) => {
-    const end = ring[(index + 1) % ring.length];
-    return Math.atan2(end[1] - start[1], end[0] - start[0]);
-  });
-  const turnsRad = headingsRad.map((headingRad, index) =>
-    Math.acos(Math.cos(headingsRad[(index + 1) % ring.length] - headingRad)),
-  );
-  return convertToDegrees(median(turnsRad) ?? 0);
-}
 
 /**
  * The mean of an arc lies inside it, and so does a chord. Round any ring, the two lose an area
@@ -43,9 +31,7 @@ function restoreArea(ring: Polygon, spacingM: number): Polygon {
 }
 
 function computeCoverage(ring: RingVertex[]): number {
-  const lengthsM = ring.map(({ point }, index) =>
-    computePlanDistance(point, ring[(index + 1) % ring.length].point),
-  );
+  const lengthsM = computeEdgeLengths(ring.map(({ point }) => point));
   return sum(lengthsM.filter((_, index) => !ring[index].isInferred)) / sum(lengthsM);
 }
 
@@ -55,10 +41,11 @@ export function createStem(loop: Polygon, spacingM: number): ExtractedStem | nul
   const meanWidthM = (2 * Math.abs(signedAreaM2)) / computePerimeter(loop);
   if (meanWidthM < OUTLINE.minWidthSpacings * spacingM) return null;
 
-  // Leaves do not line up on a circle by chance, so a round loop need not be smooth as well.
+  // Leaves do not line up on a circle or an oval by chance, so those need no further test.
   const roundCenter = findRoundCenter(loop);
-  const turnDeg = roundCenter ? 0 : computeMedianTurn(loop);
-  if (turnDeg > OUTLINE.maxTurnDeg) return null;
+  const isRegular = roundCenter !== null || isOval(loop, spacingM);
+  const turnDeg = isRegular ? 0 : computeMedianTurn(loop);
+  if (!isRegular && (turnDeg > OUTLINE.maxTurnDeg || !hasStemShape(loop))) return null;
 
   const fullRing = completeGaps(
     signedAreaM2 > 0 ? loop : [...loop].reverse(),

@@ -1,30 +1,11 @@
 import type { Point, Polygon } from '@/domain/geometry/types';
 import { computePlanDistance } from '@/domain/pointCloud/planGrid';
 
+import { buildGreedyTour } from './buildGreedyTour';
 import { computeDetour, findCloseEdgePairs, type EdgePair } from './tourEdges';
 
 /** Smaller gains are rounding error, and accepting them could loop for ever. */
 const MIN_GAIN_M = 1e-9;
-
-function buildNearestNeighbourTour(nodes: Point[]): Polygon {
-  const tour = [...nodes];
-  const nodeCount = tour.length;
-  for (let index = 1; index < nodeCount; index += 1) {
-    const [x, y] = tour[index - 1];
-    let nearest = index;
-    let nearestSquaredM2 = Infinity;
-    for (let candidate = index; candidate < nodeCount; candidate += 1) {
-      const deltaX = tour[candidate][0] - x;
-      const deltaY = tour[candidate][1] - y;
-      const squaredM2 = deltaX * deltaX + deltaY * deltaY;
-      if (squaredM2 >= nearestSquaredM2) continue;
-      nearest = candidate;
-      nearestSquaredM2 = squaredM2;
-    }
-    [tour[index], tour[nearest]] = [tour[nearest], tour[index]];
-  }
-  return tour;
-}
 
 /** The 2-opt move: replaces edges a–b and c–d by a–c and b–d, if that is shorter. */
 function reverseSegment(tour: Polygon, { first, second }: EdgePair): boolean {
@@ -71,5 +52,5 @@ export function shortenTour(initialTour: Polygon): Polygon {
  * curve is that curve, however concave it is.
  */
 export function findShortestTour(nodes: Point[]): Polygon {
-  return shortenTour(buildNearestNeighbourTour(nodes));
+  return shortenTour(buildGreedyTour(nodes));
 }

@@ -10,6 +10,8 @@ interface Split extends EdgePair {
   savingM: number;
   /** The longer of a–b and c–d. */
   gapM: number;
+  /** The shorter of the two. */
+  clearanceM: number;
 }
 
 function measureSplit(tour: Polygon, { first, second }: EdgePair): Split {
@@ -20,7 +22,13 @@ function measureSplit(tour: Polygon, { first, second }: EdgePair): Split {
   const firstEdgeM = computePlanDistance(a, b);
   const secondEdgeM = computePlanDistance(c, d);
   const savingM = firstEdgeM + secondEdgeM - computePlanDistance(a, d) - computePlanDistance(b, c);
-  return { first, second, savingM, gapM: Math.max(firstEdgeM, secondEdgeM) };
+  return {
+    first,
+    second,
+    savingM,
+    gapM: Math.max(firstEdgeM, secondEdgeM),
+    clearanceM: Math.min(firstEdgeM, secondEdgeM),
+  };
 }
 
 function cutLoops(tour: Polygon, { first, second }: EdgePair): Polygon[] {
@@ -50,14 +58,18 @@ function listAdjacentEdgePairs(tour: Polygon): EdgePair[] {
 
 /**
  * Cuts a tour wherever it travels out and back between separate things: two stems, or a stem
- * and a twig. Returns the loops that have enough nodes to be a stem.
+ * and a twig. Parts nearer than `minClearanceM` stay joined.
+ * Returns the loops that have enough nodes to be a stem.
  */
-export function splitTour(tour: Polygon, spacingM: number): Polygon[] {
+export function splitTour(tour: Polygon, spacingM: number, minClearanceM = 0): Polygon[] {
   if (tour.length < OUTLINE.minNodeCount) return [];
   const split = [...findCloseEdgePairs(tour), ...listAdjacentEdgePairs(tour)]
     .map((pair) => measureSplit(tour, pair))
     .filter(({ savingM }) => savingM >= CLUTTER.minSavingSpacings * spacingM)
+    .filter(({ clearanceM }) => clearanceM >= minClearanceM)
     .sort((first, second) => second.savingM - first.savingM)
     .find((candidate) => separatesObjects(tour, candidate));
-  return split ? cutLoops(tour, split).flatMap((loop) => splitTour(loop, spacingM)) : [tour];
+  return split
+    ? cutLoops(tour, split).flatMap((loop) => splitTour(loop, spacingM, minClearanceM))
+    : [tour];
 }

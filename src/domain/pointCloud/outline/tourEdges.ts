@@ -9,6 +9,10 @@ export interface EdgePair {
   second: number;
 }
 
+export function computeEdgeLengths(tour: Polygon): number[] {
+  return tour.map((node, index) => computePlanDistance(node, tour[(index + 1) % tour.length]));
+}
+
 /** Returns how much longer the way from `start` to `end` is through `node`. */
 export function computeDetour(start: Point, node: Point, end: Point): number {
   return (
@@ -24,9 +28,7 @@ export function computeDetour(start: Point, node: Point, end: Point): number {
  */
 export function findCloseEdgePairs(tour: Polygon): EdgePair[] {
   const nodeCount = tour.length;
-  const lengthsM = tour.map((node, index) =>
-    computePlanDistance(node, tour[(index + 1) % nodeCount]),
-  );
+  const lengthsM = computeEdgeLengths(tour);
   const endsM = cumsum(lengthsM);
   const pairs: EdgePair[] = [];
   for (let first = 0; first < nodeCount - 2; first += 1) {

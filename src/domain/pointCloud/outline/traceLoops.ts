@@ -3,12 +3,14 @@ import { polygonContains } from 'd3-polygon';
 
 import { computeArea } from '@/domain/geometry/polygon';
 import type { Point, Polygon } from '@/domain/geometry/types';
-import { OUTLINE } from '@/domain/pointCloud/parameters';
+import { OUTLINE, PLANKS } from '@/domain/pointCloud/parameters';
 
+import { carveGaps } from './carveGaps';
 import { carvePockets } from './carvePockets';
 import { fillGaps } from './fillGaps';
 import type { BarkNodes } from './findBarkNodes';
 import { findShortestTour, shortenTour } from './findShortestTour';
+import { hasShadedPlanks } from './loopShape';
 import { splitTour } from './splitTour';
 
 function findInnerNodes(ring: Polygon, nodes: Point[]): Point[] {
@@ -23,7 +25,16 @@ export function traceLoops({ strongNodes, weakNodes, spacingM }: BarkNodes): Pol
   const strongTour = findShortestTour(strongNodes);
   const filledTour = fillGaps(strongTour, weakNodes, minGapM);
   const tour = filledTour.length > strongTour.length ? shortenTour(filledTour) : strongTour;
-  const loops = splitTour(tour, spacingM)
+  let rings = splitTour(tour, spacingM);
+  if (rings.some((ring) => hasShadedPlanks(ring, spacingM))) {
+    // Planks are as thin as twigs and shade each other, so every node near such a stem counts.
+    rings = splitTour(
+      findShortestTour([...strongNodes, ...weakNodes]),
+      spacingM,
+      PLANKS.maxShadowM,
+    ).map(carveGaps);
+  }
+  const loops = rings
     .map((ring) => carvePockets(ring, findInnerNodes(ring, strongNodes), minGapM))
     .filter(
       (ring) =>

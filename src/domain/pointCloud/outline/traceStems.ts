@@ -1,10 +1,12 @@
 import type { Point } from '@/domain/geometry/types';
 import { clampNumber } from '@/domain/numbers';
-import { BARK_NODES } from '@/domain/pointCloud/parameters';
+import { BARK_NODES, OUTLINE } from '@/domain/pointCloud/parameters';
 import type { ExtractedStem } from '@/domain/pointCloud/types';
+import type { Task } from '@/domain/task';
 
-import { computeMedianTurn, createStem } from './createStem';
+import { createStem } from './createStem';
 import { findBarkNodes } from './findBarkNodes';
+import { computeMedianTurn } from './loopShape';
 import { traceLoops } from './traceLoops';
 
 export interface TracedStem extends ExtractedStem {
@@ -23,8 +25,10 @@ export function chooseNodeSpacing(outerRadiusM: number): number {
   return clampNumber(outerRadiusM * spacingPerRadius, minSpacingM, maxSpacingM);
 }
 
-function traceStemsAtSpacing(points: Point[], spacingM: number): TracedStem[] {
+function* traceStemsAtSpacing(points: Point[], spacingM: number): Task<TracedStem[]> {
+  yield 0;
   const nodes = findBarkNodes(points, spacingM);
+  yield 0;
   return traceLoops(nodes).flatMap((loop) => {
     const stem = createStem(loop, spacingM);
     if (!stem) return [];
@@ -38,13 +42,13 @@ function traceStemsAtSpacing(points: Point[], spacingM: number): TracedStem[] {
  * Returns an outline for each ring of bark in a slice, the largest first. In a band of noise that
  * is wider than `spacingM` a tour zigzags or doubles back, so a poor fit is tried more coarsely.
  */
-export function traceStems(points: Point[], spacingM: number): TracedStem[] {
-  if (points.length === 0) return [];
+export function* traceStems(points: Point[], spacingM: number): Task<TracedStem[]> {
+  if (points.length < OUTLINE.minNodeCount) return [];
   const getFit = (stems: TracedStem[]): number => stems.at(0)?.fit ?? -Infinity;
-  let bestStems = traceStemsAtSpacing(points, spacingM);
+  let bestStems = yield* traceStemsAtSpacing(points, spacingM);
   for (const factor of BARK_NODES.noisySpacingFactors) {
     if (getFit(bestStems) >= BARK_NODES.sufficientFit) break;
-    const stems = traceStemsAtSpacing(points, factor * spacingM);
+    const stems = yield* traceStemsAtSpacing(points, factor * spacingM);
     if (getFit(stems) > getFit(bestStems) + BARK_NODES.minFitGain) bestStems = stems;
   }
   return bestStems;

@@ -1,0 +1,84 @@
+import { writeStoredPly } from '@/domain/pointCloud/formats/writeStoredPly';
+import { createGroveCloud, createTrunkCloud } from '@/domain/pointCloud/testing/clouds';
+import { runTaskSync } from '@/domain/task';
+import { buildFeaturedTree } from '@dev/demo/buildDemoRecords';
+import { createMatureTrunk, generateTree } from '@dev/generators/generateTree';
+
+import { signIn } from '../steps/accounts';
+import { getButton, getVisibleText, pickFile } from '../steps/controls';
+import { signInWithRecords } from '../steps/demo';
+import { confirmScan, createScanFile, pickScanFile } from '../steps/scans';
+import { addTree, openTree } from '../steps/trees';
+import { openStep, startAssessment } from '../steps/wizard';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+
+const CROWN = { heightM: 22, crownBaseM: 6, crownWidthXM: 15, crownWidthYM: 13 };
+
+test.describe('a first assessment', () => {
+  test.beforeEach(async ({ page, account }) => {
+    await signIn(page, account);
+    await addTree(page, { tag: 'T-001' });
+    await startAssessment(page);
+  });
+
+  test('importing a whole tree', async ({ page }) => {
+    await openStep(page, 'GeometryScan');
+    await captureScreen(page, 'scan-methods');
+
+    await pickScanFile(page, createScanFile(generateTree(createMatureTrunk(74), CROWN, 300_000)));
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await captureScreen(page, 'scan-import-progress');
+    await expect(getButton(page, 'Use this scan')).toBeEnabled();
+    await captureScreen(page, 'scan-import-side');
+    await page.getByRole('radio', { name: 'From above' }).click();
+    await captureScreen(page, 'scan-import-above');
+
+    await confirmScan(page);
+    await expect(page.getByRole('img', { name: /^Side view of the scan/ })).toBeVisible();
+    await captureScreen(page, 'scan-attached');
+    await getButton(page, 'Replace or remove the scan').click();
+    await expect(getButton(page, /^Remove the scan/)).toBeInViewport();
+    await captureScreen(page, 'scan-change');
+  });
+
+  test('importing difficult files', async ({ page }) => {
+    const bytes = runTaskSync(writeStoredPly(createGroveCloud()));
+    await pickScanFile(page, createScanFile(bytes.subarray(0, 50_000)));
+    await expect(getVisibleText(page, 'This file is incomplete')).toBeVisible();
+    await captureScreen(page, 'scan-import-error');
+
+    await pickFile(getButton(page, 'Choose another file'), createScanFile(bytes));
+    await page.getByRole('radio', { name: /^Trunk 2/ }).click();
+    await expect(page.getByRole('group', { name: 'DBH: 50 cm' })).toBeVisible();
+    await captureScreen(page, 'scan-import-trunks');
+    await page.getByRole('radio', { name: 'From the side' }).click();
+    await captureScreen(page, 'scan-import-trunk-alone');
+
+    const sparseCloud = createTrunkCloud({}, { barkPointCount: 50 });
+    await pickFile(getButton(page, 'Choose another file'), createScanFile(sparseCloud));
+    await getVisibleText(page, 'No trunk outline was found').scrollIntoViewIfNeeded();
+    await captureScreen(page, 'scan-import-sparse');
+  });
+});
+
+test('a carried-over scan that must be downloaded', async ({ page, account }) => {
+  await signInWithRecords(page, account, buildFeaturedTree(account.user.id));
+  await openTree(page, 'T-014');
+  await startAssessment(page);
+  await page.route(
+    '**/scans/*/file',
+    async (route) => {
+      await captureScreen(page, 'scan-downloading');
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await openStep(page, 'GeometryScan');
+  await expect(getVisibleText(page, 'The scan is not on this phone')).toBeVisible();
+  await captureScreen(page, 'scan-unavailable');
+
+  await getButton(page, 'Try again').click();
+  await expect(page.getByRole('img', { name: /^Side view of the scan/ })).toBeVisible();
+  await captureScreen(page, 'scan-carried-over');
+});
