@@ -1,4 +1,4 @@
-import { group, mean, min, quantile, range } from 'd3-array';
+import { group, min, quantile, range } from 'd3-array';
 
 import { ORIENTATION } from '@/domain/pointCloud/parameters';
 import { computePlanDistance, computePlanMean } from '@/domain/pointCloud/planGrid';

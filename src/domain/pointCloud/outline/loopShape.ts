@@ -4,7 +4,7 @@ import { polygonHull } from 'd3-polygon';
 import { computeArea, computePerimeter } from '@/domain/geometry/polygon';
 import type { Polygon } from '@/domain/geometry/types';
 import { convertToDegrees } from '@/domain/numbers';
-import { OUTLINE } from '@/domain/pointCloud/parameters';
+import { OUTLINE, PLANKS } from '@/domain/pointCloud/parameters';
 
 import { computeEdgeLengths } from './tourEdges';
 
