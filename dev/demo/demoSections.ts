@@ -5,16 +5,16 @@ import { range } from 'd3-array';
 import { applyTomogram } from '@/domain/crossSection/applyTomogram';
 import { createCrossSection } from '@/domain/crossSection/createCrossSection';
 import { setDrawnDecay } from '@/domain/crossSection/decayEdits';
-import { applyExtractedSection } from '@/domain/crossSection/scannedSection';
 import { DEFAULT_SECTION_HEIGHTS_M } from '@/domain/crossSection/sectionList';
 import { setTomogramReference } from '@/domain/crossSection/tomogramEdits';
 import { buildDecayFromWalls, computeWoodRadiusCm } from '@/domain/crossSection/wallThickness';
 import { getScanFileKey } from '@/domain/fileKeys';
 import { convertToRadians } from '@/domain/numbers';
 import { buildScanModel } from '@/domain/pointCloud/buildScanModel';
-import { extractSection } from '@/domain/pointCloud/extractSection';
 import { writeStoredPly } from '@/domain/pointCloud/formats/writeStoredPly';
-import type { Assessment, CrossSection } from '@/domain/records';
+import { measureScan } from '@/domain/pointCloud/measureScan';
+import type { Assessment, CrossSection, Scan } from '@/domain/records';
+import { applyScan } from '@/domain/scan/applyScan';
 import { runTaskSync } from '@/domain/task';
 import { readTomographyFile } from '@/domain/tomography/readTomographyFile';
 import { getPercentile95Reference } from '@/domain/tomography/referenceVelocity';
@@ -24,15 +24,13 @@ import { getTrunkOutline } from '@dev/generators/trunkShape';
 
 import type { DemoRecords, TreeState, VisitSpec } from './types';
 
-type Geometry = Pick<Assessment, 'crossSections' | 'scanIds'>;
-
 const SCAN_POINT_COUNT = 260_000;
 const DRAWN_VERTEX_COUNT = 40;
 const DRILL_BEARINGS_DEG = range(0, 360, 60);
 const WIDEST_DECAY_HEIGHT_M = 0.8;
 const DECAY_NARROWING_PER_M2 = 0.7;
 
-export function drawSections({ trunk, visitedAt }: TreeState): Geometry {
+export function drawSections(draft: Assessment, { trunk, visitedAt }: TreeState): Assessment {
   const crossSections = DEFAULT_SECTION_HEIGHTS_M.map((heightM) =>
     createCrossSection({
       id: randomUUID(),
@@ -42,21 +40,16 @@ export function drawSections({ trunk, visitedAt }: TreeState): Geometry {
       outlineMeasuredAt: visitedAt,
     }),
   );
-  return { crossSections, scanIds: [] };
+  return { ...draft, crossSections };
 }
 
-/** Generates a scan, adds it to `records` and extracts the default sections from it. */
-export function scanSections(
-  records: DemoRecords,
-  assessmentId: string,
-  state: TreeState,
-): Geometry {
+/** Generates a scan, adds it to `records`, and gives `draft` its outlines and measurements. */
+export function scanTree(records: DemoRecords, draft: Assessment, state: TreeState): Assessment {
   const scanId = randomUUID();
   const cloud = generateTree(state.trunk, state, SCAN_POINT_COUNT);
-  records.files.set(`/scans/${scanId}/file`, runTaskSync(writeStoredPly(cloud)));
-  records.scans.push({
+  const scan: Scan = {
     id: scanId,
-    assessmentId,
+    assessmentId: draft.id,
     method: 'import',
     fileKey: getScanFileKey(scanId),
     sourceFileName: `survey-${state.visitedAt.slice(0, 10)}.ply`,
@@ -67,16 +60,11 @@ export function scanSections(
     uploadState: 'local',
     capturedAt: state.visitedAt,
     updatedAt: state.visitedAt,
-  });
-  const model = runTaskSync(buildScanModel(cloud));
-  const crossSections = DEFAULT_SECTION_HEIGHTS_M.flatMap((heightM) =>
-    applyExtractedSection([], extractSection(model, heightM), {
-      id: randomUUID(),
-      scanId,
-      measuredAt: state.visitedAt,
-    }),
-  );
-  return { crossSections, scanIds: [scanId] };
+  };
+  records.scans.push(scan);
+  records.files.set(`/scans/${scanId}/file`, runTaskSync(writeStoredPly(cloud)));
+  const findings = runTaskSync(measureScan(runTaskSync(buildScanModel(cloud))));
+  return applyScan({ ...draft, crossSections: [] }, scan, findings, randomUUID);
 }
 
 function addDrilledDecay(section: CrossSection, extent: number): CrossSection {

@@ -10,7 +10,7 @@ import { getTreeStatus } from '@/domain/treeStatus';
 import { createMatureTrunk } from '@dev/generators/generateTree';
 
 import { measureAllFields, measureByLaser } from './demoMeasurements';
-import { addDecay, drawSections, scanSections } from './demoSections';
+import { addDecay, drawSections, scanTree } from './demoSections';
 import type { DemoRecords, TreeSpec, TreeState, VisitSpec } from './types';
 
 export const ASSESSOR_NAME = 'Robin Ashby';
@@ -88,9 +88,7 @@ export function performVisit(
 ): Assessment {
   if (visit.isDraft) return recordMeasurement(draft, measureByLaser(state, 'heightM'));
   const measured = measureAllFields(state).reduce(recordMeasurement, draft);
-  const { scanIds, crossSections: solidSections } = visit.hasScan
-    ? scanSections(records, draft.id, state)
-    : drawSections(state);
-  const crossSections = solidSections.map((section) => addDecay(records, section, visit.decay));
-  return finaliseVisit({ ...measured, scanIds, crossSections }, visit, state.visitedAt);
+  const outlined = visit.hasScan ? scanTree(records, measured, state) : drawSections(measured, state);
+  const crossSections = outlined.crossSections.map((section) => addDecay(records, section, visit.decay));
+  return finaliseVisit({ ...outlined, crossSections }, visit, state.visitedAt);
 }

@@ -1,5 +1,4 @@
-import { polygonHull, polygonLength } from 'd3-polygon';
-
+import { computeGirthDiameterCm } from '@/domain/pointCloud/measureScan';
 import type { PointCloud } from '@/domain/pointCloud/types';
 import { BREAST_HEIGHT_M } from '@/domain/statics/inputLimits';
 import { growCrown } from '@/domain/viewer/growCrown';
@@ -35,7 +34,7 @@ const SCANNER_POINT_SHARES = { bark: 0.34, ground: 0.1, limbs: 0.24, foliage: 0.
 
 /** Returns the diameter that a tape reads at `heightM`. */
 function getTapeDiameterM(shape: TrunkShape, heightM: number): number {
-  return polygonLength(polygonHull(getTrunkOutline(shape, heightM)) ?? []) / Math.PI;
+  return computeGirthDiameterCm(getTrunkOutline(shape, heightM)) / 100;
 }
 
 /** Returns a fluted, buttressed trunk on which a tape reads `dbhCm`. */

@@ -2,15 +2,11 @@ import { useDeferredValue, useState } from 'react';
 
 import { extractSection } from '@/domain/pointCloud/extractSection';
 import type { ExtractedSection, ScanModel } from '@/domain/pointCloud/types';
-import type { CrossSection, Scan } from '@/domain/records';
+import type { CrossSection } from '@/domain/records';
 import { createPreviewSection, snapPreviewHeight } from '@/domain/viewer/slicePreview';
 
+import type { LoadedScan } from './useScanScene';
 import { useUnits } from './useUnits';
-
-export interface LoadedScan {
-  record: Scan;
-  model: ScanModel;
-}
 
 export interface SlicePreview {
   /** Null while no preview is open. */
@@ -23,13 +19,13 @@ export interface SlicePreview {
 }
 
 /** Cuts `scan` at a movable height, without changing any assessment. */
-export function useSlicePreview(scan: LoadedScan | undefined): SlicePreview {
+export function useSlicePreview(scan: LoadedScan | undefined, assessmentId: string): SlicePreview {
   const { system } = useUnits();
   const [heightM, setHeightM] = useState<number | null>(null);
   const [stemIndex, setStemIndex] = useState(0);
   const extracted = useExtractedSection(scan?.model, heightM);
   return {
-    section: scan && extracted ? createPreviewSection(extracted, scan.record, stemIndex) : null,
+    section: scan && extracted ? createPreviewSection(extracted, stemIndex, scan.record, assessmentId) : null,
     stemIndex,
     moveTo(requestedHeightM) {
       const snappedHeightM = snapPreviewHeight(

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { LoadingState } from '@/components/ui/LoadingState';
 import type { MeasuredShape } from '@/domain/viewer/measuredShape';
-import { useMeasuredScene } from '@/hooks/useViewerScene';
+import { useMeasuredScene } from '@/hooks/useMeasuredScene';
 
 import { TreeViewer, type ViewerSubject } from './TreeViewer';
 import { ViewerFrame } from './ViewerFrame';
@@ -12,7 +12,7 @@ export function MeasuredViewer({
   shape,
   ...subject
 }: ViewerSubject & { shape: MeasuredShape }): ReactElement {
-  const { data: scene } = useMeasuredScene(shape);
+  const scene = useMeasuredScene(shape);
   if (scene) return <TreeViewer {...subject} sourceLabel="Built from measurements" scene={scene} />;
   return (
     <ViewerFrame subtitle={subject.treeTag}>

@@ -10,7 +10,8 @@ import { createSectionPlane, listDrawableSections } from '@/domain/viewer/sectio
 import { getFirstPreviewHeight, PREVIEW_SECTION_ID } from '@/domain/viewer/slicePreview';
 import { getOrbitShowingHeight, getViewOrbit, type ViewName } from '@/domain/viewer/views';
 import { useOrbitCamera } from '@/hooks/useOrbitCamera';
-import { useSlicePreview, type LoadedScan } from '@/hooks/useSlicePreview';
+import type { LoadedScan } from '@/hooks/useScanScene';
+import { useSlicePreview } from '@/hooks/useSlicePreview';
 
 import type { DragTarget } from './OrbitGestureArea';
 import { PreviewControls } from './PreviewControls';
@@ -67,7 +68,7 @@ export function TreeViewer({
   const [selectedId, setSelectedId] = useState(sectionId ?? assessment.governingSectionId);
   const [isColoredByHeight, setIsColoredByHeight] = useState(false);
   const camera = useOrbitCamera(getViewOrbit(viewName, scene, sectionPlanes, viewport));
-  const preview = useSlicePreview(scan);
+  const preview = useSlicePreview(scan, assessment.id);
   const previewPlane =
     preview.section && createSectionPlane(preview.section, scene.stemAxis, scan?.record.id);
   const selectedPlane =

@@ -43,10 +43,12 @@ export function snapPreviewHeight(
 /** Returns the section that `extracted` would add. Its outline is empty if the slice is sparse. */
 export function createPreviewSection(
   extracted: ExtractedSection,
-  scan: Scan,
   stemIndex: number,
+  scan: Pick<Scan, 'id' | 'assessmentId' | 'capturedAt'>,
+  assessmentId: string,
 ): CrossSection {
-  const source = { scanId: scan.id, measuredAt: scan.capturedAt, stemIndex };
+  const isCarriedOver = scan.assessmentId !== assessmentId;
+  const source = { scanId: scan.id, measuredAt: scan.capturedAt, stemIndex, isCarriedOver };
   return createCrossSection({
     id: PREVIEW_SECTION_ID,
     heightM: extracted.heightM,

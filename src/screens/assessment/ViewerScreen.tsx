@@ -1,11 +1,12 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RecordFallbackScreen } from '@/components/ui/RecordFallbackScreen';
 import { MeasuredViewer } from '@/components/viewer/MeasuredViewer';
+import { ScanViewer } from '@/components/viewer/ScanViewer';
 import type { ViewerSubject } from '@/components/viewer/TreeViewer';
 import { ViewerFrame } from '@/components/viewer/ViewerFrame';
 import { findMeasuredShape } from '@/domain/viewer/measuredShape';
@@ -36,9 +37,22 @@ export function ViewerScreen({ route: { params } }: ViewerScreenProps): ReactEle
 
 function ViewerContent(subject: ViewerSubject): ReactElement {
   const navigation = useNavigation();
+  const [isScanSkipped, setIsScanSkipped] = useState(false);
+  const scanId = subject.assessment.scanIds.at(-1);
   const shape = findMeasuredShape(subject.assessment);
   const backAction = { label: 'Go back', onPress: navigation.goBack };
+  const skipAction = { label: 'Show without the scan', onPress: () => setIsScanSkipped(true) };
 
+  if (scanId && !isScanSkipped) {
+    return (
+      <ScanViewer
+        key={scanId}
+        {...subject}
+        scanId={scanId}
+        fallbackAction={shape ? skipAction : backAction}
+      />
+    );
+  }
   if (shape) return <MeasuredViewer {...subject} shape={shape} />;
   return (
     <ViewerFrame subtitle={subject.treeTag}>
