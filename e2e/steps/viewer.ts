@@ -45,3 +45,17 @@ export async function dragPointer(page: Page, [startX, startY]: number[], [endX,
   await page.mouse.move(endX, endY, { steps: 12 });
   await page.mouse.up();
 }
+
+/** Moves two fingers, level with `center`, from `startOffset` to `endOffset` on each side of it. */
+export async function pinchFingers(page: Page, [centerX, y]: number[], startOffset: number, endOffset: number) {
+  const devTools = await page.context().newCDPSession(page);
+  const stepCount = 10;
+  for (let step = 0; step <= stepCount; step++) {
+    const offset = startOffset + ((endOffset - startOffset) * step) / stepCount;
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [centerX - offset, centerX + offset].map((x, id) => ({ x, y, id })),
+    });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
