@@ -53,7 +53,7 @@ test('a scan that is not on the phone', async ({ page, account }) => {
   await navigateBack(page);
   await captureScreen(page, 'viewer-thumbnail');
 
-  await pressDevControls(page, 'Offline');
+  await pressDevControls(page, 'Airplane mode');
   await getButton(page, 'Open the 3D view').click();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'viewer-offline');

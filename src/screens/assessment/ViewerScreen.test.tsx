@@ -4,7 +4,8 @@ import { createTestComputedAssessment, createTestFinalAssessment } from '@/domai
 import { writeStoredPly } from '@/domain/pointCloud/formats/writeStoredPly';
 import type { Assessment } from '@/domain/records';
 import { runTaskSync } from '@/domain/task';
-import { createTestAssessment, createTestCircle, createTestCrossSection, createTestScan, createTestTree, createTestUser } from '@/testing/records';
+import { createTestScan } from '@/services/sync/testing/records';
+import { createTestAssessment, createTestCircle, createTestCrossSection, createTestUser } from '@/testing/records';
 import { renderWithSession } from '@/testing/renderWithSession';
 import type { TestData } from '@/testing/testSession';
 import { sampleTrunk } from '@dev/generators/sampleTrunk';
@@ -19,7 +20,6 @@ const trunkPly = runTaskSync(writeStoredPly(trunkCloud));
 function renderViewer(assessment: Assessment, data: TestData = {}) {
   const { treeId, id: assessmentId } = assessment;
   return renderWithSession(<ViewerScreen route={{ params: { treeId, assessmentId } }} />, {
-    trees: [createTestTree({ id: treeId })],
     assessments: [assessment],
     ...data,
   });
