@@ -3,8 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildFeaturedTree } from '@dev/demo/buildDemoRecords';
 
 import { getButton, getVisibleText, navigateBack, pressDevControls } from '../steps/controls';
-import { dragPointer, getModel, getPlaneLabel, getPlaneY, openDraftViewer, openFeaturedTree, openViewer } from '../steps/viewer';
-import { startAssessment } from '../steps/wizard';
+import { dragPointer, getModel, getPlaneLabel, getPlaneY, openDraftViewer, openFeaturedTree, openViewer, openViewerFromWizard } from '../steps/viewer';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -76,8 +75,7 @@ test('failures', async ({ page, account }) => {
 test('an empty draft', async ({ page, account }) => {
   const { trees } = buildFeaturedTree(account.user.id, { hasScans: false });
   await openFeaturedTree(page, account, { trees, assessments: [], scans: [], files: new Map() });
-  await startAssessment(page);
-  await getButton(page, 'Open the 3D view').click();
+  await openViewerFromWizard(page);
   await expect(getVisibleText(page, 'Nothing to show yet')).toBeVisible();
   await captureScreen(page, 'viewer-empty');
 });

@@ -32,11 +32,17 @@ export async function openViewer(page: Page) {
   await expect(getModel(page)).toBeVisible();
 }
 
+export async function openViewerFromWizard(page: Page) {
+  await startAssessment(page);
+  await getButton(page, 'More').click();
+  await getButton(page, '3D view').click();
+}
+
 /** Opens the viewer from the wizard, on a re-evaluation of the scanned lime. */
 export async function openDraftViewer(page: Page, account: Account) {
   await openFeaturedTree(page, account, buildFeaturedTree(account.user.id));
-  await startAssessment(page);
-  await openViewer(page);
+  await openViewerFromWizard(page);
+  await expect(getModel(page)).toBeVisible();
 }
 
 export async function dragPointer(page: Page, [startX, startY]: number[], [endX, endY]: number[]) {

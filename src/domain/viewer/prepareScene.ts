@@ -1,4 +1,4 @@
-import { forEachChunk } from '@/domain/pointCloud/chunks';
+import { copyPoints } from '@/domain/pointCloud/normalise/copyPoints';
 import type { PointCloud, StemNode } from '@/domain/pointCloud/types';
 import { scaleProgress, type Task } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
@@ -23,7 +23,7 @@ export interface ViewerScene extends TreeModel {
 }
 
 /** The most points that are drawn: 9 MB of GPU buffers. */
-export const POINT_BUDGET = 500_000;
+const POINT_BUDGET = 500_000;
 
 const BOUNDS_SAMPLE_COUNT = 20_000;
 
@@ -31,19 +31,9 @@ const BOUNDS_SAMPLE_COUNT = 20_000;
 function* limitPointCount(cloud: PointCloud, maxPointCount: number): Task<PointCloud> {
   const stride = cloud.positions.length / 3 / maxPointCount;
   if (stride <= 1) return cloud;
-  const { positions: sourcePositions, colors: sourceColors } = cloud;
-  const positions = new Float32Array(3 * maxPointCount);
-  const colors = sourceColors && new Uint8Array(3 * maxPointCount);
-  yield* forEachChunk(maxPointCount, (start, end) => {
-    for (let index = start; index < end; index++) {
-      const sourceOffset = 3 * Math.floor(index * stride);
-      for (let axis = 0; axis < 3; axis++) {
-        positions[3 * index + axis] = sourcePositions[sourceOffset + axis];
-        if (colors) colors[3 * index + axis] = sourceColors[sourceOffset + axis];
-      }
-    }
-  });
-  return { positions, colors };
+  const pointIndices = new Uint32Array(maxPointCount);
+  for (let index = 0; index < maxPointCount; index++) pointIndices[index] = index * stride;
+  return yield* copyPoints(cloud, pointIndices, [0, 0, 0]);
 }
 
 /** Returns the bounds of the origin and an even sample of `positions`. */

@@ -13,6 +13,9 @@ import { createTrunkShape } from '@dev/generators/trunkShape';
 
 import { ViewerScreen } from './ViewerScreen';
 
+// Unlike Metro, Jest ignores the package's `react-native` field.
+jest.mock('@react-three/fiber', () => jest.requireActual('@react-three/fiber/native'));
+
 const LOAD_TIMEOUT = { timeout: 20_000 };
 const trunkCloud = sampleTrunk(createTrunkShape({ radiusM: 0.3, taperPerM: 0 }), { barkPointCount: 15_000, groundPointCount: 2000, noiseM: 0.002 });
 const trunkPly = runTaskSync(writeStoredPly(trunkCloud));
