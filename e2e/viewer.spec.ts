@@ -3,14 +3,25 @@ import type { Page } from '@playwright/test';
 import { buildFeaturedTree } from '@dev/demo/buildDemoRecords';
 
 import { getButton, getVisibleText, navigateBack } from './steps/controls';
-import { dragPointer, getPlaneLabel, getPlaneY, openDraftViewer, openFeaturedTree, openViewer, pinchFingers } from './steps/viewer';
+import {
+  dragPointer,
+  getPlaneLabel,
+  getPlaneY,
+  openDraftViewer,
+  openFeaturedTree,
+  openViewer,
+  pinchFingers,
+} from './steps/viewer';
 import { openStep } from './steps/wizard';
 import { expect, test } from './support/fixtures';
 
 const TRUNK_X = 140;
 
 /** Counts calls to a WebGL method from now on. Returns a function that reads the count. */
-async function countGlCalls(page: Page, methodName: 'drawArrays' | 'createBuffer' | 'deleteBuffer') {
+async function countGlCalls(
+  page: Page,
+  methodName: 'drawArrays' | 'createBuffer' | 'deleteBuffer',
+) {
   const counter = await page.evaluateHandle((name) => {
     const state = { callCount: 0 };
     const { prototype } = WebGL2RenderingContext;
@@ -33,7 +44,9 @@ function waitForFrames(page: Page) {
 }
 
 test.describe('without a scan', () => {
-  test.beforeEach(({ page, account }) => openFeaturedTree(page, account, buildFeaturedTree(account.user.id, { hasScans: false })));
+  test.beforeEach(({ page, account }) =>
+    openFeaturedTree(page, account, buildFeaturedTree(account.user.id, { hasScans: false })),
+  );
 
   test('a tap on a plane selects its section', async ({ page }) => {
     await openViewer(page);
@@ -43,7 +56,8 @@ test.describe('without a scan', () => {
 
   test('a pinch outward magnifies the trunk', async ({ page }) => {
     await openViewer(page);
-    const getPlaneSpacing = async () => (await getPlaneY(page, '1.0 m')) - (await getPlaneY(page, '1.3 m'));
+    const getPlaneSpacing = async () =>
+      (await getPlaneY(page, '1.0 m')) - (await getPlaneY(page, '1.3 m'));
     const initialSpacing = await getPlaneSpacing();
     await pinchFingers(page, [TRUNK_X, 200], 30, 100);
     await expect.poll(getPlaneSpacing).toBeGreaterThan(1.5 * initialSpacing);

@@ -88,7 +88,11 @@ export function performVisit(
 ): Assessment {
   if (visit.isDraft) return recordMeasurement(draft, measureByLaser(state, 'heightM'));
   const measured = measureAllFields(state).reduce(recordMeasurement, draft);
-  const outlined = visit.hasScan ? scanTree(records, measured, state) : drawSections(measured, state);
-  const crossSections = outlined.crossSections.map((section) => addDecay(records, section, visit.decay));
+  const outlined = visit.hasScan
+    ? scanTree(records, measured, state)
+    : drawSections(measured, state);
+  const crossSections = outlined.crossSections.map((section) =>
+    addDecay(records, section, visit.decay),
+  );
   return finaliseVisit({ ...outlined, crossSections }, visit, state.visitedAt);
 }

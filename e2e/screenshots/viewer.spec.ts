@@ -3,7 +3,16 @@ import type { Page } from '@playwright/test';
 import { buildFeaturedTree } from '@dev/demo/buildDemoRecords';
 
 import { getButton, getVisibleText, navigateBack, pressDevControls } from '../steps/controls';
-import { dragPointer, getModel, getPlaneLabel, getPlaneY, openDraftViewer, openFeaturedTree, openViewer, openViewerFromWizard } from '../steps/viewer';
+import {
+  dragPointer,
+  getModel,
+  getPlaneLabel,
+  getPlaneY,
+  openDraftViewer,
+  openFeaturedTree,
+  openViewer,
+  openViewerFromWizard,
+} from '../steps/viewer';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 

@@ -53,7 +53,12 @@ export async function dragPointer(page: Page, [startX, startY]: number[], [endX,
 }
 
 /** Moves two fingers, level with `center`, from `startOffset` to `endOffset` on each side of it. */
-export async function pinchFingers(page: Page, [centerX, y]: number[], startOffset: number, endOffset: number) {
+export async function pinchFingers(
+  page: Page,
+  [centerX, y]: number[],
+  startOffset: number,
+  endOffset: number,
+) {
   const devTools = await page.context().newCDPSession(page);
   const stepCount = 10;
   for (let step = 0; step <= stepCount; step++) {

@@ -49,7 +49,8 @@ export function useScanScene(scanId: string): ScanSceneState {
   if (recordProblem) return { status: 'blocked', problem: recordProblem };
   const failedQuery = [modelQuery, sceneQuery].find(({ isError }) => isError);
   if (failedQuery) {
-    const problem = failedQuery.error instanceof FileUnavailableError ? 'unavailable' : 'unreadable';
+    const problem =
+      failedQuery.error instanceof FileUnavailableError ? 'unavailable' : 'unreadable';
     return { status: 'blocked', problem, retry: failedQuery.refetch };
   }
   if (record && model && sceneQuery.data) {
@@ -57,7 +58,8 @@ export function useScanScene(scanId: string): ScanSceneState {
   }
   return {
     status: 'loading',
-    progress: MODEL_PROGRESS_SHARE * modelQuery.progress + (1 - MODEL_PROGRESS_SHARE) * sceneQuery.progress,
+    progress:
+      MODEL_PROGRESS_SHARE * modelQuery.progress + (1 - MODEL_PROGRESS_SHARE) * sceneQuery.progress,
     isDownloading: wasFileLocal === false && !model,
   };
 }

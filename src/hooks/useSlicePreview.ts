@@ -25,7 +25,10 @@ export function useSlicePreview(scan: LoadedScan | undefined, assessmentId: stri
   const [stemIndex, setStemIndex] = useState(0);
   const extracted = useExtractedSection(scan?.model, heightM);
   return {
-    section: scan && extracted ? createPreviewSection(extracted, stemIndex, scan.record, assessmentId) : null,
+    section:
+      scan && extracted
+        ? createPreviewSection(extracted, stemIndex, scan.record, assessmentId)
+        : null,
     stemIndex,
     moveTo(requestedHeightM) {
       const snappedHeightM = snapPreviewHeight(

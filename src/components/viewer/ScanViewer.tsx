@@ -43,8 +43,16 @@ const PROBLEMS: Record<ScanProblem, ComponentProps<typeof EmptyState>> = {
   },
 };
 
-const DOWNLOADING = { icon: 'cloud-download-outline', title: 'Downloading the scan', message: 'It stays on this phone, so next time it opens without signal.' } as const;
-const OPENING = { icon: 'cube-scan', title: 'Opening the scan', message: 'Finding the trunk and shading its surface.' } as const;
+const DOWNLOADING = {
+  icon: 'cloud-download-outline',
+  title: 'Downloading the scan',
+  message: 'It stays on this phone, so next time it opens without signal.',
+} as const;
+const OPENING = {
+  icon: 'cube-scan',
+  title: 'Opening the scan',
+  message: 'Finding the trunk and shading its surface.',
+} as const;
 
 /** Loads the scan, downloading it if necessary, and shows it or the reason why it cannot. */
 export function ScanViewer({ scanId, fallbackAction, ...subject }: ScanViewerProps): ReactElement {

@@ -1,11 +1,19 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createTestComputedAssessment, createTestFinalAssessment } from '@/domain/assessment/testing/assessments';
+import {
+  createTestComputedAssessment,
+  createTestFinalAssessment,
+} from '@/domain/assessment/testing/assessments';
 import { writeStoredPly } from '@/domain/pointCloud/formats/writeStoredPly';
 import type { Assessment } from '@/domain/records';
 import { runTaskSync } from '@/domain/task';
 import { createTestScan } from '@/services/sync/testing/records';
-import { createTestAssessment, createTestCircle, createTestCrossSection, createTestUser } from '@/testing/records';
+import {
+  createTestAssessment,
+  createTestCircle,
+  createTestCrossSection,
+  createTestUser,
+} from '@/testing/records';
 import { renderWithSession } from '@/testing/renderWithSession';
 import type { TestData } from '@/testing/testSession';
 import { sampleTrunk } from '@dev/generators/sampleTrunk';
@@ -17,7 +25,11 @@ import { ViewerScreen } from './ViewerScreen';
 jest.mock('@react-three/fiber', () => jest.requireActual('@react-three/fiber/native'));
 
 const LOAD_TIMEOUT = { timeout: 20_000 };
-const trunkCloud = sampleTrunk(createTrunkShape({ radiusM: 0.3, taperPerM: 0 }), { barkPointCount: 15_000, groundPointCount: 2000, noiseM: 0.002 });
+const trunkCloud = sampleTrunk(createTrunkShape({ radiusM: 0.3, taperPerM: 0 }), {
+  barkPointCount: 15_000,
+  groundPointCount: 2000,
+  noiseM: 0.002,
+});
 const trunkPly = runTaskSync(writeStoredPly(trunkCloud));
 
 function renderViewer(assessment: Assessment, data: TestData = {}) {
@@ -48,7 +60,9 @@ describe('without a scan', () => {
   });
 
   it("labels a plane with its height in the user's units, its factor and its status", async () => {
-    await renderViewer(createTestFinalAssessment({ safetyFactor: 1.25 }), { user: createTestUser({ units: 'imperial' }) });
+    await renderViewer(createTestFinalAssessment({ safetyFactor: 1.25 }), {
+      user: createTestUser({ units: 'imperial' }),
+    });
     const name = 'Section at 3.3 ft, safety factor 1.25, Monitor';
     expect(await screen.findByRole('radio', { name }, LOAD_TIMEOUT)).toBeChecked();
   });
