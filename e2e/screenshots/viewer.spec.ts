@@ -73,7 +73,7 @@ test('a scan that is not on the phone', async ({ page, account }) => {
   await captureScreen(page, 'viewer-measured-trunk');
 });
 
-test('failures', async ({ page, account }) => {
+test('a truncated scan file', async ({ page, account }) => {
   await openFeaturedTree(page, account, buildFeaturedTree(account.user.id));
   await page.route('**/scans/*/file', (route) => route.fulfill({ body: 'ply\n' }));
   await getButton(page, 'Open the 3D view').click();

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { createStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { STATUS_ICONS } from '@/components/ui/StatusBadge';
-import { Touchable } from '@/components/ui/Touchable';
 import { colors, fonts, radii, sizes } from '@/constants/theme';
 import { formatSectionHeight } from '@/domain/crossSection/describeSection';
 import type { CrossSection } from '@/domain/records';
@@ -37,8 +37,9 @@ export function PlaneLabel({
   onPress,
 }: PlaneLabelProps): ReactElement {
   const units = useUnits();
+  const [isPressed, setIsPressed] = useState(false);
   // `dragTarget` follows the plane's height, while a translation is relative to the drag's start.
-  const [activeTarget, setActiveTarget] = useState<DragTarget>();
+  const [activeTarget] = useState(() => createStore<DragTarget | undefined>(() => undefined));
   const { heightM, safetyFactor } = section;
   const isPreview = section.id === PREVIEW_SECTION_ID;
   const heightText = formatSectionHeight(heightM, units);
@@ -47,45 +48,60 @@ export function PlaneLabel({
   const drag = Gesture.Pan()
     .runOnJS(true)
     .enabled(dragTarget !== undefined)
-    .onStart(() => setActiveTarget(dragTarget))
-    .onUpdate(({ translationY }) => activeTarget?.onMove(translationY))
-    .onEnd(({ translationY }) => activeTarget?.onRelease(translationY))
-    .onFinalize(() => setActiveTarget(undefined));
+    .onStart(() => activeTarget.setState(dragTarget, true))
+    .onUpdate(({ translationY }) => activeTarget.getState()?.onMove(translationY))
+    .onEnd(({ translationY }) => activeTarget.getState()?.onRelease(translationY));
+
+  // A Pressable could also fire at the end of a drag, which would close the preview.
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .onBegin(() => setIsPressed(true))
+    .onStart(() => onPress())
+    .onFinalize(() => setIsPressed(false));
 
   return (
-    <GestureDetector gesture={drag}>
-      <View style={[styles.row, { top: centerY - sizes.touchTarget / 2 }]}>
-        <Touchable
-          role="radio"
-          aria-label={isPreview ? `Slice at ${heightText}` : describeSectionPlane(section, units)}
-          aria-checked={isSelected}
-          onPress={onPress}
-          style={styles.touchTarget}
-        >
-          <View style={[styles.pill, { borderColor: color }, isSelected && styles.selectedPill]}>
-            <Icon
-              name={isPreview ? 'arrow-up-down' : STATUS_ICONS[getTreeStatus(safetyFactor)]}
-              size={14}
-              color={color}
-            />
-            <AppText variant="caption" color={colors.textOnPrimary}>
-              {heightText}
+    <GestureDetector gesture={Gesture.Race(drag, tap)}>
+      <View
+        accessible
+        role="radio"
+        aria-label={isPreview ? `Slice at ${heightText}` : describeSectionPlane(section, units)}
+        aria-checked={isSelected}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={() => onPress()}
+        style={[
+          styles.touchTarget,
+          { top: centerY - sizes.touchTarget / 2 },
+          isPressed && styles.pressed,
+        ]}
+      >
+        <View style={[styles.pill, { borderColor: color }, isSelected && styles.selectedPill]}>
+          <Icon
+            name={isPreview ? 'arrow-up-down' : STATUS_ICONS[getTreeStatus(safetyFactor)]}
+            size={14}
+            color={color}
+          />
+          <AppText variant="caption" color={colors.textOnPrimary}>
+            {heightText}
+          </AppText>
+          {safetyFactor !== null && (
+            <AppText variant="caption" color={colors.textOnPrimary} style={styles.factor}>
+              {formatSafetyFactor(safetyFactor)}
             </AppText>
-            {safetyFactor !== null && (
-              <AppText variant="caption" color={colors.textOnPrimary} style={styles.factor}>
-                {formatSafetyFactor(safetyFactor)}
-              </AppText>
-            )}
-          </View>
-        </Touchable>
+          )}
+        </View>
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { position: 'absolute', right: RIGHT_MARGIN },
-  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  pressed: { opacity: 0.65 },
+  touchTarget: {
+    position: 'absolute',
+    right: RIGHT_MARGIN,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
   pill: {
     minWidth: LABEL_COLUMN_WIDTH_PX - RIGHT_MARGIN,
     minHeight: 30,

@@ -27,7 +27,7 @@ export function HeaderScrim({ height }: { height: number }): ReactElement {
     <Svg aria-hidden width="100%" height={height} style={styles.layer}>
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0.55} stopColor={colors.backgroundDark} stopOpacity={0.88} />
+          <Stop offset={0.62} stopColor={colors.backgroundDark} stopOpacity={0.88} />
           <Stop offset={1} stopColor={colors.backgroundDark} stopOpacity={0} />
         </LinearGradient>
       </Defs>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { DoubleSide } from 'three';
 
-import { tones } from '@/constants/theme';
+import { colors, tones } from '@/constants/theme';
 import { createPlaneMeshes } from '@/domain/viewer/planeMeshes';
 import type { SectionPlane } from '@/domain/viewer/sectionPlanes';
 
@@ -17,8 +17,8 @@ interface SectionPlaneLayerProps {
 const DOUBLE_SIDE: typeof DoubleSide = 2;
 
 const OPACITIES = {
-  selected: { disc: 0.26, rim: 0.9, decayFill: 0.6, line: 1 },
-  unselected: { disc: 0.08, rim: 0.45, decayFill: 0.28, line: 0.7 },
+  selected: { disc: 0.26, rim: 0.9, fill: 0.6, line: 1 },
+  unselected: { disc: 0.08, rim: 0.45, fill: 0.28, line: 0.85 },
 };
 
 /** Draws a section's disc, outline and decay inside a `SceneCanvas`. */
@@ -34,16 +34,27 @@ export function SectionPlaneLayer({ plane, isSelected }: SectionPlaneLayerProps)
       <TriangleMesh
         positions={meshes.decayFill}
         color={decayColor}
-        opacity={opacity.decayFill}
-        isOnTop
+        opacity={opacity.fill}
+        overlayOrder={1}
+      />
+      <TriangleMesh
+        positions={meshes.outlineCasing}
+        color={colors.backgroundDark}
+        opacity={opacity.fill}
+        overlayOrder={2}
       />
       <TriangleMesh
         positions={meshes.decayEdge}
         color={decayColor}
         opacity={opacity.line}
-        isOnTop
+        overlayOrder={3}
       />
-      <TriangleMesh positions={meshes.outline} color={color} opacity={opacity.line} isOnTop />
+      <TriangleMesh
+        positions={meshes.outline}
+        color={color}
+        opacity={opacity.line}
+        overlayOrder={3}
+      />
     </>
   );
 }
@@ -52,19 +63,19 @@ interface TriangleMeshProps {
   positions: Float32Array;
   color: string;
   opacity: number;
-  /** Shows through the trunk. */
-  isOnTop?: boolean;
+  /** From 1 up, the mesh shows through the trunk and over those of a lower order. */
+  overlayOrder?: number;
 }
 
 function TriangleMesh({
   positions,
   color,
   opacity,
-  isOnTop = false,
+  overlayOrder = 0,
 }: TriangleMeshProps): ReactElement | null {
   if (positions.length === 0) return null;
   return (
-    <mesh renderOrder={isOnTop ? 1 : 0}>
+    <mesh renderOrder={overlayOrder}>
       <bufferGeometry key={getGeometryKey(positions)}>
         <bufferAttribute attach="attributes-position" args={[positions, 3]} />
       </bufferGeometry>
@@ -74,7 +85,7 @@ function TriangleMesh({
         transparent
         forceSinglePass
         side={DOUBLE_SIDE}
-        depthTest={!isOnTop}
+        depthTest={overlayOrder === 0}
         depthWrite={false}
       />
     </mesh>

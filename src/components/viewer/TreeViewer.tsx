@@ -67,7 +67,7 @@ export function TreeViewer({
   );
   const [selectedId, setSelectedId] = useState(sectionId ?? assessment.governingSectionId);
   const [isColoredByHeight, setIsColoredByHeight] = useState(false);
-  const camera = useOrbitCamera(getViewOrbit(viewName, scene, sectionPlanes, viewport));
+  const camera = useOrbitCamera(() => getViewOrbit(viewName, scene, sectionPlanes, viewport));
   const preview = useSlicePreview(scan, assessment.id);
   const previewPlane =
     preview.section && createSectionPlane(preview.section, scene.stemAxis, scan?.record.id);

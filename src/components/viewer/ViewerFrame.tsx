@@ -14,7 +14,7 @@ interface ViewerFrameProps extends PropsWithChildren {
   scene?: ReactNode;
 }
 
-const SCRIM_HEIGHT = 104;
+const SCRIM_HEIGHT = 120;
 
 export function ViewerFrame({ subtitle, action, scene, children }: ViewerFrameProps): ReactElement {
   const insets = useSafeAreaInsets();

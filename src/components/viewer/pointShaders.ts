@@ -7,10 +7,12 @@ export const POINT_VERTEX_SHADER = /* glsl */ `
 
   // In view space. Light from the side rakes across the flutes.
   const vec3 LIGHT_DIRECTION = vec3(-0.66, 0.38, 0.65);
-  const float AMBIENT_LIGHT = 0.26;
-  const float DIFFUSE_LIGHT = 0.9;
+  const float AMBIENT_LIGHT = 0.3;
+  const float DIFFUSE_LIGHT = 0.72;
   const float FAR_SIDE_BRIGHTNESS = 0.42;
-  const float POINT_DIAMETER_M = 0.015;
+  const float FOREGROUND_BRIGHTNESS = 0.3;
+  const float STEM_POINT_DIAMETER_M = 0.017;
+  const float OTHER_POINT_DIAMETER_M = 0.009;
 
   attribute vec3 scanColor;
   uniform vec3 heightColors[HEIGHT_COLOR_COUNT];
@@ -32,19 +34,24 @@ export const POINT_VERTEX_SHADER = /* glsl */ `
     return color;
   }
 
-  // A point without a normal keeps its colour.
+  // The ground's normal is nearly vertical, and the crown has none.
+  bool isOnStem() {
+    return length(normal.xy) > 0.3;
+  }
+
   float getLighting(vec3 viewPosition) {
-    if (dot(normal, normal) < 0.5) return 1.0;
+    if (!isOnStem()) return 1.0;
     vec3 viewNormal = normalize(normalMatrix * normal);
     vec3 frontNormal = faceforward(viewNormal, viewPosition, viewNormal);
     return AMBIENT_LIGHT + DIFFUSE_LIGHT * max(dot(frontNormal, LIGHT_DIRECTION), 0.0);
   }
 
-  // Dims what lies behind the stem, relative to the viewing distance.
+  // Dims what lies behind the stem or far in front of it, relative to the viewing distance.
   float getDepthCue(vec3 viewPosition) {
     float depthBehindStemM = -(mat3(modelViewMatrix) * vec3(position.xy, 0.0)).z;
-    float farness = smoothstep(-0.04, 0.08, depthBehindStemM / -viewPosition.z);
-    return mix(1.0, FAR_SIDE_BRIGHTNESS, farness);
+    float relativeDepth = depthBehindStemM / -viewPosition.z;
+    return mix(1.0, FAR_SIDE_BRIGHTNESS, smoothstep(-0.04, 0.1, relativeDepth))
+      * mix(1.0, FOREGROUND_BRIGHTNESS, smoothstep(0.2, 0.7, -relativeDepth));
   }
 
   void main() {
@@ -53,7 +60,8 @@ export const POINT_VERTEX_SHADER = /* glsl */ `
     pointColor = baseColor * getLighting(viewPosition.xyz) * getDepthCue(viewPosition.xyz);
 
     float pixelsPerMetre = 0.5 * canvasHeightPx * projectionMatrix[1][1] / -viewPosition.z;
-    gl_PointSize = clamp(POINT_DIAMETER_M * pixelsPerMetre, minPointSizePx, maxPointSizePx);
+    float diameterM = isOnStem() ? STEM_POINT_DIAMETER_M : OTHER_POINT_DIAMETER_M;
+    gl_PointSize = clamp(diameterM * pixelsPerMetre, minPointSizePx, maxPointSizePx);
     gl_Position = projectionMatrix * viewPosition;
   }
 `;

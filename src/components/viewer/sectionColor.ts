@@ -5,5 +5,8 @@ import { PREVIEW_SECTION_ID } from '@/domain/viewer/slicePreview';
 
 /** Returns the colour of a section's plane and label: its status, or white for the preview. */
 export function getSectionColor({ id, safetyFactor }: CrossSection): string {
-  return id === PREVIEW_SECTION_ID ? colors.textOnPrimary : tones[getTreeStatus(safetyFactor)].fill;
+  if (id === PREVIEW_SECTION_ID) return colors.textOnPrimary;
+  return safetyFactor === null
+    ? colors.textMutedOnPrimary
+    : tones[getTreeStatus(safetyFactor)].fill;
 }

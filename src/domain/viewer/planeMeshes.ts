@@ -26,12 +26,15 @@ import type { SectionPlane } from './sectionPlanes';
 type Segment = Pick<Edge, 'start' | 'end'>;
 
 /** Each mesh is a list of triangles, nine scene coordinates to a triangle. */
-type PlaneMeshes = Record<'disc' | 'rim' | 'outline' | 'decayFill' | 'decayEdge', Float32Array>;
+type PlaneMeshes = Record<
+  'disc' | 'rim' | 'outline' | 'outlineCasing' | 'decayFill' | 'decayEdge',
+  Float32Array
+>;
 
 const DASH_PERIOD_M = 0.06;
 const FILL_VERTEX_COUNT = 160;
 /** As fractions of the disc's radius. */
-const STROKE_WIDTHS = { rim: 0.009, outline: 0.026, decayEdge: 0.014 };
+const STROKE_WIDTHS = { rim: 0.009, outline: 0.028, outlineCasing: 0.058, decayEdge: 0.014 };
 
 function splitIntoDashes({ start, end }: Segment): Segment[] {
   const dashCount = Math.ceil(computeDistance(start, end) / DASH_PERIOD_M);
@@ -96,11 +99,13 @@ function createFlatMesh(corners: Point[], frame: PlaneFrame): Float32Array {
 export function createPlaneMeshes({ section, frame, center, radiusM }: SectionPlane): PlaneMeshes {
   const rimEdges = listEdges(createCircle(radiusM, center));
   const discCorners = rimEdges.flatMap(({ start, end }) => [center, start, end]);
+  const outlineSegments = listOutlineSegments(section);
   const decayEdges = section.decayPolygons.flatMap(listEdges);
   return {
     disc: createFlatMesh(discCorners, frame),
     rim: createStrokeMesh(rimEdges, frame, radiusM * STROKE_WIDTHS.rim),
-    outline: createStrokeMesh(listOutlineSegments(section), frame, radiusM * STROKE_WIDTHS.outline),
+    outline: createStrokeMesh(outlineSegments, frame, radiusM * STROKE_WIDTHS.outline),
+    outlineCasing: createStrokeMesh(outlineSegments, frame, radiusM * STROKE_WIDTHS.outlineCasing),
     decayFill: createFlatMesh(section.decayPolygons.flatMap(triangulatePolygon), frame),
     decayEdge: createStrokeMesh(decayEdges, frame, radiusM * STROKE_WIDTHS.decayEdge),
   };

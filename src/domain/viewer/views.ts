@@ -38,12 +38,12 @@ function getWholeTreeOrbit(bounds: SceneBounds, viewport: Viewport): Orbit {
 /** The target is on the ground, so that zooming in passes through the crown to the sections. */
 function getOrbitFromAbove(bounds: SceneBounds, viewport: Viewport): Orbit {
   const [widthM, depthM] = subtractVectors(bounds.max, bounds.min);
-  const [centerX, centerY, centerZ] = interpolateVectors(bounds.min, bounds.max, 0.5);
+  const [centerX, centerY] = interpolateVectors(bounds.min, bounds.max, 0.5);
   return {
     target: [centerX, centerY, 0],
     azimuthRad: 0,
     elevationRad: convertToRadians(90),
-    distanceM: centerZ + Math.max(getFitDistanceM(widthM, depthM, viewport), bounds.max[2]),
+    distanceM: bounds.max[2] + getFitDistanceM(widthM, depthM, viewport) / MARGIN_FACTOR,
     leftShiftPx: 0,
   };
 }
@@ -58,7 +58,7 @@ function getTrunkOrbit(scene: ViewerScene, planes: SectionPlane[], viewport: Vie
   return {
     target: getStemNodeAt(scene.stemAxis, (heightM - radiusM / 2) / 2).centerM,
     azimuthRad: 0,
-    elevationRad: convertToRadians(16),
+    elevationRad: convertToRadians(20),
     distanceM: getFitDistanceM(2 * radiusM, heightM + radiusM / 2, viewportBesideLabels),
     leftShiftPx: labelColumnWidth / 2,
   };
