@@ -1,3 +1,5 @@
+import { range } from 'd3-array';
+
 import { computeBoschCrc } from '@/domain/instruments/boschDecoder';
 import { LITTLE_ENDIAN } from '@/domain/instruments/bytes';
 import { computeNmeaChecksum } from '@/domain/instruments/nmeaDecoder';
@@ -11,6 +13,14 @@ export interface SimulatedShot extends SightLine {
   kind: 'vector' | 'height' | 'miss';
   counter: number;
   isDisplayInFeet: boolean;
+}
+
+const NOTIFICATION_SIZE_BYTES = 20;
+
+export function splitIntoNotifications(bytes: Uint8Array): Uint8Array[] {
+  return range(0, bytes.length, NOTIFICATION_SIZE_BYTES).map((offset) =>
+    bytes.slice(offset, offset + NOTIFICATION_SIZE_BYTES),
+  );
 }
 
 export function buildBytes(length: number, fill: (view: DataView) => void): Uint8Array {

@@ -5,12 +5,11 @@ import type {
   Characteristic,
 } from '@/adapters/bluetooth/bluetoothAdapter';
 
-import type { SimulatedShot } from './encodeFrames';
+import { type SimulatedShot, splitIntoNotifications } from './encodeFrames';
 import type { ConditionStore } from './fieldConditions';
 import { SIMULATED_DEVICES, type SimulatedDevice } from './simulatedDevices';
 import { computeSightLine } from './simulatedSite';
 
-const NOTIFICATION_SIZE_BYTES = 20;
 const ADVERTISING_INTERVAL_MS = 300;
 
 interface Connection {
@@ -38,9 +37,7 @@ export class SimulatedBluetooth implements BluetoothAdapter {
     this.shotCount += 1;
     const bytes = output.encodeShot({ ...this.getDeviceState(), kind, counter: this.shotCount });
     const listener = this.connection.listenersByUuid.get(output.uuid);
-    for (let offset = 0; offset < bytes.length; offset += NOTIFICATION_SIZE_BYTES) {
-      listener?.(bytes.slice(offset, offset + NOTIFICATION_SIZE_BYTES));
-    }
+    splitIntoNotifications(bytes).forEach((chunk) => listener?.(chunk));
   }
 
   dropLink(): void {

@@ -73,7 +73,7 @@ export function RememberedInstrumentCard({
           action={{
             label: 'Forget',
             accessibilityLabel: `Forget ${driver.modelName}`,
-            onPress: forgetInstrument,
+            onPress: () => void forgetInstrument(),
           }}
         />
         {isConnected && <TestShotRow triggerHint={driver.triggerHint} />}

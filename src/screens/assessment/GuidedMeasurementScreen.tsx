@@ -90,7 +90,7 @@ export function GuidedMeasurementScreen({ route }: GuidedMeasurementProps): Reac
           usableStages={usableStages}
           inputMode={inputMode}
           onStartInput={() => setOpenInput(inputMode)}
-          onUse={saveResults}
+          onUse={() => void saveResults()}
         />
       }
     >

@@ -6,7 +6,7 @@ import type { ReadingListener } from './drivers/instrumentDriver';
 import { waitUnlessAborted } from './abortSignals';
 
 const SAMPLING_DURATION_MS = 5000;
-const PROGRESS_STEP_COUNT = 25;
+const PROGRESS_INTERVAL_MS = 200;
 const MIN_SAMPLE_COUNT = 2;
 
 /** Returns the median of five seconds of readings, or null if the sensor stays silent. */
@@ -17,10 +17,13 @@ export async function samplePressure(
 ): Promise<InstrumentReading | null> {
   const samples: InstrumentReading[] = [];
   const stopWatching = watchReadings((reading) => samples.push(reading));
-  for (let stepCount = 1; stepCount <= PROGRESS_STEP_COUNT && !signal.aborted; stepCount += 1) {
-    await waitUnlessAborted(SAMPLING_DURATION_MS / PROGRESS_STEP_COUNT, signal);
-    onProgress(stepCount / PROGRESS_STEP_COUNT);
-  }
+  const startMs = Date.now();
+  const progressTimer = setInterval(
+    () => onProgress((Date.now() - startMs) / SAMPLING_DURATION_MS),
+    PROGRESS_INTERVAL_MS,
+  );
+  await waitUnlessAborted(SAMPLING_DURATION_MS, signal);
+  clearInterval(progressTimer);
   stopWatching();
 
   if (samples.length < MIN_SAMPLE_COUNT) return null;

@@ -16,7 +16,7 @@ const SENTENCE_UUID = '6e400003-b5a3-f393-e0a9-e50e24dcca9e';
 const COMPACT_FIELD_COUNT = 5;
 /** Right-aligned fields of four characters, of which the first may have lost its padding. */
 const FIXED_WIDTH_PATTERN = /^(.{1,4})(.{4})(.{4})(.{4})(.{4})$/;
-const INTEGER_PATTERN = /^\s*-?\d+\s*$/;
+const INTEGER_PATTERN = /^ *-?\d+$/;
 
 function splitCompactFields(text: string): string[] {
   if (text.includes('\t')) return text.trim().split('\t');

@@ -1,0 +1,22 @@
+import { WHOLE_TREE_MEASURANDS } from '@/domain/instruments/routines/session';
+import { SIMULATED_TREE } from '@dev/standIns/field/simulatedSite';
+
+import { getButton, pressDevControls } from './steps/controls';
+import { connectInstrument, openNewMeasurements } from './steps/instruments';
+import { getMeasurementField } from './steps/measurements';
+import { expect, test } from './support/fixtures';
+
+test('a range finder measures a whole tree on a slope to within 1%', async ({ page, account }) => {
+  await openNewMeasurements(page, account);
+  await connectInstrument(page, 'TruPulse 360i');
+
+  await getButton(page, /^Measure whole tree/).click();
+  await pressDevControls(page, 'Downhill', 'Base', 'Top', 'Crown base');
+  await pressDevControls(page, 'West edge', 'East edge', 'South edge', 'North edge');
+  await getButton(page, 'Use 4 values').click();
+
+  for (const fieldName of WHOLE_TREE_MEASURANDS) {
+    const valueM = Number(await getMeasurementField(page, fieldName).inputValue());
+    expect(Math.abs(valueM / SIMULATED_TREE[fieldName] - 1), fieldName).toBeLessThan(0.01);
+  }
+});

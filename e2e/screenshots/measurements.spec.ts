@@ -1,0 +1,137 @@
+import type { Page } from '@playwright/test';
+
+import { answerDialog, getButton, getField, getVisibleText, navigateBack, pressDevControls } from '../steps/controls';
+import { connectInstrument, openNewMeasurements } from '../steps/instruments';
+import { getMeasurementField } from '../steps/measurements';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+
+function chooseOption(page: Page, name: string | RegExp) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+async function discardReadings(page: Page) {
+  await navigateBack(page);
+  await answerDialog(page, 'Discard');
+}
+
+test.beforeEach(({ page, account }) => openNewMeasurements(page, account));
+
+test('typed measurements', async ({ page }) => {
+  await captureScreen(page, 'measurements-empty');
+
+  await getMeasurementField(page, 'heightM').fill('65');
+  await captureScreen(page, 'measurements-implausible');
+
+  await getButton(page, /^Use 19.8 m/).click();
+  await getMeasurementField(page, 'crownBaseM').fill('25');
+  await captureScreen(page, 'measurements-invalid');
+
+  await getButton(page, 'Measure DBH').click();
+  await getButton(page, 'Type reading').click();
+  await getField(page, 'Girth').fill('223');
+  await getButton(page, 'Add reading').click();
+  await captureScreen(page, 'guided-dbh');
+  await getButton(page, 'Use 71 cm').click();
+
+  await getButton(page, 'Measure Crown width, widest').click();
+  await captureScreen(page, 'guided-width-typed');
+  await chooseOption(page, 'Compass');
+  await getButton(page, 'Type it').click();
+  await getField(page, 'Slope distance').fill('31.2');
+  await getButton(page, 'Add reading').click();
+  await captureScreen(page, 'guided-typed-shot');
+  await getButton(page, 'Close').click();
+  await navigateBack(page);
+
+  await getButton(page, /^Add a distance/).click();
+  await getButton(page, 'Type reading').click();
+  await getField(page, 'Distance').fill('12.5');
+  await getButton(page, 'Add reading').click();
+  await getButton(page, 'Use 12.5 m').click();
+  await chooseOption(page, 'Girth');
+  await getButton(page, /^Add a distance/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'measurements-girth-and-distances');
+
+  await getButton(page, /^12.5 m/).click();
+  await expect(getButton(page, 'Save')).toBeVisible();
+  await captureScreen(page, 'measurements-distance');
+});
+
+test('range finder', async ({ page }) => {
+  await getMeasurementField(page, 'crownWidthXM').fill('13');
+  await connectInstrument(page, 'TruPulse 360i');
+
+  await getButton(page, 'Measure Total height').click();
+  await pressDevControls(page, 'Base');
+  await captureScreen(page, 'guided-height');
+  await pressDevControls(page, 'Miss', 'Instrument off');
+  await captureScreen(page, 'guided-connection-lost');
+  await pressDevControls(page, 'Instrument off');
+  await expect(getVisibleText(page, 'TruPulse 360i · Connected')).toBeVisible();
+  await pressDevControls(page, 'South edge', 'Top');
+  await captureScreen(page, 'guided-height-repeated');
+  await chooseOption(page, 'Three-point');
+  await pressDevControls(page, 'Trunk', 'Top', 'Base');
+  await captureScreen(page, 'guided-top-below-base');
+  await discardReadings(page);
+
+  await getButton(page, /^Measure whole tree/).click();
+  await pressDevControls(page, 'Base', 'Top', 'Crown base', 'West edge');
+  await captureScreen(page, 'guided-whole-tree');
+  await pressDevControls(page, 'East edge', 'South edge', 'North edge');
+  await captureScreen(page, 'guided-whole-tree-done');
+  await getButton(page, 'Use 4 values').click();
+  await getButton(page, /^Use 16.4 m/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'measurements-disagreement');
+
+  await getButton(page, /^Use 16.4 m/).click();
+  await getMeasurementField(page, 'dbhCm').fill('71');
+  await getButton(page, 'Change').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'measurements');
+  await getButton(page, /^Total height details/).click();
+  await expect(getVisibleText(page, 'Raw readings')).toBeInViewport();
+  await captureScreen(page, 'measurements-details');
+});
+
+test('distance-only laser', async ({ page }) => {
+  await connectInstrument(page, 'Bosch GLM');
+  await getButton(page, 'Measure Crown width, widest').click();
+  await expect(getVisibleText(page, 'Steady')).toBeVisible();
+  await captureScreen(page, 'guided-width-in-line');
+  await chooseOption(page, 'Below');
+  await captureScreen(page, 'guided-width-below');
+});
+
+test('phone sensors', async ({ page }) => {
+  await getButton(page, 'Measure Total height').click();
+  await chooseOption(page, 'Barometer');
+  await getButton(page, 'Read pressure').click();
+  await expect(getVisibleText(page, 'Hold still')).toBeInViewport();
+  await captureScreen(page, 'barometer-sampling');
+  await expect(getVisibleText(page, 'Go up to the highest twig')).toBeVisible();
+  await captureScreen(page, 'guided-barometer');
+  await pressDevControls(page, 'Barometer denied');
+  await getButton(page, 'Read pressure').click();
+  await expect(getButton(page, 'Try again')).toBeInViewport();
+  await captureScreen(page, 'barometer-denied');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, /^Measure with/).click();
+  await expect(getButton(page, 'Connect an instrument')).toBeInViewport();
+  await captureScreen(page, 'guided-equipment');
+  await chooseOption(page, /^Phone/);
+
+  await chooseOption(page, 'Three-point');
+  await getButton(page, /^Highest twig/).click();
+  await pressDevControls(page, 'Top');
+  await getButton(page, 'Take angle').click();
+  await expect(getButton(page, 'Capture angle')).toBeEnabled();
+  await captureScreen(page, 'clinometer');
+  await navigateBack(page);
+
+  await pressDevControls(page, 'Camera denied', 'Shaky hand');
+  await getButton(page, 'Take angle').click();
+  await expect(getVisibleText(page, /^\d+\.\d°$/)).toBeVisible();
+  await captureScreen(page, 'clinometer-camera-denied');
+});

@@ -1,0 +1,111 @@
+// The simulated tree is 24.6 m tall, with crown widths of 16.4 m and 14.1 m.
+import { act, screen } from '@testing-library/react-native';
+
+import type { Measurand } from '@/domain/measurements/fields';
+import { advanceTime, renderInField } from '@/screens/instruments/testing/renderInField';
+import { pressControl, typeText } from '@/testing/interactions';
+import type { FieldConditions } from '@dev/standIns/field/fieldConditions';
+
+import { GuidedMeasurementScreen } from './GuidedMeasurementScreen';
+
+const USE_RESULT = /^Use \d/;
+
+function renderRoutine(measurand: Measurand, conditions?: Partial<FieldConditions>) {
+  const route = { params: { measurands: [measurand] } };
+  return renderInField(<GuidedMeasurementScreen route={route} />, conditions);
+}
+
+it.each([
+  { deviceName: 'TruPulse 200i', isDisplayInFeet: true },
+  { deviceName: 'Vertex Laser Geo', station: 'Uphill' },
+  { deviceName: 'Bosch GLM' },
+] as const)('measures the height by two shots with %j', async (conditions) => {
+  const { shootTargets, getMeasurements } = await renderRoutine('heightM', conditions);
+
+  await shootTargets('Base', 'Top');
+  await pressControl(USE_RESULT);
+
+  expect(getMeasurements()).toMatchObject([{ value: expect.closeTo(24.6, 1), source: 'rangefinder' }]);
+});
+
+it('measures a crown width from below without a compass', async () => {
+  const conditions = { deviceName: 'Leica DISTO', station: 'Under the crown' } as const;
+  const { shootTargets } = await renderRoutine('crownWidthXM', conditions);
+
+  await pressControl('Below');
+  await shootTargets('West edge', 'East edge');
+
+  expect(screen.getByLabelText('Use 16.4 m')).toBeOnTheScreen();
+});
+
+it('plays a haptic tick for an accepted shot only', async () => {
+  const { adapters, shootTargets } = await renderRoutine('heightM', { deviceName: 'TruPulse 200i' });
+
+  await shootTargets('Base');
+  await act(async () => adapters.bluetooth.fireShot('miss'));
+
+  expect(adapters.haptics.playTick).toHaveBeenCalledTimes(1);
+});
+
+it('refuses a distance-only shot while the phone is moving', async () => {
+  const { shootTargets } = await renderRoutine('heightM', { deviceName: 'Bosch GLM', isHandShaking: true });
+
+  await shootTargets('Base');
+
+  expect(screen.getByText('The phone was moving')).toBeOnTheScreen();
+});
+
+it('stores nothing while a question about the unit is open', async () => {
+  const field = await renderRoutine('distance', { deviceName: 'Leica DISTO', isDisplayInFeet: true });
+
+  await field.shootTargets('Trunk');
+  await pressControl(USE_RESULT);
+
+  expect(screen.getByLabelText('Use it')).toBeOnTheScreen();
+  expect(field.getMeasurements()).toEqual([]);
+});
+
+it('measures the height with a typed distance and the phone clinometer', async () => {
+  const { setConditions, getMeasurements } = await renderRoutine('heightM');
+
+  await pressControl('Type reading');
+  await typeText('Distance', '30');
+  await pressControl('Add reading');
+  for (const target of ['Base', 'Top'] as const) {
+    await pressControl('Take angle');
+    await setConditions({ target });
+    await pressControl('Capture angle');
+  }
+  await pressControl(USE_RESULT);
+
+  expect(getMeasurements()).toMatchObject([{ value: 24.6, source: 'altimeter', method: 'tangent' }]);
+});
+
+it.each([undefined, 'Bluetooth altimeter' as const])(
+  'measures the height by air pressure with deviceName %s',
+  async (deviceName) => {
+    const { setConditions } = await renderRoutine('heightM', { deviceName });
+
+    if (!deviceName) await pressControl('Barometer');
+    for (const target of ['Base', 'Top', 'Base'] as const) {
+      await setConditions({ target });
+      await pressControl('Read pressure');
+      await screen.findByText('Hold still');
+      await advanceTime(5000);
+    }
+
+    expect(screen.getByLabelText('Use 24.6 m')).toBeOnTheScreen();
+  },
+);
+
+it("tags a typed hypsometer height as an altimeter's", async () => {
+  const { getMeasurements } = await renderRoutine('heightM', { areSensorsMissing: true });
+
+  await pressControl('Hypsometer');
+  await pressControl('Type reading');
+  await typeText('Height', '21,5');
+  await pressControl('Add reading');
+  await pressControl(USE_RESULT);
+
+  expect(getMeasurements()).toMatchObject([{ value: 21.5, source: 'altimeter' }]);
+});

@@ -1,0 +1,97 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { offerMeasurement } from '@/domain/measurements/recordMeasurement';
+import { createMeasuredAssessment, createTestMeasurement } from '@/domain/measurements/testing/measurements';
+import type { UnitSystem } from '@/domain/records';
+import { pressControl, typeText } from '@/testing/interactions';
+import { renderWithSession } from '@/testing/renderWithSession';
+
+import { MeasurementsScreen } from './MeasurementsScreen';
+
+const LASER_HEIGHT = createTestMeasurement('heightM', 20, { source: 'rangefinder', uncertainty: 0.3, instrumentName: 'TruPulse 200i' });
+
+async function renderStep(draft = createMeasuredAssessment(), units: UnitSystem = 'metric') {
+  const { session } = await renderWithSession(<MeasurementsScreen />, { draft, user: { units } });
+  return () => session.draft.state.getState().assessment;
+}
+
+it('stores a height typed in feet in metres', async () => {
+  const getDraft = await renderStep(createMeasuredAssessment(), 'imperial');
+
+  await typeText('Total height', '65,5');
+
+  expect(getDraft()?.heightM).toBeCloseTo(19.964);
+});
+
+it('stores a typed girth as a diameter', async () => {
+  const getDraft = await renderStep();
+
+  await pressControl('Girth');
+  await fireEventAsync.changeText(screen.getAllByLabelText('Girth')[0], '220');
+
+  expect(getDraft()?.measurements).toMatchObject([{ value: expect.closeTo(70.03), method: 'girth' }]);
+});
+
+it.each([
+  ['Crown base', '25', 'Crown base must be less than the height (20.0 m)'],
+  ['Total height', '121', 'Height must be between 1 and 120 m'],
+])('shows a field error when %s is %s', async (label, text, expected) => {
+  await renderStep(createMeasuredAssessment(LASER_HEIGHT));
+
+  await typeText(label, text);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+it('tags an overtyped value as manual', async () => {
+  await renderStep(createMeasuredAssessment(LASER_HEIGHT));
+
+  await typeText('Total height', '21');
+
+  expect(screen.getByLabelText('Total height details, Manual')).toBeOnTheScreen();
+});
+
+it('converts a height that was probably read in feet on request', async () => {
+  const getDraft = await renderStep();
+
+  await typeText('Total height', '65');
+  await pressControl('Use 19.8 m, Converted');
+
+  expect(getDraft()?.heightM).toBeCloseTo(19.812);
+});
+
+it('lets the user choose between two sources that disagree', async () => {
+  const scanHeight = createTestMeasurement('heightM', 17, { source: 'scan', uncertainty: 0.5 });
+  const getDraft = await renderStep(offerMeasurement(createMeasuredAssessment(LASER_HEIGHT), scanHeight));
+
+  await pressControl('Use 17.0 m, Scan · ±0.5 m');
+
+  expect(getDraft()?.heightM).toBe(17);
+});
+
+it('confirms carried-over values', async () => {
+  const getDraft = await renderStep(createMeasuredAssessment({ ...LASER_HEIGHT, isCarriedOver: true }));
+
+  await pressControl('Confirm carried-over values');
+
+  expect(getDraft()?.measurements).toMatchObject([{ isCarriedOver: false }]);
+});
+
+it("shows a value's instrument on request", async () => {
+  await renderStep(createMeasuredAssessment(LASER_HEIGHT));
+
+  await pressControl(/^Total height details/);
+
+  expect(await screen.findByText('TruPulse 200i')).toBeOnTheScreen();
+});
+
+it('keeps the source of a distance when only its note changes', async () => {
+  const distance = createTestMeasurement('distance', 12.5, { source: 'rangefinder' });
+  const getDraft = await renderStep(createMeasuredAssessment(distance));
+
+  await pressControl(/^12.5 m/);
+  await typeText('Measured to', 'Footpath');
+  await pressControl('Save');
+
+  expect(getDraft()?.measurements).toMatchObject([{ note: 'Footpath', source: 'rangefinder' }]);
+});
