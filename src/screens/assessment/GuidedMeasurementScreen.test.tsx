@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { Measurand } from '@/domain/measurements/fields';
 import { advanceTime, renderInField } from '@/screens/instruments/testing/renderInField';
-import { pressControl, typeText } from '@/testing/interactions';
+import { enterText, pressButton, pressControl } from '@/testing/controls';
 import type { FieldConditions } from '@dev/standIns/field/fieldConditions';
 
 import { GuidedMeasurementScreen } from './GuidedMeasurementScreen';
@@ -23,7 +23,7 @@ it.each([
   const { shootTargets, getMeasurements } = await renderRoutine('heightM', conditions);
 
   await shootTargets('Base', 'Top');
-  await pressControl(USE_RESULT);
+  await pressButton(USE_RESULT);
 
   expect(getMeasurements()).toMatchObject([{ value: expect.closeTo(24.6, 1), source: 'rangefinder' }]);
 });
@@ -32,7 +32,7 @@ it('measures a crown width from below without a compass', async () => {
   const conditions = { deviceName: 'Leica DISTO', station: 'Under the crown' } as const;
   const { shootTargets } = await renderRoutine('crownWidthXM', conditions);
 
-  await pressControl('Below');
+  await pressControl('radio', 'Below');
   await shootTargets('West edge', 'East edge');
 
   expect(screen.getByLabelText('Use 16.4 m')).toBeOnTheScreen();
@@ -59,7 +59,7 @@ it('stores nothing while a question about the unit is open', async () => {
   const field = await renderRoutine('distance', { deviceName: 'Leica DISTO', isDisplayInFeet: true });
 
   await field.shootTargets('Trunk');
-  await pressControl(USE_RESULT);
+  await pressButton(USE_RESULT);
 
   expect(screen.getByLabelText('Use it')).toBeOnTheScreen();
   expect(field.getMeasurements()).toEqual([]);
@@ -68,15 +68,15 @@ it('stores nothing while a question about the unit is open', async () => {
 it('measures the height with a typed distance and the phone clinometer', async () => {
   const { setConditions, getMeasurements } = await renderRoutine('heightM');
 
-  await pressControl('Type reading');
-  await typeText('Distance', '30');
-  await pressControl('Add reading');
+  await pressButton('Type reading');
+  await enterText('Distance', '30');
+  await pressButton('Add reading');
   for (const target of ['Base', 'Top'] as const) {
-    await pressControl('Take angle');
+    await pressButton('Take angle');
     await setConditions({ target });
-    await pressControl('Capture angle');
+    await pressButton('Capture angle');
   }
-  await pressControl(USE_RESULT);
+  await pressButton(USE_RESULT);
 
   expect(getMeasurements()).toMatchObject([{ value: 24.6, source: 'altimeter', method: 'tangent' }]);
 });
@@ -86,10 +86,10 @@ it.each([undefined, 'Bluetooth altimeter' as const])(
   async (deviceName) => {
     const { setConditions } = await renderRoutine('heightM', { deviceName });
 
-    if (!deviceName) await pressControl('Barometer');
+    if (!deviceName) await pressControl('radio', 'Barometer');
     for (const target of ['Base', 'Top', 'Base'] as const) {
       await setConditions({ target });
-      await pressControl('Read pressure');
+      await pressButton('Read pressure');
       await screen.findByText('Hold still');
       await advanceTime(5000);
     }
@@ -101,11 +101,11 @@ it.each([undefined, 'Bluetooth altimeter' as const])(
 it("tags a typed hypsometer height as an altimeter's", async () => {
   const { getMeasurements } = await renderRoutine('heightM', { areSensorsMissing: true });
 
-  await pressControl('Hypsometer');
-  await pressControl('Type reading');
-  await typeText('Height', '21,5');
-  await pressControl('Add reading');
-  await pressControl(USE_RESULT);
+  await pressControl('radio', 'Hypsometer');
+  await pressButton('Type reading');
+  await enterText('Height', '21,5');
+  await pressButton('Add reading');
+  await pressButton(USE_RESULT);
 
   expect(getMeasurements()).toMatchObject([{ value: 21.5, source: 'altimeter' }]);
 });

@@ -3,7 +3,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { offerMeasurement } from '@/domain/measurements/recordMeasurement';
 import { createMeasuredAssessment, createTestMeasurement } from '@/domain/measurements/testing/measurements';
 import type { UnitSystem } from '@/domain/records';
-import { pressControl, typeText } from '@/testing/interactions';
+import { enterText, pressButton, pressControl } from '@/testing/controls';
 import { renderWithSession } from '@/testing/renderWithSession';
 
 import { MeasurementsScreen } from './MeasurementsScreen';
@@ -18,7 +18,7 @@ async function renderStep(draft = createMeasuredAssessment(), units: UnitSystem 
 it('stores a height typed in feet in metres', async () => {
   const getDraft = await renderStep(createMeasuredAssessment(), 'imperial');
 
-  await typeText('Total height', '65,5');
+  await enterText('Total height', '65,5');
 
   expect(getDraft()?.heightM).toBeCloseTo(19.964);
 });
@@ -26,7 +26,7 @@ it('stores a height typed in feet in metres', async () => {
 it('stores a typed girth as a diameter', async () => {
   const getDraft = await renderStep();
 
-  await pressControl('Girth');
+  await pressControl('radio', 'Girth');
   await fireEventAsync.changeText(screen.getAllByLabelText('Girth')[0], '220');
 
   expect(getDraft()?.measurements).toMatchObject([{ value: expect.closeTo(70.03), method: 'girth' }]);
@@ -38,7 +38,7 @@ it.each([
 ])('shows a field error when %s is %s', async (label, text, expected) => {
   await renderStep(createMeasuredAssessment(LASER_HEIGHT));
 
-  await typeText(label, text);
+  await enterText(label, text);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
@@ -46,7 +46,7 @@ it.each([
 it('tags an overtyped value as manual', async () => {
   await renderStep(createMeasuredAssessment(LASER_HEIGHT));
 
-  await typeText('Total height', '21');
+  await enterText('Total height', '21');
 
   expect(screen.getByLabelText('Total height details, Manual')).toBeOnTheScreen();
 });
@@ -54,8 +54,8 @@ it('tags an overtyped value as manual', async () => {
 it('converts a height that was probably read in feet on request', async () => {
   const getDraft = await renderStep();
 
-  await typeText('Total height', '65');
-  await pressControl('Use 19.8 m, Converted');
+  await enterText('Total height', '65');
+  await pressButton('Use 19.8 m, Converted');
 
   expect(getDraft()?.heightM).toBeCloseTo(19.812);
 });
@@ -64,7 +64,7 @@ it('lets the user choose between two sources that disagree', async () => {
   const scanHeight = createTestMeasurement('heightM', 17, { source: 'scan', uncertainty: 0.5 });
   const getDraft = await renderStep(offerMeasurement(createMeasuredAssessment(LASER_HEIGHT), scanHeight));
 
-  await pressControl('Use 17.0 m, Scan · ±0.5 m');
+  await pressButton('Use 17.0 m, Scan · ±0.5 m');
 
   expect(getDraft()?.heightM).toBe(17);
 });
@@ -72,7 +72,7 @@ it('lets the user choose between two sources that disagree', async () => {
 it('confirms carried-over values', async () => {
   const getDraft = await renderStep(createMeasuredAssessment({ ...LASER_HEIGHT, isCarriedOver: true }));
 
-  await pressControl('Confirm carried-over values');
+  await pressButton('Confirm carried-over values');
 
   expect(getDraft()?.measurements).toMatchObject([{ isCarriedOver: false }]);
 });
@@ -80,7 +80,7 @@ it('confirms carried-over values', async () => {
 it("shows a value's instrument on request", async () => {
   await renderStep(createMeasuredAssessment(LASER_HEIGHT));
 
-  await pressControl(/^Total height details/);
+  await pressButton(/^Total height details/);
 
   expect(await screen.findByText('TruPulse 200i')).toBeOnTheScreen();
 });
@@ -89,9 +89,9 @@ it('keeps the source of a distance when only its note changes', async () => {
   const distance = createTestMeasurement('distance', 12.5, { source: 'rangefinder' });
   const getDraft = await renderStep(createMeasuredAssessment(distance));
 
-  await pressControl(/^12.5 m/);
-  await typeText('Measured to', 'Footpath');
-  await pressControl('Save');
+  await pressButton(/^12.5 m/);
+  await enterText('Measured to', 'Footpath');
+  await pressButton('Save');
 
   expect(getDraft()?.measurements).toMatchObject([{ note: 'Footpath', source: 'rangefinder' }]);
 });

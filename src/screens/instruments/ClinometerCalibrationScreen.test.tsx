@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { loadZeroOffsetDeg, saveZeroOffsetDeg } from '@/services/instruments/instrumentSettings';
-import { pressControl } from '@/testing/interactions';
+import { pressButton } from '@/testing/controls';
 
 import { ClinometerCalibrationScreen } from './ClinometerCalibrationScreen';
 import { advanceTime, renderInField } from './testing/renderInField';
@@ -24,7 +24,7 @@ it('replaces the stored offset with the mean of the two raw angles', async () =>
 
   for (const station of ['Downhill', 'Uphill'] as const) {
     await setConditions({ station });
-    await pressControl('Capture angle');
+    await pressButton('Capture angle');
   }
 
   expect(await loadZeroOffsetDeg('edge')).toBeCloseTo(-2.99);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '@/testing/interactions';
+import { pressButton } from '@/testing/controls';
 
 import { InstrumentsScreen } from './InstrumentsScreen';
 import { advanceTime, renderInField } from './testing/renderInField';
@@ -8,7 +8,7 @@ import { advanceTime, renderInField } from './testing/renderInField';
 it('shows a test shot from a newly connected instrument', async () => {
   const { shootTargets } = await renderInField(<InstrumentsScreen />);
 
-  await pressControl('Connect TruPulse 360i');
+  await pressButton('Connect TruPulse 360i');
   await shootTargets('Top');
 
   expect(screen.getByText('40.7 m at 42.5° · bearing 0.0°')).toBeOnTheScreen();
@@ -17,7 +17,7 @@ it('shows a test shot from a newly connected instrument', async () => {
 it('opens the device settings when the permission is denied', async () => {
   const { adapters } = await renderInField(<InstrumentsScreen />, { bluetoothState: 'denied' });
 
-  await pressControl('Open Settings');
+  await pressButton('Open Settings');
 
   expect(adapters.deviceSettings.openSettings).toHaveBeenCalled();
 });
@@ -41,8 +41,8 @@ it('reports an empty search after 10 s', async () => {
 it('offers a forgotten instrument for connection again', async () => {
   await renderInField(<InstrumentsScreen />, { deviceName: 'Bosch GLM' });
 
-  await pressControl('Forget Bosch GLM');
-  await pressControl('Forget');
+  await pressButton('Forget Bosch GLM');
+  await pressButton('Forget');
 
   expect(await screen.findByLabelText('Connect Bosch GLM')).toBeOnTheScreen();
 });
