@@ -1,5 +1,11 @@
 import { signIn } from '../steps/accounts';
-import { getButton, getVisibleText, navigateBack, openTab, pressDevControls } from '../steps/controls';
+import {
+  getButton,
+  getVisibleText,
+  navigateBack,
+  openTab,
+  pressDevControls,
+} from '../steps/controls';
 import { openNewMeasurements } from '../steps/instruments';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';

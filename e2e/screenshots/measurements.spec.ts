@@ -1,8 +1,21 @@
 import type { Page } from '@playwright/test';
 
-import { answerDialog, getButton, getField, getVisibleText, navigateBack, pressDevControls } from '../steps/controls';
+import { buildFeaturedTree } from '@dev/demo/buildDemoRecords';
+
+import {
+  answerDialog,
+  getButton,
+  getField,
+  getVisibleText,
+  navigateBack,
+  openTab,
+  pressDevControls,
+} from '../steps/controls';
+import { signInWithRecords } from '../steps/demo';
 import { connectInstrument, openNewMeasurements } from '../steps/instruments';
 import { getMeasurementField } from '../steps/measurements';
+import { openTree } from '../steps/trees';
+import { openStep, startAssessment } from '../steps/wizard';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -15,9 +28,8 @@ async function discardReadings(page: Page) {
   await answerDialog(page, 'Discard');
 }
 
-test.beforeEach(({ page, account }) => openNewMeasurements(page, account));
-
-test('typed measurements', async ({ page }) => {
+test('typed measurements', async ({ page, account }) => {
+  await openNewMeasurements(page, account);
   await captureScreen(page, 'measurements-empty');
 
   await getMeasurementField(page, 'heightM').fill('65');
@@ -58,7 +70,8 @@ test('typed measurements', async ({ page }) => {
   await captureScreen(page, 'measurements-distance');
 });
 
-test('range finder', async ({ page }) => {
+test('range finder', async ({ page, account }) => {
+  await openNewMeasurements(page, account);
   await getMeasurementField(page, 'crownWidthXM').fill('13');
   await connectInstrument(page, 'TruPulse 360i');
 
@@ -87,14 +100,15 @@ test('range finder', async ({ page }) => {
 
   await getButton(page, /^Use 16.4 m/).click();
   await getMeasurementField(page, 'dbhCm').fill('71');
-  await getButton(page, 'Change').scrollIntoViewIfNeeded();
+  await getButton(page, 'Change').evaluate((button) => button.scrollIntoView({ block: 'end' }));
   await captureScreen(page, 'measurements');
   await getButton(page, /^Total height details/).click();
   await expect(getVisibleText(page, 'Raw readings')).toBeInViewport();
   await captureScreen(page, 'measurements-details');
 });
 
-test('distance-only laser', async ({ page }) => {
+test('distance-only laser', async ({ page, account }) => {
+  await openNewMeasurements(page, account);
   await connectInstrument(page, 'Bosch GLM');
   await getButton(page, 'Measure Crown width, widest').click();
   await expect(getVisibleText(page, 'Steady')).toBeVisible();
@@ -103,7 +117,8 @@ test('distance-only laser', async ({ page }) => {
   await captureScreen(page, 'guided-width-below');
 });
 
-test('phone sensors', async ({ page }) => {
+test('phone sensors', async ({ page, account }) => {
+  await openNewMeasurements(page, account);
   await getButton(page, 'Measure Total height').click();
   await chooseOption(page, 'Barometer');
   await getButton(page, 'Read pressure').click();
@@ -134,4 +149,19 @@ test('phone sensors', async ({ page }) => {
   await getButton(page, 'Take angle').click();
   await expect(getVisibleText(page, /^\d+\.\d°$/)).toBeVisible();
   await captureScreen(page, 'clinometer-camera-denied');
+});
+
+test('re-evaluation in imperial units', async ({ page, account }) => {
+  await signInWithRecords(page, account, buildFeaturedTree(account.user.id, { hasScans: false }));
+  await openTab(page, 'Settings');
+  await chooseOption(page, 'Imperial');
+  await openTab(page, 'Trees');
+  await openTree(page, 'T-014');
+  await startAssessment(page);
+  await openStep(page, 'Measurements');
+  await captureScreen(page, 'measurements-carried-over');
+
+  await getButton(page, /^Total height details/).click();
+  await expect(getVisibleText(page, 'Source')).toBeInViewport();
+  await captureScreen(page, 'measurements-carried-over-details');
 });

@@ -12,7 +12,7 @@ import type { RememberedInstrument } from '@/services/instruments/rangeFinderSou
 
 import { usePhoneCapabilities } from './usePhoneCapabilities';
 
-export interface EquipmentChoice {
+interface EquipmentChoice {
   equipment: Equipment;
   options: Equipment[];
   selectKind(kind: Equipment['kind']): void;

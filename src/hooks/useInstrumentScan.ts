@@ -11,6 +11,7 @@ interface InstrumentScan {
   status: 'scanning' | 'finished' | 'failed';
   instruments: DiscoveredInstrument[];
   restartScan(): void;
+  stopScan(): void;
 }
 
 /** Scans from the moment the component mounts. Bluetooth must be on. */
@@ -37,5 +38,5 @@ export function useInstrumentScan(): InstrumentScan {
     setStatus('scanning');
   }
 
-  return { status, instruments, restartScan };
+  return { status, instruments, restartScan, stopScan: () => setStatus('finished') };
 }

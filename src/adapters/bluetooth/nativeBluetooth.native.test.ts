@@ -11,7 +11,12 @@ jest.mock('react-native-ble-manager', () => {
 
 const nativeModule = NativeModules.BleManager;
 const isAndroid = Platform.OS === 'android';
-const CHARACTERISTIC = { deviceId: 'laser', serviceUuid: '181a', uuid: '2a6d', isSubscribable: true };
+const CHARACTERISTIC = {
+  deviceId: 'laser',
+  serviceUuid: '181a',
+  uuid: '2a6d',
+  isSubscribable: true,
+};
 
 function mockMethod(name: string, ...callbackArguments: unknown[]) {
   nativeModule[name] = jest.fn((...parameters) => parameters.at(-1)(...callbackArguments));
@@ -29,7 +34,9 @@ function mockEvent(name: string) {
 beforeAll(() => mockMethod('start'));
 
 beforeEach(() => {
-  ['scan', 'stopScan', 'connect', 'requestMTU', 'startNotification', 'write'].forEach((name) => mockMethod(name));
+  ['scan', 'stopScan', 'connect', 'requestMTU', 'startNotification', 'write'].forEach((name) =>
+    mockMethod(name),
+  );
   mockMethod('checkState', 'on');
   mockMethod('retrieveServices', null, {});
   jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
@@ -68,7 +75,10 @@ it.each([
   [31, ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT']],
 ])('at API level %d requests %j on Android only', async (apiLevel, expected) => {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
-  const request = jest.spyOn(PermissionsAndroid, 'requestMultiple').mockClear().mockImplementation();
+  const request = jest
+    .spyOn(PermissionsAndroid, 'requestMultiple')
+    .mockClear()
+    .mockImplementation();
 
   await nativeBluetooth.requestPermission();
 
@@ -85,11 +95,17 @@ it('reports a nameless advertisement until the scan is stopped', async () => {
   await stopScan();
   await emitPeripheral(peripheral);
 
-  expect(listener.mock.calls).toEqual([[{ deviceId: 'laser', name: null, serviceUuids: ['181a'], rssiDbm: -60 }]]);
+  expect(listener.mock.calls).toEqual([
+    [{ deviceId: 'laser', name: null, serviceUuids: ['181a'], rssiDbm: -60 }],
+  ]);
 });
 
 it('counts an indicate-only characteristic as subscribable', async () => {
-  const characteristic = { service: '181A', characteristic: '2A6D', properties: { Indicate: 'Indicate' } };
+  const characteristic = {
+    service: '181A',
+    characteristic: '2A6D',
+    properties: { Indicate: 'Indicate' },
+  };
   mockMethod('retrieveServices', null, { characteristics: [characteristic] });
 
   expect(await nativeBluetooth.connect('laser')).toEqual([CHARACTERISTIC]);
@@ -120,5 +136,10 @@ it('delivers only the subscribed characteristic, in any UUID form', async () => 
 it('writes a plain array with response', async () => {
   await nativeBluetooth.write(CHARACTERISTIC, Uint8Array.of(0xc0, 0x55));
 
-  expect(nativeModule.write.mock.calls[0].slice(0, 4)).toStrictEqual(['laser', '181a', '2a6d', [0xc0, 0x55]]);
+  expect(nativeModule.write.mock.calls[0].slice(0, 4)).toStrictEqual([
+    'laser',
+    '181a',
+    '2a6d',
+    [0xc0, 0x55],
+  ]);
 });

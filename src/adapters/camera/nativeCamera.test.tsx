@@ -17,7 +17,11 @@ function takePhoto() {
 }
 
 it('returns the bytes and size of the picture', async () => {
-  expect(await takePhoto()).toEqual({ jpegBytes: Uint8Array.of(0xff, 0xd8), widthPx: 3024, heightPx: 4032 });
+  expect(await takePhoto()).toEqual({
+    jpegBytes: Uint8Array.of(0xff, 0xd8),
+    widthPx: 3024,
+    heightPx: 4032,
+  });
 });
 
 it('deletes the picture from the cache directory', async () => {

@@ -25,8 +25,10 @@ function describeInstrument({ advertisedName, rssiDbm }: DiscoveredInstrument): 
 /** Searches for instruments other than the remembered one, and connects the chosen one. */
 export function NearbyInstruments({ rememberedId }: { rememberedId?: string }): ReactElement {
   const source = useRangeFinderSource();
-  const { status, instruments, restartScan } = useInstrumentScan();
+  const { status, instruments, restartScan, stopScan } = useInstrumentScan();
   const connection = useMutation({
+    // A running scan makes connection attempts fail on some Android phones.
+    onMutate: stopScan,
     mutationFn: (instrument: DiscoveredInstrument) => source.connectInstrument(instrument),
   });
   const others = instruments.filter(({ deviceId }) => deviceId !== rememberedId);
@@ -53,7 +55,7 @@ export function NearbyInstruments({ rememberedId }: { rememberedId?: string }): 
         <Banner
           tone="critical"
           message={`Couldn’t connect to the ${connection.variables.driver.modelName}`}
-          detail={`${connection.variables.driver.setupHint} Then try again.`}
+          detail="Wake it, disconnect it from other apps and try again."
         />
       )}
       <ListCard>

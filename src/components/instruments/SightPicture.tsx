@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Path, Rect, type StrokeProps } from 'react-native-svg';
 
 import { colors, radii, spacing } from '@/constants/theme';
 import type { ClinometerReading, SightAxis } from '@/domain/instruments/clinometer';
@@ -10,10 +10,10 @@ import { useAdapters } from '@/hooks/useAdapters';
 const CROSSHAIR_PATH = 'M-100 0H-10M10 0H100M0 -44V-10M0 10V44';
 
 /** Drawn twice, so that it shows against both sky and foliage. */
-function Crosshair({ color }: { color: string }): ReactElement[] {
-  const layers = [
+function Crosshair(): ReactElement[] {
+  const layers: StrokeProps[] = [
     { stroke: colors.scrim, strokeWidth: 5 },
-    { stroke: color, strokeWidth: 2 },
+    { stroke: colors.surface, strokeWidth: 2 },
   ];
   return layers.map((layer) => (
     <G key={layer.strokeWidth} {...layer} fill="none" strokeLinecap="round">
@@ -57,7 +57,7 @@ export function SightPicture({ axis, hasCamera, reading }: SightPictureProps): R
       <View aria-hidden style={styles.overlay}>
         <Svg width="100%" height="100%" viewBox="-110 -110 220 220">
           {axis === 'camera' ? (
-            <Crosshair color={color} />
+            <Crosshair />
           ) : (
             <TiltedPhone angleDeg={reading?.inclinationDeg ?? 0} color={color} />
           )}

@@ -5,13 +5,19 @@ import { AppText } from '@/components/ui/AppText';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, sizes, tones } from '@/constants/theme';
-import { describeSource, formatMeasurement } from '@/domain/measurements/describeMeasurement';
+import { formatMeasurement } from '@/domain/measurements/describeMeasurement';
 import type { FieldName } from '@/domain/measurements/fields';
-import { findImplausibility, type Implausibility } from '@/domain/measurements/plausibility';
+import {
+  applyCorrection,
+  findImplausibility,
+  type Implausibility,
+} from '@/domain/measurements/plausibility';
 import { getSelectedMeasurement } from '@/domain/measurements/selectors';
 import type { Assessment, Measurement } from '@/domain/records';
 import { useMeasurementActions } from '@/hooks/useMeasurementActions';
 import { useUnits } from '@/hooks/useUnits';
+
+import { getSourceTagText } from './SourceTag';
 
 const DISAGREEMENT_QUESTION = 'Two sources disagree. Which one should count?';
 const IMPLAUSIBILITY_QUESTIONS: Record<Implausibility['code'], string> = {
@@ -62,16 +68,13 @@ export function PendingQuestion({
         {implausibility ? IMPLAUSIBILITY_QUESTIONS[implausibility.code] : DISAGREEMENT_QUESTION}
       </AppText>
       <ButtonRow>
-        {selected && <Choice measurement={selected} note={describeSource(selected, units)} />}
+        {selected && <Choice measurement={selected} note={getSourceTagText(selected, units)} />}
         <Choice
           measurement={pending}
-          note={selected ? describeSource(pending, units) : 'As entered'}
+          note={selected ? getSourceTagText(pending, units) : 'As entered'}
         />
         {implausibility && (
-          <Choice
-            measurement={{ ...pending, value: implausibility.correctedValue }}
-            note="Converted"
-          />
+          <Choice measurement={applyCorrection(pending, implausibility)} note="Converted" />
         )}
       </ButtonRow>
     </View>

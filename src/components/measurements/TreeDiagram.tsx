@@ -7,7 +7,7 @@ import { TreeFigure } from '@/components/illustrations/TreeFigure';
 import type { Size } from '@/components/ui/MeasuredView';
 import { colors, type Tone, tones } from '@/constants/theme';
 import { formatMeasurand } from '@/domain/measurements/describeMeasurement';
-import { getDrawnDimensions } from '@/domain/measurements/drawnDimensions';
+import { getDrawableValue, getDrawnDimensions } from '@/domain/measurements/drawnDimensions';
 import {
   FIELD_NAMES,
   type FieldName,
@@ -47,7 +47,8 @@ function TreeDrawing({ values, size }: { values: FieldValues; size: Size }): Rea
   function getLabel(field: FieldName): { text: string; tone?: Tone } {
     const value = values[field];
     if (value === null) return { text: SHORT_LABELS[field], tone: 'monitor' };
-    return { text: formatMeasurand(field, value, units) };
+    const text = formatMeasurand(field, value, units);
+    return getDrawableValue(values, field) === null ? { text, tone: 'critical' } : { text };
   }
 
   return (

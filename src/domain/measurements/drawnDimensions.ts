@@ -14,23 +14,28 @@ interface DrawnDimensions {
 const TYPICAL_HEIGHT_M = 20;
 const TYPICAL_FRACTIONS_OF_HEIGHT = { crownBase: 0.28, crownWidth: 0.7, dbh: 0.035 };
 
-/** Returns drawable dimensions, with typical proportions for missing and invalid values. */
-export function getDrawnDimensions(values: FieldValues): DrawnDimensions {
-  function getValidValue(field: FieldName): number | null {
-    const value = values[field];
-    return value !== null && isWithinLimits(value, INPUT_LIMITS[field]) ? value : null;
-  }
+/** Returns a field's value, or null if it is missing or could not be drawn. */
+export function getDrawableValue(values: FieldValues, field: FieldName): number | null {
+  const value = values[field];
+  if (value === null || !isWithinLimits(value, INPUT_LIMITS[field])) return null;
+  return field === 'crownBaseM' && value >= (values.heightM ?? Infinity) ? null : value;
+}
 
-  const heightM = getValidValue('heightM') ?? TYPICAL_HEIGHT_M;
-  const crownBaseM = getValidValue('crownBaseM') ?? Infinity;
-  const dbhCm = getValidValue('dbhCm');
+/** Returns the dimensions to draw, with typical proportions for missing and invalid values. */
+export function getDrawnDimensions(values: FieldValues): DrawnDimensions {
+  const { crownBase, crownWidth, dbh } = TYPICAL_FRACTIONS_OF_HEIGHT;
+  const crownBaseM = getDrawableValue(values, 'crownBaseM');
+  const dbhCm = getDrawableValue(values, 'dbhCm');
+  const heightM =
+    getDrawableValue(values, 'heightM') ??
+    Math.max(TYPICAL_HEIGHT_M, (crownBaseM ?? 0) / crownBase);
   const isYWider = (values.crownWidthYM ?? 0) > (values.crownWidthXM ?? 0);
   const widthField = isYWider ? 'crownWidthYM' : 'crownWidthXM';
   return {
     heightM,
-    crownBaseM: crownBaseM < heightM ? crownBaseM : heightM * TYPICAL_FRACTIONS_OF_HEIGHT.crownBase,
-    crownWidthM: getValidValue(widthField) ?? heightM * TYPICAL_FRACTIONS_OF_HEIGHT.crownWidth,
-    dbhM: dbhCm === null ? heightM * TYPICAL_FRACTIONS_OF_HEIGHT.dbh : dbhCm / 100,
+    crownBaseM: crownBaseM ?? heightM * crownBase,
+    crownWidthM: getDrawableValue(values, widthField) ?? heightM * crownWidth,
+    dbhM: dbhCm === null ? heightM * dbh : dbhCm / 100,
     widthField,
   };
 }

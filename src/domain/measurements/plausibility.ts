@@ -71,3 +71,17 @@ export function findImplausibility(
     ? { code: 'feetAsMetres', correctedValue: value * METRES_PER_FOOT }
     : null;
 }
+
+/** Returns `measurement` in the unit that was meant. Its shots held the mistake, so they go. */
+export function applyCorrection(
+  measurement: Measurement,
+  { correctedValue }: Implausibility,
+): Measurement {
+  const { uncertainty, value } = measurement;
+  return {
+    ...measurement,
+    value: correctedValue,
+    uncertainty: uncertainty === null ? null : (uncertainty * correctedValue) / value,
+    shots: [],
+  };
+}

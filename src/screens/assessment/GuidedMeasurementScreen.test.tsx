@@ -25,7 +25,9 @@ it.each([
   await shootTargets('Base', 'Top');
   await pressButton(USE_RESULT);
 
-  expect(getMeasurements()).toMatchObject([{ value: expect.closeTo(24.6, 1), source: 'rangefinder' }]);
+  expect(getMeasurements()).toMatchObject([
+    { value: expect.closeTo(24.6, 1), source: 'rangefinder' },
+  ]);
 });
 
 it('measures a crown width from below without a compass', async () => {
@@ -39,7 +41,9 @@ it('measures a crown width from below without a compass', async () => {
 });
 
 it('plays a haptic tick for an accepted shot only', async () => {
-  const { adapters, shootTargets } = await renderRoutine('heightM', { deviceName: 'TruPulse 200i' });
+  const { adapters, shootTargets } = await renderRoutine('heightM', {
+    deviceName: 'TruPulse 200i',
+  });
 
   await shootTargets('Base');
   await act(async () => adapters.bluetooth.fireShot('miss'));
@@ -48,7 +52,10 @@ it('plays a haptic tick for an accepted shot only', async () => {
 });
 
 it('refuses a distance-only shot while the phone is moving', async () => {
-  const { shootTargets } = await renderRoutine('heightM', { deviceName: 'Bosch GLM', isHandShaking: true });
+  const { shootTargets } = await renderRoutine('heightM', {
+    deviceName: 'Bosch GLM',
+    isHandShaking: true,
+  });
 
   await shootTargets('Base');
 
@@ -56,7 +63,10 @@ it('refuses a distance-only shot while the phone is moving', async () => {
 });
 
 it('stores nothing while a question about the unit is open', async () => {
-  const field = await renderRoutine('distance', { deviceName: 'Leica DISTO', isDisplayInFeet: true });
+  const field = await renderRoutine('distance', {
+    deviceName: 'Leica DISTO',
+    isDisplayInFeet: true,
+  });
 
   await field.shootTargets('Trunk');
   await pressButton(USE_RESULT);
@@ -78,7 +88,9 @@ it('measures the height with a typed distance and the phone clinometer', async (
   }
   await pressButton(USE_RESULT);
 
-  expect(getMeasurements()).toMatchObject([{ value: 24.6, source: 'altimeter', method: 'tangent' }]);
+  expect(getMeasurements()).toMatchObject([
+    { value: 24.6, source: 'altimeter', method: 'tangent' },
+  ]);
 });
 
 it.each([undefined, 'Bluetooth altimeter' as const])(

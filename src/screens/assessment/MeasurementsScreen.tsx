@@ -33,6 +33,10 @@ export function MeasurementsScreen(): ReactElement {
   const carriedOver = assessment.measurements.filter(
     ({ isSelected, isCarriedOver }) => isSelected && isCarriedOver,
   );
+  // A question about a typed value appears under the user's finger, but these may be off screen.
+  const receivedPendingCount = assessment.measurements.filter(
+    ({ isPending, source }) => isPending && source !== 'manual',
+  ).length;
 
   function getFieldError(fieldName: FieldName): string | undefined {
     const problem = problems.find(({ field }) => field === fieldName);
@@ -46,6 +50,11 @@ export function MeasurementsScreen(): ReactElement {
 
   return (
     <WizardStepScreen step="Measurements">
+      {receivedPendingCount > 0 && (
+        <Banner
+          message={`${formatCount(receivedPendingCount, 'value needs', 'values need')} your choice below`}
+        />
+      )}
       <ListCard>
         <InstrumentStatusRow
           state={rangeFinder}

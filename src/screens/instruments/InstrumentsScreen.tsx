@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { BluetoothProblem } from '@/components/instruments/BluetoothProblem';
 import { NearbyInstruments } from '@/components/instruments/NearbyInstruments';
 import { PhoneSensorList } from '@/components/instruments/PhoneSensorList';
 import { RememberedInstrumentCard } from '@/components/instruments/RememberedInstrumentCard';
+import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -15,10 +17,11 @@ import { DRIVERS } from '@/services/instruments/drivers/driverTable';
 const HELP_TITLE = 'Supported instruments';
 
 export function InstrumentsScreen(): ReactElement {
+  const navigation = useNavigation();
   const source = useRangeFinderSource();
   const state = useRangeFinder();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
-  const { bluetoothState, instrument } = state;
+  const { bluetoothState, connectionStatus, instrument } = state;
 
   useEffect(() => {
     void source.requestAccess();
@@ -26,6 +29,9 @@ export function InstrumentsScreen(): ReactElement {
 
   return (
     <Screen
+      footer={
+        connectionStatus === 'connected' && <Button label="Done" onPress={navigation.goBack} />
+      }
       header={
         <ScreenHeader
           title="Instruments"

@@ -40,7 +40,13 @@ beforeEach(async () => {
 });
 afterEach(() => jest.useRealTimers());
 
-const LASER_NAMES = ['TruPulse 200i', 'TruPulse 360i', 'Vertex Laser Geo', 'Leica DISTO', 'Bosch GLM'] as const;
+const LASER_NAMES = [
+  'TruPulse 200i',
+  'TruPulse 360i',
+  'Vertex Laser Geo',
+  'Leica DISTO',
+  'Bosch GLM',
+] as const;
 
 it.each([...LASER_NAMES, 'Bluetooth altimeter' as const])('discovers only the %s', async (name) => {
   const { instruments } = await startAndScan(name);

@@ -72,7 +72,9 @@ class BluetoothRangeFinder implements RangeFinderSource {
   private async refreshBluetoothState(): Promise<void> {
     if (!this.isWatchingState) this.bluetooth.watchState((state) => this.setBluetoothState(state));
     this.isWatchingState = true;
-    this.setBluetoothState(await this.bluetooth.getState());
+    const state = await this.bluetooth.getState();
+    // The event that ends `unknown` may already have arrived.
+    if (state !== 'unknown') this.setBluetoothState(state);
   }
 
   private setBluetoothState(bluetoothState: BluetoothState): void {

@@ -33,6 +33,11 @@ export function describeDoubt(
         message: `A crown base of ${value} is above the top`,
         detail: 'Either this or the total height is wrong.',
       };
+    case 'scatteredReadings':
+      return {
+        message: `The readings behind ${value} are far apart`,
+        detail: 'One may have hit something else. Redo that target to be sure.',
+      };
     case 'unconfirmedUnit':
       return {
         message: 'Do the distances match the display?',

@@ -8,6 +8,7 @@ import { GroupHeading } from '@/components/ui/GroupHeading';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { chooseMethod, swapLastSteps } from '@/domain/instruments/routines/session';
 import { isFinished } from '@/domain/instruments/routines/stageResult';
+import type { Stage, Step } from '@/domain/instruments/routines/stages';
 import { MEASURANDS } from '@/domain/measurements/fields';
 import type { GuidedSession } from '@/hooks/useGuidedSession';
 import type { RangeFinderState } from '@/services/instruments/rangeFinderSource';
@@ -17,6 +18,13 @@ import { RepeatedReadings } from './RepeatedReadings';
 import { RoutineDiagram } from './RoutineDiagram';
 import { StepList } from './StepList';
 import { StepPrompt } from './StepPrompt';
+
+/** Keeps a step that two stages share in the first of them only. */
+function omitRepeatedSteps(stages: Stage[]): Stage[] {
+  const allSteps = stages.flatMap(({ steps }) => steps);
+  const isFirstUse = (step: Step): boolean => allSteps.find(({ key }) => key === step.key) === step;
+  return stages.map((stage) => ({ ...stage, steps: stage.steps.filter(isFirstUse) }));
+}
 
 interface SessionBodyProps extends PropsWithChildren {
   guided: GuidedSession;
@@ -82,7 +90,7 @@ export function SessionBody({
       ))}
       {stage && <StepList steps={stage.steps} guided={guided} onType={onType} />}
       {stage && isFinished(stage) && <RepeatedReadings stage={stage} />}
-      {otherStages.map(({ measurand, steps }) => (
+      {omitRepeatedSteps(otherStages).map(({ measurand, steps }) => (
         <Fragment key={measurand}>
           <GroupHeading title={MEASURANDS[measurand].label} variant="muted" />
           <StepList steps={steps} guided={guided} onType={onType} />

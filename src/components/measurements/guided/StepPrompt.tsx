@@ -18,7 +18,7 @@ function choosePrompt(position: Position | null, units: UnitFormatter): Prompt {
   if (!hasReading(step)) return getPrompt(position, units);
   return stage.routine.usesHighest && step.target === 'top'
     ? { title: 'Try other high twigs', hint: 'The highest reading counts.' }
-    : { title: `Repeat the ${getStepTitle(step).toLowerCase()}?`, hint: 'The median counts.' };
+    : { title: 'Take another reading?', hint: `${getStepTitle(step)}: the median counts.` };
 }
 
 interface StepPromptProps {

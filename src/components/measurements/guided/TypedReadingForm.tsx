@@ -4,11 +4,7 @@ import { NumberField } from '@/components/forms/NumberField';
 import { QuantityField } from '@/components/forms/QuantityField';
 import { Button } from '@/components/ui/Button';
 import type { InstrumentReading } from '@/domain/instruments/reading';
-import {
-  findTypedValueError,
-  type TypedField,
-  type TypedName,
-} from '@/domain/instruments/routines/typedFields';
+import { findTypedValueError, type TypedField } from '@/domain/instruments/routines/typedFields';
 
 interface TypedReadingFormProps {
   fields: TypedField[];
@@ -16,11 +12,12 @@ interface TypedReadingFormProps {
 }
 
 export function TypedReadingForm({ fields, onSubmit }: TypedReadingFormProps): ReactElement {
-  const [values, setValues] = useState<Partial<Record<TypedName, number | null>>>({});
+  const [values, setValues] = useState(() =>
+    Object.fromEntries(fields.map(({ name, initialValue = null }) => [name, initialValue])),
+  );
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
-  const getValue = ({ name, defaultValue = NaN, factor = 1 }: TypedField): number =>
-    (values[name] ?? defaultValue) / factor;
+  const getValue = ({ name, factor = 1 }: TypedField): number => (values[name] ?? NaN) / factor;
   const getError = (field: TypedField): string | undefined =>
     findTypedValueError(field.name, getValue(field));
 
@@ -37,7 +34,7 @@ export function TypedReadingForm({ fields, onSubmit }: TypedReadingFormProps): R
         const fieldProps = {
           label,
           hint,
-          value: values[name] ?? null,
+          value: values[name],
           error: hasSubmitted ? getError(field) : undefined,
           onChange: (value: number | null) => setValues({ ...values, [name]: value }),
         };

@@ -24,7 +24,7 @@ export type Rejection =
   | 'tooManyReadings';
 
 /** An `ignored` reading belongs to a routine of the instrument's own, and needs no message. */
-export type Verdict = 'accepted' | 'ignored' | Rejection;
+type Verdict = 'accepted' | 'ignored' | Rejection;
 
 /** Beyond this angle an error of 1° changes a tangent height by more than 10%. */
 const MAX_TANGENT_INCLINATION_DEG = 80;

@@ -71,7 +71,7 @@ function findRepeatKey(session: Session, { stage, step }: Position): string | nu
   return session.measurands.length === 1 && isFinished && isRepeatable ? lastStep.key : null;
 }
 
-export interface IncomingReading {
+interface IncomingReading {
   reading: InstrumentReading;
   inputMode: InputMode;
   takenAt: string;

@@ -42,6 +42,8 @@ it.each([
   [undefined, 'heightM', [BASE, TOP]],
   ['belowBase', 'heightM', [TOP, BASE]],
   ['outOfRange', 'heightM', [TOP, TOP]],
+  [undefined, 'heightM', [BASE, TOP, BASE]],
+  ['scatteredReadings', 'crownBaseM', [BASE, createShot(20, 4), BASE]],
   ['aboveTop', 'crownBaseM', [BASE, TOP]],
   ['unconfirmedUnit', 'heightM', [BASE, { ...TOP, isUnitUnconfirmed: true }]],
 ] as const)('finds the doubt %s for %s on a tree of 15 m', (expected, measurand, shots) => {

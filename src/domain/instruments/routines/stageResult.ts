@@ -9,10 +9,12 @@ import type { Stage, Step } from './stages';
 
 export type FinishedStage = Stage & { estimate: Estimate };
 
-/** A reason to question a result. Only the last two leave it usable. */
-export type Doubt = 'belowBase' | 'outOfRange' | 'aboveTop' | 'unconfirmedUnit';
+/** A reason to question a result. `isBlocking` tells which ones make it unusable. */
+export type Doubt =
+  'belowBase' | 'outOfRange' | 'aboveTop' | 'unconfirmedUnit' | 'scatteredReadings';
 
 const STORED_DECIMAL_COUNT = 2;
+const MAX_REPEAT_RANGE_FRACTION = 0.2;
 
 export function isFinished(stage: Stage): stage is FinishedStage {
   return stage.estimate !== null;
@@ -26,6 +28,15 @@ function getObservations(stage: Stage): Observation[] {
   return stage.steps.flatMap(({ observations }) => observations);
 }
 
+/** Finds a median that includes a shot at another target. Top shots are meant to differ. */
+function hasScatteredReadings(stage: FinishedStage, step: Step): boolean {
+  if (stage.routine.usesHighest && step.target === 'top') return false;
+  const values = computeRepeatValues(stage, step);
+  return (
+    Math.max(...values) - Math.min(...values) > stage.estimate.value * MAX_REPEAT_RANGE_FRACTION
+  );
+}
+
 /** `heightM` is the tree's total height, if it is known. */
 function findDoubt(stage: FinishedStage, heightM: number | null): Doubt | null {
   const { measurand, estimate } = stage;
@@ -35,7 +46,8 @@ function findDoubt(stage: FinishedStage, heightM: number | null): Doubt | null {
   }
   if (measurand === 'crownBaseM' && estimate.value >= (heightM ?? Infinity)) return 'aboveTop';
   const isUnconfirmed = getObservations(stage).some(({ reading }) => reading.isUnitUnconfirmed);
-  return isUnconfirmed ? 'unconfirmedUnit' : null;
+  if (isUnconfirmed) return 'unconfirmedUnit';
+  return stage.steps.some((step) => hasScatteredReadings(stage, step)) ? 'scatteredReadings' : null;
 }
 
 export interface StageReview {

@@ -16,15 +16,14 @@ const RULES = {
   diameterCm: { isValid: (sizeCm: number) => sizeCm > 0, message: 'Enter a size above zero' },
 };
 
-export type TypedName = keyof typeof RULES;
+type TypedName = keyof typeof RULES;
 
 export interface TypedField {
   name: TypedName;
   label: string;
   quantity: 'length' | 'diameter' | 'angle';
   hint?: string;
-  /** Used when the field is left empty. */
-  defaultValue?: number;
+  initialValue?: number;
   /** The typed number divided by the reading's value. */
   factor?: number;
 }
@@ -47,7 +46,7 @@ export const TYPED_FIELDS: Record<ReadingKind, TypedField[]> = {
   compassVector: [DISTANCE, ANGLE, { name: 'azimuthDeg', label: 'Bearing', quantity: 'angle' }],
   horizontalDistance: [
     { ...DISTANCE, label: 'Distance' },
-    { ...ANGLE, hint: 'Leave it empty if the distance is horizontal.', defaultValue: 0 },
+    { ...ANGLE, hint: 'Leave it at 0 if the distance is horizontal.', initialValue: 0 },
   ],
   distance: [{ name: 'horizontalDistanceM', label: 'Distance', quantity: 'length' }],
   angle: [ANGLE],

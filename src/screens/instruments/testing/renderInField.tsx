@@ -20,14 +20,20 @@ export function advanceTime(durationMs: number) {
 }
 
 /** Renders `element` at the simulated tree, on fake timers. A given `deviceName` is connected. */
-export async function renderInField(element: ReactElement, overrides: Partial<FieldConditions> = {}) {
+export async function renderInField(
+  element: ReactElement,
+  overrides: Partial<FieldConditions> = {},
+) {
   const { adapters, conditions } = createFieldSimulator(overrides);
   const driver = DRIVERS.find(({ modelName }) => modelName === overrides.deviceName);
   if (driver) {
     const instrument = { deviceId: driver.modelName, advertisedName: null, driver };
     await getRangeFinderSource(adapters.bluetooth).connectInstrument(instrument);
   }
-  const rendered = await renderWithSession(element, { adapters, draft: createMeasuredAssessment() });
+  const rendered = await renderWithSession(element, {
+    adapters,
+    draft: createMeasuredAssessment(),
+  });
   await advanceTime(0);
 
   /** Waits a second afterwards, which lets the phone's angle settle. */

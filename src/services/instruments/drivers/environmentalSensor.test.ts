@@ -9,12 +9,19 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 it.each([
-  ['a negative temperature', { '2a6e': [0x0c, 0xfe] }, [{ pressureHpa: 1013.25, temperatureC: -5 }]],
+  [
+    'a negative temperature',
+    { '2a6e': [0x0c, 0xfe] },
+    [{ pressureHpa: 1013.25, temperatureC: -5 }],
+  ],
   ['an unknown temperature', { '2a6e': [0x00, 0x80] }, [{ pressureHpa: 1013.25 }]],
   ['no temperature', {}, [{ pressureHpa: 1013.25 }]],
   ['a pressure of zero', { '2a6d': [0, 0, 0, 0] }, []],
 ])('reads a sensor with %s', async (_description, values, expected) => {
-  const device = await startTestDriver(environmentalSensorDriver, { ...STANDARD_PRESSURE, ...values });
+  const device = await startTestDriver(environmentalSensorDriver, {
+    ...STANDARD_PRESSURE,
+    ...values,
+  });
 
   expect(device.readings).toEqual(expected);
 });

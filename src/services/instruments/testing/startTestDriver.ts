@@ -8,7 +8,10 @@ function toBytes(value: Bytes) {
 }
 
 /** Starts `driver` on a device whose characteristics, with their readable values, are given. */
-export async function startTestDriver(driver: InstrumentDriver, valuesByUuid: Record<string, Bytes>) {
+export async function startTestDriver(
+  driver: InstrumentDriver,
+  valuesByUuid: Record<string, Bytes>,
+) {
   const readings: InstrumentReading[] = [];
   const listeners = new Map<string, (bytes: Uint8Array) => void>();
   const controller = new AbortController();
