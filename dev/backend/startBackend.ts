@@ -34,6 +34,9 @@ const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 const STARTUP_TIMEOUT_MS = 90_000;
 
+/** A photo set takes minutes, so it has a worker of its own and short jobs never wait for it. */
+const QUEUES_BY_WORKER = [['resetMail', 'lazConversion'], ['photogrammetry']];
+
 const DEV_SETTINGS = {
   SECRET_KEY: 'windfirm-development-key-not-for-production',
   MAIL_SERVER: LOOPBACK_ADDRESS,
@@ -104,9 +107,9 @@ function startApi(options: BackendOptions): ChildProcess {
   return startPython(['-m', 'uvicorn', '--factory', 'windfirm.app:create_app', ...flags], options);
 }
 
-function startWorker(options: BackendOptions): ChildProcess {
+function startWorker(options: BackendOptions, queues: string[]): ChildProcess {
   const args = ['-m', 'celery', '--app=windfirm.worker', '--quiet', 'worker', '--concurrency=2'];
-  return startPython(args, options);
+  return startPython([...args, `--queues=${queues.join(',')}`], options);
 }
 
 function startMailSink(options: BackendOptions): ChildProcess {
@@ -120,12 +123,13 @@ async function isApiReady(api: ChildProcess, apiUrl: string): Promise<boolean> {
   return response?.ok ?? false;
 }
 
-/** Creates and migrates the database, then starts the API, a Celery worker and a mail sink. */
+/** Creates and migrates the database, then starts the API, the Celery workers and a mail sink. */
 export async function startBackend(options: BackendOptions): Promise<Backend> {
   await checkPrerequisites(options);
   prepareStorage(options);
   const api = startApi(options);
-  const children = [api, startWorker(options), startMailSink(options)];
+  const workers = QUEUES_BY_WORKER.map((queues) => startWorker(options, queues));
+  const children = [api, ...workers, startMailSink(options)];
   const backend: Backend = {
     apiUrl: `http://${LOOPBACK_ADDRESS}:${options.apiPort}`,
     mailFile: getMailFile(options),

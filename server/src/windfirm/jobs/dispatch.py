@@ -6,7 +6,7 @@ from uuid import UUID
 
 from celery import Celery
 from kombu.exceptions import OperationalError
-from sqlalchemy import func, update
+from sqlalchemy import delete, func, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -46,6 +46,11 @@ def enqueue_job(
         .values(kind=kind, owner_id=owner_id, record_id=record_id, time_limit_s=time_limit_s)
         .on_conflict_do_nothing()
     )
+
+
+def cancel_jobs(session: Session, *, owner_id: UUID, record_id: UUID) -> None:
+    """Removes a record's unfinished jobs. A running handler must check that its row exists."""
+    session.execute(delete(JobRow).filter_by(owner_id=owner_id, record_id=record_id))
 
 
 def dispatch_due_jobs(resources: Resources, celery: Celery) -> None:

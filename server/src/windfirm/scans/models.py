@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from windfirm.database import OwnerId, RecordRow
 from windfirm.inventory.models import create_parent_key
-from windfirm.scans.schemas import Scan
+from windfirm.scans.schemas import Scan, ScanJob
 
 
 class ScanRow(RecordRow):
@@ -26,3 +26,6 @@ class ScanRow(RecordRow):
 
     def to_record(self) -> Scan:
         return Scan.model_validate(self.get_fields(Scan))
+
+    def set_job(self, job: ScanJob) -> None:
+        self.job = job.model_dump(by_alias=False)

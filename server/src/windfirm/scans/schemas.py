@@ -5,6 +5,19 @@ from pydantic import Field
 
 from windfirm.api_model import ApiModel, FileKey, Fraction, ShortText, Timestamp
 
+MAX_POINT_COUNT = 5_000_000
+
+ScanFailureReason = Literal[
+    "photosDoNotMatch",
+    "incompleteRing",
+    "trunkNotFound",
+    "implausibleScale",
+    "unreadableFile",
+    "tooLarge",
+    "timeout",
+    "internalError",
+]
+
 
 class ScanPhoto(ApiModel):
     file_key: FileKey
@@ -30,18 +43,7 @@ class ScanJob(ApiModel):
 
     state: Literal["waitingForFiles", "queued", "building", "ready", "failed"]
     progress: Fraction
-    failure_reason: (
-        Literal[
-            "photosDoNotMatch",
-            "incompleteRing",
-            "trunkNotFound",
-            "unreadableFile",
-            "tooLarge",
-            "timeout",
-            "internalError",
-        ]
-        | None
-    )
+    failure_reason: ScanFailureReason | None
 
 
 class Scan(ApiModel):
@@ -53,7 +55,7 @@ class Scan(ApiModel):
     source_file_key: FileKey | None = Field(description="A LAZ file for the server to convert.")
     photo_set: PhotoSet | None
     job: ScanJob | None = Field(description="Written only by the server.")
-    point_count: int = Field(ge=0, le=5_000_000)
+    point_count: int = Field(ge=0, le=MAX_POINT_COUNT)
     upload_state: Literal["local", "uploading", "uploaded", "failed"]
     captured_at: Timestamp
     updated_at: Timestamp
