@@ -146,7 +146,7 @@ test.describe('with location denied', () => {
 
     await getButton(page, 'Add tree').click();
     await getButton(page, 'Save').click();
-    await getField(page, 'Site').scrollIntoViewIfNeeded();
+    await getButton(page, 'Use my location').scrollIntoViewIfNeeded();
     await captureScreen(page, 'tree-form-location-denied');
   });
 });

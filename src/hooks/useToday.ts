@@ -1,10 +1,11 @@
-import dayjs from 'dayjs';
 import { useState } from 'react';
+
+import { formatCalendarDate } from '@/domain/dates';
 
 import { useAppForeground } from './useAppForeground';
 
 function getToday(): string {
-  return dayjs().format('YYYY-MM-DD');
+  return formatCalendarDate(new Date());
 }
 
 /** Returns the local ISO 8601 date, read again whenever the app returns to the foreground. */

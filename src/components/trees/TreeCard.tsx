@@ -22,6 +22,7 @@ interface TreeCardProps {
   tree: TreeSummary;
   /** An ISO 8601 date. */
   today: string;
+  /** Shown in place of the site. */
   distanceText?: string;
   onPress: () => void;
 }
@@ -34,7 +35,7 @@ export function TreeCard({ tree, today, distanceText, onPress }: TreeCardProps):
     ...(tree.hasOpenDraft ? [DRAFT_BADGE] : []),
   ];
   const hasBadgeRow = isUrgent || badges.length > 0;
-  const locationText = [distanceText, tree.siteName].filter(Boolean).join(' · ');
+  const locationText = distanceText ? `${distanceText} away` : tree.siteName;
   const dateText = lastAssessedAt && formatDate(lastAssessedAt);
   const spokenParts = [
     describeTree(tree),

@@ -1,6 +1,5 @@
-import dayjs from 'dayjs';
-
 import { type CsvColumn, formatCsv } from '@/domain/csv/formatCsv';
+import { formatCalendarDate } from '@/domain/dates';
 import type { TreeSummary } from '@/domain/treeSummary';
 
 import { findTaxonById, type TaxonIndex } from './taxonIndex';
@@ -22,7 +21,7 @@ export function createTreeColumns(taxonIndex: TaxonIndex): CsvColumn<TreeSummary
     { header: 'safety_factor', getValue: (tree) => tree.latestSafetyFactor },
     {
       header: 'last_assessed_on',
-      getValue: (tree) => tree.lastAssessedAt && dayjs(tree.lastAssessedAt).format('YYYY-MM-DD'),
+      getValue: (tree) => tree.lastAssessedAt && formatCalendarDate(new Date(tree.lastAssessedAt)),
     },
     { header: 'priority', getValue: (tree) => tree.priority },
     { header: 'next_inspection_on', getValue: (tree) => tree.nextInspectionOn },

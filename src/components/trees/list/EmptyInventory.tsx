@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { TreeFigure } from '@/components/illustrations/TreeFigure';
@@ -11,11 +12,22 @@ import { TextButton } from '@/components/ui/TextButton';
 import { colors } from '@/constants/theme';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
+const DRAWING_WIDTH = 250;
+const DRAWING_HEIGHT = 204;
 const GROUND_Y = 186;
+/** Leaves room for the actions on a small phone. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.24;
 
 function GroveIllustration(): ReactElement {
+  const { height: windowHeight } = useWindowDimensions();
+  const height = Math.min(DRAWING_HEIGHT, windowHeight * MAX_WINDOW_HEIGHT_FRACTION);
   return (
-    <Svg aria-hidden width={250} height={204}>
+    <Svg
+      aria-hidden
+      width={DRAWING_WIDTH}
+      height={height}
+      viewBox={`0 0 ${DRAWING_WIDTH} ${DRAWING_HEIGHT}`}
+    >
       <Circle cx={125} cy={102} r={102} fill={colors.primaryTint} />
       <TreeFigure
         x={54}
@@ -54,7 +66,7 @@ export function EmptyInventory(): ReactElement {
         <Banner
           tone="critical"
           message={description}
-          detail="Trees from your other devices appear once syncing works. You can add trees meanwhile."
+          detail="Trees from your other devices appear once syncing works."
         />
       )}
       <EmptyState

@@ -78,11 +78,13 @@ export function TreeList({ trees }: { trees: readonly TreeSummary[] }): ReactEle
         contentContainerStyle={styles.content}
       />
       {isScrolled && <View style={[styles.statusBarFill, { height: insets.top }]} />}
-      <FloatingButton
-        label="Add tree"
-        icon="plus"
-        onPress={() => navigation.navigate('TreeForm', {})}
-      />
+      {matchingTrees.length > 0 && (
+        <FloatingButton
+          label="Add tree"
+          icon="plus"
+          onPress={() => navigation.navigate('TreeForm', {})}
+        />
+      )}
     </View>
   );
 }

@@ -12,7 +12,7 @@ export function TreeSearchField(): ReactElement {
   return (
     <InputBox
       label="Search tag or species"
-      placeholder="Search tag or species"
+      placeholder="Tag or species"
       icon="magnify"
       autoCapitalize="none"
       autoCorrect={false}
