@@ -137,7 +137,7 @@ test('result of a section without sound wood', async ({ page, account }) => {
 test('final result of a solid tree', async ({ page, account }) => {
   await openTreeWithHistory(page, account, [createTestFinalAssessment()]);
   await getButton(page, /^Assessment 1,/).click();
-  await captureAt(page, 'Sections', 'final-result-solid');
+  await captureAt(page, 'Weakest at 1.0 m', 'final-result-solid');
   await captureAt(page, 'Hurricane force', 'final-result-wind');
   await getButton(page, /Governing/).click();
   await captureAt(page, 'Sound wood', 'section-detail-solid');
@@ -150,7 +150,7 @@ test('final result with tomograms, in imperial units', async ({ page, account })
   await openTab(page, 'Trees');
   await openTree(page, 'T-014');
   await getButton(page, /^Assessment 4,/).click();
-  await captureAt(page, 'Wind load', 'final-result-imperial');
+  await captureAt(page, 'Weakest at 3.3 ft', 'final-result-imperial');
   await captureAt(page, 'Hurricane force', 'final-result-wind-imperial');
   await getButton(page, /Governing/).click();
   await captureAt(page, 'Sources', 'section-detail-tomogram');

@@ -10,7 +10,7 @@ export interface PlotArea {
 
 const Y_AXIS_WIDTH = 34;
 const X_AXIS_HEIGHT = 22;
-const EDGE_MARGIN = 8;
+const EDGE_MARGIN = 11;
 
 /** Returns the part of a chart that is left once both axes have their space. */
 export function getPlotArea({ width, height }: Size): PlotArea {

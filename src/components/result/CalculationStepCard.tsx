@@ -6,14 +6,11 @@ import { Card } from '@/components/ui/Card';
 import { colors, radii, tones } from '@/constants/theme';
 import type { CalculationStep } from '@/domain/assessment/calculationSteps';
 
+import { joinUnitsToNumbers } from './joinUnitsToNumbers';
+
 interface CalculationStepCardProps {
   stepNumber: number;
   step: CalculationStep;
-}
-
-/** Puts a non-breaking space before each unit symbol. */
-function joinUnitsToNumbers(text: string): string {
-  return text.replace(/(\d) ([a-z])/gi, '$1\u00A0$2');
 }
 
 export function CalculationStepCard({ stepNumber, step }: CalculationStepCardProps): ReactElement {

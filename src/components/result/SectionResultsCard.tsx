@@ -13,6 +13,8 @@ import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
 import { formatSafetyFactor, getTreeStatus, TREE_STATUS_LABELS } from '@/domain/treeStatus';
 import { useUnits } from '@/hooks/useUnits';
 
+import { joinUnitsToNumbers } from './joinUnitsToNumbers';
+
 const THUMBNAIL_SIZE = 48;
 
 interface SectionResultsCardProps {
@@ -31,13 +33,14 @@ export function SectionResultsCard({
         const { section, result } = computedSection;
         const title = formatSectionTitle(computedSection, units);
         const decay = summariseDecay(computedSection);
+        const modulus = units.formatQuantity('sectionModulus', result.sectionModulusM3);
         const status = TREE_STATUS_LABELS[getTreeStatus(result.safetyFactor)];
         return (
           <ListRow
             key={section.id}
             leading={<SectionDrawing section={section} size={THUMBNAIL_SIZE} />}
             title={title}
-            subtitle={`${decay} · ${units.formatQuantity('sectionModulus', result.sectionModulusM3)}`}
+            subtitle={`${decay} · ${joinUnitsToNumbers(modulus)}`}
             trailing={<SafetyFactorSummary safetyFactor={result.safetyFactor} />}
             accessibilityLabel={`Section at ${title}, ${decay}, factor ${formatSafetyFactor(result.safetyFactor)}, ${status}`}
             onPress={onSelect && (() => onSelect(section.id))}

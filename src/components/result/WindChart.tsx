@@ -9,10 +9,8 @@ import { ChartMarker } from '@/components/charts/ChartMarker';
 import { ChartText } from '@/components/charts/ChartText';
 import { getPlotArea } from '@/components/charts/plotArea';
 import { StatusBands } from '@/components/charts/StatusBands';
-import { DiagramLabel } from '@/components/illustrations/DiagramLabel';
 import type { Size } from '@/components/ui/MeasuredView';
-import { tones } from '@/constants/theme';
-import { formatWindSpeed } from '@/domain/assessment/describeInputs';
+import { colors, tones } from '@/constants/theme';
 import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
 import type { Point } from '@/domain/geometry/types';
 import { formatNumber } from '@/domain/numbers';
@@ -23,10 +21,8 @@ import { useUnits } from '@/hooks/useUnits';
 const SEGMENT_COUNT = 60;
 const MIN_FACTOR_AXIS_END = 3;
 
-/** These leave room for the labels above and to the right of the marked points. */
-const FACTOR_AXIS_MARGIN = 1.3;
-const DESIGN_WIND_MARGIN = 1.8;
-const CRITICAL_WIND_MARGIN = 1.55;
+/** Each axis extends to this multiple of its largest marked value. */
+const AXIS_MARGIN = 1.35;
 
 interface WindChartProps {
   assessment: AssessmentWithResult;
@@ -42,12 +38,8 @@ export function WindChart({ assessment, size }: WindChartProps): ReactElement {
     assessment.result.criticalWindSpeed,
     HURRICANE_WIND_SPEED,
   ].map((windSpeed) => units.convertToDisplay('windSpeed', windSpeed));
-  const maxFactor = Math.max(MIN_FACTOR_AXIS_END, safetyFactor * FACTOR_AXIS_MARGIN);
-  const maxWind = Math.max(
-    designWind * DESIGN_WIND_MARGIN,
-    criticalWind * CRITICAL_WIND_MARGIN,
-    hurricaneWind,
-  );
+  const maxFactor = Math.max(MIN_FACTOR_AXIS_END, safetyFactor * AXIS_MARGIN);
+  const maxWind = Math.max(designWind, criticalWind, hurricaneWind) * AXIS_MARGIN;
 
   const area = getPlotArea(size);
   const scaleX = scaleLinear([0, maxWind], [area.left, area.right]);
@@ -75,30 +67,24 @@ export function WindChart({ assessment, size }: WindChartProps): ReactElement {
       <Line
         x1={criticalX}
         x2={criticalX}
-        y1={area.top}
+        y1={scaleY(1)}
         y2={area.bottom}
-        stroke={tones.critical.fill}
-        strokeDasharray="3 4"
-        opacity={0.6}
-      />
-      <ChartText
-        x={criticalX + 6}
-        y={area.top + 12}
-        anchor="start"
-        text="Critical wind"
-        variant="badge"
-        color={tones.critical.text}
+        stroke={tones.critical.text}
+        strokeWidth={1.5}
+        strokeDasharray="3 3"
       />
       <ChartLine points={curve} />
       {safetyFactor > 0 && (
         <Circle cx={criticalX} cy={scaleY(1)} r={3.5} fill={tones.critical.text} />
       )}
       <ChartMarker {...designPoint} tone={getTreeStatus(safetyFactor)} />
-      <DiagramLabel
-        x={designPoint.x + 4}
-        y={designPoint.y - 19}
+      <ChartText
+        x={designPoint.x + 7}
+        y={designPoint.y - 13}
         anchor="start"
-        text={`${formatSafetyFactor(safetyFactor)} at ${formatWindSpeed(assessment.windSpeed, units)}`}
+        text={formatSafetyFactor(safetyFactor)}
+        variant="badge"
+        color={colors.text}
       />
     </Svg>
   );

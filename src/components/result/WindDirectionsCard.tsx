@@ -23,8 +23,8 @@ import { formatSafetyFactor, getTreeStatus } from '@/domain/treeStatus';
 
 const DRAWING_HEIGHT = 300;
 const CAPTION_HEIGHT = 26;
-const SECTION_RADIUS = 88;
-const LABEL_RADIUS = { x: 137, y: 127 };
+const SECTION_RADIUS = 84;
+const LABEL_RADIUS = { x: 132, y: 125 };
 
 /** Points down at the section from above the origin. */
 const ARROW_PATH = `M0 ${-SECTION_RADIUS - 20}v15m-4 -5l4 5l4 -5`;

@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { MeasuredView } from '@/components/ui/MeasuredView';
 import { SafetyFactorSummary } from '@/components/ui/SafetyFactorSummary';
-import { colors, spacing } from '@/constants/theme';
+import { colors, spacing, tones } from '@/constants/theme';
 import { formatWindSpeed } from '@/domain/assessment/describeInputs';
 import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
 import { HURRICANE_WIND_SPEED } from '@/domain/statics/safetyFactor';
-import { formatSafetyFactor } from '@/domain/treeStatus';
+import { formatSafetyFactor, getTreeStatus } from '@/domain/treeStatus';
 import { useUnits } from '@/hooks/useUnits';
 
 import { WindChart } from './WindChart';
@@ -23,7 +24,8 @@ export function WindResponseCard({
   const units = useUnits();
   const { safetyFactor, windSpeed, result } = assessment;
   const criticalWind = units.formatQuantity('windSpeed', result.criticalWindSpeed);
-  const summary = `The factor is ${formatSafetyFactor(safetyFactor)} at ${formatWindSpeed(windSpeed, units)} and 1.0 at the critical wind of ${criticalWind}.`;
+  const designWind = formatWindSpeed(windSpeed, units);
+  const summary = `The factor is ${formatSafetyFactor(safetyFactor)} at ${designWind} and 1.0 at the critical wind of ${criticalWind}.`;
   return (
     <ListCard>
       <View style={styles.figure}>
@@ -33,6 +35,18 @@ export function WindResponseCard({
         <MeasuredView accessible role="img" aria-label={summary} style={styles.chart}>
           {(size) => <WindChart assessment={assessment} size={size} />}
         </MeasuredView>
+        <View aria-hidden style={styles.legend}>
+          <LegendItem
+            icon="circle"
+            color={tones[getTreeStatus(safetyFactor)].fill}
+            label={`Design ${designWind}`}
+          />
+          <LegendItem
+            icon="dots-vertical"
+            color={tones.critical.text}
+            label={`Critical ${criticalWind}`}
+          />
+        </View>
       </View>
       <ListRow
         icon="weather-hurricane"
@@ -44,7 +58,24 @@ export function WindResponseCard({
   );
 }
 
+interface LegendItemProps {
+  icon: IconName;
+  color: string;
+  label: string;
+}
+
+function LegendItem({ icon, color, label }: LegendItemProps): ReactElement {
+  return (
+    <View style={styles.legendItem}>
+      <Icon name={icon} size={14} color={color} />
+      <AppText variant="badge">{label}</AppText>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   figure: { gap: 4, paddingTop: spacing.insideCard, paddingBottom: 10 },
-  chart: { height: 190 },
+  chart: { height: 180 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 16 },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

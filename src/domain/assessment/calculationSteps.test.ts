@@ -21,7 +21,7 @@ it('carries each result into the next step', () => {
     '(20 m + 6 m) ÷ 2 = 13 m',
     '10.53 kN × (13 m − 1 m) = 126.4 kN·m',
     '0.02119 m³ solid − 0.001324 m³ lost to decay = 0.01986 m³',
-    '40 MPa × 0.01986 m³ = 794.6 kN·m',
+    '40 MPa × 0.01986 m³ × 1,000 = 794.6 kN·m',
     '794.6 kN·m ÷ 126.4 kN·m = 6.28',
   ]);
 });

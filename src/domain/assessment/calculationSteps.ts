@@ -11,6 +11,9 @@ import type { AssessmentWithResult } from './hasResult';
 const SIGNIFICANT_DIGIT_COUNT = 4;
 const MAX_DECIMAL_COUNT = 8;
 
+/** From MPa·m³ to kN·m, and from psi·in³ to kip·ft. */
+const MOMENT_CONVERSIONS = { metric: '× 1,000', imperial: '÷ 12,000' };
+
 export interface CalculationStep {
   title: string;
   formula: string;
@@ -125,8 +128,8 @@ export function listCalculationSteps(
     },
     {
       title: 'Breaking moment',
-      formula: 'Wood strength × section modulus',
-      substitution: `${terms.strength} × ${terms.modulus}`,
+      formula: `Wood strength × section modulus, in ${units.getUnit('moment').symbol}`,
+      substitution: `${terms.strength} × ${terms.modulus} ${MOMENT_CONVERSIONS[units.system]}`,
       result: terms.capacity,
     },
     {

@@ -30,7 +30,7 @@ const SECTIONS_WARNING_TEMPLATES: Record<SectionsWarning['code'], (heights: stri
   tomogramSizeMismatch: (heights) =>
     `The tomogram at ${heights} does not match the size of its outline, so decay may be missing.`,
   decayPositionUnconfirmed: (heights) =>
-    `The outline at ${heights} was replaced after its decay was recorded. The position of the decay has not been checked.`,
+    `The outline at ${heights} was changed after its decay was recorded. The position of the decay has not been checked.`,
   outlineInferred: (heights) =>
     `The outline at ${heights} is partly inferred, where the scan has gaps.`,
   outlineNeedsReview: (heights) => `The scanned outline at ${heights} has not been checked.`,

@@ -46,7 +46,7 @@ it.each<[string, Partial<CrossSection>]>([
   ['outline at 1.0 m has not been checked', createExtraction({ needsReview: true })],
   ['stem leans 14°', createExtraction({ leanDeg: 14 })],
   ['one stem of 3', createExtraction({ stemCount: 3 })],
-  ['was replaced after its decay was recorded', { isDecayPositionUnconfirmed: true }],
+  ['was changed after its decay was recorded', { isDecayPositionUnconfirmed: true }],
   ['outline at 1.0 m is carried over from 12 Mar 2026', { isOutlineCarriedOver: true }],
   [
     'Decay at 1.0 m is carried over from 12 Mar 2026',
