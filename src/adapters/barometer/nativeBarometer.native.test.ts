@@ -4,6 +4,11 @@ import { Platform } from 'react-native';
 
 import { nativeBarometer } from './nativeBarometer';
 
+jest.mock('expo-sensors', () => ({
+  Barometer: { addListener: jest.fn(), setUpdateInterval: jest.fn() },
+  DeviceMotion: { requestPermissionsAsync: jest.fn() },
+}));
+
 it('reports the pressure in hPa, without needing relativeAltitude', () => {
   const addListener = jest.spyOn(Barometer, 'addListener').mockReturnValue({ remove: jest.fn() });
   const listener = jest.fn();

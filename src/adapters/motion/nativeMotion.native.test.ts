@@ -2,6 +2,10 @@ import { DeviceMotion, type DeviceMotionMeasurement } from 'expo-sensors';
 
 import { nativeMotion } from './nativeMotion';
 
+jest.mock('expo-sensors', () => ({
+  DeviceMotion: { addListener: jest.fn(), setUpdateInterval: jest.fn() },
+}));
+
 function startWatching() {
   const remove = jest.fn();
   const listener = jest.fn();
