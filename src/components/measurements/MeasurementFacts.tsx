@@ -25,7 +25,8 @@ export function MeasurementFacts({ measurement }: { measurement: Measurement }):
         <ValueRow
           key={shotIndex}
           label={TARGET_LABELS[shot.target]}
-          value={describeShot(shot, units)}
+          note={describeShot({ azimuthDeg: shot.azimuthDeg }, units)}
+          value={describeShot({ ...shot, azimuthDeg: null }, units)}
         />
       ))}
     </View>

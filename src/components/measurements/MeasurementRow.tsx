@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FieldError } from '@/components/forms/FieldError';
 import { QuantityInput } from '@/components/forms/QuantityInput';
@@ -18,6 +18,8 @@ import { PendingQuestion } from './PendingQuestion';
 import { getSourceTagText, SourceTag } from './SourceTag';
 
 const EMPTY_TAG = 'Not measured';
+/** Below this window width the longest labels fit only beside a narrower input. */
+const MIN_REGULAR_WINDOW_WIDTH = 375;
 const DBH_METHODS = [
   { value: 'direct', label: 'Diameter' },
   { value: 'girth', label: 'Girth' },
@@ -46,6 +48,7 @@ export function MeasurementRow({
 
   const { label, quantity } = MEASURANDS[fieldName];
   const value = assessment[fieldName] ?? pending?.value ?? null;
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH && quantity === 'length';
   const isGirth = method === 'girth';
   const inputFactor = isGirth ? Math.PI : 1;
 
@@ -79,7 +82,7 @@ export function MeasurementRow({
           maxDecimalCount={shown?.source === 'manual' && quantity === 'length' ? 2 : 1}
           hasError={Boolean(error)}
           align="right"
-          boxStyle={styles.input}
+          boxStyle={isCompact ? styles.compactInput : styles.input}
         />
         <IconButton icon="target" label={`Measure ${label}`} variant="tinted" onPress={onMeasure} />
       </View>
@@ -101,7 +104,8 @@ export function MeasurementRow({
 
 const styles = StyleSheet.create({
   container: { gap: 8, paddingVertical: 8 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   texts: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
-  input: { width: 98 },
+  input: { width: 104 },
+  compactInput: { width: 90 },
 });

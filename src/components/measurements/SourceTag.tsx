@@ -40,7 +40,7 @@ export function SourceTag({ measurement }: { measurement: Measurement }): ReactE
 }
 
 const styles = StyleSheet.create({
-  tag: { flexDirection: 'row', gap: 4 },
+  tag: { flexDirection: 'row', gap: 3 },
   icon: { marginTop: 2 },
   text: { flex: 1 },
 });

@@ -38,6 +38,11 @@ export function describeDoubt(
         message: `The readings behind ${value} are far apart`,
         detail: 'One may have hit something else. Redo that target to be sure.',
       };
+    case 'distantTop':
+      return {
+        message: 'The highest shot is far from the trunk',
+        detail: 'Did it hit a branch in front, or another tree behind?',
+      };
     case 'unconfirmedUnit':
       return {
         message: 'Do the distances match the display?',

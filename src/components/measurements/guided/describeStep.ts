@@ -9,7 +9,9 @@ function getLatestObservation({ observations }: Step): Observation {
   return observations[observations.length - 1];
 }
 
-export function getStepTitle({ target, isShared }: Step): string {
+export function getStepTitle({ target, readingKind, isShared }: Step): string {
+  if (readingKind === 'girth') return 'Trunk girth';
+  if (readingKind === 'diameter') return 'Trunk diameter';
   const isReturnToBase = target === 'base' && !isShared;
   return isReturnToBase ? `${TARGET_LABELS.base} again` : TARGET_LABELS[target];
 }
@@ -20,7 +22,7 @@ export function describeLatestReading(step: Step, units: UnitFormatter): string 
   const { inclinationDeg, heightM, diameterCm = NaN } = reading;
   switch (step.readingKind) {
     case 'girth':
-      return `${units.formatQuantity('diameter', diameterCm * Math.PI)} girth`;
+      return units.formatQuantity('diameter', diameterCm * Math.PI);
     case 'diameter':
       return units.formatQuantity('diameter', diameterCm);
     case 'height':

@@ -1,4 +1,4 @@
-import { median } from 'd3-array';
+import { greatest, median } from 'd3-array';
 
 import {
   PRESSURE_DIFFERENCE_UNCERTAINTY_HPA,
@@ -64,6 +64,12 @@ export function computeSineHeight(
     selectTargetRise(target.map(computeRise)),
     selectMedian(base.map(computeRise)),
   );
+}
+
+/** Returns how much nearer or farther than the base the highest of the top shots lies. */
+export function computeTopOffsetM([base, top]: Observation[][]): number {
+  const highest = greatest(top, (observation) => computeRise(observation).value) ?? top[0];
+  return Math.abs(computeHorizontalDistance(highest).value - computeDistance(base).value);
 }
 
 export function computeTangentHeight([trunk, base, target]: Observation[][]): Estimate {

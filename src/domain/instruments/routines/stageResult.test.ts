@@ -44,6 +44,7 @@ it.each([
   ['outOfRange', 'heightM', [TOP, TOP]],
   [undefined, 'heightM', [BASE, TOP, BASE]],
   ['scatteredReadings', 'crownBaseM', [BASE, createShot(20, 4), BASE]],
+  ['distantTop', 'heightM', [BASE, createShot(10, 9)]],
   ['aboveTop', 'crownBaseM', [BASE, TOP]],
   ['unconfirmedUnit', 'heightM', [BASE, { ...TOP, isUnitUnconfirmed: true }]],
 ] as const)('finds the doubt %s for %s on a tree of 15 m', (expected, measurand, shots) => {

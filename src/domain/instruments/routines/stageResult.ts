@@ -4,6 +4,7 @@ import type { Measurement, MeasurementSource, Shot } from '@/domain/records';
 import { INPUT_LIMITS, isWithinLimits } from '@/domain/statics/inputLimits';
 
 import type { Estimate } from './estimate';
+import { computeTopOffsetM } from './formulas';
 import type { Observation } from './observation';
 import type { Stage, Step } from './stages';
 
@@ -11,10 +12,11 @@ export type FinishedStage = Stage & { estimate: Estimate };
 
 /** A reason to question a result. `isBlocking` tells which ones make it unusable. */
 export type Doubt =
-  'belowBase' | 'outOfRange' | 'aboveTop' | 'unconfirmedUnit' | 'scatteredReadings';
+  'belowBase' | 'outOfRange' | 'aboveTop' | 'unconfirmedUnit' | 'scatteredReadings' | 'distantTop';
 
 const STORED_DECIMAL_COUNT = 2;
 const MAX_REPEAT_RANGE_FRACTION = 0.2;
+const MAX_TOP_OFFSET_FRACTION = 0.5;
 
 export function isFinished(stage: Stage): stage is FinishedStage {
   return stage.estimate !== null;
@@ -37,6 +39,13 @@ function hasScatteredReadings(stage: FinishedStage, step: Step): boolean {
   );
 }
 
+/** Finds a top shot that hit a branch in front of the tree, or another tree behind it. */
+function hasDistantTop({ routine, steps, estimate }: FinishedStage): boolean {
+  if (!routine.usesHighest) return false;
+  const offsetM = computeTopOffsetM(steps.map(({ observations }) => observations));
+  return offsetM > estimate.value * MAX_TOP_OFFSET_FRACTION;
+}
+
 /** `heightM` is the tree's total height, if it is known. */
 function findDoubt(stage: FinishedStage, heightM: number | null): Doubt | null {
   const { measurand, estimate } = stage;
@@ -47,6 +56,7 @@ function findDoubt(stage: FinishedStage, heightM: number | null): Doubt | null {
   if (measurand === 'crownBaseM' && estimate.value >= (heightM ?? Infinity)) return 'aboveTop';
   const isUnconfirmed = getObservations(stage).some(({ reading }) => reading.isUnitUnconfirmed);
   if (isUnconfirmed) return 'unconfirmedUnit';
+  if (hasDistantTop(stage)) return 'distantTop';
   return stage.steps.some((step) => hasScatteredReadings(stage, step)) ? 'scatteredReadings' : null;
 }
 
