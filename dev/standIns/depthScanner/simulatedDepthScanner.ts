@@ -1,0 +1,77 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type {
+  DepthScannerAdapter,
+  DepthSession,
+  DepthSessionOptions,
+} from '@/adapters/depthScanner/depthScannerAdapter';
+import { createMatureTrunk } from '@dev/generators/generateTree';
+import { renderDepthFrame } from '@dev/generators/renderDepthFrame';
+
+import { TrunkCloseUp } from './TrunkCloseUp';
+
+export const WALKS = {
+  'Steady walk': { stepDeg: 7.5, barkDistanceM: 1.6 },
+  'Stand still': { stepDeg: 0, barkDistanceM: 1.6 },
+  'Too fast': { stepDeg: 20, barkDistanceM: 1.6 },
+  'Too far': { stepDeg: 0, barkDistanceM: 3.2 },
+};
+
+interface ScannerConditions {
+  walkName: keyof typeof WALKS;
+  /** The walk stops on the far side of the trunk. */
+  isHalfRing: boolean;
+  isSensorMissing: boolean;
+  isTrackingLost: boolean;
+}
+
+export interface SimulatedDepthScanner extends DepthScannerAdapter {
+  conditions: StoreApi<ScannerConditions>;
+}
+
+const DEFAULT_CONDITIONS: ScannerConditions = {
+  walkName: 'Steady walk',
+  isHalfRing: false,
+  isSensorMissing: false,
+  isTrackingLost: false,
+};
+
+const TRUNK = createMatureTrunk(71, { groundSlopeDeg: 8 });
+/** The walk is played faster than its timestamps, so that a ring takes ten seconds. */
+const TIMER_INTERVAL_MS = 200;
+const FRAME_INTERVAL_S = 0.5;
+const SWEEP = { meanHeightM: 0.9, amplitudeM: 0.35, periodS: 2.5 };
+const WORLD_MAP = Uint8Array.of(1);
+
+/** Simulates a person who walks round a generated trunk, sweeping the phone up and down. */
+export function createSimulatedDepthScanner(
+  overrides: Partial<ScannerConditions> = {},
+): SimulatedDepthScanner {
+  const conditions = createStore(() => ({ ...DEFAULT_CONDITIONS, ...overrides }));
+  let angleDeg = 0;
+  let timeS = 0;
+
+  function emitFrame({ onFrame, onTrackingChange }: DepthSessionOptions): void {
+    const { walkName, isHalfRing, isTrackingLost } = conditions.getState();
+    onTrackingChange(isTrackingLost ? 'lost' : 'normal');
+    if (isTrackingLost) return;
+    const { stepDeg, barkDistanceM } = WALKS[walkName];
+    timeS += FRAME_INTERVAL_S;
+    if (!isHalfRing || angleDeg % 360 < 180) angleDeg += stepDeg;
+    const sweepPhaseRad = (2 * Math.PI * timeS) / SWEEP.periodS;
+    const aimHeightM = SWEEP.meanHeightM + SWEEP.amplitudeM * Math.sin(sweepPhaseRad);
+    onFrame(renderDepthFrame(TRUNK, { timeS, angleDeg, barkDistanceM, aimHeightM }));
+  }
+
+  function startSession(options: DepthSessionOptions): DepthSession {
+    const timer = setInterval(() => emitFrame(options), TIMER_INTERVAL_MS);
+    return { exportWorldMap: async () => WORLD_MAP, stop: () => clearInterval(timer) };
+  }
+
+  return {
+    conditions,
+    isSupported: () => !conditions.getState().isSensorMissing,
+    startSession,
+    DepthPreview: TrunkCloseUp,
+  };
+}

@@ -1,0 +1,15 @@
+type CheckpointPart = 'summary' | 'bark' | 'surroundings' | 'worldMap';
+
+/** Returns the keys of the files of a draft's unfinished LiDAR scan. They are never uploaded. */
+export function getCheckpointKeys(assessmentId: string): Record<CheckpointPart, string> {
+  return {
+    summary: `${assessmentId}.lidar-summary`,
+    bark: `${assessmentId}.lidar-bark`,
+    surroundings: `${assessmentId}.lidar-surroundings`,
+    worldMap: `${assessmentId}.lidar-world-map`,
+  };
+}
+
+export function listCheckpointKeys(assessmentId: string): string[] {
+  return Object.values(getCheckpointKeys(assessmentId));
+}
