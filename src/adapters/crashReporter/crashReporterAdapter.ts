@@ -1,0 +1,4 @@
+export interface CrashReporterAdapter {
+  /** Reports the class and stack frames of a caught `error`, never its message. */
+  reportError(error: unknown): void;
+}
