@@ -7,6 +7,7 @@ import { nativeBluetooth } from '@/adapters/bluetooth/nativeBluetooth';
 import { nativeCamera } from '@/adapters/camera/nativeCamera';
 import { createNativeConnectivity } from '@/adapters/connectivity/nativeConnectivity';
 import { nativeDatePicker } from '@/adapters/datePicker/nativeDatePicker';
+import { nativeDepthScanner } from '@/adapters/depthScanner/nativeDepthScanner';
 import { nativeDeviceSettings } from '@/adapters/deviceSettings/nativeDeviceSettings';
 import { nativeDocumentPicker } from '@/adapters/documentPicker/nativeDocumentPicker';
 import { nativeFiles } from '@/adapters/files/nativeFiles';
@@ -26,6 +27,7 @@ const adapters = {
   camera: nativeCamera,
   connectivity: createNativeConnectivity(),
   datePicker: nativeDatePicker,
+  depthScanner: nativeDepthScanner,
   deviceSettings: nativeDeviceSettings,
   documentPicker: nativeDocumentPicker,
   files: nativeFiles,

@@ -7,6 +7,7 @@ import { createApp } from '@/App';
 import { parseApiUrl } from '@/services/api/parseApiUrl';
 
 import { useDevSettings } from './devSettings';
+import { DepthScannerSection } from './panel/DepthScannerSection';
 import { DevPanel } from './panel/DevPanel';
 import { InstrumentSections } from './panel/InstrumentSections';
 import { PhoneSection } from './panel/PhoneSection';
@@ -14,6 +15,7 @@ import { browserDatePicker } from './standIns/browserDatePicker';
 import { browserDocumentPicker } from './standIns/browserDocumentPicker';
 import { createBrowserPhotoPicker } from './standIns/browserPhotoPicker';
 import { createSimulatedConnectivity } from './standIns/connectivity/simulatedConnectivity';
+import { createSimulatedDepthScanner } from './standIns/depthScanner/simulatedDepthScanner';
 import { createFieldSimulator } from './standIns/field/fieldSimulator';
 import { createBrowserFiles } from './standIns/files/browserFiles';
 import { createSimulatedLocation } from './standIns/location/simulatedLocation';
@@ -21,6 +23,7 @@ import { drawnMap } from './standIns/map/drawnMap';
 
 const initialSettings = useDevSettings.getState();
 const simulator = createFieldSimulator();
+const depthScanner = createSimulatedDepthScanner();
 
 const connectivity = createSimulatedConnectivity();
 connectivity.setOnline(!initialSettings.isOffline);
@@ -30,6 +33,7 @@ const adapters: Adapters = {
   ...simulator.adapters,
   connectivity,
   datePicker: browserDatePicker,
+  depthScanner,
   deviceSettings: {
     openSettings: async () => window.alert('A phone opens its settings here. Use the Dev panel.'),
   },
@@ -50,6 +54,7 @@ function DevRoot(): ReactElement {
       <DevPanel>
         <PhoneSection />
         <InstrumentSections simulator={simulator} />
+        <DepthScannerSection scanner={depthScanner} />
       </DevPanel>
     </>
   );

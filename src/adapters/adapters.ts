@@ -3,6 +3,7 @@ import type { BluetoothAdapter } from './bluetooth/bluetoothAdapter';
 import type { CameraAdapter } from './camera/cameraAdapter';
 import type { ConnectivityAdapter } from './connectivity/connectivityAdapter';
 import type { DatePickerAdapter } from './datePicker/datePickerAdapter';
+import type { DepthScannerAdapter } from './depthScanner/depthScannerAdapter';
 import type { DeviceSettingsAdapter } from './deviceSettings/deviceSettingsAdapter';
 import type { DocumentPickerAdapter } from './documentPicker/documentPickerAdapter';
 import type { FilesAdapter } from './files/filesAdapter';
@@ -19,6 +20,7 @@ export interface Adapters {
   camera: CameraAdapter;
   connectivity: ConnectivityAdapter;
   datePicker: DatePickerAdapter;
+  depthScanner: DepthScannerAdapter;
   deviceSettings: DeviceSettingsAdapter;
   documentPicker: DocumentPickerAdapter;
   files: FilesAdapter;

@@ -2,6 +2,7 @@ import type { Adapters } from '@/adapters/adapters';
 import type { PickedDocument } from '@/adapters/documentPicker/documentPickerAdapter';
 import type { PhotoPickResult } from '@/adapters/photoPicker/photoPickerAdapter';
 import { createSimulatedConnectivity } from '@dev/standIns/connectivity/simulatedConnectivity';
+import { createSimulatedDepthScanner } from '@dev/standIns/depthScanner/simulatedDepthScanner';
 import { createFieldSimulator } from '@dev/standIns/field/fieldSimulator';
 import { createMemoryFiles } from '@dev/standIns/files/memoryFiles';
 import { createSimulatedLocation } from '@dev/standIns/location/simulatedLocation';
@@ -23,6 +24,7 @@ export function createTestAdapters() {
     ...createFieldSimulator().adapters,
     connectivity,
     datePicker: { DatePicker: () => null },
+    depthScanner: createSimulatedDepthScanner(),
     deviceSettings: { openSettings: jest.fn(async () => {}) },
     documentPicker: { pickDocument: jest.fn(async (): Promise<PickedDocument | null> => null) },
     files: createMemoryFiles(connectivity),
