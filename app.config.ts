@@ -13,6 +13,16 @@ const CAMERA_PERMISSIONS = {
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const androidMapsApiKey = process.env.ANDROID_MAPS_API_KEY;
+const androidFirebaseFile = process.env.GOOGLE_SERVICES_JSON;
+const iosFirebaseFile = process.env.GOOGLE_SERVICES_PLIST;
+const hasFirebase = Boolean(androidFirebaseFile || iosFirebaseFile);
+
+/** These fail without a Firebase service file. */
+const FIREBASE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
 
 /** Android limits AsyncStorage to 6 MB unless this Gradle property raises the limit. */
 const withAsyncStorageLimit: ConfigPlugin = (config) =>
@@ -36,6 +46,7 @@ const config: ExpoConfig = {
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    googleServicesFile: iosFirebaseFile,
     supportsTablet: true,
     // The clinometer and the scanner read sensors in portrait axes; Split View would rotate them.
     requireFullScreen: true,
@@ -43,6 +54,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: androidFirebaseFile,
     // A backup would copy the session token out of AsyncStorage.
     allowBackup: false,
     // expo-sensors declares this for its pedometer.
@@ -93,9 +105,10 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsApiKey }],
+    ...(hasFirebase ? FIREBASE_PLUGINS : []),
   ],
   experiments: { reactCompiler: true },
-  extra: { apiUrl, hasAndroidMapsKey: Boolean(androidMapsApiKey) },
+  extra: { apiUrl, hasFirebase, hasAndroidMapsKey: Boolean(androidMapsApiKey) },
 };
 
 export default withAsyncStorageLimit(config);

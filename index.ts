@@ -6,6 +6,7 @@ import { nativeBarometer } from '@/adapters/barometer/nativeBarometer';
 import { nativeBluetooth } from '@/adapters/bluetooth/nativeBluetooth';
 import { nativeCamera } from '@/adapters/camera/nativeCamera';
 import { createNativeConnectivity } from '@/adapters/connectivity/nativeConnectivity';
+import { createNativeCrashReporter } from '@/adapters/crashReporter/nativeCrashReporter';
 import { nativeDatePicker } from '@/adapters/datePicker/nativeDatePicker';
 import { nativeDepthScanner } from '@/adapters/depthScanner/nativeDepthScanner';
 import { nativeDeviceSettings } from '@/adapters/deviceSettings/nativeDeviceSettings';
@@ -16,6 +17,9 @@ import { nativeLocation } from '@/adapters/location/nativeLocation';
 import { nativeMap } from '@/adapters/map/nativeMap';
 import { nativeMotion } from '@/adapters/motion/nativeMotion';
 import { nativePhotoPicker } from '@/adapters/photoPicker/nativePhotoPicker';
+import { nativePrinter } from '@/adapters/printer/nativePrinter';
+import { nativeSharing } from '@/adapters/sharing/nativeSharing';
+import { nativeViewCapture } from '@/adapters/viewCapture/nativeViewCapture';
 import { createApp } from '@/App';
 import { parseApiUrl } from '@/services/api/parseApiUrl';
 
@@ -26,6 +30,7 @@ const adapters = {
   bluetooth: nativeBluetooth,
   camera: nativeCamera,
   connectivity: createNativeConnectivity(),
+  crashReporter: createNativeCrashReporter(),
   datePicker: nativeDatePicker,
   depthScanner: nativeDepthScanner,
   deviceSettings: nativeDeviceSettings,
@@ -36,6 +41,9 @@ const adapters = {
   map: nativeMap,
   motion: nativeMotion,
   photoPicker: nativePhotoPicker,
+  printer: nativePrinter,
+  sharing: nativeSharing,
+  viewCapture: nativeViewCapture,
 };
 const apiUrl = parseApiUrl(Constants.expoConfig?.extra?.apiUrl, { isRelease: !__DEV__ });
 

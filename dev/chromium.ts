@@ -10,5 +10,7 @@ export const CHROMIUM_LAUNCH_OPTIONS: LaunchOptions = {
     // Everything else is several times cheaper to draw without the emulated GPU.
     '--disable-gpu-compositing',
     '--disable-gpu-rasterization',
+    // Phones lay text out without hinting.
+    '--font-render-hinting=none',
   ],
 };

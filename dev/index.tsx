@@ -14,12 +14,16 @@ import { PhoneSection } from './panel/PhoneSection';
 import { browserDatePicker } from './standIns/browserDatePicker';
 import { browserDocumentPicker } from './standIns/browserDocumentPicker';
 import { createBrowserPhotoPicker } from './standIns/browserPhotoPicker';
+import { browserPrinter } from './standIns/browserPrinter';
+import { browserViewCapture } from './standIns/browserViewCapture';
+import { consoleCrashReporter } from './standIns/consoleCrashReporter';
 import { createSimulatedConnectivity } from './standIns/connectivity/simulatedConnectivity';
 import { createSimulatedDepthScanner } from './standIns/depthScanner/simulatedDepthScanner';
 import { createFieldSimulator } from './standIns/field/fieldSimulator';
 import { createBrowserFiles } from './standIns/files/browserFiles';
 import { createSimulatedLocation } from './standIns/location/simulatedLocation';
 import { drawnMap } from './standIns/map/drawnMap';
+import { browserSharing } from './standIns/sharing/browserSharing';
 
 const initialSettings = useDevSettings.getState();
 const simulator = createFieldSimulator();
@@ -32,6 +36,7 @@ useDevSettings.subscribe(({ isOffline }) => connectivity.setOnline(!isOffline));
 const adapters: Adapters = {
   ...simulator.adapters,
   connectivity,
+  crashReporter: consoleCrashReporter,
   datePicker: browserDatePicker,
   depthScanner,
   deviceSettings: {
@@ -43,6 +48,9 @@ const adapters: Adapters = {
   location: createSimulatedLocation(() => useDevSettings.getState().locationProblem),
   map: initialSettings.isMapsKeyMissing ? { MapView: null } : drawnMap,
   photoPicker: createBrowserPhotoPicker(() => simulator.conditions.getState().isCameraDenied),
+  printer: browserPrinter,
+  sharing: browserSharing,
+  viewCapture: browserViewCapture,
 };
 const apiUrl = initialSettings.apiUrl ?? process.env.EXPO_PUBLIC_API_URL;
 const App = createApp(adapters, parseApiUrl(apiUrl, { isRelease: false }));

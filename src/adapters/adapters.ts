@@ -2,6 +2,7 @@ import type { BarometerAdapter } from './barometer/barometerAdapter';
 import type { BluetoothAdapter } from './bluetooth/bluetoothAdapter';
 import type { CameraAdapter } from './camera/cameraAdapter';
 import type { ConnectivityAdapter } from './connectivity/connectivityAdapter';
+import type { CrashReporterAdapter } from './crashReporter/crashReporterAdapter';
 import type { DatePickerAdapter } from './datePicker/datePickerAdapter';
 import type { DepthScannerAdapter } from './depthScanner/depthScannerAdapter';
 import type { DeviceSettingsAdapter } from './deviceSettings/deviceSettingsAdapter';
@@ -12,6 +13,9 @@ import type { LocationAdapter } from './location/locationAdapter';
 import type { MapAdapter } from './map/mapAdapter';
 import type { MotionAdapter } from './motion/motionAdapter';
 import type { PhotoPickerAdapter } from './photoPicker/photoPickerAdapter';
+import type { PrinterAdapter } from './printer/printerAdapter';
+import type { SharingAdapter } from './sharing/sharingAdapter';
+import type { ViewCaptureAdapter } from './viewCapture/viewCaptureAdapter';
 
 /** Every capability that needs a phone. The entry point passes the implementations. */
 export interface Adapters {
@@ -19,6 +23,7 @@ export interface Adapters {
   bluetooth: BluetoothAdapter;
   camera: CameraAdapter;
   connectivity: ConnectivityAdapter;
+  crashReporter: CrashReporterAdapter;
   datePicker: DatePickerAdapter;
   depthScanner: DepthScannerAdapter;
   deviceSettings: DeviceSettingsAdapter;
@@ -29,4 +34,7 @@ export interface Adapters {
   map: MapAdapter;
   motion: MotionAdapter;
   photoPicker: PhotoPickerAdapter;
+  printer: PrinterAdapter;
+  sharing: SharingAdapter;
+  viewCapture: ViewCaptureAdapter;
 }

@@ -8,6 +8,8 @@ import { createMemoryFiles } from '@dev/standIns/files/memoryFiles';
 import { createSimulatedLocation } from '@dev/standIns/location/simulatedLocation';
 import { drawnMap } from '@dev/standIns/map/drawnMap';
 
+import { createTestExportAdapters } from './exportAdapters';
+
 export function createTestDocument(name: string, content: string | Uint8Array): PickedDocument {
   const buffer = Buffer.from(content);
   return {
@@ -22,6 +24,7 @@ export function createTestAdapters() {
   const connectivity = createSimulatedConnectivity();
   return {
     ...createFieldSimulator().adapters,
+    ...createTestExportAdapters(),
     connectivity,
     datePicker: { DatePicker: () => null },
     depthScanner: createSimulatedDepthScanner(),
