@@ -31,7 +31,7 @@ export interface Backend {
 }
 
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
-const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 const STARTUP_TIMEOUT_MS = 90_000;
 
 /** A photo set takes minutes, so it has a worker of its own and short jobs never wait for it. */
@@ -113,7 +113,11 @@ function startWorker(options: BackendOptions, queues: string[]): ChildProcess {
 }
 
 function startMailSink(options: BackendOptions): ChildProcess {
-  const args = [path.join(__dirname, 'mail_sink.py'), String(options.smtpPort), getMailFile(options)];
+  const args = [
+    path.join(__dirname, 'mail_sink.py'),
+    String(options.smtpPort),
+    getMailFile(options),
+  ];
   return startPython(options.printMail ? [...args, '--echo'] : args, options);
 }
 

@@ -9,12 +9,13 @@ from windfirm.jobs.dispatch import RUN_JOB_TASK_NAME, create_celery
 from windfirm.jobs.runner import run_job
 from windfirm.resources import Resources
 from windfirm.scans.job_handler import SCAN_JOB_HANDLER
-from windfirm.scans.job_state import LAZ_JOB_KIND
+from windfirm.scans.job_state import LAZ_JOB_KIND, PHOTO_JOB_KIND
 from windfirm.settings import Settings
 
 JOB_HANDLERS = {
     RESET_MAIL_JOB_KIND: RESET_MAIL_HANDLER,
     LAZ_JOB_KIND: SCAN_JOB_HANDLER,
+    PHOTO_JOB_KIND: SCAN_JOB_HANDLER,
 }
 
 # The pools connect on first use, which is after Celery has forked.

@@ -12,6 +12,7 @@ from windfirm.files.storage import create_temporary_file, get_account_directory
 from windfirm.jobs.models import JobRow
 from windfirm.jobs.progress import ReportProgress
 from windfirm.jobs.runner import JobHandler
+from windfirm.photogrammetry.pipeline import build_photo_cloud
 from windfirm.resources import Resources
 from windfirm.scans.errors import ScanBuildError
 from windfirm.scans.job_state import is_job_active
@@ -53,9 +54,13 @@ SCAN_JOB_HANDLER = JobHandler(run=run_scan_job, max_attempt_count=3, on_failure=
 
 
 def _build_cloud(scan: Scan, directory: Path, report_progress: ReportProgress) -> PointCloud:
+    if scan.photo_set and scan.photo_set.scale:
+        return build_photo_cloud(
+            directory, scan.photo_set.photos, scan.photo_set.scale, report_progress
+        )
     if scan.source_file_key:
         return read_laz(directory / scan.source_file_key, report_progress)
-    raise ValueError(f"scan {scan.id} has neither photo_set nor source_file_key")
+    raise ValueError(f"scan {scan.id} has neither a complete photo_set nor a source_file_key")
 
 
 @contextmanager
