@@ -87,12 +87,10 @@ export function performVisit(
   state: TreeState,
 ): Assessment {
   if (visit.isDraft) return recordMeasurement(draft, measureByLaser(state, 'heightM'));
-  const measured = measureAllFields(state).reduce(recordMeasurement, draft);
-  const outlined = visit.hasScan
-    ? scanTree(records, measured, state)
-    : drawSections(measured, state);
-  const crossSections = outlined.crossSections.map((section) =>
+  const outlined = visit.hasScan ? scanTree(records, draft, state) : drawSections(draft, state);
+  const measured = measureAllFields(state).reduce(recordMeasurement, outlined);
+  const crossSections = measured.crossSections.map((section) =>
     addDecay(records, section, visit.decay),
   );
-  return finaliseVisit({ ...outlined, crossSections }, visit, state.visitedAt);
+  return finaliseVisit({ ...measured, crossSections }, visit, state.visitedAt);
 }

@@ -1,3 +1,4 @@
+import { getScanFileKey } from '@/domain/fileKeys';
 import type { ScanModel } from '@/domain/pointCloud/types';
 import type { Scan } from '@/domain/records';
 import { runTask } from '@/domain/task';
@@ -37,7 +38,7 @@ export function useScanScene(scanId: string): ScanSceneState {
   const recordProblem = findRecordProblem(record);
   const { data: wasFileLocal } = useTaskQuery({
     queryKey: ['localScanFiles', scanId],
-    run: record ? () => files.hasLocalFile(record.fileKey) : undefined,
+    run: recordProblem ? undefined : () => files.hasLocalFile(getScanFileKey(scanId)),
   });
   const modelQuery = useScanModel(recordProblem ? undefined : scanId);
   const model = modelQuery.data;

@@ -13,7 +13,7 @@ export function MeasuredViewer({
   ...subject
 }: ViewerSubject & { shape: MeasuredShape }): ReactElement {
   const scene = useMeasuredScene(shape);
-  if (scene) return <TreeViewer {...subject} sourceLabel="Built from measurements" scene={scene} />;
+  if (scene) return <TreeViewer {...subject} sourceLabel="From measurements" scene={scene} />;
   return (
     <ViewerFrame subtitle={subject.treeTag}>
       <LoadingState message="Building the model…" isOnDark />

@@ -86,8 +86,8 @@ export function TreeViewer({
   }
 
   function openPreview(): void {
-    preview.moveTo(getFirstPreviewHeight(assessment.crossSections));
-    showView('trunk');
+    movePreviewIntoView(getFirstPreviewHeight(assessment.crossSections));
+    if (viewName !== 'trunk') showView('trunk');
   }
 
   function movePreviewIntoView(heightM: number): void {

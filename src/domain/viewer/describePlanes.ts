@@ -1,3 +1,4 @@
+import { isAssumedSolid } from '@/domain/assessment/describeInputs';
 import { findGeometryViolation } from '@/domain/assessment/findSectionViolations';
 import { formatSectionHeight } from '@/domain/crossSection/describeSection';
 import { computeArea, computeEquivalentRadius } from '@/domain/geometry/polygon';
@@ -9,11 +10,11 @@ import type { UnitFormatter } from '@/domain/units';
 
 /** A stored result takes precedence, since a final assessment is never recomputed. */
 function describeDecay(section: CrossSection, { result }: Assessment): string {
-  if (section.decayPolygons.length === 0)
-    return section.decayMeasuredAt ? 'No decay found' : 'Assumed solid';
+  if (isAssumedSolid(section)) return 'Assumed solid';
+  if (section.decayPolygons.length === 0) return 'No decay found';
   const storedResult = result?.sections.find(({ id }) => id === section.id);
   if (!storedResult && findGeometryViolation(section)) return 'Needs correcting';
-  return `${formatPercent((storedResult ?? analyseSection(section)).decayFraction)} decay`;
+  return `${formatPercent((storedResult ?? analyseSection(section)).decayFraction)}\u00A0decay`;
 }
 
 /** Returns text such as "Governing · 39% decay". */
@@ -43,5 +44,5 @@ export function describePreview(
   const summary = extraction.needsReview
     ? 'Uncertain'
     : `${units.formatQuantity('diameter', diameterCm)} across`;
-  return `${summary} · ${formatPercent(extraction.coverage)} scanned`;
+  return `${summary} · ${formatPercent(extraction.coverage)}\u00A0scanned`;
 }

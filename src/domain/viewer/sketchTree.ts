@@ -31,9 +31,9 @@ const FILLED_FRACTION = 0.86;
 const GROUND_LINE_FRACTION = 0.92;
 const VIEW_TILT = 0.12;
 const FOLIAGE_CLUSTER_COUNT = 64;
-const DOTS_PER_CLUSTER = 9;
+const DOTS_PER_CLUSTER = 12;
 const GROUND_DOT_COUNT = 150;
-const DOT_WIDTH = 1.1;
+const DOT_WIDTH = 1.3;
 const LIMB_WIDTH_STEP = 0.5;
 
 function sketchDots(
