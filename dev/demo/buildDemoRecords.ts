@@ -53,7 +53,7 @@ function createDemoTree(ownerId: string, site: SiteSpec, spec: TreeSpec): Tree {
 }
 
 /** Returns the draft that "New assessment" would open for `tree`. */
-export function createNextDraft(records: DemoRecords, tree: Tree, createdAt: string): Assessment {
+function createNextDraft(records: DemoRecords, tree: Tree, createdAt: string): Assessment {
   const seed = {
     ...getDefaultWoodStrength(getBundledTaxonIndex(), tree),
     id: randomUUID(),

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { PointCloud } from '@/domain/pointCloud/types';
 import { HEIGHT_COLORS } from '@/domain/viewer/palette';
 
+import { GeometryAttribute } from './GeometryAttribute';
 import { getGeometryKey } from './geometryKey';
 import { POINT_FRAGMENT_SHADER, POINT_VERTEX_SHADER } from './pointShaders';
 
@@ -45,9 +46,9 @@ export function PointCloudLayer({
       <bufferGeometry key={getGeometryKey(positions)}>
         {/* Without a bounding sphere, three loops over every point on the first frame. */}
         <sphere attach="boundingSphere" />
-        <bufferAttribute attach="attributes-position" args={[positions, 3]} />
-        {normals && <bufferAttribute attach="attributes-normal" args={[normals, 3, true]} />}
-        {colors && <bufferAttribute attach="attributes-scanColor" args={[colors, 3, true]} />}
+        <GeometryAttribute name="position" values={positions} />
+        {normals && <GeometryAttribute name="normal" values={normals} />}
+        {colors && <GeometryAttribute name="scanColor" values={colors} />}
       </bufferGeometry>
       <shaderMaterial
         vertexShader={POINT_VERTEX_SHADER}

@@ -5,6 +5,7 @@ import { colors, tones } from '@/constants/theme';
 import { createPlaneMeshes } from '@/domain/viewer/planeMeshes';
 import type { SectionPlane } from '@/domain/viewer/sectionPlanes';
 
+import { GeometryAttribute } from './GeometryAttribute';
 import { getGeometryKey } from './geometryKey';
 import { getSectionColor } from './sectionColor';
 
@@ -77,7 +78,7 @@ function TriangleMesh({
   return (
     <mesh renderOrder={overlayOrder}>
       <bufferGeometry key={getGeometryKey(positions)}>
-        <bufferAttribute attach="attributes-position" args={[positions, 3]} />
+        <GeometryAttribute name="position" values={positions} />
       </bufferGeometry>
       <meshBasicMaterial
         color={color}
