@@ -39,8 +39,13 @@ export const POINT_VERTEX_SHADER = /* glsl */ `
     return length(normal.xy) > 0.3;
   }
 
+  // Without it, a dense crown in height colours is a flat silhouette.
+  float getPseudoRandomBrightness() {
+    return mix(0.45, 1.0, fract(dot(position, vec3(127.1, 311.7, 74.7))));
+  }
+
   float getLighting(vec3 viewPosition) {
-    if (!isOnStem()) return 1.0;
+    if (!isOnStem()) return mix(getPseudoRandomBrightness(), 1.0, scanColorWeight);
     vec3 viewNormal = normalize(normalMatrix * normal);
     vec3 frontNormal = faceforward(viewNormal, viewPosition, viewNormal);
     return AMBIENT_LIGHT + DIFFUSE_LIGHT * max(dot(frontNormal, LIGHT_DIRECTION), 0.0);

@@ -33,6 +33,8 @@ type PlaneMeshes = Record<
 
 const DASH_PERIOD_M = 0.06;
 const FILL_VERTEX_COUNT = 160;
+/** Wider strokes would cover the buttresses of a very large tree. */
+const MAX_STROKE_SCALE_M = 1.6;
 /** As fractions of the disc's radius. */
 const STROKE_WIDTHS = { rim: 0.009, outline: 0.028, outlineCasing: 0.058, decayEdge: 0.014 };
 
@@ -100,13 +102,18 @@ export function createPlaneMeshes({ section, frame, center, radiusM }: SectionPl
   const rimEdges = listEdges(createCircle(radiusM, center));
   const discCorners = rimEdges.flatMap(({ start, end }) => [center, start, end]);
   const outlineSegments = listOutlineSegments(section);
+  const strokeScaleM = Math.min(radiusM, MAX_STROKE_SCALE_M);
   const decayEdges = section.decayPolygons.flatMap(listEdges);
   return {
     disc: createFlatMesh(discCorners, frame),
-    rim: createStrokeMesh(rimEdges, frame, radiusM * STROKE_WIDTHS.rim),
-    outline: createStrokeMesh(outlineSegments, frame, radiusM * STROKE_WIDTHS.outline),
-    outlineCasing: createStrokeMesh(outlineSegments, frame, radiusM * STROKE_WIDTHS.outlineCasing),
+    rim: createStrokeMesh(rimEdges, frame, strokeScaleM * STROKE_WIDTHS.rim),
+    outline: createStrokeMesh(outlineSegments, frame, strokeScaleM * STROKE_WIDTHS.outline),
+    outlineCasing: createStrokeMesh(
+      outlineSegments,
+      frame,
+      strokeScaleM * STROKE_WIDTHS.outlineCasing,
+    ),
     decayFill: createFlatMesh(section.decayPolygons.flatMap(triangulatePolygon), frame),
-    decayEdge: createStrokeMesh(decayEdges, frame, radiusM * STROKE_WIDTHS.decayEdge),
+    decayEdge: createStrokeMesh(decayEdges, frame, strokeScaleM * STROKE_WIDTHS.decayEdge),
   };
 }
