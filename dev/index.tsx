@@ -9,6 +9,7 @@ import { parseApiUrl } from '@/services/api/parseApiUrl';
 import { useDevSettings } from './devSettings';
 import { DepthScannerSection } from './panel/DepthScannerSection';
 import { DevPanel } from './panel/DevPanel';
+import { ExportSection } from './panel/ExportSection';
 import { InstrumentSections } from './panel/InstrumentSections';
 import { PhoneSection } from './panel/PhoneSection';
 import { browserDatePicker } from './standIns/browserDatePicker';
@@ -63,6 +64,7 @@ function DevRoot(): ReactElement {
         <PhoneSection />
         <InstrumentSections simulator={simulator} />
         <DepthScannerSection scanner={depthScanner} />
+        <ExportSection />
       </DevPanel>
     </>
   );
