@@ -1,3 +1,4 @@
+import { getCheckpointKeys } from '@/domain/capture/checkpointKeys';
 import { addTestPhoto, createTestScan } from '@/services/sync/testing/records';
 import { connectToStubServer } from '@/services/sync/testing/stubServer';
 import { createTestAssessment } from '@/testing/records';
@@ -46,4 +47,26 @@ it('keeps a file that the server still needs, although no local record names it'
   await restartApp();
 
   expect(await files.listLocalFileKeys()).toEqual([PHOTO_KEY]);
+});
+
+it("keeps only a draft's LiDAR checkpoint at the next start", async () => {
+  const [draftKey, finalKey] = [draft, final].map(({ id }) => getCheckpointKeys(id).bark);
+  const { files, restartApp } = await connectToStubServer({
+    assessments: [final, draft],
+    files: { [draftKey]: 'points', [finalKey]: 'points' },
+  });
+
+  await restartApp();
+
+  expect(await files.listLocalFileKeys()).toEqual([draftKey]);
+});
+
+it("removes a deleted scan's file that was waiting to upload", async () => {
+  const { store, database, files } = await connectToStubServer(data);
+  await database.uploads.write([{ fileKey: scan.fileKey, treeId: null, failedAttemptCount: 0 }]);
+
+  await store.deleteScan(scan.id);
+  await database.mutex.waitUntilIdle();
+
+  expect(await files.hasLocalFile(scan.fileKey)).toBe(false);
 });

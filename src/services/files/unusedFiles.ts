@@ -1,8 +1,14 @@
+import { listCheckpointKeys } from '@/domain/capture/checkpointKeys';
 import { listAssessmentFileKeys, listScanFileKeys } from '@/domain/fileKeys';
+import type { AssessmentSummary } from '@/domain/treeSummary';
 import { countUnreadableRecords, type Database } from '@/services/storage/database';
 import type { RescuedAssessment } from '@/services/storage/types';
 
 import type { FileStore } from './fileStore';
+
+function listSummaryFileKeys({ id, isFinal, fileKeys }: AssessmentSummary): string[] {
+  return isFinal ? fileKeys : [...fileKeys, ...listCheckpointKeys(id)];
+}
 
 function listRescuedFileKeys({ assessment, scans }: RescuedAssessment): string[] {
   return [...listAssessmentFileKeys(assessment), ...scans.flatMap(listScanFileKeys)];
@@ -14,7 +20,7 @@ function collectUsedFileKeys(database: Database): Set<string> {
   const neededUploads = uploads.list().filter(({ treeId }) => treeId === null || trees.has(treeId));
   return new Set([
     ...neededUploads.map((upload) => upload.fileKey),
-    ...assessments.summaries.list().flatMap((summary) => summary.fileKeys),
+    ...assessments.summaries.list().flatMap(listSummaryFileKeys),
     ...scans.list().flatMap(listScanFileKeys),
     ...rescued.list().flatMap(listRescuedFileKeys),
   ]);
@@ -42,7 +48,7 @@ export async function startFileCleanup(database: Database, files: FileStore): Pr
 
   scheduleCleanup(await files.listLocalFileKeys());
   database.assessments.summaries.changes.subscribe(({ removed }) =>
-    scheduleCleanup(removed.flatMap((summary) => summary.fileKeys)),
+    scheduleCleanup(removed.flatMap(listSummaryFileKeys)),
   );
   database.scans.changes.subscribe(({ removed }) =>
     scheduleCleanup(removed.flatMap(listScanFileKeys)),

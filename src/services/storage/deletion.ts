@@ -40,9 +40,11 @@ export async function rescueAssessment(
   assessment: Assessment,
   tree: Tree,
 ): Promise<void> {
-  const rescuedScans = database.rescued.get(assessment.id)?.scans ?? [];
-  const scans = assessment.scanIds.flatMap(
-    (scanId) => database.scans.get(scanId) ?? rescuedScans.filter((scan) => scan.id === scanId),
-  );
-  await database.rescued.write([{ assessment, tree, scans }]);
+  // A photo set or LAZ file joins `scanIds` only once its job has built the scan.
+  const storedScans = database.scans
+    .list()
+    .filter((scan) => scan.assessmentId === assessment.id || assessment.scanIds.includes(scan.id));
+  const earlierScans = database.rescued.get(assessment.id)?.scans ?? [];
+  const removedScans = earlierScans.filter((scan) => !database.scans.has(scan.id));
+  await database.rescued.write([{ assessment, tree, scans: [...removedScans, ...storedScans] }]);
 }

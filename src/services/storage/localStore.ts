@@ -1,3 +1,4 @@
+import { listScanFileKeys } from '@/domain/fileKeys';
 import type { Assessment, Scan, Tree, User } from '@/domain/records';
 import { runTask } from '@/domain/task';
 import { compareBySequence, summariseTree, type TreeSummary } from '@/domain/treeSummary';
@@ -119,6 +120,17 @@ export class LocalStore {
     return mutex.runExclusive(async () => {
       await queue.enqueue('scans', [scan.id]);
       await scans.write([this.stampEdit(scan, scans.get(scan.id))]);
+    });
+  }
+
+  /** The server restores a scan that an assessment lists in `scanIds`. */
+  deleteScan(scanId: string): Promise<void> {
+    const { mutex, scans, uploads } = this.database;
+    return mutex.runExclusive(async () => {
+      const scan = scans.get(scanId);
+      if (!scan) return;
+      await this.deleteRecord('scans', scanId);
+      await uploads.remove(listScanFileKeys(scan));
     });
   }
 

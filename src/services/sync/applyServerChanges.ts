@@ -51,8 +51,8 @@ export async function applyServerChanges(
   await database.trees.write(trees);
   await database.assessments.write(assessments);
   await database.scans.write(scans);
-  // The server refuses to delete an assessment that another device has finalised.
-  await database.tombstones.remove(assessments.map((assessment) => assessment.id));
+  // The server refuses to delete a final assessment, or a scan that is in use.
+  await database.tombstones.remove([...assessments, ...scans].map((record) => record.id));
 
   const orphanIds = listRecordIds(tombstones, 'trees').flatMap((treeId) =>
     database.assessments.listTreeAssessmentIds(treeId),

@@ -47,6 +47,15 @@ it("rescues an unsynced assessment when its tree's push returns a tombstone", as
   expect(database.rescued.list()).toMatchObject([{ assessment: { id: final.id } }]);
 });
 
+it('rescues a photo set that is not in scanIds yet', async () => {
+  const { store, database, sync } = await assessDeletedTree();
+  await store.saveScan(createTestScan({ assessmentId: final.id, method: 'photo' }));
+
+  await sync.synchronise();
+
+  expect(database.rescued.list()[0].scans).toMatchObject([{ id: scan.id }, { method: 'photo' }]);
+});
+
 it('does not rescue an assessment that had synced', async () => {
   const { database, server, sync } = await connectToStubServer({ assessments: [final] });
   server.addPullPage([createTombstone('trees', tree.id)]);
