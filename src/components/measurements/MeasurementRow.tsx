@@ -18,8 +18,8 @@ import { PendingQuestion } from './PendingQuestion';
 import { getSourceTagText, SourceTag } from './SourceTag';
 
 const EMPTY_TAG = 'Not measured';
-/** Below this window width the longest labels fit only beside a narrower input. */
-const MIN_REGULAR_WINDOW_WIDTH = 375;
+/** Below this window width the longest labels fit only in smaller type, beside a narrower input. */
+const MIN_REGULAR_WINDOW_WIDTH = 385;
 const DBH_METHODS = [
   { value: 'direct', label: 'Diameter' },
   { value: 'girth', label: 'Girth' },
@@ -48,7 +48,8 @@ export function MeasurementRow({
 
   const { label, quantity } = MEASURANDS[fieldName];
   const value = assessment[fieldName] ?? pending?.value ?? null;
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH && quantity === 'length';
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const tagVariant = isCompact ? 'small' : 'caption';
   const isGirth = method === 'girth';
   const inputFactor = isGirth ? Math.PI : 1;
 
@@ -60,14 +61,14 @@ export function MeasurementRow({
           onPress={onShowDetails}
           style={styles.texts}
         >
-          <AppText variant="bodyStrong">
+          <AppText variant={isCompact ? 'control' : 'bodyStrong'}>
             {isGirth ? 'Girth' : label}
             {isGirth && value !== null && ` (DBH ${units.formatQuantity(quantity, value)})`}
           </AppText>
           {shown ? (
-            <SourceTag measurement={shown} />
+            <SourceTag measurement={shown} variant={tagVariant} />
           ) : (
-            <AppText variant="caption" color={colors.textMuted}>
+            <AppText variant={tagVariant} color={colors.textMuted}>
               {EMPTY_TAG}
             </AppText>
           )}
@@ -82,7 +83,7 @@ export function MeasurementRow({
           maxDecimalCount={shown?.source === 'manual' && quantity === 'length' ? 2 : 1}
           hasError={Boolean(error)}
           align="right"
-          boxStyle={isCompact ? styles.compactInput : styles.input}
+          boxStyle={isCompact && quantity === 'length' ? styles.compactInput : styles.input}
         />
         <IconButton icon="target" label={`Measure ${label}`} variant="tinted" onPress={onMeasure} />
       </View>

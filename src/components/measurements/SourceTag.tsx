@@ -23,7 +23,12 @@ export function getSourceTagText(measurement: Measurement, units: UnitFormatter)
     : describeSource(measurement, units);
 }
 
-export function SourceTag({ measurement }: { measurement: Measurement }): ReactElement {
+interface SourceTagProps {
+  measurement: Measurement;
+  variant: 'caption' | 'small';
+}
+
+export function SourceTag({ measurement, variant }: SourceTagProps): ReactElement {
   const units = useUnits();
   const { isCarriedOver, source } = measurement;
   const color = isCarriedOver ? tones.monitor.text : colors.textMuted;
@@ -32,7 +37,7 @@ export function SourceTag({ measurement }: { measurement: Measurement }): ReactE
       <View style={styles.icon}>
         <Icon name={isCarriedOver ? 'history' : SOURCE_ICONS[source]} size={14} color={color} />
       </View>
-      <AppText variant="caption" color={color} style={styles.text}>
+      <AppText variant={variant} color={color} style={styles.text}>
         {getSourceTagText(measurement, units)}
       </AppText>
     </View>
