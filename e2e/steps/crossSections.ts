@@ -6,13 +6,18 @@ import type { VelocityPoint } from '@/domain/tomography/types';
 import { getButton, getField, pickFile } from './controls';
 import { openStep } from './wizard';
 
+export async function openSectionForm(page: Page) {
+  await getButton(page, 'Add height').click();
+  await expect(getButton(page, 'Close')).toBeInViewport();
+}
+
 /** Opens the Cross-sections step from anywhere in the wizard and adds a circle. */
 export async function addCircularSection(
   page: Page,
   { heightM, diameterCm }: { heightM: number; diameterCm: number },
 ) {
   await openStep(page, 'CrossSections');
-  await getButton(page, 'Add height').click();
+  await openSectionForm(page);
   await getField(page, 'Height above ground').fill(String(heightM));
   await getField(page, 'Diameter').fill(String(diameterCm));
   await getButton(page, 'Add section').click();
@@ -43,12 +48,20 @@ export async function moveHandle(page: Page, handleNumber: number, [offsetX, off
   await page.mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, { steps: 8 });
 }
 
+export function getCanvas(page: Page) {
+  return page.getByRole('img', { name: /^(Outline|Section|Tomogram) at/ });
+}
+
 /** Taps each offset from the centre of the polygon editor's canvas. */
 export async function tapCanvas(page: Page, offsets: number[][]) {
-  const canvas = page.getByRole('img', { name: /^(Outline|Section|Tomogram) at/ });
+  const canvas = getCanvas(page);
   await expect(getButton(page, 'Finish drawing')).toBeVisible();
   const { width, height } = (await canvas.boundingBox())!;
   for (const [offsetX, offsetY] of offsets) {
     await canvas.click({ position: { x: width / 2 + offsetX, y: height / 2 + offsetY } });
   }
+}
+
+export function getOption(page: Page, name: string | RegExp) {
+  return page.getByRole('radio', { name, exact: true });
 }

@@ -1,26 +1,9 @@
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { extractSection } from '@/domain/pointCloud/extractSection';
-import { getScanFileKey } from '@/domain/fileKeys';
-import { buildScanModel } from '@/domain/pointCloud/buildScanModel';
-import { parseScanFile } from '@/domain/pointCloud/formats/parseScanFile';
-import type { ExtractedSection, ScanModel } from '@/domain/pointCloud/types';
-import { runTask } from '@/domain/task';
+import type { ExtractedSection } from '@/domain/pointCloud/types';
 
-import { useSession } from './useSession';
-
-function useScanModel(scanId: string | undefined): UseQueryResult<ScanModel> {
-  const { files } = useSession();
-  async function loadModel(fileKey: string): Promise<ScanModel> {
-    const { cloud } = await runTask(parseScanFile(await files.readBytes(fileKey)));
-    return runTask(buildScanModel(cloud));
-  }
-  return useQuery({
-    queryKey: ['sectionScanModels', scanId],
-    queryFn: scanId ? () => loadModel(getScanFileKey(scanId)) : skipToken,
-    staleTime: Infinity,
-  });
-}
+import { useScanModel } from './useScanModel';
 
 interface ExtractedSectionQuery {
   /** Undefined until the scan has been loaded and cut. */

@@ -6,6 +6,9 @@ import { formatSectionHeight } from '@/domain/crossSection/describeSection';
 import type { CrossSection } from '@/domain/records';
 import { useUnits } from '@/hooks/useUnits';
 
+/** More chips than this could scroll the selected one out of sight on a small phone. */
+const MAX_SINGLE_ROW_COUNT = 3;
+
 interface SectionChipsProps extends PropsWithChildren {
   sections: CrossSection[];
   selectedId: string;
@@ -23,7 +26,7 @@ export function SectionChips({
 }: SectionChipsProps): ReactElement {
   const units = useUnits();
   return (
-    <ChipRow layout="wrap">
+    <ChipRow layout={sections.length > MAX_SINGLE_ROW_COUNT ? 'wrap' : 'scroll'}>
       {sections.map((section) => (
         <Chip
           key={section.id}

@@ -5,7 +5,7 @@ import { DiagramLabel } from '@/components/illustrations/DiagramLabel';
 import { Card } from '@/components/ui/Card';
 import { MeasuredView } from '@/components/ui/MeasuredView';
 import { getImportedDecay } from '@/domain/crossSection/decayEdits';
-import { describeSectionDecay } from '@/domain/crossSection/describeSection';
+import { describeAbsentDecay, describeSectionDecay } from '@/domain/crossSection/describeSection';
 import { fitViewport, projectPoint, type Viewport } from '@/domain/crossSection/viewport';
 import { computeArea, computeBounds, computeCentroid } from '@/domain/geometry/polygon';
 import type { CrossSection } from '@/domain/records';
@@ -34,7 +34,7 @@ function DecayLabel({
   viewport: Viewport;
 }): ReactElement | null {
   if (section.decayPolygons.length === 0) {
-    const text = section.tomogram ? 'No decay found' : 'Assumed solid';
+    const text = describeAbsentDecay(section);
     return <DiagramLabel text={text} x={viewport.width / 2} y={viewport.height / 2} />;
   }
   const decay = greatest(getImportedDecay(section), computeArea);

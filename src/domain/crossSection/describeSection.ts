@@ -9,13 +9,19 @@ export function formatSectionHeight(heightM: number, units: UnitFormatter): stri
   return units.formatQuantity('length', heightM, needsSecondDecimal ? 2 : 1);
 }
 
+/** Says why a section has no decay area. */
+export function describeAbsentDecay({ tomogram }: CrossSection): string {
+  if (!tomogram) return 'Assumed solid';
+  return tomogram.isSlowThroughout ? 'Slow throughout' : 'No decay found';
+}
+
 /** Returns the spoken summary of a drawing of the section's decay. */
 export function describeSectionDecay(section: CrossSection, units: UnitFormatter): string {
   const { heightM, tomogram, decayPolygons } = section;
   const subject = `${tomogram ? 'Tomogram' : 'Section'} at ${formatSectionHeight(heightM, units)}`;
   if (decayPolygons.length > 0)
     return `${subject} with ${formatCount(decayPolygons.length, 'decay area')}`;
-  return `${subject}, ${tomogram ? 'no decay found' : 'assumed solid'}`;
+  return `${subject}, ${describeAbsentDecay(section).toLowerCase()}`;
 }
 
 /** Returns a position as a screen reader says it, such as "12 cm east, 28 cm north". */

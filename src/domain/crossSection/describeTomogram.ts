@@ -3,7 +3,9 @@ import { formatCount, formatPercent } from '@/domain/numbers';
 import type { Assessment, CrossSection, Tomogram } from '@/domain/records';
 import { analyseSection } from '@/domain/statics/analyseSection';
 import { computeAssessment } from '@/domain/statics/computeAssessment';
+import type { ReferenceVelocity } from '@/domain/tomography/referenceVelocity';
 import { formatSafetyFactor } from '@/domain/treeStatus';
+import type { UnitFormatter } from '@/domain/units';
 
 export const REFERENCE_LABELS: Record<Tomogram['reference'], string> = {
   median: 'Median',
@@ -16,6 +18,13 @@ const PLACEMENT_LABELS: Record<Tomogram['placement'], string> = {
   centred: 'Centred',
   manual: 'Aligned by hand',
 };
+
+export function describeReference(
+  { reference, referenceVelocityMs }: ReferenceVelocity,
+  units: UnitFormatter,
+): string {
+  return `${REFERENCE_LABELS[reference]} · ${units.formatQuantity('soundVelocity', referenceVelocityMs)}`;
+}
 
 export function describeTomogramFile({ pointCount, placement }: Tomogram): string {
   return `${formatCount(pointCount, 'point')} · ${PLACEMENT_LABELS[placement]}`;

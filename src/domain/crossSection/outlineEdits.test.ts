@@ -114,6 +114,12 @@ describe('editOutline', () => {
     );
   });
 
+  it('marks the position of existing decay as unconfirmed', () => {
+    expect(editOutline(DRAWN_SECTION, createTestCircle(0.32)).isDecayPositionUnconfirmed).toBe(
+      true,
+    );
+  });
+
   it('keeps the original date of a carried-over outline', () => {
     expect(
       editOutline(createTestCrossSection({ isOutlineCarriedOver: true }), SQUARE),

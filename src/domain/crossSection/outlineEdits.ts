@@ -55,6 +55,7 @@ export function editOutline(section: CrossSection, outline: Polygon): CrossSecti
     ...section,
     outline,
     outlineSource: extraction ? 'scan' : 'drawn',
+    isDecayPositionUnconfirmed: section.decayPolygons.length > 0,
     extraction: extraction && {
       ...extraction,
       isEdited: true,

@@ -1,4 +1,4 @@
-import { maxIndex, median, range } from 'd3-array';
+import { bisectCenter, cumsum, maxIndex, pairs, range } from 'd3-array';
 
 import { MIN_VERTEX_COUNT } from '@/domain/assessment/findSectionViolations';
 import { listEdges } from '@/domain/geometry/edges';
@@ -10,9 +10,9 @@ import {
 } from '@/domain/geometry/points';
 import type { Point, Polygon } from '@/domain/geometry/types';
 
-/** Every vertex of a polygon this small is a handle, at any zoom. */
-const MAX_SPARSE_VERTEX_COUNT = 32;
-const MIN_HANDLE_COUNT = 6;
+const MIN_HANDLE_COUNT = 8;
+/** An edge this long, as a fraction of the handle spacing, has a handle at both ends. */
+const LONG_EDGE_FRACTION = 0.6;
 
 /** Half of what a record can hold, which leaves room for the vertices that trimming adds. */
 export const MAX_EDITED_VERTEX_COUNT = 512;
@@ -28,33 +28,29 @@ function listEdgeLengths(polygon: Polygon): number[] {
   return listEdges(polygon).map(({ start, end }) => computeDistance(start, end));
 }
 
-/** Selects vertices about `spacingM` apart, both ends of each longer edge and `requiredIndex`. */
+/** Selects `requiredIndex`, both ends of each long edge, and between them vertices `spacingM` apart. */
 export function selectHandleIndices(
   polygon: Polygon,
   spacingM: number,
   requiredIndex: number | null,
 ): number[] {
-  const vertexCount = polygon.length;
-  if (vertexCount <= MAX_SPARSE_VERTEX_COUNT) return range(vertexCount);
-
   const edgeLengthsM = listEdgeLengths(polygon);
-  const typicalPerimeterM = vertexCount * (median(edgeLengthsM) ?? 0);
-  const handleCount = Math.min(
-    vertexCount,
-    Math.max(MIN_HANDLE_COUNT, Math.floor(typicalPerimeterM / spacingM)),
-  );
-  const evenIndices = new Set(
-    range(handleCount).map((index) => Math.floor((index * vertexCount) / handleCount)),
-  );
+  const distancesM = cumsum([0, ...edgeLengthsM]);
+  const stepM = Math.min(spacingM, distancesM[polygon.length] / MIN_HANDLE_COUNT);
   const isLongEdge = (index: number): boolean =>
-    edgeLengthsM[(index + vertexCount) % vertexCount] >= spacingM;
-  return range(vertexCount).filter(
-    (index) =>
-      evenIndices.has(index) ||
-      index === requiredIndex ||
-      isLongEdge(index - 1) ||
-      isLongEdge(index),
+    (edgeLengthsM.at(index) ?? 0) >= LONG_EDGE_FRACTION * stepM;
+  const fixedIndices = range(polygon.length).filter(
+    (index) => index === 0 || index === requiredIndex || isLongEdge(index - 1) || isLongEdge(index),
   );
+
+  return pairs([...fixedIndices, polygon.length]).flatMap(([startIndex, endIndex]) => {
+    const lengthM = distancesM[endIndex] - distancesM[startIndex];
+    const stepCount = Math.round(lengthM / stepM);
+    const innerIndices = range(1, stepCount).map((step) =>
+      bisectCenter(distancesM, distancesM[startIndex] + (lengthM * step) / stepCount),
+    );
+    return [...new Set([startIndex, ...innerIndices])].filter((index) => index < endIndex);
+  });
 }
 
 /** Lists the vertices from `handleIndex` up to, but not including, the next handle in `direction`. */

@@ -45,7 +45,7 @@ export function validateWallEntries(
     if (thicknessCm < 0) return 'A wall cannot be thinner than 0';
     const woodRadiusCm = computeWoodRadiusCm(section, bearingDeg);
     if (thicknessCm >= woodRadiusCm) {
-      return `The centre is only ${units.formatQuantity('diameter', woodRadiusCm)} deep here. Draw decay that does not reach the centre.`;
+      return `The centre is only ${units.formatQuantity('diameter', woodRadiusCm)} deep here. If the centre is sound, draw the decay instead.`;
     }
     readings.push({ bearingDeg, thicknessCm });
     return undefined;

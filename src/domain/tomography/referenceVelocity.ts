@@ -32,7 +32,7 @@ export function getDecayThresholdMs(referenceVelocityMs: number): number {
   return DECAY_VELOCITY_RATIO * referenceVelocityMs;
 }
 
-export function getMedianReference({ medianMs }: VelocityStatistics): ReferenceVelocity {
+function getMedianReference({ medianMs }: VelocityStatistics): ReferenceVelocity {
   return { reference: 'median', referenceVelocityMs: medianMs };
 }
 

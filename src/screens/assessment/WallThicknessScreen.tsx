@@ -65,8 +65,9 @@ function WallThicknessForm({ section }: { section: CrossSection }): ReactElement
       />
       <Card>
         <AppText variant="caption" color={colors.textMuted}>
-          Drill towards the centre from at least {MIN_WALL_READING_COUNT} bearings. Measure from{' '}
-          {section.barkThicknessCm > 0 ? 'under' : 'the outside of'} the bark; 0 is an opening.
+          Drill towards the centre from at least {MIN_WALL_READING_COUNT} bearings.{' '}
+          {section.barkThicknessCm > 0 ? 'Leave out' : 'Include'} the bark, and type 0 for an
+          opening.
         </AppText>
         <WallReadingHeader />
         {entries.map((entry, index) => (

@@ -3,7 +3,7 @@ import { type ReactElement, useDeferredValue } from 'react';
 import { PolygonEditor } from '@/components/crossSection/editor/PolygonEditor';
 import { usePolygonPreview } from '@/components/crossSection/editor/usePolygonPreview';
 import { TomogramLayers } from '@/components/crossSection/layers/TomogramLayers';
-import { useCanvasHeight } from '@/components/crossSection/useCanvasHeight';
+import { useCanvasSize } from '@/components/crossSection/useCanvasSize';
 import { MIN_VERTEX_COUNT } from '@/domain/assessment/findSectionViolations';
 import { getDrawnDecay, getImportedDecay, setDrawnDecay } from '@/domain/crossSection/decayEdits';
 import { describeSectionDecay } from '@/domain/crossSection/describeSection';
@@ -16,8 +16,8 @@ import { useUnits } from '@/hooks/useUnits';
 
 import { DecayFigures } from './DecayFigures';
 
-/** The header, area chips, toolbar, figures and footer. */
-const RESERVED_HEIGHT = 360;
+/** The header, area chips, toolbar, figures, hint and footer. */
+const RESERVED_HEIGHT = 385;
 const NEW_POLYGON: Polygon = [];
 
 interface DecayAreaEditorProps {
@@ -34,7 +34,7 @@ export function DecayAreaEditor({
 }: DecayAreaEditorProps): ReactElement {
   const units = useUnits();
   const { data: file } = useTomographyFile(section.tomographyFileKey);
-  const canvasHeight = useCanvasHeight(RESERVED_HEIGHT);
+  const canvasSize = useCanvasSize(RESERVED_HEIGHT);
   const areas = getDrawnDecay(section);
   const polygon = areas.at(areaIndex) ?? NEW_POLYGON;
   const [preview, setPreview] = usePolygonPreview(polygon);
@@ -60,7 +60,7 @@ export function DecayAreaEditor({
         polygon={polygon}
         preview={preview}
         bounds={computeBounds([...section.outline, ...polygon])}
-        canvasHeight={canvasHeight}
+        canvasSize={canvasSize}
         history={history}
         extraTool={{
           label: 'Delete',

@@ -1,27 +1,17 @@
 import type { ReactElement } from 'react';
 
+import { DecayStatCard } from '@/components/result/DecayStatCard';
 import { Banner } from '@/components/ui/Banner';
-import { StatCard } from '@/components/ui/StatCard';
 import { describeInputProblem } from '@/domain/assessment/describeInputProblem';
 import { findGeometryViolation } from '@/domain/assessment/findSectionViolations';
 import { trimDecayToOutline } from '@/domain/crossSection/decayEdits';
-import { formatPercent } from '@/domain/numbers';
 import type { CrossSection } from '@/domain/records';
-import { analyseSection, type SectionAnalysis } from '@/domain/statics/analyseSection';
-import type { UnitFormatter } from '@/domain/units';
+import { analyseSection } from '@/domain/statics/analyseSection';
 import { useUnits } from '@/hooks/useUnits';
 
 interface DecayFiguresProps {
   section: CrossSection;
   onChange: (section: CrossSection) => void;
-}
-
-function formatThinnestWall(
-  { thinnestWallCm, isCavityOpen }: SectionAnalysis,
-  units: UnitFormatter,
-): string {
-  if (thinnestWallCm === null) return 'Solid';
-  return isCavityOpen ? 'Open' : units.formatQuantity('diameter', thinnestWallCm);
 }
 
 /** What the decay costs the section, or the reason why that cannot be computed. */
@@ -48,14 +38,5 @@ export function DecayFigures({ section, onChange }: DecayFiguresProps): ReactEle
     );
   }
 
-  const analysis = analyseSection(section);
-  return (
-    <StatCard
-      stats={[
-        { label: 'Decayed area', value: formatPercent(analysis.decayFraction) },
-        { label: 'Strength lost', value: formatPercent(analysis.strengthLossFraction) },
-        { label: 'Thinnest wall', value: formatThinnestWall(analysis, units) },
-      ]}
-    />
-  );
+  return <DecayStatCard analysis={analyseSection(section)} />;
 }

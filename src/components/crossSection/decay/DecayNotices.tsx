@@ -28,7 +28,7 @@ export function DecayNotices({
       {section.isDecayCarriedOver && decayMeasuredAt !== null && (
         <Banner
           icon="history"
-          message={`Decay carried over from ${formatDate(decayMeasuredAt)}`}
+          message={`Carried over from ${formatDate(decayMeasuredAt)}`}
           action={{
             label: 'Confirm',
             accessibilityLabel: 'Confirm decay',
@@ -38,7 +38,7 @@ export function DecayNotices({
       )}
       {section.isDecayPositionUnconfirmed && (
         <Banner
-          message="The outline was replaced"
+          message="The outline has changed"
           detail="Its decay was kept. Check that it sits in the right place."
           action={{ label: 'Checked', onPress: () => onChange(confirmDecayPosition(section)) }}
         />
@@ -52,7 +52,7 @@ export function DecayNotices({
       {tomogram?.isReferenceChoicePending && (
         <Banner
           message="The decay has no sharp edge"
-          detail="Choose where it ends before you finalise."
+          detail="Choose its extent to finalise."
           action={{ label: 'Choose', onPress: onChooseReference }}
         />
       )}

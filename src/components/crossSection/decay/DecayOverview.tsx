@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { TomogramView } from '@/components/crossSection/TomogramView';
-import { useCanvasHeight } from '@/components/crossSection/useCanvasHeight';
+import { useCanvasSize } from '@/components/crossSection/useCanvasSize';
 import { Banner } from '@/components/ui/Banner';
 import { Sheet } from '@/components/ui/Sheet';
 import type { CrossSection } from '@/domain/records';
@@ -25,7 +25,7 @@ export function DecayOverview({ section }: { section: CrossSection }): ReactElem
   const { saveSection } = useDraftSections();
   const tomographyImport = useTomographyImport(section.id);
   const { data: file } = useTomographyFile(section.tomographyFileKey);
-  const canvasHeight = useCanvasHeight(RESERVED_HEIGHT);
+  const canvasSize = useCanvasSize(RESERVED_HEIGHT);
   const [isReferenceSheetOpen, setReferenceSheetOpen] = useState(false);
   const openReferenceSheet = (): void => setReferenceSheetOpen(true);
   const { tomogram } = section;
@@ -44,12 +44,11 @@ export function DecayOverview({ section }: { section: CrossSection }): ReactElem
       />
       {file && tomogram?.reference === 'percentile95' && isMostlyDecayed(file.statistics) && (
         <Banner
-          tone="primary"
           message="Most of this section is decayed"
           detail="Its median is decayed wood, so sound wood is taken from the 95th percentile."
         />
       )}
-      <TomogramView section={section} height={canvasHeight} />
+      <TomogramView section={section} height={canvasSize.height} />
       {(tomogram !== null || section.decayPolygons.length > 0) && (
         <DecayFigures section={section} onChange={saveSection} />
       )}

@@ -6,7 +6,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { TextButton } from '@/components/ui/TextButton';
 import { canAddDrawnDecay } from '@/domain/crossSection/decayEdits';
-import { describeTomogramFile, REFERENCE_LABELS } from '@/domain/crossSection/describeTomogram';
+import { describeReference, describeTomogramFile } from '@/domain/crossSection/describeTomogram';
 import { detachTomogram, removeTomogram } from '@/domain/crossSection/tomogramEdits';
 import type { CrossSection, Tomogram } from '@/domain/records';
 import { useUnits } from '@/hooks/useUnits';
@@ -63,8 +63,7 @@ function TomogramSettings({
         <ListRow
           icon="speedometer"
           title="Sound-wood velocity"
-          subtitle={REFERENCE_LABELS[tomogram.reference]}
-          value={units.formatQuantity('soundVelocity', tomogram.referenceVelocityMs)}
+          subtitle={describeReference(tomogram, units)}
           onPress={onChooseReference}
         />
         <ListRow icon="file-replace-outline" title="Replace file" onPress={onImport} />

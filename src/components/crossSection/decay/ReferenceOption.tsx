@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { SectionDrawing } from '@/components/crossSection/SectionDrawing';
 import { OptionRow } from '@/components/forms/OptionRow';
 import { IconTile } from '@/components/ui/IconTile';
-import { describeDecayEffect, REFERENCE_LABELS } from '@/domain/crossSection/describeTomogram';
+import {
+  describeDecayEffect,
+  describeReference,
+  REFERENCE_LABELS,
+} from '@/domain/crossSection/describeTomogram';
 import { setTomogramReference } from '@/domain/crossSection/tomogramEdits';
 import type { CrossSection, Tomogram } from '@/domain/records';
 import type { TomographyFile } from '@/domain/tomography/readTomographyFile';
@@ -45,14 +49,12 @@ export function ReferenceOption({
     );
   }
 
-  const decayedSection = setTomogramReference(section, file, {
-    reference,
-    referenceVelocityMs: velocityMs,
-  });
+  const referenceVelocity = { reference, referenceVelocityMs: velocityMs };
+  const decayedSection = setTomogramReference(section, file, referenceVelocity);
   return (
     <OptionRow
       {...rowProps}
-      label={`${label} · ${units.formatQuantity('soundVelocity', velocityMs)}`}
+      label={describeReference(referenceVelocity, units)}
       description={describeDecayEffect(decayedSection, assessment)}
       leading={<SectionDrawing section={decayedSection} size={DRAWING_SIZE} />}
     />

@@ -1,10 +1,9 @@
 import { type ReactElement, useDeferredValue, useState } from 'react';
 
 import { EditorToolbar } from '@/components/crossSection/editor/EditorToolbar';
-import { useCanvasHeight } from '@/components/crossSection/useCanvasHeight';
+import { useCanvasSize } from '@/components/crossSection/useCanvasSize';
 import { NumberField } from '@/components/forms/NumberField';
 import { Card } from '@/components/ui/Card';
-import { MeasuredView } from '@/components/ui/MeasuredView';
 import { centreTomogram, moveTomogram } from '@/domain/crossSection/tomogramEdits';
 import type { CrossSection } from '@/domain/records';
 import { useSectionHistory } from '@/hooks/useSectionHistory';
@@ -18,7 +17,7 @@ const ROTATION_STEP_DEG = 5;
 
 export function TomogramAlignment({ section }: { section: CrossSection }): ReactElement {
   const { commit, undo, redo } = useSectionHistory(section);
-  const canvasHeight = useCanvasHeight(RESERVED_HEIGHT);
+  const canvasSize = useCanvasSize(RESERVED_HEIGHT);
   const [preview, setPreview] = useState<CrossSection | null>(null);
   const displayedSection = preview ?? section;
   const analysedSection = useDeferredValue(displayedSection);
@@ -33,19 +32,15 @@ export function TomogramAlignment({ section }: { section: CrossSection }): React
   return (
     <>
       <Card variant="flush">
-        <MeasuredView style={{ height: canvasHeight }}>
-          {(size) => (
-            <AlignmentCanvas
-              section={displayedSection}
-              size={size}
-              onMove={(offsetM, angleDeg) =>
-                setPreview((current) => moveTomogram(current ?? section, offsetM, angleDeg))
-              }
-              onMoveEnd={commitPreview}
-              onNudge={(offsetM) => commit(moveTomogram(section, offsetM, 0))}
-            />
-          )}
-        </MeasuredView>
+        <AlignmentCanvas
+          section={displayedSection}
+          size={canvasSize}
+          onMove={(offsetM, angleDeg) =>
+            setPreview((current) => moveTomogram(current ?? section, offsetM, angleDeg))
+          }
+          onMoveEnd={commitPreview}
+          onNudge={(offsetM) => commit(moveTomogram(section, offsetM, 0))}
+        />
         <EditorToolbar
           tools={[
             { label: 'Undo', icon: 'undo', onPress: undo },

@@ -34,7 +34,7 @@ export function TomogramLegend({ section }: { section: CrossSection }): ReactEle
         <Banner
           tone="unassessed"
           icon="cloud-off-outline"
-          message="The heat map is not on this phone yet"
+          message="Can’t download the heat map"
           detail="Its decay is shown and counted."
           action={{ label: 'Retry', onPress: () => void refetch() }}
         />

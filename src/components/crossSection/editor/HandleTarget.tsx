@@ -71,7 +71,6 @@ export function HandleTarget(props: HandleTargetProps): ReactElement | null {
   }
 
   const drag = Gesture.Pan()
-    .withTestId(`handle-${vertexIndex}`)
     .runOnJS(true)
     .maxPointers(1)
     .minDistance(DRAG_ACTIVATION_DISTANCE)

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { BadgeProps } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { MeasuredView } from '@/components/ui/MeasuredView';
+import type { Size } from '@/components/ui/MeasuredView';
 import type { Viewport } from '@/domain/crossSection/viewport';
 import type { SectionHistory } from '@/hooks/useSectionHistory';
 
@@ -13,7 +13,7 @@ import { type EditedPolygon, usePolygonEditor } from './usePolygonEditor';
 interface PolygonEditorProps extends EditedPolygon {
   /** What a screen reader says for the drawing. */
   summary: string;
-  canvasHeight: number;
+  canvasSize: Size;
   history: SectionHistory;
   /** The last tool of the toolbar. */
   extraTool: EditorTool;
@@ -24,28 +24,9 @@ interface PolygonEditorProps extends EditedPolygon {
 
 /** The editor of outlines and decay areas. */
 export function PolygonEditor(props: PolygonEditorProps): ReactElement {
-  return (
-    <Card variant="flush">
-      <MeasuredView style={{ minHeight: props.canvasHeight }}>
-        {({ width }) => <MeasuredEditor {...props} width={width} />}
-      </MeasuredView>
-    </Card>
-  );
-}
-
-function MeasuredEditor(props: PolygonEditorProps & { width: number }): ReactElement {
-  const {
-    width,
-    canvasHeight,
-    summary,
-    history,
-    extraTool,
-    badge,
-    preview,
-    onPreview,
-    renderLayers,
-  } = props;
-  const editor = usePolygonEditor(props, { width, height: canvasHeight });
+  const { canvasSize, summary, history, extraTool, badge, preview, onPreview, renderLayers } =
+    props;
+  const editor = usePolygonEditor(props, canvasSize);
   const undoSketchVertex = preview?.length ? () => onPreview(preview.slice(0, -1)) : history.undo;
   const vertexTools: EditorTool[] = editor.isSketching
     ? [
@@ -72,7 +53,7 @@ function MeasuredEditor(props: PolygonEditorProps & { width: number }): ReactEle
       ];
 
   return (
-    <>
+    <Card variant="flush">
       <EditorCanvas editor={editor} summary={summary} badge={badge}>
         {renderLayers(editor.view.viewport)}
       </EditorCanvas>
@@ -88,6 +69,6 @@ function MeasuredEditor(props: PolygonEditorProps & { width: number }): ReactEle
           extraTool,
         ]}
       />
-    </>
+    </Card>
   );
 }

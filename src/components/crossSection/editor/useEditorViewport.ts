@@ -14,10 +14,12 @@ import { clampNumber } from '@/domain/numbers';
 
 import { DRAG_ACTIVATION_DISTANCE } from './editorSizes';
 
-const PADDING = 36;
+const PADDING = 30;
+/** A drag that starts on a handle activates before the canvas pans. */
+const PAN_ACTIVATION_DISTANCE = 2 * DRAG_ACTIVATION_DISTANCE;
 const ZOOM_LIMITS = { min: 0.125, max: 16 };
 /** The drawing is fitted again once a side of its bounds moves by this fraction of its width. */
-const REFIT_FRACTION = 0.1;
+const REFIT_FRACTION = 0.08;
 const SIDES = ['minX', 'minY', 'maxX', 'maxY'] as const;
 
 export interface EditorViewport {
@@ -67,7 +69,7 @@ export function useEditorViewport(
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minPointers(isFitted || isSketching ? 2 : 1)
-    .minDistance(DRAG_ACTIVATION_DISTANCE)
+    .minDistance(PAN_ACTIVATION_DISTANCE)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) =>
       moveCamera((viewport) => panViewport(viewport, [changeX, changeY])),

@@ -8,14 +8,14 @@ import {
   insertVertex,
   MAX_EDITED_VERTEX_COUNT,
   removeHandle,
-  selectHandleIndices,
 } from '@/domain/crossSection/vertexEdits';
+import { computeDistance } from '@/domain/geometry/points';
 import type { Bounds, Polygon } from '@/domain/geometry/types';
 import { useAdapters } from '@/hooks/useAdapters';
 
 import { createSketchGesture } from './createSketchGesture';
-import { HANDLE_SPACING } from './editorSizes';
 import { type EditorViewport, useEditorViewport } from './useEditorViewport';
+import { useHandleIndices } from './useHandleIndices';
 
 export interface EditedPolygon {
   /** The saved polygon. When it is empty, the user draws it. */
@@ -45,22 +45,25 @@ export interface PolygonEditorState {
   finishSketch?: () => void;
 }
 
+function isPrefix(vertices: Polygon, sketch: Polygon): boolean {
+  return (
+    vertices.length <= sketch.length &&
+    vertices.every((vertex, index) => computeDistance(vertex, sketch[index]) === 0)
+  );
+}
+
 export function usePolygonEditor(
   { polygon, preview, bounds, onPreview, onChange }: EditedPolygon,
   size: Size,
 ): PolygonEditorState {
   const { haptics } = useAdapters();
-  const [isSketchOpen, setSketchOpen] = useState(false);
+  const [openSketch, setOpenSketch] = useState<Polygon>([]);
   const [lastSelectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const [insertedIndex, setInsertedIndex] = useState<number | null>(null);
-  const isSketching = isSketchOpen || polygon.length === 0;
+  // Undo shortens a sketch and keeps it open. Any other change, such as trimming, ends it.
+  const isSketching = isPrefix(polygon, openSketch);
   const view = useEditorViewport(bounds, size, isSketching);
 
-  const handleIndices = selectHandleIndices(
-    polygon,
-    HANDLE_SPACING / view.settledViewport.scale,
-    insertedIndex,
-  );
+  const handleIndices = useHandleIndices(polygon, view.settledViewport.scale, lastSelectedIndex);
   const editable = { polygon, handleIndices };
   const selectedIndex = handleIndices.find((index) => index === lastSelectedIndex) ?? null;
   const vertices = preview ?? polygon;
@@ -80,19 +83,17 @@ export function usePolygonEditor(
   /** A sketch is saved from its third vertex on, so leaving the screen does not lose it. */
   function endStroke(sketchVertices: Polygon, isClosed: boolean): void {
     if (sketchVertices.length < MIN_VERTEX_COUNT) return onPreview(sketchVertices);
-    setSketchOpen(!isClosed);
+    setOpenSketch(isClosed ? [] : sketchVertices);
     commitEdit(sketchVertices);
   }
 
   function addVertex(): void {
     const insertion = insertVertex(editable, selectedIndex);
-    setInsertedIndex(insertion.insertedIndex);
     setSelectedIndex(insertion.insertedIndex);
     commitEdit(insertion.polygon);
   }
 
   function removeVertex(vertexIndex: number): void {
-    setInsertedIndex(null);
     setSelectedIndex(null);
     commitEdit(removeHandle(editable, vertexIndex));
   }
@@ -122,6 +123,6 @@ export function usePolygonEditor(
       selectedIndex !== null && handleIndices.length > MIN_VERTEX_COUNT
         ? () => removeVertex(selectedIndex)
         : undefined,
-    finishSketch: canCloseSketch ? () => setSketchOpen(false) : undefined,
+    finishSketch: canCloseSketch ? () => setOpenSketch([]) : undefined,
   };
 }

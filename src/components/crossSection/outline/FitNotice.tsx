@@ -30,5 +30,5 @@ export function FitNotice({ section, onReviewDecay }: FitNoticeProps): ReactElem
     );
   }
   if (!section.isDecayPositionUnconfirmed && !findSizeMismatch(section)) return null;
-  return <Banner message="Check that the decay still fits this outline" action={action} />;
+  return <Banner message="Check that the decay still fits" action={action} />;
 }

@@ -2,7 +2,7 @@ import { type ReactElement, useDeferredValue, useState } from 'react';
 
 import { PolygonEditor } from '@/components/crossSection/editor/PolygonEditor';
 import { usePolygonPreview } from '@/components/crossSection/editor/usePolygonPreview';
-import { useCanvasHeight } from '@/components/crossSection/useCanvasHeight';
+import { useCanvasSize } from '@/components/crossSection/useCanvasSize';
 import type { BadgeProps } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Sheet } from '@/components/ui/Sheet';
@@ -24,6 +24,7 @@ import { OutlineFigures } from './OutlineFigures';
 import { OutlineForm } from './OutlineForm';
 import { OutlineLayers } from './OutlineLayers';
 import { OutlineNotices } from './OutlineNotices';
+import { ScanUnavailableBanner } from './ScanUnavailableBanner';
 import { SectionSettings } from './SectionSettings';
 
 /** The header, height chips, toolbar, figures and footer, and the top of the next card. */
@@ -58,8 +59,11 @@ export function OutlineEditor({ section, onReviewDecay }: OutlineEditorProps): R
   const units = useUnits();
   const { assessment } = useDraft();
   const history = useSectionHistory(section);
-  const canvasHeight = useCanvasHeight(RESERVED_HEIGHT);
-  const { extracted } = useExtractedSection(section.extraction?.scanId, section.heightM);
+  const canvasSize = useCanvasSize(RESERVED_HEIGHT);
+  const { extracted, isError, retry } = useExtractedSection(
+    section.extraction?.scanId,
+    section.heightM,
+  );
   const [isShapeSheetOpen, setShapeSheetOpen] = useState(false);
   const [preview, setPreview] = usePolygonPreview(section.outline);
   const displayedSection = preview ? { ...section, outline: preview } : section;
@@ -81,7 +85,7 @@ export function OutlineEditor({ section, onReviewDecay }: OutlineEditorProps): R
         polygon={section.outline}
         preview={preview}
         bounds={computeSheetBounds(section, assessment.dbhCm)}
-        canvasHeight={canvasHeight}
+        canvasSize={canvasSize}
         history={history}
         badge={getSourceBadge(section)}
         extraTool={{ label: 'Shape', icon: 'circle-outline', onPress: openShapeSheet }}
@@ -95,8 +99,9 @@ export function OutlineEditor({ section, onReviewDecay }: OutlineEditorProps): R
           />
         )}
       />
-      <FitNotice section={section} onReviewDecay={onReviewDecay} />
       <OutlineFigures section={analysedSection} />
+      <FitNotice section={section} onReviewDecay={onReviewDecay} />
+      {isError && <ScanUnavailableBanner onRetry={retry} />}
       {Boolean(section.extraction?.inferredEdgeIndices.length) && (
         <Banner
           tone="unassessed"

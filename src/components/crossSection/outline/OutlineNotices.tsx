@@ -33,7 +33,7 @@ export function OutlineNotices({
       {section.isOutlineCarriedOver && (
         <Banner
           icon="history"
-          message={`Outline carried over from ${formatDate(section.outlineMeasuredAt)}`}
+          message={`Carried over from ${formatDate(section.outlineMeasuredAt)}`}
           action={{
             label: 'Confirm',
             accessibilityLabel: 'Confirm outline',
@@ -44,7 +44,7 @@ export function OutlineNotices({
       {extraction?.needsReview && (
         <Banner
           message="The scan is unclear at this height"
-          detail="Compare the outline with the trunk and correct it."
+          detail="Compare it with the trunk."
           action={{ label: 'Checked', onPress: () => onChange(markOutlineReviewed(section)) }}
         />
       )}
@@ -52,7 +52,7 @@ export function OutlineNotices({
         <Banner
           tone="primary"
           icon="source-fork"
-          message={`This is one of ${extraction.stemCount} stems at this height`}
+          message={`One of ${extraction.stemCount} stems at this height`}
           action={{ label: 'Pick stem', onPress: onPickStem }}
         />
       )}

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { LoadingState } from '@/components/ui/LoadingState';
 import type { MeasuredOutline } from '@/domain/crossSection/createCrossSection';
@@ -10,6 +9,7 @@ import type { CrossSection, Scan } from '@/domain/records';
 import { useDraft } from '@/hooks/useDraft';
 import { useExtractedSection } from '@/hooks/useExtractedSection';
 
+import { ScanUnavailableBanner } from './ScanUnavailableBanner';
 import { SLICE_DRAWING_HEIGHT, StemPicker } from './StemPicker';
 
 interface ScanOutlineFieldsProps {
@@ -52,14 +52,7 @@ export function ScanOutlineFields({
           onSelect={(index) => setPickedStem({ heightM, index })}
         />
       )}
-      {isError && (
-        <Banner
-          icon="cloud-off-outline"
-          message="Can’t open the scan"
-          detail="If it was made on another device, connect to download it."
-          action={{ label: 'Retry', onPress: retry }}
-        />
-      )}
+      {isError && <ScanUnavailableBanner onRetry={retry} />}
       {!extracted && !isError && (
         <View style={styles.placeholder}>
           {heightM !== null && <LoadingState message="Cutting the scan…" />}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { QuantitySheet } from '@/components/crossSection/QuantitySheet';
@@ -20,6 +21,7 @@ interface SectionSettingsProps {
 }
 
 export function SectionSettings({ section, onChange }: SectionSettingsProps): ReactElement {
+  const navigation = useNavigation();
   const units = useUnits();
   const { assessment } = useDraft();
   const { deleteSection } = useDraftSections();
@@ -68,10 +70,21 @@ export function SectionSettings({ section, onChange }: SectionSettingsProps): Re
           />
         )}
         <ListRow
+          icon="rotate-3d-variant"
+          title="See it on the trunk in 3D"
+          onPress={() =>
+            navigation.navigate('Viewer', {
+              treeId: assessment.treeId,
+              assessmentId: assessment.id,
+              sectionId: section.id,
+            })
+          }
+        />
+        <ListRow
           icon="trash-can-outline"
           title="Remove this section"
           isDestructive
-          onPress={confirmRemoval}
+          onPress={() => void confirmRemoval()}
         />
       </ListCard>
       <QuantitySheet

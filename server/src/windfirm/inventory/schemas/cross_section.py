@@ -58,7 +58,7 @@ class CrossSection(ApiModel):
     decay_measured_at: Timestamp | None = Field(description="Null when assumed solid.")
     is_decay_carried_over: bool
     is_decay_position_unconfirmed: bool = Field(
-        description="The outline was replaced after the decay was recorded."
+        description="The outline changed after the decay was recorded."
     )
     tomography_file_key: FileKey | None
     tomogram: Tomogram | None

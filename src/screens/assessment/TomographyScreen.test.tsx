@@ -1,0 +1,86 @@
+import { act, screen } from '@testing-library/react-native';
+
+import type { PickedDocument } from '@/adapters/documentPicker/documentPickerAdapter';
+import { renderSectionScreen } from '@/components/crossSection/testing/renderSectionScreen';
+import { createSectionWithTomogram } from '@/domain/crossSection/testing/sections';
+import {
+  createTestTomographyFile,
+  formatTomographyCsv,
+  GRADUAL_FIELD,
+  sampleField,
+} from '@/domain/tomography/testing/tomograms';
+import { pressButton, pressControl } from '@/testing/controls';
+import { createTestDocument } from '@/testing/testAdapters';
+
+import { TomographyScreen } from './TomographyScreen';
+
+const CSV_TEXT = formatTomographyCsv(sampleField(GRADUAL_FIELD, { stepM: 0.02 }));
+const DOCUMENT = createTestDocument('oak.csv', CSV_TEXT);
+const SOUND_SECTION = createSectionWithTomogram(
+  createTestTomographyFile(() => 1500, { stepM: 0.05 }),
+);
+
+async function replaceFile(document: PickedDocument) {
+  const rendered = await renderSectionScreen(TomographyScreen, [SOUND_SECTION]);
+  rendered.adapters.documentPicker.pickDocument.mockResolvedValue(document);
+  await pressButton('Replace file');
+  return rendered;
+}
+
+describe('TomographyScreen', () => {
+  it('stores the imported file under the key that the section names', async () => {
+    const { session, getSections } = await replaceFile(DOCUMENT);
+    await screen.findByText('oak.csv');
+
+    expect(await session.files.readText(getSections()[0].tomographyFileKey!)).toBe(CSV_TEXT);
+  });
+
+  it('resolves gradual decay with the chosen reference', async () => {
+    const { getSections } = await replaceFile(DOCUMENT);
+
+    await pressButton('Choose');
+    await pressControl('radio', /^95th percentile.*Safety factor/);
+    await pressButton('Use this velocity');
+
+    expect(getSections()[0].tomogram).toMatchObject({
+      reference: 'percentile95',
+      isReferenceChoicePending: false,
+    });
+  });
+
+  it.each<[string, PickedDocument, RegExp]>([
+    ['is malformed', createTestDocument('oak.csv', 'tag,species'), /no header row/],
+    ['is over 20 MB', { ...DOCUMENT, sizeBytes: 25 * 1024 * 1024 }, /The file is 25 MB/],
+    [
+      'is of another size',
+      createTestDocument(
+        'oak.csv',
+        formatTomographyCsv(sampleField(() => 1500, { radiusM: 1, stepM: 0.1 })),
+      ),
+      /is 19\d cm across and the outline is 60 cm/,
+    ],
+    [
+      'cannot be read',
+      { ...DOCUMENT, readText: () => Promise.reject(new Error('EIO')) },
+      /could not be read/,
+    ],
+  ])('leaves the section unchanged when the file %s', async (_, document, expectedCause) => {
+    const { getSections } = await replaceFile(document);
+
+    await screen.findByText(expectedCause);
+
+    expect(getSections()).toEqual([SOUND_SECTION]);
+  });
+
+  it('leaves the section unchanged when the import is cancelled', async () => {
+    let resolveText: (text: string) => void;
+    const text = new Promise<string>((resolve) => (resolveText = resolve));
+    const { getSections } = await replaceFile({ ...DOCUMENT, readText: () => text });
+
+    await pressButton('Cancel');
+    await act(async () => resolveText(CSV_TEXT));
+
+    await screen.findByText('Replace file');
+    expect(getSections()).toEqual([SOUND_SECTION]);
+  });
+});
