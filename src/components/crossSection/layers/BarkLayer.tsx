@@ -3,10 +3,9 @@ import { G, Path } from 'react-native-svg';
 
 import { colors, tones } from '@/constants/theme';
 import type { Viewport } from '@/domain/crossSection/viewport';
-import { listEdges } from '@/domain/geometry/edges';
-import type { Point, Polygon } from '@/domain/geometry/types';
+import type { Polygon } from '@/domain/geometry/types';
 
-import { createLinePath } from './svgPaths';
+import { createEdgesPath } from './svgPaths';
 
 interface BarkLayerProps {
   outline: Polygon;
@@ -14,21 +13,6 @@ interface BarkLayerProps {
   strokeWidth?: number;
   /** Edges that the scan does not show. They are dashed. */
   inferredEdgeIndices?: number[];
-}
-
-/** Joins consecutive edges into one line, so that a dash pattern continues across vertices. */
-function createEdgesPath(
-  outline: Polygon,
-  viewport: Viewport,
-  isIncluded: (edgeIndex: number) => boolean,
-): string {
-  const lines: Point[][] = [];
-  for (const { index, start, end } of listEdges(outline)) {
-    if (!isIncluded(index)) continue;
-    if (index === 0 || !isIncluded(index - 1)) lines.push([start]);
-    lines[lines.length - 1].push(end);
-  }
-  return lines.map((line) => createLinePath(line, viewport)).join('');
 }
 
 export function BarkLayer({
