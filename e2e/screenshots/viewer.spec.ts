@@ -73,12 +73,19 @@ test('a scan that is not on the phone', async ({ page, account }) => {
   await captureScreen(page, 'viewer-measured-trunk');
 });
 
-test('a truncated scan file', async ({ page, account }) => {
+test('a truncated scan file, then no GL context', async ({ page, account }) => {
   await openFeaturedTree(page, account, buildFeaturedTree(account.user.id));
   await page.route('**/scans/*/file', (route) => route.fulfill({ body: 'ply\n' }));
   await getButton(page, 'Open the 3D view').click();
   await expect(getVisibleText(page, "Can't open this scan")).toBeVisible();
   await captureScreen(page, 'viewer-unreadable');
+
+  await page.evaluate(() => {
+    HTMLCanvasElement.prototype.getContext = () => null;
+  });
+  await getButton(page, 'Show without the scan').click();
+  await expect(getVisibleText(page, "Can't draw the 3D view")).toBeVisible();
+  await captureScreen(page, 'viewer-no-gl-context');
 });
 
 test('an empty draft', async ({ page, account }) => {
