@@ -7,7 +7,7 @@ import { cutSlice } from './cutSlice';
 import { findGround } from './findGround';
 import { createStemNode, findStems } from './findStems';
 import { indexByHeight } from './heightIndex';
-import { measureDrift } from './measureDrift';
+import { findStemDirection } from './followRing';
 import { STEM_AXIS, STEM_SEARCH } from './parameters';
 import { computePlanDistance } from './planGrid';
 import { UP } from './stemAxis';
@@ -27,7 +27,7 @@ function* findSeedNode(scan: IndexedCloud): Task<StemNode | null> {
       computeBarkDistance(createStemNode(stem, frame));
     for (const stem of sort(stems, computeDistance)) {
       if (computeDistance(stem) > heightM * STEM_AXIS.maxLeanSlope) break;
-      if (yield* measureDrift(scan, stem, frame)) return createStemNode(stem, frame);
+      if (yield* findStemDirection(scan, stem, frame)) return createStemNode(stem, frame);
     }
   }
   return null;

@@ -1,25 +1,31 @@
 import { polygonContains } from 'd3-polygon';
 
 import { computeArea, computeCentroid } from '@/domain/geometry/polygon';
-import type { Point, Polygon } from '@/domain/geometry/types';
-import type { PlaneFrame } from '@/domain/planeFrame';
+import { translatePolygon } from '@/domain/geometry/transforms';
+import type { Point } from '@/domain/geometry/types';
+import { createPlaneFrame, type PlaneFrame } from '@/domain/planeFrame';
 import type { Task } from '@/domain/task';
 
-import { findStems } from './findStems';
-import { measureDrift } from './measureDrift';
+import { createStemNode, findStems } from './findStems';
+import { findStemDirection, followRing } from './followRing';
 import type { TracedStem } from './outline/traceStems';
 import { BARK_NODES, SIBLINGS } from './parameters';
 import { computePlanMean, createRadiusSearch, groupByCell } from './planGrid';
 import type { ExtractedStem, IndexedCloud } from './types';
 
-/** An oblique cut stretches a stem along its drift by 1 / cos(tilt). This undoes the stretch. */
-function squareOutline(outline: Polygon, [driftX, driftY]: Point): Polygon {
-  const [centerX, centerY] = computeCentroid(outline);
-  const secant = Math.hypot(1, driftX, driftY);
-  return outline.map(([x, y]) => {
-    const excess = ((x - centerX) * driftX + (y - centerY) * driftY) / (secant * (secant + 1));
-    return [x - excess * driftX, y - excess * driftY];
-  });
+/** Cuts `stem` again, square to its own axis, since an oblique cut would overstate it. */
+function* recutStem(
+  scan: IndexedCloud,
+  stem: ExtractedStem,
+  frame: PlaneFrame,
+): Task<ExtractedStem | undefined> {
+  const direction = yield* findStemDirection(scan, stem, frame);
+  if (!direction) return undefined;
+  const node = createStemNode(stem, frame);
+  const recut = yield* followRing(scan, node, createPlaneFrame(node.centerM, direction));
+  return (
+    recut && { ...recut, outline: translatePolygon(recut.outline, computeCentroid(stem.outline)) }
+  );
 }
 
 /** Returns the points away from the main stem that are packed about as densely as its bark. */
@@ -38,7 +44,7 @@ function selectCandidatePoints(
     .flat();
 }
 
-/** Finds the other stems among `points`, each as if cut square to its own axis. */
+/** Finds the other stems among `points`, in the coordinates of `frame`. */
 export function* findSiblingStems(
   scan: IndexedCloud,
   frame: PlaneFrame,
@@ -46,16 +52,15 @@ export function* findSiblingStems(
   mainStem: TracedStem,
 ): Task<ExtractedStem[]> {
   const minAreaM2 = SIBLINGS.minAreaRatio * computeArea(mainStem.outline);
+  const candidates = (yield* findStems(selectCandidatePoints(points, mainStem))).filter(
+    ({ outline }) =>
+      computeArea(outline) >= minAreaM2 &&
+      !polygonContains(mainStem.outline, computeCentroid(outline)),
+  );
   const siblings: ExtractedStem[] = [];
-  for (const stem of yield* findStems(selectCandidatePoints(points, mainStem))) {
-    const { outline } = stem;
-    if (
-      computeArea(outline) < minAreaM2 ||
-      polygonContains(mainStem.outline, computeCentroid(outline))
-    )
-      continue;
-    const drift = yield* measureDrift(scan, stem, frame);
-    if (drift) siblings.push({ ...stem, outline: squareOutline(outline, drift) });
+  for (const candidate of candidates) {
+    const sibling = yield* recutStem(scan, candidate, frame);
+    if (sibling) siblings.push(sibling);
   }
   return siblings;
 }

@@ -1,4 +1,4 @@
-import { median } from 'd3-array';
+import { cumsum, median } from 'd3-array';
 
 import { clampNumber } from '@/domain/numbers';
 import { scaleProgress, type Task } from '@/domain/task';
@@ -11,35 +11,59 @@ const LAYERS_PER_METRE = 40;
 /** No tree reaches farther above or below the median point. Points beyond are not indexed. */
 const HALF_RANGE_M = 150;
 const LAYER_COUNT = 2 * HALF_RANGE_M * LAYERS_PER_METRE;
+/** Holds the points that are out of range or NaN. No query returns it. */
+const UNINDEXED_LAYER = 0;
 const MEDIAN_SAMPLE_COUNT = 101;
+
+interface LayerSort {
+  minZM: number;
+  /** The layer of each point. */
+  layers: Uint16Array;
+  /** First the point count of each layer, then its next free slot in `pointIndices`. */
+  counters: Uint32Array;
+  pointIndices: Uint32Array;
+}
+
+function countLayers(
+  { minZM, layers, counters }: LayerSort,
+  positions: Float32Array,
+  start: number,
+  end: number,
+): void {
+  for (let index = start; index < end; index += 1) {
+    let layer = ((positions[index * 3 + 2] - minZM) * LAYERS_PER_METRE) | 0;
+    if (layer < 0 || layer >= LAYER_COUNT) layer = UNINDEXED_LAYER;
+    layers[index] = layer;
+    counters[layer] += 1;
+  }
+}
+
+function sortPoints(
+  { layers, counters, pointIndices }: LayerSort,
+  start: number,
+  end: number,
+): void {
+  for (let index = start; index < end; index += 1) pointIndices[counters[layers[index]]++] = index;
+}
 
 /** Groups the points into horizontal layers with a counting sort. */
 export function* indexByHeight(cloud: PointCloud): Task<IndexedCloud> {
-  const { positions } = cloud;
-  const pointCount = positions.length / 3;
+  const pointCount = cloud.positions.length / 3;
   const medianZM = median(samplePositions(cloud, MEDIAN_SAMPLE_COUNT), ([, , z]) => z) ?? 0;
   const minZM = Math.round(medianZM) - HALF_RANGE_M;
-  const layers = new Uint16Array(pointCount);
-  const layerStarts = new Uint32Array(LAYER_COUNT + 2);
-
-  const countPoints = forEachChunk(pointCount, (start, end) => {
-    for (let index = start; index < end; index += 1) {
-      const layer = (positions[index * 3 + 2] - minZM) * LAYERS_PER_METRE;
-      layers[index] = layer >= 0 && layer < LAYER_COUNT ? layer : LAYER_COUNT;
-      layerStarts[layers[index] + 1] += 1;
-    }
-  });
-  yield* scaleProgress(countPoints, 0, 0.5);
-  for (let layer = 0; layer <= LAYER_COUNT; layer += 1)
-    layerStarts[layer + 1] += layerStarts[layer];
-
   const pointIndices = new Uint32Array(pointCount);
-  const nextSlots = layerStarts.slice();
-  const sortPoints = forEachChunk(pointCount, (start, end) => {
-    for (let index = start; index < end; index += 1)
-      pointIndices[nextSlots[layers[index]]++] = index;
-  });
-  yield* scaleProgress(sortPoints, 0.5, 1);
+  const counters = new Uint32Array(LAYER_COUNT);
+  const layerSort = { minZM, pointIndices, counters, layers: new Uint16Array(pointCount) };
+
+  const countAll = forEachChunk(pointCount, (start, end) =>
+    countLayers(layerSort, cloud.positions, start, end),
+  );
+  yield* scaleProgress(countAll, 0, 0.5);
+  const layerStarts = new Uint32Array(LAYER_COUNT + 1);
+  layerStarts.set(cumsum(counters), 1);
+  counters.set(layerStarts.subarray(0, LAYER_COUNT));
+  const sortAll = forEachChunk(pointCount, (start, end) => sortPoints(layerSort, start, end));
+  yield* scaleProgress(sortAll, 0.5, 1);
   return { cloud, heightIndex: { minZM, layerStarts, pointIndices }, groundPlane: null };
 }
 
@@ -51,6 +75,6 @@ export function getPointIndicesBetween(
 ): Uint32Array {
   const { minZM, layerStarts, pointIndices } = heightIndex;
   const getLayer = (zM: number): number =>
-    clampNumber(Math.floor((zM - minZM) * LAYERS_PER_METRE), 0, LAYER_COUNT - 1);
+    clampNumber(Math.floor((zM - minZM) * LAYERS_PER_METRE), UNINDEXED_LAYER + 1, LAYER_COUNT - 1);
   return pointIndices.subarray(layerStarts[getLayer(lowZM)], layerStarts[getLayer(highZM) + 1]);
 }

@@ -10,7 +10,7 @@ import { computePlanDistance, findConnectedComponents } from './planGrid';
 import { getPosition, sampleIndices } from './samplePositions';
 import type { ScanModel } from './types';
 
-const SAMPLE_COUNT = 30_000;
+const SAMPLE_COUNT = 20_000;
 /** The highest points are all kept, since a sample would miss the tip of a leader. */
 const TOP_POINT_COUNT = 1000;
 const KEYS_PER_AXIS = 512;

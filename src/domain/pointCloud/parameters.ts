@@ -9,8 +9,9 @@ export const ORIENTATION = {
   maxWaistRatioForYUp: 0.8,
   /** Above the tallest tree, the unit cannot be metres. */
   maxHeightM: 130,
-  /** Few trees are taller, so a greater height in centimetres is more likely in millimetres. */
+  /** Few trees are taller or thicker, so greater sizes in centimetres are really millimetres. */
   maxLikelyHeightM: 45,
+  maxLikelyTrunkRadiusM: 1.3,
 };
 
 export const SLICE = {
@@ -33,19 +34,21 @@ export const BARK_NODES = {
   maxSpacingM: 0.05,
   /** About 80 nodes on a round stem, whose polygon keeps 99.8% of the section modulus. */
   spacingPerRadius: 1 / 15,
-  /** Moss, rough bark and drift in a phone scan can widen the band to about 8 cm. */
-  noisySpacingFactors: [1.5, 2.2, 3],
-  /** A fluted stem in a clean scan fits this well, so there is no need to try more coarsely. */
-  sufficientFit: 0.7,
-  /** A coarser spacing rounds off flutes and planks, so it must fit clearly better. */
-  minFitGain: 0.1,
   /** Bark is upright, so its points pile up in plan view. Leaves and stray returns do not. */
   minRelativeDensity: 0.3,
-  /** A stem's far side can be much sparser, but its nodes lie in a row, as leaves seldom do. */
-  minRowNodeCount: 4,
-  rowRadiusSpacings: 4,
-  /** A row is five times longer than wide. */
-  minRowAnisotropy: 0.92,
+  /**
+   * What to try after a poor fit. A thick shrub reaches half the density of bark. Moss, rough bark
+   * and drift in a phone scan can widen the band of points to about 8 cm.
+   */
+  retries: [
+    { spacingFactor: 1, minRelativeDensity: 0.7 },
+    { spacingFactor: 1.6, minRelativeDensity: 0.5 },
+    { spacingFactor: 2.5, minRelativeDensity: 0.5 },
+  ],
+  /** A fluted stem in a clean scan fits this well. */
+  sufficientFit: 0.7,
+  /** A retry rounds off flutes and drops sparse bark, so it must fit clearly better. */
+  minFitGain: 0.1,
   /** Enough for 25 m of buttressed perimeter. It bounds the time of the tour search. */
   maxCount: 400,
 };
@@ -53,10 +56,15 @@ export const BARK_NODES = {
 export const CLUTTER = {
   /** A twig makes the tour go out and back by at least one spacing each way. */
   minSavingSpacings: 1.5,
-  /** Leaving out a separate object saves about the whole gap that leads to it, or twice that. */
-  minSavingPerGap: 0.5,
+  /** Wood does not hang on a neck narrower than this. A loop of leaves or a second stem does. */
+  minNeckSpacings: 1.5,
   /** A lone bark point in the middle of a 150° gap lengthens the chord by 26%. */
   maxDetourPerGap: 0.3,
+  /** Stray returns inside a stem come singly. This many in a row are a surface. */
+  minPocketNodeCount: 4,
+  /** A tour with more nodes than one ring has, which turns this much at most of them, is foliage. */
+  minFoliageNodeCount: 100,
+  minFoliageTurnDeg: 36,
 };
 
 export const PLANKS = {
@@ -195,8 +203,8 @@ export const THINNING = {
   upperTrunkVoxelSizeM: 0.02,
   /** The stem and its fork continue above the last ring that a quick trace finds. */
   stemOverrunM: 2,
-  /** Crown and ground need only look right: about two pixels with the whole tree on a phone. */
-  crownVoxelsPerHeight: 250,
+  /** Crown and ground need only look right: about three pixels with the whole tree on a phone. */
+  crownVoxelsPerHeight: 200,
   minCrownVoxelSizeM: 0.04,
   /** No crown reaches farther from its trunk. */
   maxDistanceM: 30,

@@ -112,10 +112,10 @@ export function* sketchFromSide(model: ScanModel): Task<SideSketches> {
 /** Sketches a surveyed scan from above, with the ring of each trunk picked out. */
 export function sketchFromAbove(survey: ScanSurvey): Sketch {
   const { cloud, trunks } = survey;
-  const surroundings = samplePositions(cloud, DOT_COUNT / 2).map(([x, y]): Dot => ({
+  const surroundings = samplePositions(cloud, DOT_COUNT).map(([x, y]): Dot => ({
     point: [x, y],
     isBark: false,
-    brightness: 0.3,
+    brightness: 0.55,
   }));
   const rings = trunks.flatMap((trunk) =>
     sampleBetween(

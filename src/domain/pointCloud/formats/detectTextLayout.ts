@@ -50,14 +50,16 @@ function readSample(bytes: Uint8Array, delimiter: string): TextSample {
   return { delimiter, rows, pointRows };
 }
 
-/** Returns the names in the last line of text above the points: "x" for `//X` or `"X (m)"`. */
-function readColumnNames({ delimiter, rows, pointRows }: TextSample): string[] {
-  const textRows = rows.slice(0, pointRows[0].lineIndex).filter(({ text }) => /[a-z]/i.test(text));
-  const header = (textRows.at(-1)?.text ?? '')
-    .toLowerCase()
-    .replace(/^[#/ ]+|\(.*?\)|\[.*?\]|_(m|cm|mm|ft)\b/g, '');
+/** Reads `row` as a header: "x" for `//X` or `"X (m)"`. */
+function readColumnNames(row: SampleRow, delimiter: string): string[] {
+  const header = row.text.toLowerCase().replace(/^[#/ ]+|\(.*?\)|\[.*?\]|_(m|cm|mm|ft)\b/g, '');
   const names = delimiter === ' ' ? header.trim().split(/\s+/) : header.split(delimiter);
   return names.map((name) => name.replace(/[^a-z]/g, ''));
+}
+
+/** A line with one number is a point count. One with two is a damaged point, to be reported. */
+function findFirstDataLine(rows: SampleRow[], headerIndex: number): number {
+  return rows.findIndex((row) => row.lineIndex > headerIndex && row.numericColumns.length > 1);
 }
 
 function isRowNumberColumn(pointRows: SampleRow[], column: number): boolean {
@@ -81,12 +83,16 @@ export function detectTextLayout(bytes: Uint8Array): TextLayout {
   if (isBinary || !sample || sample.pointRows.length === 0) {
     throw new ScanError('unknownFormat', 'bytes are not PLY, LAS or rows of three or more numbers');
   }
-  const { delimiter, pointRows } = sample;
+  const { delimiter, rows, pointRows } = sample;
   const { numericColumns, values, lineIndex } = pointRows[0];
   const hasRowNumbers = numericColumns.length > 3 && isRowNumberColumn(pointRows, 0);
   const dataColumns = hasRowNumbers ? numericColumns.slice(1) : numericColumns;
 
-  const names = readColumnNames(sample);
+  const headers = rows.slice(0, lineIndex).map((row) => readColumnNames(row, delimiter));
+  const headerIndex = headers.findIndex(
+    (header) => findNamedColumns(header, POSITION_NAMES).length > 0,
+  );
+  const names = headers[headerIndex] ?? [];
   // R's write.table gives its row numbers no name.
   if (hasRowNumbers && names.length === values.length - 1) names.unshift('');
   const namedPositions = findNamedColumns(names, POSITION_NAMES);
@@ -98,7 +104,7 @@ export function detectTextLayout(bytes: Uint8Array): TextLayout {
     .slice(-3);
   return {
     delimiter,
-    leadingLineCount: lineIndex,
+    leadingLineCount: hasHeader ? findFirstDataLine(rows, headerIndex) : lineIndex,
     pointCount: null,
     positionColumns: hasHeader ? namedPositions : dataColumns.slice(0, 3),
     colorColumns: colorColumns.length === 3 ? colorColumns : [],

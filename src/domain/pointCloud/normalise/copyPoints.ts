@@ -3,23 +3,33 @@ import type { PointCloud } from '@/domain/pointCloud/types';
 import type { Task } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
 
+function copyTriples(
+  source: ArrayLike<number>,
+  target: Float32Array | Uint8Array,
+  pointIndices: Uint32Array,
+  [originX, originY, originZ]: Vector3,
+): void {
+  const pointCount = pointIndices.length;
+  for (let index = 0, targetOffset = 0; index < pointCount; index += 1, targetOffset += 3) {
+    const sourceOffset = pointIndices[index] * 3;
+    target[targetOffset] = source[sourceOffset] - originX;
+    target[targetOffset + 1] = source[sourceOffset + 1] - originY;
+    target[targetOffset + 2] = source[sourceOffset + 2] - originZ;
+  }
+}
+
 /** Returns the points at `pointIndices`, relative to `origin`. */
 export function* copyPoints(
-  { positions: sourcePositions, colors: sourceColors }: PointCloud,
-  pointIndices: ArrayLike<number>,
+  cloud: PointCloud,
+  pointIndices: Uint32Array,
   origin: Vector3,
 ): Task<PointCloud> {
   const positions = new Float32Array(pointIndices.length * 3);
-  const colors = sourceColors && new Uint8Array(positions.length);
+  const colors = new Uint8Array(cloud.colors ? positions.length : 0);
   yield* forEachChunk(pointIndices.length, (start, end) => {
-    for (let index = start; index < end; index += 1) {
-      const source = pointIndices[index] * 3;
-      const target = index * 3;
-      for (let component = 0; component < 3; component += 1) {
-        positions[target + component] = sourcePositions[source + component] - origin[component];
-        if (colors && sourceColors) colors[target + component] = sourceColors[source + component];
-      }
-    }
+    const chunk = pointIndices.subarray(start, end);
+    copyTriples(cloud.positions, positions.subarray(start * 3), chunk, origin);
+    if (cloud.colors) copyTriples(cloud.colors, colors.subarray(start * 3), chunk, [0, 0, 0]);
   });
-  return { positions, colors };
+  return { positions, colors: cloud.colors && colors };
 }

@@ -3,7 +3,7 @@ import { least, median, sort } from 'd3-array';
 import { createPlaneFrame } from '@/domain/planeFrame';
 import { cutSlice } from '@/domain/pointCloud/cutSlice';
 import { createStemNode, findStems } from '@/domain/pointCloud/findStems';
-import { measureDrift } from '@/domain/pointCloud/measureDrift';
+import { findStemDirection } from '@/domain/pointCloud/followRing';
 import { STEM_AXIS, TERRAIN } from '@/domain/pointCloud/parameters';
 import {
   clusterPositions,
@@ -49,7 +49,7 @@ function* findRingedTrunks(scan: IndexedCloud, objects: Trunk[]): Task<Trunk[]> 
     const frame = createPlaneFrame(centerM, UP);
     const { points } = cutSlice(scan, frame, outerRadiusM + TERRAIN.objectCellSizeM);
     for (const stem of yield* findStems(points)) {
-      if (!(yield* measureDrift(scan, stem, frame))) continue;
+      if (!(yield* findStemDirection(scan, stem, frame))) continue;
       const node = createStemNode(stem, frame);
       rings.push({ ...node, score: node.radiusM * stem.coverage ** 2 });
     }

@@ -11,14 +11,14 @@ import { METRES_PER_SCAN_UNIT, type ScanOrientation, type ScanUnit } from './ori
 const SAMPLE_COUNT = 3000;
 const LAYER_COUNT = 10;
 const MIN_STRETCH_POINT_COUNT = 10;
-/** These quantiles leave stray points out of the scan's height and of a layer's radius. */
+/** These quantiles leave stray points out of the scan's height and of a stretch's radius. */
 const HEIGHT_QUANTILES = [0.002, 0.998];
-const RADIUS_QUANTILE = 0.95;
+const RADIUS_QUANTILE = 0.98;
 
 /** A scan's shape along its z axis, in the file's unit. */
 interface Profile {
   height: number;
-  /** The mean radius of the narrowest stretch that could be the trunk. */
+  /** The radius of the narrowest stretch that could be the trunk. */
   waistRadius: number;
 }
 
@@ -42,9 +42,13 @@ function measureProfile(positions: Vector3[]): Profile {
   return { height, waistRadius: waistRadius ?? Infinity };
 }
 
-function guessUnit(height: number): ScanUnit {
+/** Returns the largest unit in which both the height and the trunk are possible. */
+function guessUnit({ height, waistRadius }: Profile): ScanUnit {
   if (height <= ORIENTATION.maxHeightM) return 'm';
-  return height * METRES_PER_SCAN_UNIT.cm <= ORIENTATION.maxLikelyHeightM ? 'cm' : 'mm';
+  const fitsCentimetres =
+    height * METRES_PER_SCAN_UNIT.cm <= ORIENTATION.maxLikelyHeightM &&
+    waistRadius * METRES_PER_SCAN_UNIT.cm <= ORIENTATION.maxLikelyTrunkRadiusM;
+  return fitsCentimetres ? 'cm' : 'mm';
 }
 
 /** Guesses that up is the axis along which the scan has the narrowest waist: the trunk. */
@@ -55,6 +59,6 @@ export function guessOrientation(cloud: PointCloud): ScanOrientation {
     positions.map((position) => [position[0], position[2], position[1]]),
   );
   return alongY.waistRadius < ORIENTATION.maxWaistRatioForYUp * alongZ.waistRadius
-    ? { upAxis: 'y', unit: guessUnit(alongY.height) }
-    : { upAxis: 'z', unit: guessUnit(alongZ.height) };
+    ? { upAxis: 'y', unit: guessUnit(alongY) }
+    : { upAxis: 'z', unit: guessUnit(alongZ) };
 }

@@ -9,7 +9,7 @@ import { findTrunks, type Trunk } from './findTrunks';
 import { orientCloud, type ScanOrientation } from './orientation';
 
 const MIN_POINT_COUNT = 100;
-const SAMPLE_COUNT = 20_000;
+const SAMPLE_COUNT = 12_000;
 
 /** A whole scan in metres and Z-up, before one of its trunks becomes the origin. */
 export interface ScanSurvey extends IndexedCloud {

@@ -1,5 +1,6 @@
 import { quantile, range } from 'd3-array';
 
+import type { Bounds } from '@/domain/geometry/types';
 import { forEachChunk } from '@/domain/pointCloud/chunks';
 import { ORIENTATION, THINNING } from '@/domain/pointCloud/parameters';
 import { samplePositions } from '@/domain/pointCloud/samplePositions';
@@ -18,16 +19,14 @@ const CELLS_PER_METRE = 1 / THINNING.trunkVoxelSizeM;
 const BOX_WIDTH = Math.round(2 * THINNING.maxDistanceM * CELLS_PER_METRE);
 const BOX_HEIGHT = Math.round((THINNING.maxDistanceM + ORIENTATION.maxHeightM) * CELLS_PER_METRE);
 const ZONE_HEIGHT_SHIFT = 6;
-/** One flag per hashed voxel. Two voxels seldom share a flag, and then only one keeps a point. */
 const VOXEL_TABLE_BITS = 24;
+/** 2³² divided by the golden ratio, as a signed integer. */
+const FIBONACCI_HASH_FACTOR = 0x9e3779b1 | 0;
 const HEIGHT_SAMPLE_COUNT = 2000;
 const HEIGHT_QUANTILE = 0.995;
 
-/** The dense cylinder round one short length of the stem. */
-interface TrunkZone {
-  x: number;
-  y: number;
-  squaredRadius: number;
+/** The dense box round one short length of the stem. */
+interface TrunkZone extends Bounds {
   voxelShift: number;
 }
 
@@ -39,14 +38,16 @@ function createTrunkZones(stemAxis: StemNode[], cornerM: Vector3): TrunkZone[] {
   const denseTopZM = cornerM[2] + THINNING.maxDistanceM + THINNING.denseTrunkHeightM;
   const topZM =
     Math.max(stemAxis[stemAxis.length - 1].centerM[2], denseTopZM) + THINNING.stemOverrunM;
-  return range(cornerM[2], topZM, 2 ** ZONE_HEIGHT_SHIFT / CELLS_PER_METRE).map((zM) => {
+  return range(0, BOX_HEIGHT, 2 ** ZONE_HEIGHT_SHIFT).map((z) => {
+    const zM = cornerM[2] + z / CELLS_PER_METRE;
+    if (zM > topZM) return { minX: 0, maxX: 0, minY: 0, maxY: 0, voxelShift: 0 };
     const node = getNearestNode(stemAxis, zM);
     const [x, y] = subtractVectors(node.centerM, cornerM).map((valueM) =>
       Math.round(valueM * CELLS_PER_METRE),
     );
     const radius = Math.round((getSearchRadius(node) + THINNING.trunkMarginM) * CELLS_PER_METRE);
     const voxelShift = zM < denseTopZM ? 0 : convertToVoxelShift(THINNING.upperTrunkVoxelSizeM);
-    return { x, y, squaredRadius: radius * radius, voxelShift };
+    return { minX: x - radius, maxX: x + radius, minY: y - radius, maxY: y + radius, voxelShift };
   });
 }
 
@@ -58,42 +59,43 @@ function chooseCrownVoxelSize(cloud: PointCloud, baseM: Vector3): number {
   return Math.max(voxelSizeM, THINNING.minCrownVoxelSizeM);
 }
 
-/** Returns the index of the first point in each voxel. */
-function* selectPoints(cloud: PointCloud, stemAxis: StemNode[], baseM: Vector3): Task<Uint32Array> {
-  const cornerM = addScaledVector(baseM, [1, 1, 1], -THINNING.maxDistanceM);
-  const zones = createTrunkZones(stemAxis, cornerM);
-  const crownShift = convertToVoxelShift(chooseCrownVoxelSize(cloud, baseM));
-  const isVoxelTaken = new Uint8Array(2 ** VOXEL_TABLE_BITS);
-  const selectedIndices = new Uint32Array(cloud.positions.length / 3);
-  let selectedCount = 0;
+interface Selection {
+  cornerM: Vector3;
+  zones: TrunkZone[];
+  crownShift: number;
+  /** Two voxels seldom share a bit, and then only one of them keeps a point. */
+  takenVoxelBits: Int32Array;
+  pointIndices: Uint32Array;
+  pointCount: number;
+}
 
-  yield* forEachChunk(selectedIndices.length, (start, end) => {
-    const { positions } = cloud;
-    const { imul } = Math;
-    const [cornerX, cornerY, cornerZ] = cornerM;
-    for (let index = start; index < end; index += 1) {
-      // NaN becomes 0, which is outside the box.
-      const x = ((positions[index * 3] - cornerX) * CELLS_PER_METRE) | 0;
-      const y = ((positions[index * 3 + 1] - cornerY) * CELLS_PER_METRE) | 0;
-      const z = ((positions[index * 3 + 2] - cornerZ) * CELLS_PER_METRE) | 0;
-      if (x <= 0 || y <= 0 || z <= 0 || x > BOX_WIDTH || y > BOX_WIDTH || z > BOX_HEIGHT) continue;
+/** Adds each point of the range whose voxel has no point yet to `selection`. */
+function selectPoints(
+  selection: Selection,
+  positions: Float32Array,
+  start: number,
+  end: number,
+): void {
+  const { zones, crownShift, takenVoxelBits, pointIndices } = selection;
+  const [cornerX, cornerY, cornerZ] = selection.cornerM;
+  const { imul } = Math;
+  for (let index = start, offset = start * 3; index < end; index += 1, offset += 3) {
+    // NaN becomes 0, which is outside the box.
+    const x = ((positions[offset] - cornerX) * CELLS_PER_METRE) | 0;
+    const y = ((positions[offset + 1] - cornerY) * CELLS_PER_METRE) | 0;
+    const z = ((positions[offset + 2] - cornerZ) * CELLS_PER_METRE) | 0;
+    if (x <= 0 || y <= 0 || z <= 0 || x >= BOX_WIDTH || y >= BOX_WIDTH || z >= BOX_HEIGHT) continue;
 
-      let shift = crownShift;
-      const zone = zones[z >> ZONE_HEIGHT_SHIFT];
-      if (zone) {
-        const deltaX = x - zone.x;
-        const deltaY = y - zone.y;
-        if (deltaX * deltaX + deltaY * deltaY <= zone.squaredRadius) shift = zone.voxelShift;
-      }
-      const hash =
-        imul(x >> shift, 0x9e3779b1) ^ imul(y >> shift, 0x85ebca77) ^ imul(z >> shift, 0xc2b2ae3d);
-      const slot = hash >>> (32 - VOXEL_TABLE_BITS);
-      if (isVoxelTaken[slot]) continue;
-      isVoxelTaken[slot] = 1;
-      selectedIndices[selectedCount++] = index;
-    }
-  });
-  return selectedIndices.subarray(0, selectedCount);
+    const zone = zones[z >> ZONE_HEIGHT_SHIFT];
+    const isTrunk = x > zone.minX && x < zone.maxX && y > zone.minY && y < zone.maxY;
+    const shift = isTrunk ? zone.voxelShift : crownShift;
+    const voxelKey = ((x >> shift) << 21) ^ ((y >> shift) << 10) ^ (z >> shift);
+    const slot = imul(voxelKey, FIBONACCI_HASH_FACTOR) >>> (32 - VOXEL_TABLE_BITS);
+    const bit = 1 << (slot & 31);
+    if (takenVoxelBits[slot >> 5] & bit) continue;
+    takenVoxelBits[slot >> 5] |= bit;
+    pointIndices[selection.pointCount++] = index;
+  }
 }
 
 /** Moves the origin to `baseM` and keeps one point per voxel: fine on the trunk, coarse elsewhere. */
@@ -102,6 +104,19 @@ export function* thinCloud(
   stemAxis: StemNode[],
   baseM: Vector3,
 ): Task<PointCloud> {
-  const selectedIndices = yield* scaleProgress(selectPoints(cloud, stemAxis, baseM), 0, 0.8);
-  return yield* scaleProgress(copyPoints(cloud, selectedIndices, baseM), 0.8, 1);
+  const cornerM = addScaledVector(baseM, [1, 1, 1], -THINNING.maxDistanceM);
+  const selection: Selection = {
+    cornerM,
+    zones: createTrunkZones(stemAxis, cornerM),
+    crownShift: convertToVoxelShift(chooseCrownVoxelSize(cloud, baseM)),
+    takenVoxelBits: new Int32Array(2 ** VOXEL_TABLE_BITS / 32),
+    pointIndices: new Uint32Array(cloud.positions.length / 3),
+    pointCount: 0,
+  };
+  const selectAll = forEachChunk(selection.pointIndices.length, (start, end) =>
+    selectPoints(selection, cloud.positions, start, end),
+  );
+  yield* scaleProgress(selectAll, 0, 0.8);
+  const pointIndices = selection.pointIndices.subarray(0, selection.pointCount);
+  return yield* scaleProgress(copyPoints(cloud, pointIndices, baseM), 0.8, 1);
 }

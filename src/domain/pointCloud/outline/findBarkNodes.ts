@@ -8,7 +8,7 @@ import { computePlanMean, createRadiusSearch, groupByCell } from '@/domain/point
 type WeightedNode = [x: number, y: number, pointCount: number];
 
 export interface BarkNodes {
-  /** Nodes that have about as many points as typical bark, or that lie in a row. */
+  /** Nodes that have about as many points as typical bark. */
   strongNodes: Point[];
   /** Leaves and stray returns, or bark that the scanner hardly saw. */
   weakNodes: Point[];
@@ -51,47 +51,25 @@ function findTypicalPointCount(densestFirst: WeightedNode[]): number {
   return densestFirst[bisect(runningCounts, runningCounts[runningCounts.length - 1] / 2)][2];
 }
 
-/** Returns whether `nodes` spread along one direction, by the eigenvalues of their covariance. */
-function isRow(nodes: WeightedNode[]): boolean {
-  if (nodes.length < BARK_NODES.minRowNodeCount) return false;
-  const center = computePlanMean(nodes);
-  const sums = { xx: 0, xy: 0, yy: 0 };
-  for (const node of nodes) {
-    const x = node[0] - center[0];
-    const y = node[1] - center[1];
-    sums.xx += x * x;
-    sums.xy += x * y;
-    sums.yy += y * y;
-  }
-  const anisotropy = Math.hypot(sums.xx - sums.yy, 2 * sums.xy) / (sums.xx + sums.yy);
-  return anisotropy >= BARK_NODES.minRowAnisotropy;
-}
-
 /**
  * Reduces a slice, which must not be empty, to evenly spaced nodes along the middle of its noise
  * band. A hull round the points would follow the outside of the band and overstate the section.
  */
-export function findBarkNodes(points: Point[], spacingM: number): BarkNodes {
+export function findBarkNodes(
+  points: Point[],
+  spacingM: number,
+  minRelativeDensity: number,
+): BarkNodes {
   const centers = findBandCenters(points, spacingM).sort((first, second) => second[2] - first[2]);
   const densestFirst = removeCloseNodes(centers, MIN_SEPARATION_SPACINGS * spacingM);
   const typicalPointCount = findTypicalPointCount(densestFirst);
-  const minPointCount = BARK_NODES.minRelativeDensity * typicalPointCount;
-  const denseNodes = densestFirst.filter((node) => node[2] >= minPointCount);
-  const findDenseNodes = createRadiusSearch(denseNodes, FRINGE_SPACINGS * spacingM);
-  const sparseNodes = densestFirst
-    .slice(denseNodes.length)
-    .filter((node) => findDenseNodes(node).length === 0);
-  const findNearbyNodes = createRadiusSearch(sparseNodes, BARK_NODES.rowRadiusSpacings * spacingM);
-  const weakNodes = new Set(sparseNodes.filter((node) => !isRow(findNearbyNodes(node))));
-  const convertToPoints = (nodes: WeightedNode[]): Point[] =>
-    nodes.slice(0, BARK_NODES.maxCount).map((node) => [node[0], node[1]]);
-  return {
-    strongNodes: convertToPoints([
-      ...denseNodes,
-      ...sparseNodes.filter((node) => !weakNodes.has(node)),
-    ]),
-    weakNodes: convertToPoints([...weakNodes]),
-    spacingM,
-    barkDensityPerM: typicalPointCount / (2 * spacingM),
-  };
+  const minPointCount = minRelativeDensity * typicalPointCount;
+  const strongCount = densestFirst.filter((node) => node[2] >= minPointCount).length;
+  const nodes = densestFirst.map((node): Point => [node[0], node[1]]);
+  const strongNodes = nodes.slice(0, Math.min(strongCount, BARK_NODES.maxCount));
+  const findStrongNodes = createRadiusSearch(strongNodes, FRINGE_SPACINGS * spacingM);
+  const weakNodes = nodes
+    .slice(strongCount, strongCount + BARK_NODES.maxCount)
+    .filter((node) => findStrongNodes(node).length === 0);
+  return { strongNodes, weakNodes, spacingM, barkDensityPerM: typicalPointCount / (2 * spacingM) };
 }

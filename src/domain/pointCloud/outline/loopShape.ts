@@ -4,7 +4,7 @@ import { polygonHull } from 'd3-polygon';
 import { computeArea, computePerimeter } from '@/domain/geometry/polygon';
 import type { Polygon } from '@/domain/geometry/types';
 import { convertToDegrees } from '@/domain/numbers';
-import { OUTLINE, PLANKS } from '@/domain/pointCloud/parameters';
+import { CLUTTER, OUTLINE, PLANKS } from '@/domain/pointCloud/parameters';
 
 import { computeEdgeLengths } from './tourEdges';
 
@@ -26,6 +26,13 @@ function computeSolidity(loop: Polygon): number {
 
 function hasGap(loop: Polygon, spacingM: number): boolean {
   return Math.max(...computeEdgeLengths(loop)) > OUTLINE.minGapSpacings * spacingM;
+}
+
+export function isFoliage(tour: Polygon): boolean {
+  return (
+    tour.length >= CLUTTER.minFoliageNodeCount &&
+    computeMedianTurn(tour) >= CLUTTER.minFoliageTurnDeg
+  );
 }
 
 export function isOval(loop: Polygon, spacingM: number): boolean {

@@ -1,3 +1,5 @@
+import { greatest } from 'd3-array';
+
 import type { Polygon } from '@/domain/geometry/types';
 import { CLUTTER, OUTLINE } from '@/domain/pointCloud/parameters';
 import { computePlanDistance } from '@/domain/pointCloud/planGrid';
@@ -8,10 +10,12 @@ import { findCloseEdgePairs, type EdgePair } from './tourEdges';
 /** Replacing edges a–b and c–d with a–d and b–c closes two separate loops. */
 interface Split extends EdgePair {
   savingM: number;
-  /** The longer of a–b and c–d. */
-  gapM: number;
-  /** The shorter of the two. */
+  /** The shorter of a–b and c–d: how close the two parts come. */
   clearanceM: number;
+  /** The longer of a–d and b–c: how wide the connection between them is. */
+  neckM: number;
+  /** The shorter of the two. */
+  spanM: number;
 }
 
 function measureSplit(tour: Polygon, { first, second }: EdgePair): Split {
@@ -19,15 +23,17 @@ function measureSplit(tour: Polygon, { first, second }: EdgePair): Split {
   const b = tour[first + 1];
   const c = tour[second];
   const d = tour[(second + 1) % tour.length];
-  const firstEdgeM = computePlanDistance(a, b);
-  const secondEdgeM = computePlanDistance(c, d);
-  const savingM = firstEdgeM + secondEdgeM - computePlanDistance(a, d) - computePlanDistance(b, c);
+  const abM = computePlanDistance(a, b);
+  const cdM = computePlanDistance(c, d);
+  const adM = computePlanDistance(a, d);
+  const bcM = computePlanDistance(b, c);
   return {
     first,
     second,
-    savingM,
-    gapM: Math.max(firstEdgeM, secondEdgeM),
-    clearanceM: Math.min(firstEdgeM, secondEdgeM),
+    savingM: abM + cdM - adM - bcM,
+    clearanceM: Math.min(abM, cdM),
+    neckM: Math.max(adM, bcM),
+    spanM: Math.min(adM, bcM),
   };
 }
 
@@ -38,15 +44,19 @@ function cutLoops(tour: Polygon, { first, second }: EdgePair): Polygon[] {
   ];
 }
 
-/**
- * A part that lies roughly in line with a gap is sparse bark, or a buttress seen from one side.
- * It stays, unless it is a round stem itself.
- */
-function separatesObjects(tour: Polygon, split: Split): boolean {
-  if (split.savingM >= CLUTTER.minSavingPerGap * split.gapM) return true;
-  return cutLoops(tour, split).every(
-    (loop) => loop.length >= OUTLINE.minNodeCount && findRoundCenter(loop),
-  );
+function separatesObjects(tour: Polygon, split: Split, spacingM: number): boolean {
+  const innerCount = split.second - split.first;
+  const areBothRings = Math.min(innerCount, tour.length - innerCount) >= OUTLINE.minNodeCount;
+  if (areBothRings && split.neckM < CLUTTER.minNeckSpacings * spacingM) return true;
+
+  // A few nodes between two gaps are dropped, not closed into a loop, which saves their span twice.
+  const isIsland = !areBothRings && split.clearanceM > OUTLINE.minGapSpacings * spacingM;
+  const savingM = isIsland ? split.savingM + 2 * split.spanM : split.savingM;
+  if (savingM < CLUTTER.minSavingSpacings * spacingM) return false;
+
+  // A part roughly in line with a gap is sparse bark, unless both parts are arcs of round stems.
+  const isInLineWithGap = savingM <= CLUTTER.maxDetourPerGap * split.neckM;
+  return !isInLineWithGap || (areBothRings && cutLoops(tour, split).every(findRoundCenter));
 }
 
 /** Lists the two edges that meet at each node. Splitting there removes that node alone. */
@@ -63,12 +73,13 @@ function listAdjacentEdgePairs(tour: Polygon): EdgePair[] {
  */
 export function splitTour(tour: Polygon, spacingM: number, minClearanceM = 0): Polygon[] {
   if (tour.length < OUTLINE.minNodeCount) return [];
-  const split = [...findCloseEdgePairs(tour), ...listAdjacentEdgePairs(tour)]
+  const splits = [...findCloseEdgePairs(tour), ...listAdjacentEdgePairs(tour)]
     .map((pair) => measureSplit(tour, pair))
-    .filter(({ savingM }) => savingM >= CLUTTER.minSavingSpacings * spacingM)
-    .filter(({ clearanceM }) => clearanceM >= minClearanceM)
-    .sort((first, second) => second.savingM - first.savingM)
-    .find((candidate) => separatesObjects(tour, candidate));
+    .filter(
+      (candidate) =>
+        candidate.clearanceM >= minClearanceM && separatesObjects(tour, candidate, spacingM),
+    );
+  const split = greatest(splits, ({ savingM }) => savingM);
   return split
     ? cutLoops(tour, split).flatMap((loop) => splitTour(loop, spacingM, minClearanceM))
     : [tour];

@@ -4,13 +4,15 @@ import { polygonContains } from 'd3-polygon';
 import { computeArea } from '@/domain/geometry/polygon';
 import type { Point, Polygon } from '@/domain/geometry/types';
 import { OUTLINE, PLANKS } from '@/domain/pointCloud/parameters';
+import type { Task } from '@/domain/task';
 
+import { buildGreedyTour } from './buildGreedyTour';
 import { carveGaps } from './carveGaps';
 import { carvePockets } from './carvePockets';
 import { fillGaps } from './fillGaps';
 import type { BarkNodes } from './findBarkNodes';
 import { findShortestTour, shortenTour } from './findShortestTour';
-import { hasShadedPlanks } from './loopShape';
+import { hasShadedPlanks, isFoliage } from './loopShape';
 import { splitTour } from './splitTour';
 
 function findInnerNodes(ring: Polygon, nodes: Point[]): Point[] {
@@ -19,14 +21,19 @@ function findInnerNodes(ring: Polygon, nodes: Point[]): Point[] {
 }
 
 /** Joins the nodes into hollow loops, which may or may not be stems. The largest comes first. */
-export function traceLoops({ strongNodes, weakNodes, spacingM }: BarkNodes): Polygon[] {
+export function* traceLoops({ strongNodes, weakNodes, spacingM }: BarkNodes): Task<Polygon[]> {
   if (strongNodes.length < OUTLINE.minNodeCount) return [];
   const minGapM = OUTLINE.minGapSpacings * spacingM;
-  const strongTour = findShortestTour(strongNodes);
+  const greedyTour = buildGreedyTour(strongNodes);
+  if (isFoliage(greedyTour)) return [];
+
+  const strongTour = shortenTour(greedyTour);
   const filledTour = fillGaps(strongTour, weakNodes, minGapM);
   const tour = filledTour.length > strongTour.length ? shortenTour(filledTour) : strongTour;
+  yield 0;
   let rings = splitTour(tour, spacingM);
   if (rings.some((ring) => hasShadedPlanks(ring, spacingM))) {
+    yield 0;
     // Planks are as thin as twigs and shade each other, so every node near such a stem counts.
     rings = splitTour(
       findShortestTour([...strongNodes, ...weakNodes]),
@@ -34,6 +41,7 @@ export function traceLoops({ strongNodes, weakNodes, spacingM }: BarkNodes): Pol
       PLANKS.maxShadowM,
     ).map(carveGaps);
   }
+  yield 0;
   const loops = rings
     .map((ring) => carvePockets(ring, findInnerNodes(ring, strongNodes), minGapM))
     .filter(

@@ -25,11 +25,16 @@ export function chooseNodeSpacing(outerRadiusM: number): number {
   return clampNumber(outerRadiusM * spacingPerRadius, minSpacingM, maxSpacingM);
 }
 
-function* traceStemsAtSpacing(points: Point[], spacingM: number): Task<TracedStem[]> {
+function* traceStemsOnce(
+  points: Point[],
+  spacingM: number,
+  minRelativeDensity: number,
+): Task<TracedStem[]> {
   yield 0;
-  const nodes = findBarkNodes(points, spacingM);
+  const nodes = findBarkNodes(points, spacingM, minRelativeDensity);
   yield 0;
-  return traceLoops(nodes).flatMap((loop) => {
+  const loops = yield* traceLoops(nodes);
+  return loops.flatMap((loop) => {
     const stem = createStem(loop, spacingM);
     if (!stem) return [];
     const zigzagDeg = Math.max(computeMedianTurn(loop) - 360 / loop.length, 0);
@@ -45,10 +50,10 @@ function* traceStemsAtSpacing(points: Point[], spacingM: number): Task<TracedSte
 export function* traceStems(points: Point[], spacingM: number): Task<TracedStem[]> {
   if (points.length < OUTLINE.minNodeCount) return [];
   const getFit = (stems: TracedStem[]): number => stems.at(0)?.fit ?? -Infinity;
-  let bestStems = yield* traceStemsAtSpacing(points, spacingM);
-  for (const factor of BARK_NODES.noisySpacingFactors) {
+  let bestStems = yield* traceStemsOnce(points, spacingM, BARK_NODES.minRelativeDensity);
+  for (const { spacingFactor, minRelativeDensity } of BARK_NODES.retries) {
     if (getFit(bestStems) >= BARK_NODES.sufficientFit) break;
-    const stems = yield* traceStemsAtSpacing(points, factor * spacingM);
+    const stems = yield* traceStemsOnce(points, spacingFactor * spacingM, minRelativeDensity);
     if (getFit(stems) > getFit(bestStems) + BARK_NODES.minFitGain) bestStems = stems;
   }
   return bestStems;
