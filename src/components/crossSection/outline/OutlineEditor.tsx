@@ -30,15 +30,14 @@ import { SectionSettings } from './SectionSettings';
 /** The header, height chips, toolbar, figures and footer, and the top of the next card. */
 const RESERVED_HEIGHT = 440;
 const DEFAULT_SHEET_DIAMETER_CM = 80;
-const SOURCE_LABELS = { circle: 'Circle', ellipse: 'Ellipse', drawn: 'Drawn', scan: 'Scanned' };
 
 interface OutlineEditorProps {
   section: CrossSection;
   onReviewDecay: () => void;
 }
 
-function getSourceBadge({ extraction, outlineSource }: CrossSection): BadgeProps {
-  if (!extraction) return { label: SOURCE_LABELS[outlineSource], tone: 'unassessed' };
+function getCoverageBadge({ extraction }: CrossSection): BadgeProps | undefined {
+  if (!extraction) return undefined;
   const label = `${formatPercent(extraction.coverage)} scanned${extraction.isEdited ? ' · Edited' : ''}`;
   return { label, tone: extraction.inferredEdgeIndices.length > 0 ? 'monitor' : 'stable' };
 }
@@ -87,7 +86,7 @@ export function OutlineEditor({ section, onReviewDecay }: OutlineEditorProps): R
         bounds={computeSheetBounds(section, assessment.dbhCm)}
         canvasSize={canvasSize}
         history={history}
-        badge={getSourceBadge(section)}
+        badge={getCoverageBadge(section)}
         extraTool={{ label: 'Shape', icon: 'circle-outline', onPress: openShapeSheet }}
         onPreview={setPreview}
         onChange={(outline) => history.commit(editOutline(section, outline))}

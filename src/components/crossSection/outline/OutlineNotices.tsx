@@ -43,7 +43,7 @@ export function OutlineNotices({
       )}
       {extraction?.needsReview && (
         <Banner
-          message="The scan is unclear at this height"
+          message="The scan is unclear here"
           detail="Compare it with the trunk."
           action={{ label: 'Checked', onPress: () => onChange(markOutlineReviewed(section)) }}
         />
