@@ -9,7 +9,8 @@ import pytest
 from websockets.sync.client import connect
 
 from tests.support.device import FILE_CONTENT, compute_digest, get_error, get_scan_path, log_in
-from tests.support.records import create_tree
+from tests.support.records import create_scan, create_tree
+from tests.support.scans import pull_job, upload_laz_scan
 from tests.support.services import (
     LOOPBACK_ADDRESS,
     ServiceProcess,
@@ -158,3 +159,20 @@ def test_a_reset_mail_is_sent_when_the_service_returns(services, mailbox, device
     assert device.email not in mailbox.codes_by_recipient
     service.start()
     wait_until(lambda: device.email in mailbox.codes_by_recipient)
+
+
+def test_a_scan_job_whose_worker_is_killed_runs_again(services, device, draft, account_directory):
+    first_scan = upload_laz_scan(device, draft)
+    wait_until(lambda: pull_job(device, first_scan)["state"] == "ready")
+    # Opening a named pipe blocks, so the next job on this file is still running when it is killed.
+    laz_path = account_directory / first_scan["sourceFileKey"]
+    backup_path = laz_path.rename(laz_path.with_suffix(".backup"))
+    os.mkfifo(laz_path)
+    scan = device.save_record(create_scan(draft, sourceFileKey=laz_path.name))
+    wait_until(lambda: pull_job(device, scan)["state"] == "building")
+
+    services.worker.kill()
+    backup_path.replace(laz_path)
+    services.worker.start()
+    wait_until(lambda: pull_job(device, scan)["state"] == "ready")
+    assert device.download_file(get_scan_path(scan)).status_code == 200

@@ -3,11 +3,13 @@ import struct
 import numpy as np
 import pytest
 
+from tests.support.photos import ignore_progress
 from tests.support.scans import LAZ_POSITIONS, encode_laz
 from windfirm.scans.errors import ScanBuildError
 from windfirm.scans.laz import read_laz
 
 # From the public header block of ASPRS LAS 1.2.
+RECORD_COUNT_OFFSET = 100
 POINT_COUNT_OFFSET = 107
 POINT_FORMAT_3_SIZE_BYTES = 34
 
@@ -17,14 +19,14 @@ def read_content(tmp_path):
     def read_content(content):
         path = tmp_path / "scan.laz"
         path.write_bytes(content)
-        return read_laz(path, lambda _progress: None)
+        return read_laz(path, ignore_progress)
 
     return read_content
 
 
-def replace_point_count(content, point_count):
-    edited = bytearray(content)
-    struct.pack_into("<I", edited, POINT_COUNT_OFFSET, point_count)
+def encode_edited_laz(field_offset, value):
+    edited = bytearray(encode_laz())
+    struct.pack_into("<I", edited, field_offset, value)
     return edited
 
 
@@ -51,7 +53,7 @@ def test_channels_that_are_all_zero_give_no_colors(read_content):
 
 def test_too_many_points_are_refused_from_the_header(read_content):
     with pytest.raises(ScanBuildError, match="tooLarge"):
-        read_content(replace_point_count(encode_laz(), 5_000_001))
+        read_content(encode_edited_laz(POINT_COUNT_OFFSET, 5_000_001))
 
 
 @pytest.mark.parametrize(
@@ -61,7 +63,8 @@ def test_too_many_points_are_refused_from_the_header(read_content):
         pytest.param(encode_laz()[:100], id="truncated header"),
         pytest.param(encode_laz()[:-30], id="truncated points"),
         pytest.param(encode_laz(is_compressed=False)[:-POINT_FORMAT_3_SIZE_BYTES], id="lost point"),
-        pytest.param(replace_point_count(encode_laz(), 0), id="no points"),
+        pytest.param(encode_edited_laz(POINT_COUNT_OFFSET, 0), id="no points"),
+        pytest.param(encode_edited_laz(RECORD_COUNT_OFFSET, 2**31), id="record count"),
     ],
 )
 def test_a_damaged_file_is_unreadable(read_content, content):

@@ -1,6 +1,6 @@
 """Merges the depths of every neighbouring pair into one cloud in the ring frame."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from itertools import chain, pairwise
 
 import numpy as np
@@ -29,8 +29,7 @@ def build_dense_points(views: Sequence[View], report_progress: ReportProgress) -
     if len(pairs) < MIN_PAIR_COUNT:
         message = f"the views must form {MIN_PAIR_COUNT} stereo pairs, got {len(pairs)}"
         raise ScanBuildError("incompleteRing", message)
-    # A generator, so that only three maps are in memory at a time.
-    maps = (compute_disparity_map(*pair) for pair in track_progress(pairs, report_progress))
+    maps = _generate_disparity_maps(track_progress(pairs, report_progress))
     first_map = next(maps)
     map_pairs = pairwise(chain([first_map], maps, [first_map]))
     points = np.vstack([_find_confirmed_points(*map_pair) for map_pair in map_pairs])
@@ -61,6 +60,12 @@ def merge_voxels(points: FloatArray, voxel_size: float, min_point_count: int = 1
     sums = np.column_stack([np.bincount(voxel_indices, weights=column) for column in points.T])
     means: FloatArray = sums / point_counts[:, None]
     return means[point_counts >= min_point_count]
+
+
+def _generate_disparity_maps(pairs: Iterable[tuple[View, View]]) -> Iterator[DisparityMap]:
+    """Yields one map at a time, to save memory. Alternating the row order cancels its bias."""
+    for index, (left, right) in enumerate(pairs):
+        yield compute_disparity_map(left, right, is_bottom_up=index % 2 == 1)
 
 
 def _find_confirmed_points(disparity_map: DisparityMap, next_map: DisparityMap) -> FloatArray:

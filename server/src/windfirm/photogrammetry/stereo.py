@@ -65,7 +65,11 @@ class DisparityMap:
         return errors_px < MAX_DISPARITY_ERROR_PX
 
 
-def compute_disparity_map(left: View, right: View) -> DisparityMap:
+def compute_disparity_map(left: View, right: View, *, is_bottom_up: bool) -> DisparityMap:
+    """The matcher carries costs from row to row, so depth on a slanted surface lags by a few rows.
+
+    `is_bottom_up` reverses the order of the rows, and with it the sign of that bias.
+    """
     camera = _create_rectified_camera(left, right)
     baseline = math.dist(left.position, right.position)
     min_disparity, disparity_count = _find_disparity_range(left, camera, baseline)
@@ -73,12 +77,14 @@ def compute_disparity_map(left: View, right: View) -> DisparityMap:
     width = camera.width + disparity_count
     left_image = _rectify_image(left, _shift_camera(camera, disparity_count, width))
     right_camera = _shift_camera(camera, disparity_count + min_disparity, width)
-    disparities = _match_rows(left_image, _rectify_image(right, right_camera), disparity_count)
+    right_image = _rectify_image(right, right_camera)
+    row_step = -1 if is_bottom_up else 1
+    disparities = _match_rows(left_image[::row_step], right_image[::row_step], disparity_count)
     return DisparityMap(
         camera=camera,
         position=left.position,
         baseline=baseline,
-        disparities=disparities[:, disparity_count:] + min_disparity,
+        disparities=disparities[::row_step, disparity_count:] + min_disparity,
         image=left_image[:, disparity_count:],
     )
 

@@ -1,5 +1,6 @@
 """Decompresses a LAZ file. The app finds its unit, up axis, ground and trunk."""
 
+import struct
 from pathlib import Path
 
 import laspy
@@ -15,16 +16,29 @@ from windfirm.scans.schemas import MAX_POINT_COUNT
 CHUNK_SIZE_BYTES = 8 * 1024 * 1024
 # A 32-bit float resolves 0.06 mm up to 1 km.
 OFFSET_STEP = 1000
+# The offset to the point data and the number of variable-length records in a LAS header.
+HEADER_LAYOUT = struct.Struct("<96xII")
+MAX_RECORD_COUNT = 1000
 
 
 def read_laz(path: Path, report_progress: ReportProgress) -> PointCloud:
     """Returns the points in the file's own unit and axes, moved near the origin."""
     try:
+        _check_header_layout(path)
         with laspy.open(path, laz_backend=laspy.LazBackend.Lazrs, read_evlrs=False) as reader:
             _check_point_count(reader.header.point_count)
             return _read_points(reader, report_progress)
-    except (laspy.LaspyException, LazrsError, ValueError) as error:
+    except (laspy.LaspyException, LazrsError, ValueError, struct.error) as error:
         raise ScanBuildError("unreadableFile", f"cannot decode {path.name}: {error}") from error
+
+
+def _check_header_layout(path: Path) -> None:
+    """laspy allocates memory for whatever these two fields claim, even in a damaged file."""
+    with path.open("rb") as file:
+        point_offset, record_count = HEADER_LAYOUT.unpack(file.read(HEADER_LAYOUT.size))
+    if point_offset > path.stat().st_size or record_count > MAX_RECORD_COUNT:
+        message = f"the header has point_offset {point_offset} and record_count {record_count}"
+        raise ScanBuildError("unreadableFile", message)
 
 
 def _check_point_count(point_count: int) -> None:
