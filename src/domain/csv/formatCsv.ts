@@ -13,12 +13,23 @@ const BYTE_ORDER_MARK = '\ufeff';
  */
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 
+function formatLines(records: (string | number | null)[][]): string {
+  if (records.length === 0) return '';
+  return `${Papa.unparse(records, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+}
+
+/** Returns lines that can be appended to the text of `formatCsv`. */
+export function formatCsvRows<Row>(
+  columns: readonly CsvColumn<Row>[],
+  rows: readonly Row[],
+): string {
+  return formatLines(rows.map((row) => columns.map((column) => column.getValue(row))));
+}
+
 /** Returns a CSV file's text that spreadsheets open with accents intact and no formula. */
 export function formatCsv<Row>(columns: readonly CsvColumn<Row>[], rows: readonly Row[]): string {
   const headers = columns.map((column) => column.header);
-  const records = rows.map((row) => columns.map((column) => column.getValue(row)));
-  const text = Papa.unparse([headers, ...records], { escapeFormulae: FORMULA_PATTERN });
-  return `${BYTE_ORDER_MARK}${text}\r\n`;
+  return BYTE_ORDER_MARK + formatLines([headers]) + formatCsvRows(columns, rows);
 }
 
 /** Reverses the formula escape of `formatCsv`. */

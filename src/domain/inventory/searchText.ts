@@ -15,3 +15,8 @@ export function normaliseSearchText(text: string): string {
     .replace(SEPARATOR_PATTERN, ' ')
     .trim();
 }
+
+/** Removes separators too, so that "t14" finds "T-14". */
+export function getSearchKey(text: string): string {
+  return normaliseSearchText(text).replace(/ /g, '');
+}

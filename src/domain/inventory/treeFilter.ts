@@ -2,7 +2,7 @@ import type { Priority, TreeStatus } from '@/domain/records';
 import { TREE_STATUS_LABELS } from '@/domain/treeStatus';
 import type { TreeSummary } from '@/domain/treeSummary';
 
-import { normaliseSearchText } from './searchText';
+import { getSearchKey, normaliseSearchText } from './searchText';
 import { findTaxonById, type TaxonIndex, type TreeSpecies } from './taxonIndex';
 
 /** A null or false criterion matches every tree. */
@@ -37,11 +37,6 @@ export interface SearchableTree {
   speciesText: string;
 }
 
-/** Removes separators too, so that "t14" finds "T-14". */
-function getTagText(tag: string): string {
-  return normaliseSearchText(tag).replace(/ /g, '');
-}
-
 function getSpeciesText(taxonIndex: TaxonIndex, tree: TreeSpecies): string {
   const taxon = findTaxonById(taxonIndex, tree.taxonId);
   const otherNames = taxon ? [taxon.scientificName, ...taxon.commonNames] : [];
@@ -57,7 +52,7 @@ export function createSearchableTrees(
     const cacheKey = `${tree.taxonId}:${tree.speciesName}`;
     const speciesText = speciesTextCache.get(cacheKey) ?? getSpeciesText(taxonIndex, tree);
     speciesTextCache.set(cacheKey, speciesText);
-    return { tree, tagText: getTagText(tree.tag), speciesText };
+    return { tree, tagText: getSearchKey(tree.tag), speciesText };
   });
 }
 
@@ -82,7 +77,7 @@ export function filterTrees(
   filter: TreeFilter,
   today: string,
 ): TreeSummary[] {
-  const tagQuery = getTagText(filter.searchText);
+  const tagQuery = getSearchKey(filter.searchText);
   const speciesWords = normaliseSearchText(filter.searchText).split(' ');
   const matchesSearch = ({ tagText, speciesText }: SearchableTree): boolean =>
     tagText.includes(tagQuery) || speciesWords.every((word) => speciesText.includes(word));
