@@ -47,6 +47,15 @@ export function TreeMenu({ tree, isOpen, onClose }: TreeMenuProps): ReactElement
           onPress: () => navigation.navigate('TreeForm', { treeId: tree.id }),
         },
         {
+          title: 'Export this tree',
+          icon: 'file-export-outline',
+          onPress: () =>
+            navigation.navigate('ExportProgress', {
+              scope: { kind: 'tree', treeId: tree.id, tag: tree.tag },
+              includesImages: true,
+            }),
+        },
+        {
           title: 'Delete tree',
           icon: 'trash-can-outline',
           isDestructive: true,

@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { ExportRun } from '@/components/export/ExportRun';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { MAX_IMAGE_COUNT } from '@/domain/export/exportScope';
 import { useRemoveLocalData } from '@/hooks/useAccountMutations';
+import { useExportCounts } from '@/hooks/useExportCounts';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useProfile } from '@/hooks/useProfile';
 
@@ -12,6 +15,9 @@ export function AccountRemovedScreen(): ReactElement {
   const { email } = useProfile();
   const { requestConfirmation, showToast } = useFeedback();
   const removal = useRemoveLocalData();
+  const { treeCount, resultCount } = useExportCounts({ kind: 'all' });
+  const [isExporting, setIsExporting] = useState(false);
+  const header = <TabHeader title="Account deleted" overline={email} />;
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -26,23 +32,42 @@ export function AccountRemovedScreen(): ReactElement {
     });
   }
 
+  if (isExporting) {
+    return (
+      <ExportRun
+        header={header}
+        request={{ scope: { kind: 'all' }, includesImages: resultCount <= MAX_IMAGE_COUNT }}
+        onClose={() => setIsExporting(false)}
+      />
+    );
+  }
   return (
     <Screen
-      header={<TabHeader title="Account deleted" overline={email} />}
+      header={header}
       footer={
-        <Button
-          label="Remove data from this phone"
-          variant="outline"
-          isLoading={removal.isPending}
-          onPress={confirmRemoval}
-        />
+        <>
+          {treeCount > 0 && (
+            <Button
+              label="Export my data"
+              icon="file-export-outline"
+              isDisabled={removal.isPending}
+              onPress={() => setIsExporting(true)}
+            />
+          )}
+          <Button
+            label="Remove data from this phone"
+            variant="outline"
+            isLoading={removal.isPending}
+            onPress={confirmRemoval}
+          />
+        </>
       }
     >
       <EmptyState
         icon="account-off-outline"
         tone="monitor"
         title="This account no longer exists"
-        message="It was deleted on another device. Its trees and assessments are still on this phone."
+        message="It was deleted on another device. Its trees and assessments are still on this phone, so you can export them before you remove them."
       />
     </Screen>
   );

@@ -1,0 +1,110 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactElement, ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListCard } from '@/components/ui/ListCard';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import type { ExportRequest } from '@/domain/export/exportScope';
+import { formatCount, formatPercent } from '@/domain/numbers';
+import { useExportArchive } from '@/hooks/useExportArchive';
+import { useExportCounts } from '@/hooks/useExportCounts';
+import { ArchiveTooLargeError } from '@/services/export/zipWriter';
+
+import { FileRow } from './FileRow';
+import { ResultImage } from './ResultImage';
+import { ShareFileButton } from './ShareFileButton';
+import { useOffscreenCapture } from './useOffscreenCapture';
+
+interface ExportRunProps {
+  header: ReactNode;
+  request: ExportRequest;
+  /** Must unmount this component, which cancels a running export. */
+  onClose: () => void;
+}
+
+/** A screen that writes the ZIP and then opens the share sheet. */
+export function ExportRun({ header, request, onClose }: ExportRunProps): ReactElement {
+  const { offscreenView, captureElement } = useOffscreenCapture();
+  const {
+    data: file,
+    error,
+    progress,
+    isFetching,
+    refetch,
+  } = useExportArchive(request, (tree, assessment) =>
+    captureElement(<ResultImage tree={tree} assessment={assessment} />),
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <>
+          {file && <ShareFileButton label="Share ZIP" file={file} opensOnMount />}
+          {error && <Button label="Try again" icon="refresh" onPress={() => refetch()} />}
+          <Button label={file ? 'Done' : 'Cancel'} variant="outline" onPress={onClose} />
+        </>
+      }
+    >
+      {offscreenView}
+      {isFetching && <ExportProgress progress={progress} />}
+      {error && <ExportFailure error={error} />}
+      {file && (
+        <>
+          <ExportSuccess request={request} />
+          <ListCard>
+            <FileRow file={file} icon="folder-zip-outline" />
+          </ListCard>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function ExportProgress({ progress }: { progress: number }): ReactElement {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return (
+    <EmptyState
+      icon="folder-zip-outline"
+      title="Packing your export"
+      message="Keep Windfirm open. It needs no signal."
+    >
+      <ProgressBar label="Export" progress={progress} />
+      <AppText variant="figure" align="center">
+        {formatPercent(progress)}
+      </AppText>
+    </EmptyState>
+  );
+}
+
+function ExportSuccess({ request }: { request: ExportRequest }): ReactElement {
+  const { treeCount, assessmentCount, resultCount } = useExportCounts(request.scope);
+  const contents = [formatCount(treeCount, 'tree'), formatCount(assessmentCount, 'assessment')];
+  if (request.includesImages) contents.push(formatCount(resultCount, 'image'));
+  return (
+    <EmptyState
+      icon="check-bold"
+      tone="stable"
+      title="Export ready"
+      message={contents.join(' · ')}
+    />
+  );
+}
+
+function ExportFailure({ error }: { error: Error }): ReactElement {
+  const message =
+    error instanceof ArchiveTooLargeError
+      ? 'It is too large for one ZIP. Export a site at a time, or leave out the images.'
+      : 'Your trees are unchanged. Check that this phone has free storage, then try again.';
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="critical"
+      title="The export did not finish"
+      message={message}
+    />
+  );
+}

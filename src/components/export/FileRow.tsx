@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import type { OutgoingFile } from '@/adapters/sharing/sharingAdapter';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatNumber } from '@/domain/numbers';
+
+const BYTES_PER_KB = 1000;
+const BYTES_PER_MB = 1_000_000;
+
+function formatFileSize(sizeBytes: number): string {
+  return sizeBytes < BYTES_PER_MB
+    ? `${formatNumber(Math.ceil(sizeBytes / BYTES_PER_KB))} kB`
+    : `${formatNumber(sizeBytes / BYTES_PER_MB, 1)} MB`;
+}
+
+export function FileRow({ file, icon }: { file: OutgoingFile; icon: IconName }): ReactElement {
+  return <ListRow icon={icon} title={file.name} subtitle={formatFileSize(file.getSizeBytes())} />;
+}
