@@ -12,6 +12,7 @@ export interface ResultLinks {
   openCalculation: (sectionId: string) => void;
   openCrownReduction: () => void;
   openViewer: () => void;
+  openGuide: () => void;
   /** These two are set only in the wizard. */
   editInputs?: () => void;
   editHealth?: () => void;
@@ -27,5 +28,6 @@ export function useResultLinks({ treeId, id }: Assessment): ResultLinks {
       navigation.navigate('Calculation', { ...assessmentRef, sectionId }),
     openCrownReduction: () => navigation.navigate('CrownReduction', assessmentRef),
     openViewer: () => navigation.navigate('Viewer', assessmentRef),
+    openGuide: () => navigation.navigate('FieldGuide', { guideId: 'method' }),
   };
 }

@@ -6,7 +6,7 @@ import type { SectionAnalysis } from '@/domain/statics/analyseSection';
 import type { UnitFormatter } from '@/domain/units';
 import { useUnits } from '@/hooks/useUnits';
 
-function formatThinnestWall(
+export function formatThinnestWall(
   { thinnestWallCm, isCavityOpen }: SectionAnalysis,
   units: UnitFormatter,
 ): string {

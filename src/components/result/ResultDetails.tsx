@@ -74,6 +74,12 @@ export function ResultDetails({ assessment, links }: ResultDetailsProps): ReactE
             subtitle="Step by step, with these numbers"
             onPress={() => links.openCalculation(assessment.governingSectionId)}
           />
+          <ListRow
+            icon="book-open-outline"
+            title="Field guide"
+            subtitle="What the safety factor means"
+            onPress={links.openGuide}
+          />
         </ListCard>
       )}
       <Banner tone="unassessed" message="Scope" detail={SCOPE_STATEMENT} />

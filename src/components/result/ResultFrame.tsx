@@ -1,5 +1,6 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 
+import { ReportSheet } from '@/components/report/ReportSheet';
 import { Screen } from '@/components/ui/Screen';
 import { type HeaderAction, ScreenHeader } from '@/components/ui/ScreenHeader';
 
@@ -8,27 +9,37 @@ import { ResultSummary } from './ResultSummary';
 
 interface ResultFrameProps extends PropsWithChildren, ResultProps {
   title: string;
-  action?: HeaderAction;
   footer?: ReactNode;
 }
 
-/** A screen with the result's gauge under its title. */
+/** A screen with the result's gauge under its title, and an action that shares its report. */
 export function ResultFrame({
   tree,
   assessment,
   title,
-  action,
   footer,
   children,
 }: ResultFrameProps): ReactElement {
+  const [isReportOpen, setIsReportOpen] = useState(false);
   const subtitle = formatResultSubtitle({ tree, assessment });
+  const shareAction: HeaderAction = {
+    icon: 'share-variant-outline',
+    label: 'Share as PDF',
+    onPress: () => setIsReportOpen(true),
+  };
   return (
     <Screen
-      header={<ScreenHeader title={title} subtitle={subtitle} action={action} />}
+      header={<ScreenHeader title={title} subtitle={subtitle} action={shareAction} />}
       hero={<ResultSummary assessment={assessment} />}
       footer={footer}
     >
       {children}
+      <ReportSheet
+        tree={tree}
+        assessment={assessment}
+        isOpen={isReportOpen}
+        onClose={() => setIsReportOpen(false)}
+      />
     </Screen>
   );
 }

@@ -7,10 +7,9 @@ import { Card } from '@/components/ui/Card';
 import { MeasuredView } from '@/components/ui/MeasuredView';
 import { colors } from '@/constants/theme';
 import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
-import { formatPercent } from '@/domain/numbers';
-import type { TreeStatus, Uncertainty } from '@/domain/records';
+import type { TreeStatus } from '@/domain/records';
+import { describeAllowances } from '@/domain/statics/describeAllowances';
 import { formatSafetyFactor, getTreeStatus, TREE_STATUS_LABELS } from '@/domain/treeStatus';
-import type { UnitFormatter } from '@/domain/units';
 import { useUnits } from '@/hooks/useUnits';
 
 import { UncertaintyBar } from './UncertaintyBar';
@@ -24,14 +23,6 @@ function findAlternativeStatus({
   return [minSafetyFactor, maxSafetyFactor]
     .map(getTreeStatus)
     .find((status) => status !== getTreeStatus(safetyFactor));
-}
-
-function describeAllowances(uncertainty: Uncertainty, units: UnitFormatter): string {
-  const height = units.formatQuantity('length', uncertainty.heightM);
-  const crownBase = units.formatQuantity('length', uncertainty.crownBaseM);
-  const crownWidth = units.formatQuantity('length', uncertainty.crownWidthM);
-  const diameter = formatPercent(uncertainty.sectionSizeFraction);
-  return `Allows for height ±${height}, crown base ±${crownBase}, crown width ±${crownWidth} and stem diameter ±${diameter}. Wind, wood strength and the share of decay are taken as given.`;
 }
 
 export function UncertaintyCard({

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useGuideAction } from '@/components/guides/useGuideAction';
 import { ComputeStep } from '@/components/result/ComputeStep';
 import { FinaliseActions } from '@/components/result/FinaliseActions';
 import { OutdatedStrengthBanner } from '@/components/result/OutdatedStrengthBanner';
@@ -19,7 +18,6 @@ export function ResultScreen(): ReactElement {
   const navigation = useNavigation();
   const { assessment } = useDraft();
   const { data: tree } = useTree(assessment.treeId);
-  const guideAction = useGuideAction('method');
   const links: ResultLinks = {
     ...useResultLinks(assessment),
     editInputs: navigation.goBack,
@@ -29,7 +27,6 @@ export function ResultScreen(): ReactElement {
   return (
     <ResultFrame
       title="Result"
-      action={guideAction}
       tree={tree}
       assessment={assessment}
       footer={<FinaliseActions tree={tree} assessment={assessment} />}
