@@ -1,0 +1,111 @@
+import type { Page } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
+
+import { createTestComputedAssessment } from '@/domain/assessment/testing/assessments';
+import { buildDemoInventory, buildFeaturedTree } from '@dev/demo/buildDemoRecords';
+
+import { signIn } from '../steps/accounts';
+import {
+  getButton,
+  getField,
+  getVisibleText,
+  navigateBack,
+  openTab,
+  pickFile,
+  pressDevControls,
+} from '../steps/controls';
+import { signInWithRecords } from '../steps/demo';
+import { deleteAccountFromOtherDevice, injectRenderError, shareFile } from '../steps/export';
+import { openTreeWithHistory } from '../steps/history';
+import { openTree } from '../steps/trees';
+import { openStep, startAssessment } from '../steps/wizard';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+
+/** Shares the open result's report and prints it to `screenshots/<name>.pdf`. */
+async function captureReport(page: Page, name: string) {
+  const { bytes } = await shareFile(getButton(page, 'Share as PDF'));
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
+  await captureScreen(page, name);
+  const reportPage = await page.context().newPage();
+  await reportPage.setContent(bytes.toString());
+  await reportPage.pdf({ path: `screenshots/${name}.pdf`, preferCSSPageSize: true });
+  await reportPage.close();
+}
+
+test('export', async ({ page, account }) => {
+  await signInWithRecords(page, account, buildDemoInventory(account.user.id, { hasScans: false }));
+  await openTab(page, 'Export');
+  await captureScreen(page, 'export');
+  await getButton(page, /^Export \d+ trees/).click();
+  await expect(page.getByRole('progressbar', { name: 'Export' })).not.toHaveAttribute(
+    'aria-valuenow',
+    '0',
+  );
+  await captureScreen(page, 'export-progress');
+  await getButton(page, 'Cancel').click();
+
+  await page.getByRole('radio', { name: 'Site', exact: true }).click();
+  await captureScreen(page, 'export-site');
+  await page.getByRole('radio', { name: 'Status' }).click();
+  await page.getByRole('radio', { name: /^Critical trees/ }).click();
+  await captureScreen(page, 'export-status');
+  await page.getByRole('radio', { name: 'One tree' }).click();
+  await getField(page, 'Search tags').fill('14');
+  await page.getByRole('radio', { name: /^T-014/ }).click();
+  await captureScreen(page, 'export-tree');
+
+  await pressDevControls(page, 'Storage full');
+  await getButton(page, 'Export 1 tree').click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'export-failed');
+  await pressDevControls(page, 'Storage full');
+  const { bytes } = await shareFile(getButton(page, 'Try again'));
+  await captureScreen(page, 'export-ready');
+  await writeFile('screenshots/export.zip', bytes);
+});
+
+test('export without trees', async ({ page, account }) => {
+  await signIn(page, account);
+  await openTab(page, 'Export');
+  await expect(getVisibleText(page, 'Nothing to export yet')).toBeVisible();
+  await captureScreen(page, 'export-empty');
+});
+
+test('reports', async ({ page, account }) => {
+  await page.waitForLoadState('networkidle');
+  const buffer = await page.getByAltText('A laser scan of a tree').screenshot({ type: 'jpeg' });
+  await signInWithRecords(page, account, buildFeaturedTree(account.user.id, { hasScans: false }));
+  await openTree(page, 'T-014');
+  await getButton(page, /^Assessment 4,/).click();
+  await captureReport(page, 'report-final');
+  await getButton(page, 'Close').click();
+  await navigateBack(page);
+
+  await startAssessment(page);
+  await getButton(page, /^Health,/).click();
+  await page.getByRole('radio', { name: 'Urgent' }).click();
+  await pickFile(getButton(page, 'Library'), { name: 'tree.jpg', mimeType: 'image/jpeg', buffer });
+  await getField(page, 'Caption of photo 1').fill('Crown from the south');
+  await navigateBack(page);
+  await openStep(page, 'Result');
+  await getButton(page, 'Compute').click();
+  await captureReport(page, 'report-draft');
+  await getButton(page, 'Close').click();
+
+  await pressDevControls(page, 'Storage full');
+  await getButton(page, 'Share as PDF').click();
+  await expect(getButton(page, 'Try again')).toBeInViewport({ ratio: 0.99 });
+  await captureScreen(page, 'report-failed');
+});
+
+test('render error and deleted account', async ({ page, account }) => {
+  await openTreeWithHistory(page, account, [createTestComputedAssessment()]);
+  await injectRenderError(page, 'cannot format a number');
+  await getButton(page, /^Assessment 1,/).click();
+  await expect(getButton(page, 'Restart')).toBeVisible();
+  await captureScreen(page, 'crash');
+
+  await deleteAccountFromOtherDevice(page, account);
+  await captureScreen(page, 'account-removed-export');
+});
