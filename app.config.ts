@@ -57,8 +57,14 @@ const config: ExpoConfig = {
     googleServicesFile: androidFirebaseFile,
     // A backup would copy the session token out of AsyncStorage.
     allowBackup: false,
-    // expo-sensors declares this for its pedometer.
-    blockedPermissions: ['android.permission.ACTIVITY_RECOGNITION'],
+    // Without this, expo-sensors samples at 5 Hz from Android 12, too slowly for the clinometer.
+    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
+    blockedPermissions: [
+      // expo-sensors declares this for its pedometer.
+      'android.permission.ACTIVITY_RECOGNITION',
+      // Expo's template declares this for the debug overlay; the debug manifest adds it again.
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,

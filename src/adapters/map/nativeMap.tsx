@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import Constants from 'expo-constants';
 import { type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -77,6 +78,8 @@ function NativeMapView({
       mapRef.current?.animateToRegion(requestedRegion, MOVE_DURATION_MS);
     }
   }, [isReady, requestedRegion]);
+  // Android can duplicate a marker that moves among its siblings, so their order is kept stable.
+  const sortedMarkers = sort(markers, (marker) => marker.key);
 
   return (
     <MapView
@@ -102,7 +105,7 @@ function NativeMapView({
       }}
       onLongPress={({ nativeEvent }) => onLongPress?.(convertFromLatLng(nativeEvent.coordinate))}
     >
-      {markers.map((marker) => (
+      {sortedMarkers.map((marker) => (
         <NativeMarker key={marker.key} marker={marker} />
       ))}
     </MapView>

@@ -31,6 +31,16 @@ it('skips an event that has no gravity vector yet', () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
+it('reports a repeated sample once', () => {
+  const { emit, listener } = startWatching();
+
+  for (const timestamp of [5, 5, 5.2]) {
+    emit({ accelerationIncludingGravity: { x: 0, y: -9.8, z: 0, timestamp } });
+  }
+
+  expect(listener).toHaveBeenCalledTimes(2);
+});
+
 it('removes its subscription when stopped', () => {
   const { remove, stopWatching } = startWatching();
 

@@ -29,6 +29,7 @@ export function ConfirmDialog({
       role="alertdialog"
       aria-modal
       aria-label={title}
+      onAccessibilityEscape={() => onAnswer(false)}
       entering={FadeIn.duration(150)}
       style={[StyleSheet.absoluteFill, styles.scrim]}
     >

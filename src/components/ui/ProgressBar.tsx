@@ -8,9 +8,10 @@ interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   progress: number;
+  isOnDark?: boolean;
 }
 
-export function ProgressBar({ label, progress }: ProgressBarProps): ReactElement {
+export function ProgressBar({ label, progress, isOnDark = false }: ProgressBarProps): ReactElement {
   const percent = Math.round(progress * 100);
   return (
     <View
@@ -20,7 +21,7 @@ export function ProgressBar({ label, progress }: ProgressBarProps): ReactElement
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.track}
+      style={[styles.track, isOnDark && styles.trackOnDark]}
     >
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
@@ -35,5 +36,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.track,
     borderRadius: radii.pill,
   },
+  trackOnDark: { backgroundColor: colors.highlightOnDark },
   fill: { height: '100%', backgroundColor: tones.stable.fill, borderRadius: radii.pill },
 });

@@ -9,7 +9,7 @@ import { BottomBar } from './BottomBar';
 import { HeaderExtension } from './HeaderExtension';
 
 /** Keeps the focused field's error text visible above the keyboard. */
-const KEYBOARD_CLEARANCE = 56;
+export const KEYBOARD_CLEARANCE = 56;
 
 interface ScreenProps extends PropsWithChildren {
   header: ReactNode;
@@ -19,6 +19,8 @@ interface ScreenProps extends PropsWithChildren {
   footer?: ReactNode;
   /** `fill` gives the children the remaining space, without padding or scrolling. */
   layout?: 'scroll' | 'fill';
+  /** The space kept between the focused field and the keyboard. */
+  keyboardClearance?: number;
 }
 
 export function Screen({
@@ -26,6 +28,7 @@ export function Screen({
   hero,
   footer,
   layout = 'scroll',
+  keyboardClearance = KEYBOARD_CLEARANCE,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -37,7 +40,7 @@ export function Screen({
         <View style={styles.body}>{children}</View>
       ) : (
         <KeyboardAwareScrollView
-          bottomOffset={KEYBOARD_CLEARANCE}
+          bottomOffset={keyboardClearance}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           style={styles.body}

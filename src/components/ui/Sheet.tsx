@@ -1,13 +1,11 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, contentColumn, radii, spacing } from '@/constants/theme';
@@ -15,6 +13,10 @@ import { useBackButton } from '@/hooks/useBackButton';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { registerOpenSheet } from './SheetProvider';
+import { SheetScrollView } from './SheetScrollView';
+
+const HANDLE_AREA_HEIGHT = 18;
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -33,11 +35,10 @@ export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactElement | nul
 
 function PresentedSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const paddingBottom = Math.max(keyboardHeight, insets.bottom) + spacing.screenEdge;
+  const topInset = useSafeAreaInsets().top + spacing.screenEdge;
 
   useBackButton(onClose);
+  useEffect(() => registerOpenSheet(), []);
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
@@ -56,15 +57,20 @@ function PresentedSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>
       accessibilityLabel=""
       enableContentPanningGesture={false}
       stackBehavior="push"
-      topInset={insets.top + spacing.screenEdge}
+      topInset={topInset}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       containerComponent={SheetContainer}
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View role="dialog" aria-label={title} style={[styles.content, { paddingBottom }]}>
+      <SheetScrollView minTop={topInset + HANDLE_AREA_HEIGHT}>
+        <View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={styles.content}
+        >
           <View style={styles.titleRow}>
             <AppText role="heading" variant="figure" style={styles.title}>
               {title}
@@ -73,7 +79,7 @@ function PresentedSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>
           </View>
           {children}
         </View>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </BottomSheetModal>
   );
 }
@@ -117,7 +123,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  handleArea: { alignItems: 'center', paddingTop: 10, paddingBottom: 4 },
+  handleArea: { height: HANDLE_AREA_HEIGHT, alignItems: 'center', paddingTop: 10 },
   handle: { width: 40, height: 4, backgroundColor: colors.border, borderRadius: radii.pill },
   content: { ...contentColumn, gap: 12, paddingHorizontal: spacing.screenEdge },
   titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -10, marginBottom: -6 },

@@ -19,7 +19,13 @@ export function StoredImage({ fileKey, description, style }: StoredImageProps): 
   return (
     <View style={[styles.frame, style]}>
       {uri !== undefined && (
-        <Image source={{ uri }} accessibilityLabel={description} style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          // A copy in the disk cache would outlive the deletion of the photo or the account.
+          cachePolicy="memory"
+          accessibilityLabel={description}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       {isFetching && <ActivityIndicator aria-label="Loading the photo" color={colors.primary} />}
       {isError && !isFetching && (

@@ -72,7 +72,7 @@ export function ScanViewer({ scanId, fallbackAction, ...subject }: ScanViewerPro
       ) : (
         <EmptyState {...(state.isDownloading ? DOWNLOADING : OPENING)} isOnDark>
           <View style={styles.progress}>
-            <ProgressBar label="Loading the scan" progress={state.progress} />
+            <ProgressBar label="Loading the scan" progress={state.progress} isOnDark />
           </View>
           <Button {...fallbackAction} variant="onDark" />
         </EmptyState>

@@ -11,6 +11,9 @@ import { PositionCard } from './PositionCard';
 import { SiteField } from './SiteField';
 import { SpeciesField } from './SpeciesField';
 
+/** Keeps the first suggestions under the Species and Site fields above the keyboard. */
+const SUGGESTIONS_CLEARANCE = 150;
+
 export function TreeForm(options: TreeFormOptions): ReactElement {
   const { form, isSaving, submitForm } = useTreeForm(options);
   const { control } = form;
@@ -23,6 +26,7 @@ export function TreeForm(options: TreeFormOptions): ReactElement {
         />
       }
       footer={<Button label="Save" icon="check" isLoading={isSaving} onPress={submitForm} />}
+      keyboardClearance={SUGGESTIONS_CLEARANCE}
     >
       <Card>
         <FormTextField

@@ -1,0 +1,33 @@
+import { render } from '@testing-library/react-native';
+import { ScrollView, TextInput, type MeasureLayoutOnSuccessCallback } from 'react-native';
+import { KeyboardEvents, useKeyboardState } from 'react-native-keyboard-controller';
+
+import { SheetScrollView } from './SheetScrollView';
+
+beforeEach(() => jest.clearAllMocks());
+
+/** The screen is 640 high, so 300 of the content is visible above a keyboard of 280. */
+function showKeyboardForInput(inputTop: number) {
+  const input = {
+    measureLayout: (_content: unknown, onSuccess: MeasureLayoutOnSuccessCallback) =>
+      onSuccess(0, inputTop, 200, 48),
+  };
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(input as never);
+  jest.mocked(useKeyboardState).mockReturnValue(280);
+  render(<SheetScrollView minTop={60} />);
+
+  const [, onKeyboardShown] = jest.mocked(KeyboardEvents.addListener).mock.calls[0];
+  onKeyboardShown({} as never);
+}
+
+it('scrolls a field that the keyboard covers to 56 above it', () => {
+  showKeyboardForInput(400);
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 204 });
+});
+
+it('does not scroll for a field that is above the keyboard', () => {
+  showKeyboardForInput(100);
+
+  expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+});
