@@ -9,6 +9,9 @@ import { getServices } from './services';
 
 export { expect };
 
+/** Faults that a browser only logs, but that crash a phone. */
+const NATIVE_CRASH_PATTERN = /attribute .*(NaN|Infinity)|Unexpected text node/;
+
 export type Account = Credentials & AuthSession;
 
 interface Fixtures {
@@ -31,8 +34,11 @@ async function runDevice(
   runTest: (page: Page) => Promise<void>,
 ) {
   const { appUrl, apiUrl } = getServices();
-  const uncaughtErrors: Error[] = [];
-  page.on('pageerror', (error) => uncaughtErrors.push(error));
+  const fatalErrors: unknown[] = [];
+  page.on('pageerror', (error) => fatalErrors.push(error));
+  page.on('console', (message) => {
+    if (NATIVE_CRASH_PATTERN.test(message.text())) fatalErrors.push(message.text());
+  });
   await page.addInitScript(
     ([key, value]) => localStorage.setItem(key, localStorage.getItem(key) ?? value),
     [DEV_SETTINGS_KEY, JSON.stringify({ state: { apiUrl, ...devSettings }, version: 0 })],
@@ -40,7 +46,7 @@ async function runDevice(
   await emulateSafeArea(page);
   await page.goto(appUrl);
   await runTest(page);
-  expect(uncaughtErrors).toEqual([]);
+  expect(fatalErrors).toEqual([]);
 }
 
 /** Gives a tall viewport a notch and a home indicator, and a short one a status bar. */

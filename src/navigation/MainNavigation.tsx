@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { SheetProvider } from '@/components/ui/SheetProvider';
 import { AssessmentWizardScreen } from '@/screens/assessment/AssessmentWizardScreen';
 import { HealthScreen } from '@/screens/assessment/HealthScreen';
 import { CompareScreen } from '@/screens/history/CompareScreen';
@@ -29,7 +29,7 @@ const Tabs = createBottomTabNavigator({
 });
 
 const MainStack = createNativeStackNavigator({
-  layout: ({ children }) => <BottomSheetModalProvider>{children}</BottomSheetModalProvider>,
+  layout: ({ children }) => <SheetProvider>{children}</SheetProvider>,
   screenOptions: STACK_SCREEN_OPTIONS,
   screens: {
     Tabs,
