@@ -52,6 +52,8 @@ export function describeInputProblem(
   switch (problem.code) {
     case 'missing':
       return `${FIELD_LABELS[problem.field]} is missing`;
+    case 'choicePending':
+      return `${FIELD_LABELS[problem.field]} needs your choice`;
     case 'outOfRange':
       return `${FIELD_LABELS[problem.field]} must be ${formatLimits(problem.limits, FIELD_QUANTITIES[problem.field], units)}`;
     case 'crownBaseNotBelowHeight':

@@ -44,6 +44,16 @@ export function formatWindSpeed(windSpeed: number, units: UnitFormatter): string
   return units.formatQuantity('windSpeed', windSpeed, 1).replace('.0 ', ' ');
 }
 
+/** Rounds down, so that a tree that fails in the design wind never reads as withstanding it. */
+export function roundCriticalWind(criticalWindSpeed: number, units: UnitFormatter): number {
+  return Math.floor(units.convertToDisplay('windSpeed', criticalWindSpeed));
+}
+
+export function formatCriticalWind(criticalWindSpeed: number, units: UnitFormatter): string {
+  const displayValue = roundCriticalWind(criticalWindSpeed, units);
+  return `${formatNumber(displayValue)} ${units.getUnit('windSpeed').symbol}`;
+}
+
 /** Returns the field whose width loads the crown, or null when there is only one. */
 function findWiderCrownField({ crownWidthXM, crownWidthYM }: Assessment): FieldName | null {
   if (crownWidthXM === null || crownWidthYM === null) return null;

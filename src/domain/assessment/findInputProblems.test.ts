@@ -1,5 +1,7 @@
 import { createCircle } from '@/domain/geometry/shapes';
 import { parsePolygon } from '@/domain/geometry/testing/shapes';
+import { submitMeasurement } from '@/domain/measurements/recordMeasurement';
+import { createTestMeasurement } from '@/domain/measurements/testing/measurements';
 import type { Assessment, CrossSection } from '@/domain/records';
 import { UNIT_FORMATTERS } from '@/domain/units';
 import { createTestAssessment, createTestCrossSection } from '@/testing/records';
@@ -55,6 +57,15 @@ it.each<[Partial<Assessment>, string]>([
   [{ woodStrengthMPa: 4000 }, 'Wood strength must be between 1 and 150 MPa'],
 ])('rejects %o', (overrides, expectedMessage) => {
   expect(listMessages(overrides)).toEqual([expectedMessage]);
+});
+
+it.each([20, null])('lists a questioned crown width once when the other is %s', (crownWidthYM) => {
+  const assessment = submitMeasurement(
+    createTestAssessment({ crownWidthXM: null, crownWidthYM }),
+    createTestMeasurement('crownWidthXM', 36),
+  );
+
+  expect(listMessages(assessment)).toEqual(['Crown width needs your choice']);
 });
 
 it('states imperial limits rounded inwards, so that typing either is valid', () => {

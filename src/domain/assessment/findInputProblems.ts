@@ -1,3 +1,5 @@
+import { CROWN_FIELD_NAMES } from '@/domain/measurements/fields';
+import { getPendingMeasurement } from '@/domain/measurements/selectors';
 import { INPUT_LIMITS, isWithinLimits, type NumericField } from '@/domain/statics/inputLimits';
 import type { AssessmentInput, SectionInput } from '@/domain/statics/types';
 import { EXPOSURE_FACTORS } from '@/domain/statics/windLoad';
@@ -51,6 +53,12 @@ export function findMeasurementProblems(input: AssessmentInput): InputProblem[] 
   ]);
 }
 
+/** A pending value is shown but not used, so the load would silently come from another one. */
+function findPendingChoices({ measurements = [] }: AssessmentInput): InputProblem[] {
+  const fields = CROWN_FIELD_NAMES.filter((name) => getPendingMeasurement({ measurements }, name));
+  return fields.map((field) => ({ code: 'choicePending', field, step: 'Measurements' }));
+}
+
 export function findSiteProblems(input: AssessmentInput): InputProblem[] {
   return assignStep('SiteAndWind', [
     checkRequiredField(input, 'windSpeed'),
@@ -77,5 +85,14 @@ export function findInputProblems(input: AssessmentInput): InputProblem[] {
     input.crossSections.length === 0
       ? [{ code: 'missing', field: 'crossSections', step: 'CrossSections' }]
       : input.crossSections.flatMap((section) => findSectionProblems(section, input));
-  return [...findMeasurementProblems(input), ...sectionProblems, ...findSiteProblems(input)];
+  const pendingChoices = findPendingChoices(input);
+  const measurementProblems = findMeasurementProblems(input).filter(
+    ({ field }) => !pendingChoices.some((choice) => choice.field === field),
+  );
+  return [
+    ...pendingChoices,
+    ...measurementProblems,
+    ...sectionProblems,
+    ...findSiteProblems(input),
+  ];
 }

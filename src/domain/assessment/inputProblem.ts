@@ -6,6 +6,7 @@ export type InputStep = 'Measurements' | 'CrossSections' | 'Tomography' | 'SiteA
 
 export type FieldViolation =
   | { code: 'missing'; field: NumericField | 'exposure' | 'crossSections' }
+  | { code: 'choicePending'; field: NumericField }
   | { code: 'outOfRange'; field: NumericField; value: number; limits: Limits }
   | { code: 'crownBaseNotBelowHeight'; field: 'crownBaseM'; value: number; heightM: number };
 

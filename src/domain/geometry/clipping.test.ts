@@ -1,3 +1,5 @@
+import { polygonContains } from 'd3-polygon';
+
 import { intersectPolygons, isPolygonInside, offsetRegion, subtractPolygons } from './clipping';
 import { computeSignedArea } from './polygon';
 import { createRectangle, parsePolygon } from './testing/shapes';
@@ -22,6 +24,27 @@ it('offsetRegion moves a clockwise boundary inwards for a negative distance', ()
 
 it('offsetRegion returns nothing when the inset exceeds half the width', () => {
   expect(offsetRegion([SQUARE], -2)).toEqual([]);
+});
+
+it('offsetRegion deepens a crevice by no more than the inset', () => {
+  const notchedSquare = parsePolygon('0,0 3,0 3,3 1.7,3 1.5,2 1.3,3 0,3');
+
+  const [inset] = offsetRegion([notchedSquare], -0.2);
+
+  expect(polygonContains(inset, [1.5, 1.81])).toBe(false);
+  expect(polygonContains(inset, [1.5, 1.79])).toBe(true);
+});
+
+it('offsetRegion drops an edge that is shorter than the inset', () => {
+  const chamferedSquare = parsePolygon('0,0 3,0 3,2.9 2.9,3 0,3');
+
+  expect(offsetRegion([chamferedSquare], -0.5).map(computeSignedArea)).toEqual([4]);
+});
+
+it('offsetRegion shrinks a hole for a positive distance', () => {
+  const region = subtractPolygons([SQUARE], [createRectangle(1, 1, 2, 2)]);
+
+  expect(offsetRegion(region, 0.25).map(computeSignedArea)).toEqual([12.25, -0.25]);
 });
 
 describe('isPolygonInside', () => {

@@ -1,20 +1,14 @@
-import {
-  difference,
-  EndType,
-  FillRule,
-  inflatePaths,
-  intersect,
-  JoinType,
-  type Paths64,
-} from 'clipper2-ts';
+import { area, difference, FillRule, intersect, type Paths64, union } from 'clipper2-ts';
 
+import { offsetRing } from './offsetRing';
+import { orientCounterClockwise } from './polygon';
 import type { Point, Polygon, Region } from './types';
 
 /** Clipper is robust because it works on integers. One unit is a micrometre. */
 const UNITS_PER_METRE = 1e6;
 
-/** Corners sharper than about 11° are squared off when a region is offset. */
-const MITER_LIMIT = 10;
+/** A ring of an offset that is smaller than this, 0.1 mm², results from rounding. */
+const MIN_PATH_AREA = 1e5;
 
 /** Boundaries closer than this count as touching. */
 export const TOUCH_TOLERANCE_M = 0.001;
@@ -53,10 +47,11 @@ export function subtractPolygons(region: Region, polygons: Polygon[]): Region {
 
 /** Moves the boundary of `region` outwards by `distanceM`, or inwards when it is negative. */
 export function offsetRegion(region: Region, distanceM: number): Region {
-  const delta = distanceM * UNITS_PER_METRE;
+  const rings = region.length === 1 ? region.map(orientCounterClockwise) : region;
   return runOperation(
-    (paths) => inflatePaths(paths, delta, JoinType.Miter, EndType.Polygon, MITER_LIMIT),
-    region,
+    (paths) =>
+      union(paths, FillRule.Positive).filter((path) => Math.abs(area(path)) > MIN_PATH_AREA),
+    rings.map((ring) => offsetRing(ring, distanceM)),
   );
 }
 

@@ -29,12 +29,10 @@ function groupEdges(polygon: Polygon): { bounds: Bounds; edges: Edge[] }[] {
 }
 
 function isNearBounds(x: number, y: number, bounds: Bounds, distance: number): boolean {
-  return (
-    bounds.minX - x < distance &&
-    x - bounds.maxX < distance &&
-    bounds.minY - y < distance &&
-    y - bounds.maxY < distance
-  );
+  const gapX = Math.max(bounds.minX - x, x - bounds.maxX, 0);
+  if (gapX >= distance) return false;
+  const gapY = Math.max(bounds.minY - y, y - bounds.maxY, 0);
+  return gapX * gapX + gapY * gapY < distance * distance;
 }
 
 /** Returns the shortest distance from `points` to the boundary of `polygon`, up to `maxDistance`. */

@@ -26,3 +26,7 @@ it('returns null for collinear edges at any rotation', () => {
     anglesDeg.filter((angleDeg) => findSelfIntersection(rotatePolygon(polygon, angleDeg))),
   ).toEqual([]);
 });
+
+it('returns null when the closing vertex overshoots the first by a rounding error', () => {
+  expect(findSelfIntersection(parsePolygon('0,0 1,0 1,1 0,1 1e-15,-1e-15'))).toBeNull();
+});

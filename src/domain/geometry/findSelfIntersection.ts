@@ -1,4 +1,5 @@
 import { type Edge, listEdges } from './edges';
+import { subtractPoints } from './points';
 import { removeRepeatedVertices } from './polygon';
 import type { Point, Polygon } from './types';
 
@@ -19,10 +20,6 @@ function findEdgeIntersection(first: Edge, second: Edge): Point | null {
     first.start[0] + firstFraction * firstVector[0],
     first.start[1] + firstFraction * firstVector[1],
   ];
-}
-
-function subtractPoints(first: Point, second: Point): Point {
-  return [first[0] - second[0], first[1] - second[1]];
 }
 
 function computeCrossProduct(first: Point, second: Point): number {

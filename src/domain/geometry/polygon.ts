@@ -3,6 +3,9 @@ import { polygonArea, polygonCentroid, polygonLength } from 'd3-polygon';
 import { translatePolygon } from './transforms';
 import type { Bounds, Point, Polygon } from './types';
 
+/** Coordinates in metres that differ by less than this differ only by rounding. */
+const COORDINATE_TOLERANCE = 1e-9;
+
 /** Moves the first vertex to the origin: products of map coordinates lose all precision. */
 function moveToOrigin(polygon: Polygon): Polygon {
   const [originX, originY] = polygon[0];
@@ -54,6 +57,9 @@ export function computeBounds(points: Point[]): Bounds {
 export function removeRepeatedVertices(polygon: Polygon): Polygon {
   return polygon.filter((vertex, index) => {
     const nextVertex = polygon[(index + 1) % polygon.length];
-    return vertex[0] !== nextVertex[0] || vertex[1] !== nextVertex[1];
+    const isRepeated =
+      Math.abs(vertex[0] - nextVertex[0]) < COORDINATE_TOLERANCE &&
+      Math.abs(vertex[1] - nextVertex[1]) < COORDINATE_TOLERANCE;
+    return !isRepeated;
   });
 }

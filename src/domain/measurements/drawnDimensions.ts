@@ -1,4 +1,5 @@
 import { INPUT_LIMITS, isWithinLimits } from '@/domain/statics/inputLimits';
+import { CM_PER_METRE } from '@/domain/units';
 
 import type { FieldName, FieldValues } from './fields';
 
@@ -35,7 +36,7 @@ export function getDrawnDimensions(values: FieldValues): DrawnDimensions {
     heightM,
     crownBaseM: crownBaseM ?? heightM * crownBase,
     crownWidthM: getDrawableValue(values, widthField) ?? heightM * crownWidth,
-    dbhM: dbhCm === null ? heightM * dbh : dbhCm / 100,
+    dbhM: dbhCm === null ? heightM * dbh : dbhCm / CM_PER_METRE,
     widthField,
   };
 }

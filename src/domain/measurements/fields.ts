@@ -1,13 +1,10 @@
 import type { Assessment, Measurement } from '@/domain/records';
 
+/** The measured properties that set the wind load. */
+export const CROWN_FIELD_NAMES = ['heightM', 'crownBaseM', 'crownWidthXM', 'crownWidthYM'] as const;
+
 /** The measured properties of an assessment, in the order of the Measurements step. */
-export const FIELD_NAMES = [
-  'heightM',
-  'crownBaseM',
-  'crownWidthXM',
-  'crownWidthYM',
-  'dbhCm',
-] as const;
+export const FIELD_NAMES = [...CROWN_FIELD_NAMES, 'dbhCm'] as const;
 
 export type FieldName = (typeof FIELD_NAMES)[number];
 

@@ -1,6 +1,6 @@
 import type { Assessment, Measurement } from '@/domain/records';
 import { INPUT_LIMITS, isWithinLimits } from '@/domain/statics/inputLimits';
-import { METRES_PER_FOOT } from '@/domain/units';
+import { CM_PER_METRE, METRES_PER_FOOT, METRES_PER_INCH } from '@/domain/units';
 
 import { getMeasurand, type Measurand } from './fields';
 import { getMeasurements } from './selectors';
@@ -10,8 +10,6 @@ export interface Implausibility {
   /** The value that the user probably meant, in the stored unit. */
   correctedValue: number;
 }
-
-const CENTIMETRES_PER_INCH = 2.54;
 
 /** Few trees exceed these sizes, while the same figures in feet are ordinary. */
 const MAX_USUAL_VALUES_M: Partial<Record<Measurand, number>> = {
@@ -30,7 +28,7 @@ const LENGTH_MISTAKES = [
 
 const DIAMETER_MISTAKES = [
   { code: 'girthAsDiameter', correctionFactor: 1 / Math.PI },
-  { code: 'inchesAsCentimetres', correctionFactor: CENTIMETRES_PER_INCH },
+  { code: 'inchesAsCentimetres', correctionFactor: METRES_PER_INCH * CM_PER_METRE },
 ] as const;
 
 /** Returns the field's values from an instrument, a scan or the previous assessment. */
@@ -72,7 +70,7 @@ export function findImplausibility(
     : null;
 }
 
-/** Returns `measurement` in the unit that was meant. Its shots held the mistake, so they go. */
+/** Returns `measurement` in the unit that was meant. Its shots are removed, because they have the wrong unit. */
 export function applyCorrection(
   measurement: Measurement,
   { correctedValue }: Implausibility,

@@ -87,6 +87,15 @@ it('bends separate pieces about their common centroid', () => {
   expect(sectionModulusM3).toBeCloseTo(secondMoment / (0.3 * Math.SQRT2), 6);
 });
 
+it('is no stronger than solid when decay removes a narrow buttress', () => {
+  const { sectionModulusM3, solidSectionModulusM3 } = analyseSection({
+    outline: [[0, 0.5], ...createArc(0.3, 3, 357)],
+    decayPolygons: [[[0, 0.5], ...createArc(0.3, -3, 3)]],
+  });
+
+  expect(sectionModulusM3).toBe(solidSectionModulusM3);
+});
+
 describe('2 cm of bark on a 60 cm stem', () => {
   it('leaves the modulus of a 56 cm stem', () => {
     expect(analyseRoundStem([], 2).sectionModulusM3).toBeCloseTo((Math.PI * 0.28 ** 3) / 4, 4);

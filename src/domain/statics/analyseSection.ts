@@ -15,7 +15,7 @@ import {
 } from '@/domain/geometry/polygon';
 import type { Region } from '@/domain/geometry/types';
 import { clampNumber } from '@/domain/numbers';
-import type { SectionResult } from '@/domain/records';
+import type { DirectionalModulus, SectionResult } from '@/domain/records';
 import { CM_PER_METRE } from '@/domain/units';
 
 import { computeDirectionalModuli } from './sectionModulus';
@@ -42,6 +42,14 @@ function findThinnestWallM(section: SectionGeometry): number | null {
   return distanceM === undefined ? null : Math.max(0, distanceM - barkThicknessCm / CM_PER_METRE);
 }
 
+/** Decay in a narrow buttress shortens c more than it lowers I, but cannot strengthen the stem. */
+function selectWeaker(
+  decayed: DirectionalModulus[],
+  solid: DirectionalModulus[],
+): DirectionalModulus[] {
+  return decayed[0].sectionModulusM3 <= solid[0].sectionModulusM3 ? decayed : solid;
+}
+
 function computeLostFraction(remaining: number, original: number): number {
   return original > 0 ? clampNumber(1 - remaining / original, 0, 1) : 0;
 }
@@ -56,7 +64,10 @@ export function analyseSection(section: SectionGeometry): SectionAnalysis {
   const soundWood = isCavityOpen ? removeSlivers(remainder) : remainder;
 
   const solidDirections = computeDirectionalModuli(solidWood);
-  const directions = thinnestWallM === null ? solidDirections : computeDirectionalModuli(soundWood);
+  const directions =
+    thinnestWallM === null
+      ? solidDirections
+      : selectWeaker(computeDirectionalModuli(soundWood), solidDirections);
   const solidSectionModulusM3 = solidDirections[0].sectionModulusM3;
   const { sectionModulusM3 } = directions[0];
 

@@ -1,6 +1,7 @@
 import { minIndex, range } from 'd3-array';
-import { polygonHull } from 'd3-polygon';
 
+import { normaliseBearing } from '@/domain/geometry/bearings';
+import { createSupportFunction } from '@/domain/geometry/supportFunction';
 import { getBearingVector, translatePolygon } from '@/domain/geometry/transforms';
 import type { Region } from '@/domain/geometry/types';
 import type { DirectionalModulus } from '@/domain/records';
@@ -18,21 +19,14 @@ type ModulusFunction = (bearingDeg: number) => number;
 export function createModulusFunction(region: Region): ModulusFunction {
   if (region.length === 0) return () => 0;
   const { centroid, ixx, iyy, ixy } = computeSectionProperties(region);
-  // The farthest fibre in any direction is a vertex of the convex hull.
-  const fibres = polygonHull(translatePolygon(region.flat(), [-centroid[0], -centroid[1]])) ?? [];
+  const computeExtent = createSupportFunction(
+    translatePolygon(region.flat(), [-centroid[0], -centroid[1]]),
+  );
 
   return (bearingDeg) => {
     const [windX, windY] = getBearingVector(bearingDeg);
     const secondMoment = iyy * windX * windX + 2 * ixy * windX * windY + ixx * windY * windY;
-    let windwardDistance = 0;
-    let leewardDistance = 0;
-    for (let index = 0; index < fibres.length; index++) {
-      const fibre = fibres[index];
-      const signedDistance = fibre[0] * windX + fibre[1] * windY;
-      if (signedDistance > windwardDistance) windwardDistance = signedDistance;
-      else if (signedDistance < leewardDistance) leewardDistance = signedDistance;
-    }
-    return secondMoment / Math.max(windwardDistance, -leewardDistance);
+    return secondMoment / Math.max(computeExtent(bearingDeg), computeExtent(bearingDeg + 180));
   };
 }
 
@@ -51,7 +45,7 @@ export function computeDirectionalModuli(region: Region): DirectionalModulus[] {
   const computeModulus = createModulusFunction(region);
   const weakestBearingDeg = findWeakestBearing(computeModulus);
   return range(0, 360, DIRECTION_STEP_DEG).map((offsetDeg) => {
-    const bearingDeg = (weakestBearingDeg + offsetDeg + 360) % 360;
+    const bearingDeg = normaliseBearing(weakestBearingDeg + offsetDeg);
     return { bearingDeg, sectionModulusM3: computeModulus(bearingDeg) };
   });
 }
