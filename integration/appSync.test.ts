@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { WebSocket as NodeWebSocket } from 'ws';
 
 import { createTestFinalAssessment } from '@/domain/assessment/testing/assessments';
-import type { AuthSession, Scan } from '@/domain/records';
+import type { Assessment, AuthSession, Scan } from '@/domain/records';
 import { openSession, stopSession, type Session } from '@/services/session/session';
 import { addTestPhoto, createTestScan } from '@/services/sync/testing/records';
 import { createTestAssessment, createTestTree } from '@/testing/records';
@@ -76,22 +76,68 @@ it('uploads the photos of a photo set', async () => {
   expect(await tablet.files.readText(fileKey)).toBe('jpeg');
 });
 
-it('keeps the scan and photo of a final whose draft another device discarded', async () => {
-  const scan = createTestScan();
-  const photoKey = `${randomUUID()}.jpg`;
-  const draft = addTestPhoto(await createDraft(scan), photoKey);
-  await phone.files.writeFile(scan.fileKey, 'ply');
-  await phone.files.writeFile(photoKey, 'jpeg');
-  await phone.store.saveAssessment(draft);
-  await phone.store.saveScan(scan);
+it('syncs a final whose text has U+0000 and half of a surrogate pair', async () => {
+  const final = createTestFinalAssessment(await createDraft(createTestScan()));
+  const health = { ...final.health, notes: 'Oak\u0000 \u{1f333}\ud83c' };
+  await phone.store.saveAssessment({ ...final, health });
+
   await phone.sync.synchronise();
-  await tablet.store.deleteDraft(draft.id);
   await tablet.sync.synchronise();
 
-  await phone.store.saveAssessment(createTestFinalAssessment(draft));
-  await phone.sync.synchronise();
-  await phone.sync.synchronise();
+  expect((await tablet.store.readAssessment(final.id))?.health.notes).toBe('Oak \u{1f333}');
+});
 
-  expect(await tablet.files.readText(scan.fileKey)).toBe('ply');
-  expect(await tablet.files.readText(photoKey)).toBe('jpeg');
+describe('a final whose draft another device discarded', () => {
+  const scan = createTestScan();
+  const photoKey = `${randomUUID()}.jpg`;
+  let draft: Assessment;
+
+  async function finaliseOnPhone() {
+    await phone.store.saveAssessment(createTestFinalAssessment(draft));
+    await phone.sync.synchronise();
+    // The first sync queues the scan again.
+    await phone.sync.synchronise();
+  }
+
+  async function pullDeletionWhileEditing() {
+    phone.store.database.assessments.markOpen(draft.id);
+    await phone.sync.synchronise();
+  }
+
+  function readFilesOnTablet() {
+    return Promise.all([scan.fileKey, photoKey].map((fileKey) => tablet.files.readText(fileKey)));
+  }
+
+  beforeEach(async () => {
+    draft = addTestPhoto(await createDraft(scan), photoKey);
+    await phone.files.writeFile(scan.fileKey, 'ply');
+    await phone.files.writeFile(photoKey, 'jpeg');
+    await phone.store.saveAssessment(draft);
+    await phone.store.saveScan(scan);
+    await phone.sync.synchronise();
+    await tablet.store.deleteDraft(draft.id);
+    await tablet.sync.synchronise();
+  });
+
+  it('keeps its scan and photo', async () => {
+    await finaliseOnPhone();
+
+    expect(await readFilesOnTablet()).toEqual(['ply', 'jpeg']);
+  });
+
+  it('keeps its scan and photo if the deletion arrived while the wizard was open', async () => {
+    await pullDeletionWhileEditing();
+
+    await finaliseOnPhone();
+
+    expect(await readFilesOnTablet()).toEqual(['ply', 'jpeg']);
+  });
+
+  it('replaces its rescued draft', async () => {
+    await pullDeletionWhileEditing();
+
+    await finaliseOnPhone();
+
+    expect(phone.store.database.rescued.list()).toEqual([]);
+  });
 });

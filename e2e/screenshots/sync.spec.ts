@@ -56,7 +56,7 @@ test('sync: refused, rescued and conflicting work', async ({ page, account }) =>
   await pushTreeFromOtherDevice(account, createLime(account));
   await seedPhone(page, account, async (store) => {
     await store.saveTrees([lime]);
-    await store.database.rescued.write([{ assessment, tree: oak, scans: [] }]);
+    await store.database.rescued.write([{ id: assessment.id, assessment, tree: oak, scans: [] }]);
     await store.database.notices.write([
       { kind: 'keptAsCopy', recordId: lime.id, treeId: lime.id },
     ]);

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import type { Assessment } from '@/domain/records';
@@ -10,10 +11,15 @@ export interface Draft extends Pick<DraftStore, 'editInputs' | 'updateAssessment
   saveState: SaveState;
 }
 
-/** Returns the assessment that `useOpenDraft` opened last. */
+/**
+ * Returns the assessment that `useOpenDraft` opened last. While the caller is mounted, another
+ * device's deletion rescues that assessment with its files.
+ */
 export function useDraft(): Draft {
-  const { state, editInputs, updateAssessment, flush } = useSession().draft;
+  const { draft, store } = useSession();
+  const { state, editInputs, updateAssessment, flush } = draft;
   const { assessment, saveState } = useStore(state);
   if (!assessment) throw new Error('useDraft requires an assessment opened with useOpenDraft');
+  useEffect(() => store.database.assessments.markOpen(assessment.id), [store, assessment.id]);
   return { assessment, saveState, editInputs, updateAssessment, flush };
 }

@@ -33,6 +33,8 @@ export interface FilesAdapter {
   writeFile(path: string, content: Uint8Array | string): Promise<void>;
   /** Does nothing if the file does not exist. */
   deleteFile(path: string): Promise<void>;
+  /** Deletes the copies that picking and sharing files leave in the cache directory. */
+  deleteCachedFiles(): Promise<void>;
   /** Sends the file as the body of a PUT. Rejects only if no reply arrives. */
   uploadFile(path: string, transfer: FileTransfer): Promise<UploadReply>;
   /** Rejects unless the reply's status is 2xx. */

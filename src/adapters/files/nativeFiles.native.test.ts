@@ -1,6 +1,10 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
+
+import { nativeSharing } from '@/adapters/sharing/nativeSharing';
 
 import { nativeFiles } from './nativeFiles';
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'export' }));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -22,4 +26,12 @@ it('does not expose a download that was interrupted', async () => {
   ).rejects.toThrow('connection lost');
 
   expect(await nativeFiles.hasFile('downloaded/scan.ply')).toBe(false);
+});
+
+it('deletes a shared export from the cache directory', async () => {
+  nativeSharing.createFile('trees.zip', 'application/zip');
+
+  await nativeFiles.deleteCachedFiles();
+
+  expect(Paths.cache.list()).toEqual([]);
 });

@@ -2,6 +2,16 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FilesAdapter } from './filesAdapter';
 
+/** `nativeSharing` uses the last; the Expo modules use the others, on both platforms. */
+const CACHE_DIRECTORY_NAMES = [
+  'Camera',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  'Print',
+  'outgoing',
+];
+
 function getFile(path: string): File {
   return new File(Paths.document, path);
 }
@@ -35,6 +45,13 @@ export const nativeFiles: FilesAdapter = {
   async deleteFile(path) {
     const file = getFile(path);
     if (file.exists) file.delete();
+  },
+
+  async deleteCachedFiles() {
+    for (const name of CACHE_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 
   uploadFile: (path, { url, headers, signal, onProgress }) =>

@@ -17,11 +17,6 @@ function describeConflict({ kind, tree }: Conflict): { title: string; message: s
         title: 'Your version was kept as a copy',
         message: `Another device had already finalised or discarded this assessment of ${tag}. Yours is now a separate assessment.`,
       };
-    case 'assessmentReplaced':
-      return {
-        title: 'Your draft was replaced',
-        message: `Another device finalised this assessment of ${tag}, or changed it after you did. Check its values.`,
-      };
     case 'treeReplaced':
       return {
         title: 'Your edit was replaced',

@@ -15,8 +15,8 @@ import { TagForm } from './TagForm';
 function describeRescue({ tree, isTreeDeleted }: RescuedWork): string {
   const treeName = formatTreeTitle(tree);
   return isTreeDeleted
-    ? `${treeName} was deleted on another device before your work on it had synced. You can save that work under a new tree.`
-    : `Another device discarded a draft of ${treeName} that you had changed here. You can save your version as a new assessment.`;
+    ? `${treeName} was deleted on another device while you were working on it. You can save that work under a new tree.`
+    : `Another device changed or discarded the draft of ${treeName} that you were working on. You can save your version as a new assessment.`;
 }
 
 export function RescuedWorkCard({ work }: { work: RescuedWork }): ReactElement {

@@ -63,7 +63,7 @@ describe('rescued work', () => {
   async function renderRescuedWork() {
     const context = await connectToStubServer();
     const assessment = createTestAssessment({ treeId: tree.id });
-    await context.database.rescued.write([{ assessment, tree, scans: [] }]);
+    await context.database.rescued.write([{ id: assessment.id, assessment, tree, scans: [] }]);
     await renderWithSession(<SyncScreen />, { session: context.session });
     return context;
   }

@@ -7,6 +7,14 @@ import { ApiError, parseErrorReply } from './apiError';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 
+function parseJsonReply(body: string, url?: string): unknown {
+  try {
+    return JSON.parse(body);
+  } catch {
+    throw new ApiError('unexpectedReply', `reply from ${url} is not JSON`);
+  }
+}
+
 /** Calls the server, as the holder of `token` if given. Every failure is an `ApiError`. */
 export class ApiClient {
   readonly baseUrl: string;
@@ -39,13 +47,15 @@ export class ApiClient {
     }
   }
 
-  /** Returns the reply's body, validated by `schema`. */
+  /**
+   * Returns the reply's body, validated by `schema`. Fields that `schema` lacks are kept, so that
+   * editing a record does not erase what a later version of the app wrote to it.
+   */
   async fetchJson<Reply>(schema: ZodType<Reply>, request: AxiosRequestConfig): Promise<Reply> {
-    const body = await this.sendRequest(request);
-    try {
-      return schema.parse(JSON.parse(body));
-    } catch {
-      throw new ApiError('unexpectedReply', `reply from ${request.url} does not match its schema`);
+    const reply = parseJsonReply(await this.sendRequest(request), request.url);
+    if (!schema.safeParse(reply).success) {
+      throw new ApiError('schemaMismatch', `reply from ${request.url} does not match its schema`);
     }
+    return reply as Reply;
   }
 }

@@ -2,8 +2,12 @@ import type { ErrorReply, FieldError, RefusedRecord } from '@/domain/records';
 
 import { zErrorReply } from './generated/zod.gen';
 
-/** The server's code; `cantConnect` without a reply; `unexpectedReply` for one off the schema. */
-export type ApiErrorCode = ErrorReply['code'] | 'cantConnect' | 'unexpectedReply';
+/**
+ * The server's code, or `cantConnect` without a reply, `unexpectedReply` for one that is not the
+ * API's (a proxy's page, say), or `schemaMismatch` for JSON that this version of the app cannot use.
+ */
+export type ApiErrorCode =
+  ErrorReply['code'] | 'cantConnect' | 'unexpectedReply' | 'schemaMismatch';
 
 export type SessionEndReason = 'sessionEnded' | 'accountDeleted';
 

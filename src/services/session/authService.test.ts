@@ -95,6 +95,18 @@ describe('a 401', () => {
     expect(getSession(auth).store.database.queue.has(tree.id)).toBe(true);
   });
 
+  it('does not reopen a login that could not be removed once another user has signed in', async () => {
+    const { auth, environment, startApp } = await signInAndAddTree();
+    jest.spyOn(environment.storage, 'multiRemove').mockRejectedValueOnce(new Error('disk full'));
+    const stateChange = new Promise((resolve) => auth.state.subscribe(resolve));
+    getSession(auth).sync.sessionEnds.emit('sessionEnded');
+    await stateChange;
+
+    await auth.startSession({ token: 'second', user: createTestUser({ id: randomUUID() }) });
+
+    expect(getSession(await startApp()).store.listTrees()).toEqual([]);
+  });
+
   it("keeps a deleted account's data readable, also after a restart", async () => {
     const { startApp } = await receive401('accountDeleted');
 
@@ -114,6 +126,35 @@ describe('deleteAccount', () => {
 
     expect(await environment.storage.getAllKeys()).toEqual([]);
     expect(await environment.files.listFiles(user.id)).toEqual([]);
+  });
+
+  it('deletes the cached copies of picked and shared files', async () => {
+    const { auth, environment } = await signInAndAddTree();
+    const deleteCachedFiles = jest.spyOn(environment.files, 'deleteCachedFiles');
+
+    await auth.deleteAccount();
+
+    expect(deleteCachedFiles).toHaveBeenCalled();
+  });
+
+  it("removes the device's settings with its last user", async () => {
+    const { auth, environment } = await signInAndAddTree();
+    await environment.storage.multiSet([['device/instrument', '{}']]);
+
+    await auth.deleteAccount();
+
+    expect(await environment.storage.getAllKeys()).toEqual([]);
+  });
+
+  it("keeps the device's settings for another user", async () => {
+    const { auth, environment } = await signInAndAddTree();
+    await environment.storage.multiSet([['device/instrument', '{}']]);
+    await auth.signOut();
+    await auth.startSession({ token: 'second', user: createTestUser({ id: randomUUID() }) });
+
+    await auth.deleteAccount();
+
+    expect(await environment.storage.getAllKeys()).toContain('device/instrument');
   });
 
   it('removes nothing if the server is unreachable', async () => {

@@ -6,7 +6,11 @@ import { ApiClient } from '@/services/api/apiClient';
 import { getSessionEndReason, hasErrorCode, type SessionEndReason } from '@/services/api/apiError';
 import type { Environment } from '@/services/environment';
 import { CachedCollection } from '@/services/storage/collection';
-import { deleteDatabase, ROOT_KEY_PREFIX } from '@/services/storage/database';
+import {
+  deleteDatabase,
+  deleteUnusedDeviceKeys,
+  ROOT_KEY_PREFIX,
+} from '@/services/storage/database';
 
 import { openSession, stopSession, type Session } from './session';
 
@@ -49,6 +53,8 @@ export class AuthService {
   async startSession(authSession: AuthSession): Promise<void> {
     const login: StoredLogin = { ...authSession, state: 'active' };
     const session = await openSession(this.environment, login);
+    // A login whose removal failed must not be the one that the next start opens.
+    await this.logins.write(this.logins.list().map((other) => ({ ...other, state: 'signedOut' })));
     await this.logins.write([login]);
     this.publishSession(session, login);
     void this.revokeSignedOutTokens();
@@ -84,9 +90,11 @@ export class AuthService {
   async removeLocalData(): Promise<void> {
     const { files, userId } = this.requireSession().session;
     await files.deleteLocalFiles(await files.listLocalFileKeys());
+    await this.environment.files.deleteCachedFiles();
     await deleteDatabase(this.environment.storage, userId);
     const userLogins = this.logins.list().filter((login) => login.user.id === userId);
     await this.logins.remove(userLogins.map((login) => login.token));
+    await deleteUnusedDeviceKeys(this.environment.storage);
     this.state.setState(SIGNED_OUT, true);
   }
 

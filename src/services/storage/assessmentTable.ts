@@ -8,6 +8,7 @@ import { Collection, type CachedCollection, type KeyValueStorage } from './colle
 export class AssessmentTable extends Collection<Assessment> {
   readonly writes = new Emitter<readonly Assessment[]>();
   private readonly idsByTreeId = new Map<string, Set<string>>();
+  private readonly openCountsById = new Map<string, number>();
 
   constructor(
     storage: KeyValueStorage,
@@ -32,6 +33,16 @@ export class AssessmentTable extends Collection<Assessment> {
     return this.listTreeAssessmentIds(treeId).flatMap((id) => this.summaries.get(id) ?? []);
   }
 
+  /** Marks the assessment as open for editing until the returned function is called. Calls nest. */
+  markOpen(id: string): () => void {
+    this.changeOpenCount(id, 1);
+    return () => this.changeOpenCount(id, -1);
+  }
+
+  isOpen(id: string): boolean {
+    return (this.openCountsById.get(id) ?? 0) > 0;
+  }
+
   override async write(assessments: readonly Assessment[]): Promise<void> {
     if (assessments.length === 0) return;
     await super.write(assessments);
@@ -49,5 +60,9 @@ export class AssessmentTable extends Collection<Assessment> {
     const hasChanged = (summary: AssessmentSummary): boolean =>
       JSON.stringify(summary) !== JSON.stringify(this.summaries.get(summary.id));
     await this.summaries.write(assessments.map(summariseAssessment).filter(hasChanged));
+  }
+
+  private changeOpenCount(id: string, difference: number): void {
+    this.openCountsById.set(id, (this.openCountsById.get(id) ?? 0) + difference);
   }
 }

@@ -10,6 +10,8 @@ import type { ConflictNotice, RescuedAssessment, Tombstone, Upload } from './typ
 
 const FORMAT_VERSION = 1;
 export const ROOT_KEY_PREFIX = `windfirm:v${FORMAT_VERSION}:`;
+/** The remembered instrument, the clinometer's zero and the species table belong to no user. */
+const DEVICE_KEY_PREFIX = 'device/';
 export const CURSOR_ID = 'since';
 
 /** One user's data on this device. An operation that spans collections holds `mutex`. */
@@ -49,7 +51,7 @@ export async function loadDatabase(
     queue: new SyncQueue(storage, getKeyPrefix('queue'), createId),
     tombstones: define<Tombstone>('tombstones', (tombstone) => tombstone.recordId),
     uploads: define<Upload>('uploads', (upload) => upload.fileKey),
-    rescued: define<RescuedAssessment>('rescued', (rescued) => rescued.assessment.id),
+    rescued: define<RescuedAssessment>('rescued', (rescued) => rescued.id),
     notices: define<ConflictNotice>('notices', (notice) => notice.recordId),
     cursor: define<string>('cursor', () => CURSOR_ID),
   };
@@ -65,6 +67,14 @@ export async function loadDatabase(
 export function countUnreadableRecords({ trees, assessments, scans, rescued }: Database): number {
   const collections = [trees, assessments, assessments.summaries, scans, rescued];
   return collections.reduce((count, collection) => count + collection.unreadableIds.size, 0);
+}
+
+/** Removes the device's settings, unless a user still has data on this device. */
+export async function deleteUnusedDeviceKeys(storage: KeyValueStorage): Promise<void> {
+  const storageKeys = await storage.getAllKeys();
+  const hasUserData = storageKeys.some((key) => key.startsWith(ROOT_KEY_PREFIX));
+  const deviceKeys = storageKeys.filter((key) => key.startsWith(DEVICE_KEY_PREFIX));
+  if (!hasUserData && deviceKeys.length > 0) await storage.multiRemove(deviceKeys);
 }
 
 export async function deleteDatabase(storage: KeyValueStorage, userId: string): Promise<void> {

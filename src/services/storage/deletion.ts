@@ -34,17 +34,23 @@ export async function completeDeletions(
   await database.tombstones.remove(recordIds.filter((recordId) => !queue.has(recordId)));
 }
 
-/** Keeps `assessment` aside with its tree and scans, for the user to save again or discard. */
+/**
+ * Stores `assessment` with its tree and scans, for the user to save again or discard. It replaces
+ * the version that was rescued under the same `id`.
+ */
 export async function rescueAssessment(
   database: Database,
   assessment: Assessment,
   tree: Tree,
+  id = assessment.id,
 ): Promise<void> {
   // A photo set or LAZ file joins `scanIds` only once its job has built the scan.
   const storedScans = database.scans
     .list()
     .filter((scan) => scan.assessmentId === assessment.id || assessment.scanIds.includes(scan.id));
-  const earlierScans = database.rescued.get(assessment.id)?.scans ?? [];
+  const earlierScans = database.rescued.get(id)?.scans ?? [];
   const removedScans = earlierScans.filter((scan) => !database.scans.has(scan.id));
-  await database.rescued.write([{ assessment, tree, scans: [...removedScans, ...storedScans] }]);
+  await database.rescued.write([
+    { id, assessment, tree, scans: [...removedScans, ...storedScans] },
+  ]);
 }

@@ -1,5 +1,5 @@
 import { connectToStubServer } from '@/services/sync/testing/stubServer';
-import { createTestScan } from '@/services/sync/testing/records';
+import { createTestScan, createUpsert } from '@/services/sync/testing/records';
 import { createTestAssessment, createTestTree, TEST_USER_ID } from '@/testing/records';
 
 import { ProcessTerminatedError } from './testing/interruptibleStorage';
@@ -165,5 +165,14 @@ describe('an unreadable record', () => {
     await session.sync.retryAll();
 
     expect(server.answerPull).toHaveBeenCalledWith(undefined);
+  });
+
+  it("is replaced by the server's copy although it has a queue item", async () => {
+    const { session, server } = await restartWithDamagedTree();
+    server.addPullPage([createUpsert('trees', tree)]);
+
+    await session.sync.retryAll();
+
+    expect(session.store.getTree(tree.id)).toMatchObject({ tag: 'T-001' });
   });
 });

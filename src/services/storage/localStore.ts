@@ -43,9 +43,9 @@ export class LocalStore {
     const { mutex, queue, users } = this.database;
     return mutex.runExclusive(async () => {
       const profile = this.getProfile();
-      const updatedProfile = zUser.parse(this.stampEdit({ ...profile, ...changes }, profile));
+      const editedProfile = zUser.parse({ ...profile, ...changes });
       await queue.enqueue('users', [profile.id]);
-      await users.write([updatedProfile]);
+      await users.write([this.createNextVersion(editedProfile, profile)]);
     });
   }
 
@@ -66,7 +66,9 @@ export class LocalStore {
       assertUniqueTags(parsedTrees, trees);
       const treeIds = parsedTrees.map((tree) => tree.id);
       await queue.enqueue('trees', treeIds);
-      await trees.write(parsedTrees.map((tree) => this.stampEdit(tree, trees.get(tree.id))));
+      await trees.write(
+        parsedTrees.map((tree) => this.createNextVersion(tree, trees.get(tree.id))),
+      );
     });
   }
 
@@ -96,7 +98,7 @@ export class LocalStore {
       if (!trees.has(assessment.treeId)) throw new TreeNotFoundError(assessment.treeId);
       const [storedAssessment] = await assessments.read([assessment.id]);
       await queue.enqueue('assessments', [assessment.id]);
-      await assessments.write([this.stampEdit(assessment, storedAssessment)]);
+      await assessments.write([this.createNextVersion(assessment, storedAssessment)]);
     });
   }
 
@@ -119,7 +121,7 @@ export class LocalStore {
     const { mutex, queue, scans } = this.database;
     return mutex.runExclusive(async () => {
       await queue.enqueue('scans', [scan.id]);
-      await scans.write([this.stampEdit(scan, scans.get(scan.id))]);
+      await scans.write([this.createNextVersion(scan, scans.get(scan.id))]);
     });
   }
 
@@ -143,11 +145,14 @@ export class LocalStore {
     return summary;
   }
 
-  /** Dates `record` after the version that it replaces, even if this device's clock is behind. */
-  private stampEdit<Row extends { updatedAt: string }>(record: Row, previous?: Row): Row {
+  /**
+   * Returns `record` with an `updatedAt` after that of `previous`, even if this device's clock is
+   * behind, and with the fields of `previous` that this version of the app does not know.
+   */
+  private createNextVersion<Row extends { updatedAt: string }>(record: Row, previous?: Row): Row {
     const earliestTimeMs = previous ? Date.parse(previous.updatedAt) + 1 : 0;
     const updatedAt = new Date(Math.max(this.getTimeMs(), earliestTimeMs)).toISOString();
-    return { ...record, updatedAt };
+    return { ...previous, ...record, updatedAt };
   }
 
   private async deleteRecord(table: Table, recordId: string): Promise<void> {

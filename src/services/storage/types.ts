@@ -27,16 +27,17 @@ export interface Upload {
   failedAttemptCount: number;
 }
 
-/** Unsynced work whose tree or draft another device deleted. */
+/** This device's version of an assessment that another device deleted or replaced. */
 export interface RescuedAssessment {
+  id: string;
   assessment: Assessment;
   tree: Tree;
   scans: Scan[];
 }
 
-/** Tells the user that a push did not end as they made it. */
+/** Tells the user that the server did not store a change as it was pushed. */
 export interface ConflictNotice {
   recordId: string;
   treeId: string;
-  kind: 'keptAsCopy' | 'assessmentReplaced' | 'treeReplaced' | 'discardRefused';
+  kind: 'keptAsCopy' | 'treeReplaced' | 'discardRefused';
 }

@@ -29,13 +29,14 @@ function groupChanges(changes: readonly Change[]): GroupedChanges {
   return groups;
 }
 
-/** Keeps aside those of `assessmentIds` that have changes which the server never stored. */
-export async function rescueUnsyncedAssessments(
+/** Rescues those of `assessmentIds` that have unsynced changes or are open in the wizard. */
+export async function rescueAssessmentsInUse(
   database: Database,
   assessmentIds: readonly string[],
 ): Promise<void> {
-  const unsyncedIds = assessmentIds.filter((id) => database.queue.has(id));
-  for (const assessment of await database.assessments.read(unsyncedIds)) {
+  const { assessments, queue } = database;
+  const idsInUse = assessmentIds.filter((id) => queue.has(id) || assessments.isOpen(id));
+  for (const assessment of await assessments.read(idsInUse)) {
     const tree = database.trees.get(assessment.treeId);
     if (tree) await rescueAssessment(database, assessment, tree);
   }
@@ -57,7 +58,7 @@ export async function applyServerChanges(
   const orphanIds = listRecordIds(tombstones, 'trees').flatMap((treeId) =>
     database.assessments.listTreeAssessmentIds(treeId),
   );
-  await rescueUnsyncedAssessments(database, orphanIds);
+  await rescueAssessmentsInUse(database, orphanIds);
   await database.tombstones.write(tombstones);
   await completeDeletions(database, tombstones);
 }

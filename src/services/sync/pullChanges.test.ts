@@ -1,5 +1,6 @@
 import { createTestAssessment, createTestTree, createTestUser } from '@/testing/records';
 
+import { getSyncStatus } from './syncStatus';
 import { createTestScan, createTombstone, createUpsert } from './testing/records';
 import { connectToStubServer } from './testing/stubServer';
 
@@ -96,5 +97,54 @@ it('stores nothing from a reply that does not match the schema', async () => {
   await sync.synchronise();
 
   expect(store.listTrees()).toEqual([]);
-  expect(sync.state.getState().failure).toBe('serverError');
+});
+
+describe('a record from a later version of the app', () => {
+  const newField = { protectionOrder: 'TPO 12' };
+
+  async function pullRecord(...upsert: Parameters<typeof createUpsert>) {
+    const context = await connectToStubServer({ trees: [tree], draft });
+    context.server.addPullPage([createUpsert(...upsert)]);
+    await context.sync.synchronise();
+
+    async function pushRecord() {
+      await context.sync.synchronise();
+      return context.server.answerPush.mock.calls[0][0][0].record;
+    }
+    return { ...context, pushRecord };
+  }
+
+  it('keeps an unknown field when the tree is edited', async () => {
+    const { store, pushRecord } = await pullRecord('trees', { ...tree, ...newField });
+
+    await store.saveTrees([{ ...tree, notes: 'Leans east' }]);
+
+    expect(await pushRecord()).toMatchObject(newField);
+  });
+
+  it('keeps an unknown field when the profile is edited', async () => {
+    const { store, pushRecord } = await pullRecord('users', { ...createTestUser(), ...newField });
+
+    await store.updateProfile({ units: 'imperial' });
+
+    expect(await pushRecord()).toMatchObject(newField);
+  });
+
+  it('keeps an unknown nested field when the draft is edited', async () => {
+    const health = { ...draft.health, ...newField };
+    const { session, pushRecord } = await pullRecord('assessments', { ...draft, health });
+
+    session.draft.editInputs((assessment) => ({ ...assessment, heightM: 31 }));
+    await session.draft.flush();
+
+    expect(await pushRecord()).toMatchObject({ health: newField });
+  });
+
+  it('asks for an update when a field has an unknown value', async () => {
+    const { database, sync } = await pullRecord('trees', { ...tree, status: 'felled' as never });
+
+    expect(getSyncStatus(database, sync.state.getState()).description).toBe(
+      'Update Windfirm to get new changes',
+    );
+  });
 });

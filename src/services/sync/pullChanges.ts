@@ -2,43 +2,57 @@ import type { ApiClient } from '@/services/api/apiClient';
 import { zPullReply } from '@/services/api/generated/zod.gen';
 import type { Database } from '@/services/storage/database';
 import { listRecordIds } from '@/services/storage/deletion';
-import type { Change } from '@/services/storage/types';
+import type { Change, Table } from '@/services/storage/types';
 
-import { applyServerChanges } from './applyServerChanges';
+import { applyServerChanges, rescueAssessmentsInUse } from './applyServerChanges';
 
-/** A page can hold megabytes, and the signal in a wood is weak. */
+/** A page can hold megabytes, and the connection can be slow. */
 const PULL_TIMEOUT_MS = 60_000;
 
 /**
- * Returns the scans that `changes` delete although an unsynced assessment uses them. They are pushed
- * again after that assessment, and the server then decides whether they live.
+ * Returns those of `scanIds` that an unsynced assessment uses. They are pushed again after that
+ * assessment, and the server then decides whether to store them.
  */
-function listDeletedScansInUse(database: Database, changes: readonly Change[]): string[] {
+function listScansInUse(database: Database, scanIds: readonly string[]): string[] {
   const usedScanIds = new Set(
     listRecordIds(database.queue.list(), 'assessments').flatMap(
       (assessmentId) => database.assessments.summaries.get(assessmentId)?.scanIds ?? [],
     ),
   );
-  const deletions = changes.filter((change) => change.op === 'delete');
-  return listRecordIds(deletions, 'scans').filter((scanId) => usedScanIds.has(scanId));
+  return scanIds.filter((scanId) => usedScanIds.has(scanId));
 }
 
-/** Stores every page of the server's changes. A record that has a queue item is skipped. */
+function listDeletedIds(changes: readonly Change[], table: Table): string[] {
+  const deletions = changes.filter((change) => change.op === 'delete');
+  return listRecordIds(deletions, table);
+}
+
+/** An unreadable record is never pushed, so only a pull can repair it. */
+function hasEditToPush(database: Database, { table, recordId }: Change): boolean {
+  return database.queue.has(recordId) && !database[table].unreadableIds.has(recordId);
+}
+
+async function storePulledChanges(database: Database, changes: readonly Change[]): Promise<void> {
+  await database.queue.enqueue('scans', listScansInUse(database, listDeletedIds(changes, 'scans')));
+  const acceptedChanges = changes.filter((change) => !hasEditToPush(database, change));
+  await rescueAssessmentsInUse(database, listDeletedIds(acceptedChanges, 'assessments'));
+  await applyServerChanges(database, acceptedChanges);
+}
+
+/** Stores every page of the server's changes. A record with an edit to push is skipped. */
 export async function pullChanges(
   database: Database,
   api: ApiClient,
   signal: AbortSignal,
 ): Promise<void> {
-  const { mutex, queue, cursor } = database;
+  const { mutex, cursor } = database;
   let hasMore = true;
   while (hasMore) {
     const [since] = cursor.list();
     const request = { url: '/sync/pull', params: { since }, timeout: PULL_TIMEOUT_MS, signal };
     const page = await api.fetchJson(zPullReply, request);
     await mutex.runExclusive(async () => {
-      await queue.enqueue('scans', listDeletedScansInUse(database, page.changes));
-      const changes = page.changes.filter((change) => !queue.has(change.recordId));
-      await applyServerChanges(database, changes);
+      await storePulledChanges(database, page.changes);
       if (page.nextSince !== since) await cursor.write([page.nextSince]);
     });
     hasMore = page.hasMore;

@@ -50,6 +50,16 @@ describe('queue', () => {
     expect(server.answerPush).not.toHaveBeenCalled();
   });
 
+  it('splits a batch whose body is too large', async () => {
+    const { store, server, sync } = await connectToStubServer();
+    server.answerPush.mockRejectedValueOnce(createErrorReply(413, { code: 'bodyTooLarge' }));
+    await store.saveTrees([tree, otherTree]);
+
+    await sync.synchronise();
+
+    expect(server.listPushedIds()).toEqual([[tree.id, otherTree.id], [tree.id], [otherTree.id]]);
+  });
+
   it('sends an item once when two syncs overlap', async () => {
     const { store, server, sync } = await connectToStubServer();
     await store.saveTrees([tree]);
@@ -94,6 +104,19 @@ describe('results', () => {
     await sync.synchronise();
 
     expect(database.notices.list()).toEqual([]);
+  });
+
+  it("reports an edit that ties with another device's edit", async () => {
+    const { store, database, server, sync } = await connectToStubServer();
+    server.answerPush.mockImplementation(async ([{ updatedAt }]) => {
+      const serverRecord = createUpsert('trees', { ...tree, notes: 'From the office', updatedAt });
+      return [createResult(serverRecord, { outcome: 'rejectedStale' })];
+    });
+    await store.saveTrees([tree]);
+
+    await sync.synchronise();
+
+    expect(database.notices.list()).toMatchObject([{ kind: 'treeReplaced' }]);
   });
 
   it('keeps the record and its item when it is edited during the push', async () => {

@@ -1,13 +1,14 @@
 import type { RefusedRecord } from '@/domain/records';
 import type { ApiClient } from '@/services/api/apiClient';
-import { ApiError } from '@/services/api/apiError';
+import { ApiError, hasErrorCode } from '@/services/api/apiError';
 import { zPushReply } from '@/services/api/generated/zod.gen';
 import { splitIntoChunks } from '@/services/chunks';
 import type { FileStore } from '@/services/files/fileStore';
 import type { Database } from '@/services/storage/database';
 import type { QueueItem, Table } from '@/services/storage/types';
 
-import { storePushResults, type PushItem } from './pushResults';
+import { storePushResults } from './pushResults';
+import type { PushItem } from './types';
 
 export interface SyncContext {
   database: Database;
@@ -24,6 +25,16 @@ const PUSH_ORDER: readonly { table: Table; batchSize: number }[] = [
 ];
 
 const PUSH_TIMEOUT_MS = 120_000;
+
+/** U+0000 and unpaired surrogates. They come from pasted text, device names and truncation. */
+const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+
+/** Omits the characters that the server refuses: they are invisible, and a final is read-only. */
+function serialiseBatch(items: PushItem[]): string {
+  return JSON.stringify({ items }, (_key, value) =>
+    typeof value === 'string' ? value.replace(UNSTORABLE_CHARACTERS, '') : value,
+  );
+}
 
 async function readPushItem(database: Database, queueItem: QueueItem): Promise<PushItem | null> {
   const { id, table, recordId } = queueItem;
@@ -59,28 +70,48 @@ function hasHeldParent({ table, record }: PushItem, heldIds: Set<string>): boole
   return table === 'scans' && heldIds.has(record.assessmentId);
 }
 
-/** Returns the records for which the server refused the whole batch, or none if it was stored. */
 async function sendBatch(
   { database, files, api }: SyncContext,
   items: PushItem[],
   signal: AbortSignal,
+): Promise<void> {
+  const { results } = await api.fetchJson(zPushReply, {
+    method: 'POST',
+    url: '/sync/push',
+    headers: { 'Content-Type': 'application/json' },
+    data: items,
+    transformRequest: serialiseBatch,
+    timeout: PUSH_TIMEOUT_MS,
+    signal,
+  });
+  const exchanges = results.map((result, index) => ({ item: items[index], result }));
+  await database.mutex.runExclusive(() => storePushResults(database, files, exchanges));
+}
+
+/**
+ * Pushes `items` and returns the records that the server refused. A refusal rolls the batch back,
+ * so the other items are sent again. A batch over the body limit is sent in halves.
+ */
+async function pushItems(
+  context: SyncContext,
+  items: PushItem[],
+  signal: AbortSignal,
 ): Promise<RefusedRecord[]> {
+  if (items.length === 0) return [];
   try {
-    const { results } = await api.fetchJson(zPushReply, {
-      method: 'POST',
-      url: '/sync/push',
-      data: { items },
-      timeout: PUSH_TIMEOUT_MS,
-      signal,
-    });
-    const exchanges = results.map((result, index) => ({ item: items[index], result }));
-    await database.mutex.runExclusive(() => storePushResults(database, files, exchanges));
+    await sendBatch(context, items, signal);
     return [];
   } catch (error) {
-    const sentIds = new Set(items.map((item) => item.recordId));
+    if (hasErrorCode(error, 'bodyTooLarge') && items.length > 1) {
+      const [firstHalf, secondHalf] = splitIntoChunks(items, Math.ceil(items.length / 2));
+      const refusedRecords = await pushItems(context, firstHalf, signal);
+      return refusedRecords.concat(await pushItems(context, secondHalf, signal));
+    }
     const refusedRecords = error instanceof ApiError ? error.refusedRecords : [];
-    if (!refusedRecords.some((refused) => sentIds.has(refused.recordId))) throw error;
-    return refusedRecords;
+    const refusedIds = new Set(refusedRecords.map((refused) => refused.recordId));
+    const otherItems = items.filter((item) => !refusedIds.has(item.recordId));
+    if (otherItems.length === items.length) throw error;
+    return refusedRecords.concat(await pushItems(context, otherItems, signal));
   }
 }
 
@@ -108,8 +139,8 @@ export async function pushChanges(
 ): Promise<RefusedRecord[]> {
   const { database } = context;
   const heldIds = new Set<string>();
-  let refusedRecords: RefusedRecord[] = [];
-  // One snapshot of all tables, so that a child added meanwhile cannot overtake its new parent.
+  const refusedRecords: RefusedRecord[] = [];
+  // One snapshot of all tables, so that a child added meanwhile is not pushed before its parent.
   const queueItems = database.queue.listInOrder();
   const chunks = PUSH_ORDER.flatMap(({ table, batchSize }) => {
     const tableItems = queueItems.filter((item) => item.table === table);
@@ -121,13 +152,11 @@ export async function pushChanges(
     for (const item of batch) {
       if (hasHeldParent(item, heldIds)) heldIds.add(item.recordId);
     }
-    let newlyRefused: RefusedRecord[];
-    do {
-      const items = batch.filter((item) => !heldIds.has(item.recordId));
-      newlyRefused = items.length > 0 ? await sendBatch(context, items, signal) : [];
-      for (const { recordId } of newlyRefused) heldIds.add(recordId);
-      refusedRecords = refusedRecords.concat(newlyRefused);
-    } while (newlyRefused.length > 0);
+    const items = batch.filter((item) => !heldIds.has(item.recordId));
+    for (const refused of await pushItems(context, items, signal)) {
+      heldIds.add(refused.recordId);
+      refusedRecords.push(refused);
+    }
   }
   await database.mutex.runExclusive(() => removeOrphanedScans(database, refusedRecords));
   return refusedRecords.filter(({ recordId }) => database.queue.isUnchangedSinceSent(recordId));

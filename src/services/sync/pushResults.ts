@@ -1,39 +1,17 @@
-import type { PushRequest, PushResult } from '@/domain/records';
 import type { FileStore } from '@/services/files/fileStore';
 import type { Database } from '@/services/storage/database';
-import type { ConflictNotice, RecordRef, Upload } from '@/services/storage/types';
+import { rescueAssessment } from '@/services/storage/deletion';
+import type { RecordRef, Upload } from '@/services/storage/types';
 
-import { applyServerChanges, rescueUnsyncedAssessments } from './applyServerChanges';
-
-export type PushItem = PushRequest['items'][number];
-
-export interface PushExchange {
-  item: PushItem;
-  result: PushResult;
-}
+import { applyServerChanges } from './applyServerChanges';
+import { findConflict, isDraftReplaced } from './conflicts';
+import type { PushExchange } from './types';
 
 /** Returns the id of the tree that a record belongs to, if this device knows it. */
 export function findTreeId(database: Database, { table, recordId }: RecordRef): string | null {
   if (table === 'trees') return recordId;
   const assessmentId = database.scans.get(recordId)?.assessmentId ?? recordId;
   return database.assessments.summaries.get(assessmentId)?.treeId ?? null;
-}
-
-function findConflict({ item, result }: PushExchange): ConflictNotice | null {
-  const { recordId, outcome, serverRecord, conflictCopyId } = result;
-  if (conflictCopyId && item.table === 'assessments' && item.record) {
-    return { kind: 'keptAsCopy', recordId: conflictCopyId, treeId: item.record.treeId };
-  }
-  // An item that is sent again after a lost reply ties with its own stored version.
-  if (outcome === 'applied' || serverRecord.updatedAt === item.updatedAt) return null;
-  if (serverRecord.table === 'trees' && serverRecord.record) {
-    return { kind: 'treeReplaced', recordId, treeId: recordId };
-  }
-  if (serverRecord.table === 'assessments' && serverRecord.record) {
-    const kind = item.op === 'delete' ? 'discardRefused' : 'assessmentReplaced';
-    return { kind, recordId, treeId: serverRecord.record.treeId };
-  }
-  return null;
 }
 
 async function findUploads(
@@ -52,11 +30,28 @@ async function findUploads(
   return uploads;
 }
 
-/** A discarded draft's scans are deleted with it, so a copy of it needs them pushed again. */
-function listScansOfKeptCopies(database: Database, exchanges: readonly PushExchange[]): string[] {
-  return exchanges
-    .filter(({ result }) => result.conflictCopyId !== null && !result.serverRecord.record)
-    .flatMap(({ item }) => database.assessments.summaries.get(item.recordId)?.scanIds ?? []);
+/**
+ * The server deleted the scans of a discarded draft with it, so a final that it has now stored as a
+ * copy needs them pushed again. That final supersedes the rescued draft, if there is one.
+ */
+async function restoreScansOfCopy(database: Database, assessmentId: string): Promise<void> {
+  const { assessments, scans, queue, rescued } = database;
+  const scanIds = assessments.summaries.get(assessmentId)?.scanIds ?? [];
+  const rescuedScans = rescued.get(assessmentId)?.scans ?? [];
+  await queue.enqueue('scans', scanIds);
+  await scans.write(rescuedScans.filter(({ id }) => scanIds.includes(id) && !scans.has(id)));
+  await rescued.remove([assessmentId]);
+}
+
+/** Keeps a pushed assessment that the server holds neither as itself nor as a copy. */
+async function rescueIfRejected(database: Database, exchange: PushExchange): Promise<void> {
+  const { item, result } = exchange;
+  if (item.table !== 'assessments' || !item.record || result.conflictCopyId) return;
+  const tree = database.trees.get(item.record.treeId);
+  if (!tree) return;
+  if (!result.serverRecord.record) await rescueAssessment(database, item.record, tree);
+  // The draft still exists and can be replaced again, so each version has its queue item's id.
+  else if (isDraftReplaced(exchange)) await rescueAssessment(database, item.record, tree, item.id);
 }
 
 /**
@@ -68,22 +63,20 @@ export async function storePushResults(
   files: FileStore,
   exchanges: readonly PushExchange[],
 ): Promise<void> {
+  const { queue } = database;
   await database.uploads.write(await findUploads(database, files, exchanges));
   await database.notices.write(exchanges.flatMap((exchange) => findConflict(exchange) ?? []));
-  await database.queue.enqueue('scans', listScansOfKeptCopies(database, exchanges));
+  for (const { result } of exchanges) {
+    const isCopyOfDiscarded = result.conflictCopyId !== null && !result.serverRecord.record;
+    if (isCopyOfDiscarded) await restoreScansOfCopy(database, result.recordId);
+  }
 
-  const results = exchanges
-    .map((exchange) => exchange.result)
-    .filter((result) => database.queue.isUnchangedSinceSent(result.recordId));
-  const deletedAssessmentIds = results
-    .filter(({ serverRecord }) => serverRecord.table === 'assessments' && !serverRecord.record)
-    .filter((result) => result.conflictCopyId === null)
-    .map((result) => result.recordId);
-  await rescueUnsyncedAssessments(database, deletedAssessmentIds);
-  const serverRecords = results.map((result) => result.serverRecord);
+  const completed = exchanges.filter(({ item }) => queue.isUnchangedSinceSent(item.recordId));
+  for (const exchange of completed) await rescueIfRejected(database, exchange);
+  const serverRecords = completed.map(({ result }) => result.serverRecord);
   await applyServerChanges(database, serverRecords);
 
-  const recordIds = results.map((result) => result.recordId);
-  await database.queue.remove(recordIds);
+  const recordIds = completed.map(({ item }) => item.recordId);
+  await queue.remove(recordIds);
   await database.tombstones.remove(recordIds);
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createTestAssessment, createTestTree } from '@/testing/records';
 
 import { restoreRescuedWork } from './rescuedWork';
-import { createTestScan, createTombstone } from './testing/records';
+import { createTestScan, createTombstone, createUpsert } from './testing/records';
 import { connectToStubServer, createResult } from './testing/stubServer';
 
 const tree = createTestTree();
@@ -83,4 +83,34 @@ it('restores the scan file after a restart', async () => {
 
   const [{ scanIds }] = await store.readTreeAssessments(store.listTrees()[0].id);
   expect(await files.readText(store.getScan(scanIds[0])!.fileKey)).toBe('ply');
+});
+
+describe("a draft that loses to another device's later edit", () => {
+  const draft = createTestAssessment({ treeId: tree.id, heightM: 20 });
+
+  async function pushStaleHeights(heightsM: number[]) {
+    const { store, database, server, sync } = await connectToStubServer({ draft });
+    server.answerPush.mockImplementation(async ([item]) => {
+      const updatedAt = new Date(Date.parse(item.updatedAt) + 1).toISOString();
+      const serverRecord = createUpsert('assessments', { ...draft, updatedAt });
+      return [createResult(serverRecord, { outcome: 'rejectedStale' })];
+    });
+    for (const heightM of heightsM) {
+      await store.saveAssessment({ ...draft, heightM });
+      await sync.synchronise();
+    }
+    return database.rescued.list().map(({ assessment }) => assessment.heightM);
+  }
+
+  it('is rescued', async () => {
+    expect(await pushStaleHeights([21])).toEqual([21]);
+  });
+
+  it('does not replace an earlier rescued version', async () => {
+    expect(await pushStaleHeights([21, 22])).toEqual([21, 22]);
+  });
+
+  it('is not rescued if the server has the same content', async () => {
+    expect(await pushStaleHeights([20])).toEqual([]);
+  });
 });

@@ -51,7 +51,7 @@ function replaceScanIds(assessment: Assessment, newScanIds: Map<string, string>)
 /** The server holds tombstones for the old ids, so every record is saved under a new one. */
 async function restoreAssessment(
   context: RestoreContext,
-  { assessment, scans }: RescuedAssessment,
+  { id: rescuedId, assessment, scans }: RescuedAssessment,
   treeId: string,
 ): Promise<void> {
   const { store, createId } = context;
@@ -69,7 +69,7 @@ async function restoreAssessment(
   const sequence = Math.max(0, ...summaries.map((summary) => summary.sequence)) + 1;
   await store.saveAssessment({ ...replaceScanIds(assessment, newScanIds), id, treeId, sequence });
   for (const scan of newScans) await store.saveScan(scan);
-  await store.database.rescued.remove([assessment.id]);
+  await store.database.rescued.remove([rescuedId]);
 }
 
 /**
@@ -91,6 +91,5 @@ export async function restoreRescuedWork(context: RestoreContext, tree: Tree): P
 }
 
 export function discardRescuedWork(store: LocalStore, treeId: string): Promise<void> {
-  const assessmentIds = listRescued(store, treeId).map((rescued) => rescued.assessment.id);
-  return store.database.rescued.remove(assessmentIds);
+  return store.database.rescued.remove(listRescued(store, treeId).map((rescued) => rescued.id));
 }

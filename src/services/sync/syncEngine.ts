@@ -13,7 +13,7 @@ import { pullChanges } from './pullChanges';
 import { pushChanges, type SyncContext } from './pushChanges';
 import { Uploader } from './uploader';
 
-export type SyncFailure = 'cantConnect' | 'serverError' | 'storageError';
+export type SyncFailure = 'cantConnect' | 'serverError' | 'appOutdated' | 'storageError';
 
 export interface SyncState {
   isOnline: boolean;
@@ -25,11 +25,12 @@ export interface SyncState {
 }
 
 const POLL_INTERVAL_MS = 30_000;
-/** Gathers a burst of keystrokes into one push. */
+/** Batches consecutive keystrokes into one push. */
 const EDIT_DELAY_MS = 750;
 
 function classifyFailure(error: unknown): SyncFailure {
   if (!(error instanceof ApiError)) return 'storageError';
+  if (error.code === 'schemaMismatch') return 'appOutdated';
   return error.code === 'cantConnect' ? 'cantConnect' : 'serverError';
 }
 
@@ -101,7 +102,7 @@ export class SyncEngine {
       this.waitingSync = null;
       return this.exchangeRecords(this.abortController.signal);
     });
-    // Uploads follow only a successful exchange, so an unreachable server uses no attempts.
+    // Uploads wait while the server is unavailable, so that they use no attempts.
     if (!(await this.waitingSync)) return;
     await this.uploader.uploadDueFiles(signal).catch((error) => this.reportFailure(error));
   }
@@ -116,14 +117,14 @@ export class SyncEngine {
     await this.synchronise();
   }
 
-  /** Returns whether the push and the pull succeeded. */
+  /** Pushes and pulls. Returns whether uploads may follow. */
   private async exchangeRecords(signal: AbortSignal): Promise<boolean> {
     try {
       this.state.setState({ refusedRecords: await pushChanges(this.context, signal) });
       await pullChanges(this.context.database, this.context.api, signal);
     } catch (error) {
       if (!signal.aborted) this.reportFailure(error);
-      return false;
+      return classifyFailure(error) === 'appOutdated';
     }
     this.failureCount = 0;
     const lastSyncedAt = new Date(this.environment.getTimeMs()).toISOString();

@@ -24,6 +24,7 @@ export interface SyncStatus extends SyncHeadline {
 const FAILURE_DESCRIPTIONS: Record<SyncFailure, string> = {
   cantConnect: "Can't connect to the server",
   serverError: 'The server has a problem',
+  appOutdated: 'Update Windfirm to get new changes',
   storageError: "Can't save on this phone",
 };
 

@@ -1,7 +1,7 @@
 import { AxiosError } from 'axios';
 
 import { getSyncStatus } from './syncStatus';
-import { createTestScan } from './testing/records';
+import { createTestScan, createUpsert } from './testing/records';
 import { connectToStubServer, createErrorReply, createResult } from './testing/stubServer';
 import { getUploadState } from './uploader';
 
@@ -105,4 +105,13 @@ it('uploads an unfinished file after a restart', async () => {
   await (await restartApp()).sync.synchronise();
 
   expect(server.answerRequest).toHaveBeenCalledTimes(2);
+});
+
+it('uploads although a pulled record needs a later version of the app', async () => {
+  const { database, server, sync } = await saveScanWithFile();
+  server.addPullPage([createUpsert('scans', createTestScan({ method: 'drone' as never }))]);
+
+  await sync.synchronise();
+
+  expect(database.uploads.list()).toEqual([]);
 });

@@ -73,14 +73,14 @@ export class Uploader {
     const onProgress = (progress: number): void => this.reportProgress({ fileKey, progress });
     this.activeUpload.setState({ fileKey, progress: 0 }, true);
     try {
-      if (await files.hasLocalFile(fileKey))
-        await files.uploadFile(fileKey, { signal, onProgress });
+      const hasFile = await files.hasLocalFile(fileKey);
+      if (hasFile) await files.uploadFile(fileKey, { signal, onProgress });
       await database.uploads.remove([fileKey]);
       // The server has changed the scan's `uploadState` or `job`.
       this.requestSync(0);
     } catch (error) {
       if (getSessionEndReason(error)) throw error;
-      if (hasErrorCode(error, 'notFound')) await this.dropUnreferenced(upload);
+      if (hasErrorCode(error, 'notFound')) await this.removeUnreferencedUpload(upload);
       else if (!signal.aborted) await this.recordFailedAttempt(fileKey);
     } finally {
       this.activeUpload.setState(null, true);
@@ -93,8 +93,8 @@ export class Uploader {
     if (isActive) this.activeUpload.setState(upload, true);
   }
 
-  /** Drops a file that no record on the server names, unless a push has requested it since. */
-  private dropUnreferenced(upload: Upload): Promise<void> {
+  /** No record on the server names the file. It stays only if a push has requested it since. */
+  private removeUnreferencedUpload(upload: Upload): Promise<void> {
     const { mutex, uploads } = this.context.database;
     return mutex.runExclusive(async () => {
       if (uploads.get(upload.fileKey) === upload) await uploads.remove([upload.fileKey]);

@@ -4,7 +4,7 @@ import type { ErrorReply, PushResult } from '@/domain/records';
 import { openSession } from '@/services/session/session';
 import { InterruptibleStorage } from '@/services/storage/testing/interruptibleStorage';
 import type { Change } from '@/services/storage/types';
-import type { PushItem } from '@/services/sync/pushResults';
+import type { PushItem } from '@/services/sync/types';
 import { createTestUser } from '@/testing/records';
 import { createTestEnvironment, createTestSession, type TestData } from '@/testing/testSession';
 import { createSimulatedConnectivity } from '@dev/standIns/connectivity/simulatedConnectivity';
