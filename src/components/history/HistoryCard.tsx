@@ -30,7 +30,7 @@ const METRIC_NAMES: Record<HistoryMetric, string> = {
   safetyFactor: 'Safety factor',
   dbh: 'DBH',
   height: 'Height',
-  decay: 'Decay at the weakest section',
+  decay: 'Decay at the most decayed section',
 };
 
 function summariseSeries(series: HistoryPoint[], metric: HistoryMetric): string {

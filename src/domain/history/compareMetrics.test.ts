@@ -40,6 +40,10 @@ it('converts a change to imperial units', () => {
   expect(comparison?.change?.text).toBe('+2.0');
 });
 
+it('shows a change of wind speed below 1 m/s', () => {
+  expect(findComparison('Wind speed, m/s', {}, { windSpeed: 25.4 })?.change?.text).toBe('+0.4');
+});
+
 it('reports no change when one assessment lacks the metric', () => {
   expect(findComparison('DBH, cm', { dbhCm: null }, {})?.change).toBeNull();
 });

@@ -1,3 +1,5 @@
+import { getComputedSection } from '@/domain/assessment/computedSections';
+import { roundCriticalWind } from '@/domain/assessment/describeInputs';
 import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
 import { PRIORITIES, PRIORITY_LABELS, VITALITIES, VITALITY_LABELS } from '@/domain/health';
 import { formatNumber, formatPercent } from '@/domain/numbers';
@@ -5,7 +7,7 @@ import { EXPOSURE_FACTORS } from '@/domain/statics/windLoad';
 import { formatSafetyFactor, roundSafetyFactor } from '@/domain/treeStatus';
 import type { Quantity, UnitFormatter } from '@/domain/units';
 
-import { getMeasuredDecayFraction } from './historySeries';
+import { findMaxDecayFraction } from './historySeries';
 
 /** What a change means for the tree. */
 export type Trend = 'better' | 'worse' | 'neutral';
@@ -69,8 +71,8 @@ function createQuantityMetric(
   return createMetric(label, getValue, (value) => units.formatValue(quantity, value), overrides);
 }
 
-function getGoverningModulus({ result, governingSectionId }: AssessmentWithResult): number | null {
-  return result.sections.find(({ id }) => id === governingSectionId)?.sectionModulusM3 ?? null;
+function getGoverningModulus(assessment: AssessmentWithResult): number {
+  return getComputedSection(assessment).result.sectionModulusM3;
 }
 
 function listResultMetrics(units: UnitFormatter): Metric[] {
@@ -85,7 +87,7 @@ function listResultMetrics(units: UnitFormatter): Metric[] {
         formatChange: (earlier, later) => formatSigned(later - earlier, formatCoefficient),
       },
     ),
-    createMetric('Decayed area', getMeasuredDecayFraction, formatPercent, {
+    createMetric('Decayed area', findMaxDecayFraction, formatPercent, {
       trendOfIncrease: 'worse',
       formatChange: (earlier, later) =>
         `${formatSigned(Math.round(later * 100) - Math.round(earlier * 100), formatNumber)} pts`,
@@ -100,7 +102,8 @@ function listResultMetrics(units: UnitFormatter): Metric[] {
       units,
       'Critical wind',
       'windSpeed',
-      ({ result }) => result.criticalWindSpeed,
+      ({ result }) =>
+        units.convertToStored('windSpeed', roundCriticalWind(result.criticalWindSpeed, units)),
       { trendOfIncrease: 'better' },
     ),
   ];
@@ -122,7 +125,11 @@ function formatCoefficient(value: number): string {
 
 function listAssumptionMetrics(units: UnitFormatter): Metric[] {
   return [
-    createQuantityMetric(units, 'Wind speed', 'windSpeed', ({ windSpeed }) => windSpeed),
+    createMetric(
+      `Wind speed, ${units.getUnit('windSpeed').symbol}`,
+      ({ windSpeed }) => windSpeed,
+      (windSpeed) => units.formatValue('windSpeed', windSpeed, 1),
+    ),
     createMetric('Exposure', ({ exposure }) => EXPOSURE_FACTORS[exposure], formatCoefficient),
     createMetric('Drag coefficient', ({ dragCoeff }) => dragCoeff, formatCoefficient),
     createQuantityMetric(units, 'Strength', 'strength', ({ woodStrengthMPa }) => woodStrengthMPa),
@@ -181,7 +188,7 @@ export function compareMetrics(
   units: UnitFormatter,
 ): MetricGroup[] {
   const metricsByTitle = {
-    'At the weakest section': listResultMetrics(units),
+    'At the worst section': listResultMetrics(units),
     Size: listSizeMetrics(units),
     Health: HEALTH_METRICS,
     Assumptions: listAssumptionMetrics(units),

@@ -52,6 +52,34 @@ it('ignores a larger change that moved the factor the other way', () => {
   expect(findCause({}, later)).toMatchObject({ cause: 'crownSize', direction: 'drop' });
 });
 
+describe('when a newly measured section governs', () => {
+  const base = createTestCrossSection({ heightM: 0.3 });
+
+  it('returns windSpeed if that moved the factor more', () => {
+    const later = { windSpeed: 35, crossSections: [base, createTestCrossSection()] };
+
+    expect(findCause({}, later)?.cause).toBe('windSpeed');
+  });
+
+  it('returns decay at another section if that moved the factor more', () => {
+    const [decayed] = setDecay(0.25).crossSections;
+    const later = { crossSections: [{ ...decayed, id: base.id, heightM: 0.3 }, decayed] };
+
+    expect(findCause(setDecay(0.15), later)).toMatchObject({ cause: 'decay', sectionHeightM: 1 });
+  });
+
+  it('returns that section if it moved the factor most', () => {
+    const hollowBase = { ...base, decayPolygons: [createTestCircle(0.25)] };
+    const later = { windSpeed: 26, crossSections: [hollowBase, createTestCrossSection()] };
+
+    expect(findCause({}, later)).toMatchObject({ cause: 'unmatchedSection', sectionHeightM: 0.3 });
+  });
+});
+
+it('returns decay when the safety factor falls to 0', () => {
+  expect(findCause(setDecay(0.15), setDecay(0.3))?.cause).toBe('decay');
+});
+
 it('describes the cause in the units of the user', () => {
   const mainCause = findCause(setDecay(0.15), setDecay(0.22));
 

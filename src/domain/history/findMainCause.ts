@@ -1,16 +1,18 @@
-import { greatest } from 'd3-array';
+import { greatest, least, sum } from 'd3-array';
 
+import { type ComputedSection, getComputedSection } from '@/domain/assessment/computedSections';
+import { isAssumedSolid } from '@/domain/assessment/describeInputs';
 import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
 import { computeEquivalentRadius } from '@/domain/geometry/polygon';
+import { CROWN_FIELD_NAMES } from '@/domain/measurements/fields';
 import { EXPOSURE_FACTORS } from '@/domain/statics/windLoad';
 import { CM_PER_METRE } from '@/domain/units';
 
-import { matchSections, type ComputedSection } from './matchSections';
-import { findSourceChange } from './methodChanges';
+import { matchSections, type SectionPair } from './matchSections';
+import { describeSourceChange } from './methodChanges';
 
 /** A relative change of the safety factor below this is reported as no change. */
 const MIN_RELATIVE_CHANGE = 0.01;
-const CROWN_FIELD_NAMES = ['heightM', 'crownBaseM', 'crownWidthXM', 'crownWidthYM'] as const;
 
 export type Cause =
   | 'decay'
@@ -32,50 +34,79 @@ export interface MainCause {
   sectionHeightM: number;
 }
 
-type Side = ComputedSection & { assessment: AssessmentWithResult };
+/** A factor of the safety factor, and the cause that a change of it is attributed to. */
+type Term<Subject> = [Cause, (subject: Subject) => number];
+
+/** The logarithm of the ratio by which `cause` multiplied the safety factor. */
+interface Effect {
+  cause: Cause;
+  logRatio: number;
+}
+
+function listEffects<Subject>(earlier: Subject, later: Subject, terms: Term<Subject>[]): Effect[] {
+  return terms.map(([cause, computeTerm]) => ({
+    cause,
+    logRatio: Math.log(computeTerm(later) / computeTerm(earlier)),
+  }));
+}
 
 /** Returns the share of a round section's modulus that remains under its bark. */
-function computeBarkTerm({ section, result }: Side): number {
+function computeBarkTerm({ section, result }: ComputedSection): number {
   const radiusM = computeEquivalentRadius(result.outlineAreaM2);
   return (1 - section.barkThicknessCm / CM_PER_METRE / radiusM) ** 3;
 }
 
-/**
- * Splits a section's safety factor into terms whose product is proportional to it. A term whose
- * method of measurement changed is attributed to the method, so that it is not read as growth.
- */
-function listTerms(earlier: Side, later: Side): [Cause, (side: Side) => number][] {
-  const isDecayComparable =
-    (earlier.section.decayMeasuredAt === null) === (later.section.decayMeasuredAt === null);
+/** A term whose method of measurement changed is attributed to the method, and not to growth. */
+function listSectionEffects({ earlier, later }: Required<SectionPair>): Effect[] {
+  const isDecayComparable = isAssumedSolid(earlier.section) === isAssumedSolid(later.section);
   const isOutlineComparable = earlier.section.outlineSource === later.section.outlineSource;
-  const isCrownComparable = CROWN_FIELD_NAMES.every(
-    (fieldName) => !findSourceChange(earlier.assessment, later.assessment, fieldName),
-  );
-  return [
+  return listEffects(earlier, later, [
     [isDecayComparable ? 'decay' : 'decayData', ({ result }) => 1 - result.strengthLossFraction],
     [
       isOutlineComparable ? 'trunkSize' : 'outlineSource',
-      (side) => side.result.solidSectionModulusM3 / computeBarkTerm(side),
+      (section) => section.result.solidSectionModulusM3 / computeBarkTerm(section),
     ],
     ['bark', computeBarkTerm],
-    [
-      isCrownComparable ? 'crownSize' : 'crownSource',
-      ({ assessment: { result }, section }) =>
-        1 / (result.crownAreaM2 * (result.loadHeightM - section.heightM)),
-    ],
-    ['windSpeed', ({ assessment }) => 1 / assessment.windSpeed ** 2],
-    ['exposure', ({ assessment }) => 1 / EXPOSURE_FACTORS[assessment.exposure] ** 2],
-    ['dragCoeff', ({ assessment }) => 1 / assessment.dragCoeff],
-    ['woodStrength', ({ assessment }) => assessment.woodStrengthMPa],
-  ];
+  ]);
 }
 
-function findLargestTerm(earlier: Side, later: Side, direction: MainCause['direction']): Cause {
-  const terms = listTerms(earlier, later);
-  const [weaker, stronger] = direction === 'drop' ? [later, earlier] : [earlier, later];
-  const [cause] =
-    greatest(terms, ([, computeTerm]) => computeTerm(stronger) / computeTerm(weaker)) ?? terms[0];
-  return cause;
+/** Lists the effects of the inputs that every section shares. */
+function listSharedEffects(
+  earlier: AssessmentWithResult,
+  later: AssessmentWithResult,
+  sectionHeightM: number,
+): Effect[] {
+  const isCrownComparable = CROWN_FIELD_NAMES.every(
+    (name) => earlier[name] === later[name] || !describeSourceChange(earlier, later, name),
+  );
+  return listEffects(earlier, later, [
+    [
+      isCrownComparable ? 'crownSize' : 'crownSource',
+      ({ result }) => 1 / (result.crownAreaM2 * (result.loadHeightM - sectionHeightM)),
+    ],
+    ['windSpeed', ({ windSpeed }) => 1 / windSpeed ** 2],
+    ['exposure', ({ exposure }) => 1 / EXPOSURE_FACTORS[exposure] ** 2],
+    ['dragCoeff', ({ dragCoeff }) => 1 / dragCoeff],
+    ['woodStrength', ({ woodStrengthMPa }) => woodStrengthMPa],
+  ]);
+}
+
+function isMatched(pair: SectionPair): pair is Required<SectionPair> {
+  return Boolean(pair.earlier && pair.later);
+}
+
+function getLowerFactor({ earlier, later }: Required<SectionPair>): number {
+  return Math.min(earlier.result.safetyFactor, later.result.safetyFactor);
+}
+
+/** Returns the weakest section of both assessments, unless it is too strong to affect the change. */
+function findWeakestPair(
+  earlier: AssessmentWithResult,
+  later: AssessmentWithResult,
+): Required<SectionPair> | undefined {
+  const higherFactor = Math.max(earlier.safetyFactor, later.safetyFactor);
+  const pair = least(matchSections(earlier, later).filter(isMatched), getLowerFactor);
+  return pair && getLowerFactor(pair) < higherFactor ? pair : undefined;
 }
 
 /** Returns what moved the safety factor most, from stored figures, or null if it hardly moved. */
@@ -86,20 +117,25 @@ export function findMainCause(
   const change = later.safetyFactor - earlier.safetyFactor;
   if (Math.abs(change) <= MIN_RELATIVE_CHANGE * earlier.safetyFactor) return null;
 
-  // The section that governs the weaker assessment moved at least as far as the whole factor.
-  const direction = change < 0 ? 'drop' : 'rise';
-  const [pair] = matchSections(earlier, later).filter((candidate) =>
-    direction === 'drop'
-      ? candidate.later?.section.id === later.governingSectionId
-      : candidate.earlier?.section.id === earlier.governingSectionId,
-  );
-  const sectionHeightM = pair.heightM;
-  if (!pair.earlier || !pair.later) return { cause: 'unmatchedSection', direction, sectionHeightM };
-
-  const cause = findLargestTerm(
-    { ...pair.earlier, assessment: earlier },
-    { ...pair.later, assessment: later },
-    direction,
-  );
-  return { cause, direction, sectionHeightM };
+  const governingHeightM = getComputedSection(change < 0 ? later : earlier).section.heightM;
+  const pair = findWeakestPair(earlier, later);
+  const pairHeightM = pair?.heightM ?? governingHeightM;
+  const effects = [
+    ...(pair ? listSectionEffects(pair) : []),
+    ...listSharedEffects(earlier, later, pairHeightM),
+  ];
+  // What those effects do not explain comes from a section that only one assessment has.
+  const remainder: Effect = {
+    cause: 'unmatchedSection',
+    logRatio:
+      Math.log(later.safetyFactor / earlier.safetyFactor) -
+      sum(effects, ({ logRatio }) => logRatio),
+  };
+  const { cause } =
+    greatest([...effects, remainder], ({ logRatio }) => logRatio * Math.sign(change)) ?? remainder;
+  return {
+    cause,
+    direction: change < 0 ? 'drop' : 'rise',
+    sectionHeightM: cause === 'unmatchedSection' ? governingHeightM : pairHeightM,
+  };
 }

@@ -33,6 +33,19 @@ it('plots measured decay as a percentage', () => {
   expect(buildHistorySeries(finals, 'decay', metric)[0].value).toBeCloseTo(25, 1);
 });
 
+it('plots the decay of a section that does not govern', () => {
+  const crossSections = [
+    createTestCrossSection({ heightM: 0.3 }),
+    createTestCrossSection({
+      decayPolygons: [createTestCircle(0.12)],
+      decayMeasuredAt: TEST_TIMESTAMP,
+    }),
+  ];
+  const finals = [createTestFinalAssessment({ crossSections })];
+
+  expect(buildHistorySeries(finals, 'decay', metric)).toMatchObject([{ text: '16%' }]);
+});
+
 it('does not plot a section that was assumed solid as zero decay', () => {
   expect(buildHistorySeries([createTestFinalAssessment()], 'decay', metric)).toEqual([]);
 });

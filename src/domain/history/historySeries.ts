@@ -1,6 +1,8 @@
-import { sort } from 'd3-array';
+import { max, sort } from 'd3-array';
 
 import { getAssessmentDate } from '@/domain/assessment/assessmentHistory';
+import { listComputedSections } from '@/domain/assessment/computedSections';
+import { isAssumedSolid } from '@/domain/assessment/describeInputs';
 import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
 import { formatPercent } from '@/domain/numbers';
 import type { Assessment, CrossSection } from '@/domain/records';
@@ -24,9 +26,12 @@ export function findGoverningSection(assessment: Assessment): CrossSection | und
   return assessment.crossSections.find(({ id }) => id === assessment.governingSectionId);
 }
 
-/** Returns the decayed share of the governing section, or null if it was assumed solid. */
-export function getMeasuredDecayFraction(assessment: AssessmentWithResult): number | null {
-  return findGoverningSection(assessment)?.decayMeasuredAt ? assessment.result.decayFraction : null;
+/** Returns the largest decayed share among the sections, or null if all were assumed solid. */
+export function findMaxDecayFraction(assessment: AssessmentWithResult): number | null {
+  const examined = listComputedSections(assessment).filter(
+    ({ section }) => !isAssumedSolid(section),
+  );
+  return max(examined, ({ result }) => result.decayFraction) ?? null;
 }
 
 function readQuantity(
@@ -55,7 +60,7 @@ export function readMetric(
     case 'height':
       return readQuantity('length', assessment.heightM, units);
     case 'decay': {
-      const fraction = getMeasuredDecayFraction(assessment);
+      const fraction = findMaxDecayFraction(assessment);
       return fraction === null ? null : { value: fraction * 100, text: formatPercent(fraction) };
     }
   }

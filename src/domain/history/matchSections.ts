@@ -1,25 +1,16 @@
 import { cross, sort } from 'd3-array';
 
+import { type ComputedSection, listComputedSections } from '@/domain/assessment/computedSections';
 import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
-import type { CrossSection, SectionResult } from '@/domain/records';
 
 /** Sections this close are the same section: 4.5 ft is 1.37 m, against 1.3 m. */
 const MAX_HEIGHT_DIFFERENCE_M = 0.1;
-
-export interface ComputedSection {
-  section: CrossSection;
-  result: SectionResult;
-}
 
 /** The sections of two assessments at one height. Either may lack one. */
 export interface SectionPair {
   heightM: number;
   earlier?: ComputedSection;
   later?: ComputedSection;
-}
-
-function listComputedSections({ crossSections, result }: AssessmentWithResult): ComputedSection[] {
-  return crossSections.map((section, index) => ({ section, result: result.sections[index] }));
 }
 
 function getHeightDifference([earlier, later]: [ComputedSection, ComputedSection]): number {

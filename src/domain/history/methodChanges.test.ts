@@ -1,16 +1,17 @@
 import { createTestFinalAssessment } from '@/domain/assessment/testing/assessments';
-import { createMeasurement } from '@/domain/measurements/createMeasurement';
-import { recordMeasurement } from '@/domain/measurements/recordMeasurement';
+import {
+  createMeasuredAssessment,
+  createTestMeasurement,
+} from '@/domain/measurements/testing/measurements';
 import type { CrossSection, MeasurementSource } from '@/domain/records';
 import { UNIT_FORMATTERS } from '@/domain/units';
-import { createTestAssessment, createTestCrossSection, TEST_TIMESTAMP } from '@/testing/records';
+import { createTestCircle, createTestCrossSection } from '@/testing/records';
 
 import { matchSections } from './matchSections';
 import { describeSectionMethodChanges, describeSourceChanges } from './methodChanges';
 
 function measureDbh(source: MeasurementSource) {
-  const reading = { id: 'dbh-id', value: 60, source, measuredAt: TEST_TIMESTAMP };
-  return recordMeasurement(createTestAssessment(), createMeasurement('dbhCm', reading));
+  return createMeasuredAssessment(createTestMeasurement('dbhCm', 60, { source }));
 }
 
 function describeSectionChange(overrides: Partial<CrossSection>) {
@@ -27,6 +28,24 @@ it('flags a changed measurement source', () => {
 
 it('does not flag an unchanged measurement source', () => {
   expect(describeSourceChanges(measureDbh('scan'), measureDbh('scan'))).toEqual([]);
+});
+
+it('flags a changed height method of the same source', () => {
+  const [earlier, later] = (['sine', 'tangent'] as const).map((method) =>
+    createMeasuredAssessment(
+      createTestMeasurement('heightM', 20, { source: 'rangefinder', method }),
+    ),
+  );
+
+  expect(describeSourceChanges(earlier, later)).toEqual([
+    'Total height: the method changed from two shots (sine) to three-point (tangent).',
+  ]);
+});
+
+it('flags a changed source of decay data', () => {
+  expect(describeSectionChange({ decayPolygons: [createTestCircle(0.1)] })).toEqual([
+    'The decay data at 1.0 m changed from none (assumed solid) to a drawing.',
+  ]);
 });
 
 it('flags a changed outline source', () => {

@@ -1,8 +1,9 @@
+import { isAssumedSolid } from '@/domain/assessment/describeInputs';
 import { formatSectionHeight } from '@/domain/crossSection/describeSection';
 import { FIELD_NAMES, MEASURANDS, type FieldName } from '@/domain/measurements/fields';
-import { SOURCE_LABELS } from '@/domain/measurements/labels';
+import { METHOD_LABELS, SOURCE_LABELS } from '@/domain/measurements/labels';
 import { getSelectedMeasurement } from '@/domain/measurements/selectors';
-import type { Assessment, CrossSection, MeasurementSource } from '@/domain/records';
+import type { Assessment, CrossSection, Measurement, Tomogram } from '@/domain/records';
 import type { UnitFormatter } from '@/domain/units';
 
 import type { SectionPair } from './matchSections';
@@ -14,31 +15,46 @@ const OUTLINE_SOURCE_NAMES: Record<CrossSection['outlineSource'], string> = {
   scan: 'a scan',
 };
 
-interface SourceChange {
-  earlierSource: MeasurementSource;
-  laterSource: MeasurementSource;
+const TOMOGRAM_REFERENCE_NAMES: Record<Tomogram['reference'], string> = {
+  median: 'its median',
+  percentile95: 'its fastest wood',
+  typed: 'a typed velocity',
+};
+
+/** The sine and tangent methods of one instrument can give heights that differ by metres. */
+function hasDifferentHeightMethod(earlier: Measurement, later: Measurement): boolean {
+  return earlier.kind === 'height' && earlier.method !== later.method;
 }
 
-export function findSourceChange(
-  earlier: Assessment,
-  later: Assessment,
+/** Returns a phrase that says how the origin of a field's value changed, or null if it did not. */
+export function describeSourceChange(
+  earlierAssessment: Assessment,
+  laterAssessment: Assessment,
   fieldName: FieldName,
-): SourceChange | null {
-  const earlierSource = getSelectedMeasurement(earlier, fieldName)?.source;
-  const laterSource = getSelectedMeasurement(later, fieldName)?.source;
-  if (!earlierSource || !laterSource || earlierSource === laterSource) return null;
-  return { earlierSource, laterSource };
+): string | null {
+  const earlier = getSelectedMeasurement(earlierAssessment, fieldName);
+  const later = getSelectedMeasurement(laterAssessment, fieldName);
+  if (!earlier || !later) return null;
+  if (earlier.source !== later.source) {
+    return `the source changed from ${SOURCE_LABELS[earlier.source]} to ${SOURCE_LABELS[later.source]}`;
+  }
+  return hasDifferentHeightMethod(earlier, later)
+    ? `the method changed from ${METHOD_LABELS[earlier.method]} to ${METHOD_LABELS[later.method]}`
+    : null;
 }
 
-/** Returns one sentence for each measurement whose source differs between the assessments. */
+/** Returns one sentence for each measurement whose origin differs between the assessments. */
 export function describeSourceChanges(earlier: Assessment, later: Assessment): string[] {
   return FIELD_NAMES.flatMap((fieldName) => {
-    const change = findSourceChange(earlier, later, fieldName);
-    if (!change) return [];
-    const from = SOURCE_LABELS[change.earlierSource].toLowerCase();
-    const to = SOURCE_LABELS[change.laterSource].toLowerCase();
-    return `${MEASURANDS[fieldName].label}: the source changed from ${from} to ${to}.`;
+    const phrase = describeSourceChange(earlier, later, fieldName);
+    return phrase ? `${MEASURANDS[fieldName].label}: ${phrase.toLowerCase()}.` : [];
   });
+}
+
+function describeDecaySource(section: CrossSection): string {
+  const { tomogram } = section;
+  if (tomogram) return `a tomogram read against ${TOMOGRAM_REFERENCE_NAMES[tomogram.reference]}`;
+  return isAssumedSolid(section) ? 'none (assumed solid)' : 'a drawing';
 }
 
 /** Returns one sentence for each difference in how the paired sections were obtained. */
@@ -53,6 +69,10 @@ export function describeSectionMethodChanges(pair: SectionPair, units: UnitForma
     const from = OUTLINE_SOURCE_NAMES[earlier.outlineSource];
     const to = OUTLINE_SOURCE_NAMES[later.outlineSource];
     sentences.push(`The outline at ${height} changed from ${from} to ${to}.`);
+  }
+  if (describeDecaySource(earlier) !== describeDecaySource(later)) {
+    const [from, to] = [earlier, later].map(describeDecaySource);
+    sentences.push(`The decay data at ${height} changed from ${from} to ${to}.`);
   }
   if (earlier.barkThicknessCm !== later.barkThicknessCm) {
     const from = units.formatQuantity('diameter', earlier.barkThicknessCm, 1);

@@ -1,3 +1,4 @@
+import { FULL_TURN_DEG, normaliseBearing } from '@/domain/geometry/bearings';
 import type { SectionResult } from '@/domain/records';
 
 import { computeSafetyFactor } from './safetyFactor';
@@ -20,7 +21,7 @@ export function listDirectionalFactors(
   woodStrengthMPa: number,
 ): DirectionalFactor[] {
   return section.directions.map(({ bearingDeg, sectionModulusM3 }) => {
-    const pointIndex = Math.round((bearingDeg / 360) * COMPASS_POINTS.length);
+    const pointIndex = Math.round((bearingDeg / FULL_TURN_DEG) * COMPASS_POINTS.length);
     return {
       bearingDeg,
       compassPoint: COMPASS_POINTS[pointIndex % COMPASS_POINTS.length],
@@ -40,7 +41,8 @@ export function findWeakestAxis(factors: DirectionalFactor[]): DirectionalFactor
 
 export function describeWeakestAxis(factors: DirectionalFactor[]): string {
   const names = findWeakestAxis(factors).map(
-    ({ compassPoint, bearingDeg }) => `${compassPoint} (${Math.round(bearingDeg) % 360}°)`,
+    ({ compassPoint, bearingDeg }) =>
+      `${compassPoint} (${normaliseBearing(Math.round(bearingDeg))}°)`,
   );
   return names.length === 0
     ? 'Equally strong in every wind direction'

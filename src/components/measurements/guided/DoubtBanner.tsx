@@ -33,6 +33,14 @@ export function describeDoubt(
         message: `A crown base of ${value} is above the top`,
         detail: 'Either this or the total height is wrong.',
       };
+    case 'smallCrown':
+      return {
+        message:
+          measurand === 'crownBaseM'
+            ? `A crown base of ${value} leaves very little crown`
+            : `A crown ${value} wide is very narrow for this tree`,
+        detail: 'Did two shots hit the same spot? A small crown makes the tree look safer.',
+      };
     case 'scatteredReadings':
       return {
         message: `The readings behind ${value} are far apart`,

@@ -32,6 +32,10 @@ const REJECTION_TEXTS: Record<Rejection, { message: string; detail: string }> = 
     message: 'That was the height of a diameter reading',
     detail: 'Measure again without the diameter.',
   },
+  differentSensor: {
+    message: 'That reading came from a different sensor',
+    detail: 'Two sensors can differ by several metres. Go back to the first, or redo its readings.',
+  },
   tooManyReadings: {
     message: 'That’s as many readings as one target can keep',
     detail: 'Use the result, or redo the target.',

@@ -21,10 +21,11 @@ export type Rejection =
   | 'inconsistentVector'
   | 'unexpectedHeight'
   | 'heightOfDiameter'
+  | 'differentSensor'
   | 'tooManyReadings';
 
 /** An `ignored` reading belongs to a routine of the instrument's own, and needs no message. */
-type Verdict = 'accepted' | 'ignored' | Rejection;
+export type Verdict = 'accepted' | 'ignored' | Rejection;
 
 /** Beyond this angle an error of 1° changes a tangent height by more than 10%. */
 const MAX_TANGENT_INCLINATION_DEG = 80;

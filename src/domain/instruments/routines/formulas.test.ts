@@ -93,6 +93,16 @@ describe('barometric height', () => {
 
     expect(runRoutine('heightM', 'barometric', ...readings).estimate.value).toBeCloseTo(20, 1);
   });
+
+  it('does not extrapolate the noise of a first reading that was redone last', () => {
+    const readings = [
+      { pressureHpa: 1013.28, timeMin: 10.2 },
+      { pressureHpa: 1010.85, timeMin: 5 },
+      { pressureHpa: 1013.25, timeMin: 10 },
+    ];
+
+    expect(runRoutine('heightM', 'barometric', ...readings).estimate.value).toBeCloseTo(20, 1);
+  });
 });
 
 describe('crown width', () => {

@@ -1,4 +1,5 @@
 import { greatest, median } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
 
 import {
   PRESSURE_DIFFERENCE_UNCERTAINTY_HPA,
@@ -106,8 +107,12 @@ function getTemperatureC(observations: Observation[]): Estimate {
 /** Interpolates the base pressure to the time of the upper reading, which cancels linear drift. */
 export function computeBarometricHeight(observationsByStep: Observation[][]): Estimate {
   const [before, target, after] = observationsByStep.map(summarisePressure);
-  const elapsedFraction = (target.timeMs - before.timeMs) / (after.timeMs - before.timeMs);
-  const baseHpa = before.pressureHpa + (after.pressureHpa - before.pressureHpa) * elapsedFraction;
+  // After a redo the upper reading is outside the interval, where extrapolation amplifies noise.
+  const interpolateBaseHpa = scaleLinear(
+    [before.timeMs, after.timeMs],
+    [before.pressureHpa, after.pressureHpa],
+  ).clamp(true);
+  const baseHpa = interpolateBaseHpa(target.timeMs);
   return propagateUncertainty(
     (temperatureC, targetHpa) =>
       HYPSOMETRIC_METRES_PER_KELVIN *

@@ -5,11 +5,13 @@ import {
   getStages,
   TEST_LASER,
 } from '@/domain/instruments/testing/sessions';
+import { TEST_TIMESTAMP } from '@/testing/records';
 
 import { createPhoneEquipment, type Equipment, pairWithPhoneAngle } from './equipment';
 import {
   chooseMethod,
   createSession,
+  receiveReading,
   redoStep,
   swapLastSteps,
   WHOLE_TREE_MEASURANDS,
@@ -78,6 +80,19 @@ it('refuses the 31st reading of a step', () => {
   const session = addReadings(createSession(['heightM']), BASE, ...Array(31).fill(TOP));
 
   expect(session.rejection).toBe('tooManyReadings');
+});
+
+it('refuses a pressure from a sensor other than the one that read the base', () => {
+  const barometric = chooseMethod(createSession(['heightM']), 'heightM', 'barometric');
+  const started = addReadings(barometric, { pressureHpa: 1013.25 });
+
+  const session = receiveReading(started, createPhoneEquipment(['pressure']), {
+    reading: { pressureHpa: 1011.85 },
+    inputMode: 'barometer',
+    takenAt: TEST_TIMESTAMP,
+  });
+
+  expect(session.rejection).toBe('differentSensor');
 });
 
 it('swapLastSteps corrects a top that was shot before the base', () => {

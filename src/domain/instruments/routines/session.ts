@@ -1,12 +1,13 @@
 import type { InstrumentReading } from '@/domain/instruments/reading';
-import type { Measurand } from '@/domain/measurements/fields';
+import { CROWN_FIELD_NAMES, type Measurand } from '@/domain/measurements/fields';
 
-import { checkReading } from './checkReading';
+import { checkReading, type Verdict } from './checkReading';
 import { createObservation, type Equipment, type InputMode } from './equipment';
 import type { Observation } from './observation';
 import type { Method } from './routines';
 import {
   findActivePosition,
+  getObservations,
   hasReading,
   type Position,
   resolveStages,
@@ -15,12 +16,7 @@ import {
   type Step,
 } from './stages';
 
-export const WHOLE_TREE_MEASURANDS = [
-  'heightM',
-  'crownBaseM',
-  'crownWidthXM',
-  'crownWidthYM',
-] as const;
+export const WHOLE_TREE_MEASURANDS = CROWN_FIELD_NAMES;
 
 /** Three steps of this many stay within the 100 shots that a measurement can store. */
 const MAX_READINGS_PER_STEP = 30;
@@ -71,6 +67,17 @@ function findRepeatKey(session: Session, { stage, step }: Position): string | nu
   return session.measurands.length === 1 && isFinished && isRepeatable ? lastStep.key : null;
 }
 
+function checkObservation(observation: Observation, { stage, step }: Position): Verdict {
+  if (step.observations.length >= MAX_READINGS_PER_STEP) return 'tooManyReadings';
+  // Two barometers differ by about 1 hPa, which is 8 m of height.
+  const hasDifferentSensor =
+    step.readingKind === 'pressure' &&
+    getObservations(stage).some((other) => other.instrumentName !== observation.instrumentName);
+  return hasDifferentSensor
+    ? 'differentSensor'
+    : checkReading(observation.reading, step.readingKind);
+}
+
 interface IncomingReading {
   reading: InstrumentReading;
   inputMode: InputMode;
@@ -87,12 +94,11 @@ export function receiveReading(
   if (!position) return session;
   const { stage, step } = position;
 
-  const isFull = step.observations.length >= MAX_READINGS_PER_STEP;
-  const verdict = isFull ? 'tooManyReadings' : checkReading(reading, step.readingKind);
+  const observation = createObservation(reading, stage.equipment, inputMode, takenAt);
+  const verdict = checkObservation(observation, position);
   if (verdict === 'ignored') return session;
   if (verdict !== 'accepted') return { ...session, rejection: verdict };
 
-  const observation = createObservation(reading, stage.equipment, inputMode, takenAt);
   const started = chooseMethod(session, stage.measurand, stage.routine.method);
   return {
     ...setObservations(started, step, [...step.observations, observation]),

@@ -46,6 +46,7 @@ it.each([
   ['scatteredReadings', 'crownBaseM', [BASE, createShot(20, 4), BASE]],
   ['distantTop', 'heightM', [BASE, createShot(10, 9)]],
   ['aboveTop', 'crownBaseM', [BASE, TOP]],
+  ['smallCrown', 'crownBaseM', [BASE, createShot(20, 13)]],
   ['unconfirmedUnit', 'heightM', [BASE, { ...TOP, isUnitUnconfirmed: true }]],
 ] as const)('finds the doubt %s for %s on a tree of 15 m', (expected, measurand, shots) => {
   const stage = runRoutine(measurand, 'sine', ...shots);
@@ -53,6 +54,17 @@ it.each([
   const { doubts } = reviewStages([stage], createTestAssessment({ heightM: 15 }));
 
   expect(doubts[0]?.doubt).toBe(expected);
+});
+
+it('doubts a crown width from two shots at the same edge', () => {
+  const stage = runRoutine(
+    'crownWidthXM',
+    'edgeShots',
+    createShot(20, 9, 10),
+    createShot(20, 9, 12),
+  );
+
+  expect(reviewStages([stage], createTestAssessment()).doubts[0].doubt).toBe('smallCrown');
 });
 
 it('does not count a top below the base as usable', () => {

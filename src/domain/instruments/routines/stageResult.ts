@@ -1,22 +1,29 @@
 import { createMeasurement } from '@/domain/measurements/createMeasurement';
-import type { FieldValues } from '@/domain/measurements/fields';
+import { type FieldValues, MEASURANDS } from '@/domain/measurements/fields';
 import type { Measurement, MeasurementSource, Shot } from '@/domain/records';
 import { INPUT_LIMITS, isWithinLimits } from '@/domain/statics/inputLimits';
 
 import type { Estimate } from './estimate';
 import { computeTopOffsetM } from './formulas';
-import type { Observation } from './observation';
-import type { Stage, Step } from './stages';
+import { getObservations, type Stage, type Step } from './stages';
 
 export type FinishedStage = Stage & { estimate: Estimate };
 
 /** A reason to question a result. `isBlocking` tells which ones make it unusable. */
 export type Doubt =
-  'belowBase' | 'outOfRange' | 'aboveTop' | 'unconfirmedUnit' | 'scatteredReadings' | 'distantTop';
+  | 'belowBase'
+  | 'outOfRange'
+  | 'aboveTop'
+  | 'smallCrown'
+  | 'unconfirmedUnit'
+  | 'scatteredReadings'
+  | 'distantTop';
 
 const STORED_DECIMAL_COUNT = 2;
 const MAX_REPEAT_RANGE_FRACTION = 0.2;
 const MAX_TOP_OFFSET_FRACTION = 0.5;
+/** Of the tree's height. */
+const MIN_CROWN_SIZE_FRACTION = 0.1;
 
 export function isFinished(stage: Stage): stage is FinishedStage {
   return stage.estimate !== null;
@@ -24,10 +31,6 @@ export function isFinished(stage: Stage): stage is FinishedStage {
 
 export function isBlocking(doubt: Doubt | null): boolean {
   return doubt === 'belowBase' || doubt === 'outOfRange';
-}
-
-function getObservations(stage: Stage): Observation[] {
-  return stage.steps.flatMap(({ observations }) => observations);
 }
 
 /** Finds a median that includes a shot at another target. Top shots are meant to differ. */
@@ -46,6 +49,13 @@ function hasDistantTop({ routine, steps, estimate }: FinishedStage): boolean {
   return offsetM > estimate.value * MAX_TOP_OFFSET_FRACTION;
 }
 
+/** Finds a second shot at one target that was recorded as the next target. */
+function hasSmallCrown({ measurand, estimate }: FinishedStage, heightM: number): boolean {
+  const minSizeM = heightM * MIN_CROWN_SIZE_FRACTION;
+  if (measurand === 'crownBaseM') return heightM - estimate.value < minSizeM;
+  return MEASURANDS[measurand].kind === 'crownWidth' && estimate.value < minSizeM;
+}
+
 /** `heightM` is the tree's total height, if it is known. */
 function findDoubt(stage: FinishedStage, heightM: number | null): Doubt | null {
   const { measurand, estimate } = stage;
@@ -54,6 +64,7 @@ function findDoubt(stage: FinishedStage, heightM: number | null): Doubt | null {
     return 'outOfRange';
   }
   if (measurand === 'crownBaseM' && estimate.value >= (heightM ?? Infinity)) return 'aboveTop';
+  if (heightM !== null && hasSmallCrown(stage, heightM)) return 'smallCrown';
   const isUnconfirmed = getObservations(stage).some(({ reading }) => reading.isUnitUnconfirmed);
   if (isUnconfirmed) return 'unconfirmedUnit';
   if (hasDistantTop(stage)) return 'distantTop';

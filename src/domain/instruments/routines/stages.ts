@@ -52,6 +52,10 @@ export function hasReading(step: Step): boolean {
   return step.observations.length > 0;
 }
 
+export function getObservations(stage: Stage): Observation[] {
+  return stage.steps.flatMap(({ observations }) => observations);
+}
+
 function resolveStage(session: Session, measurand: Measurand, preferred: Equipment): Stage {
   const isCapable = findRoutines(measurand, preferred.capabilities).length > 0;
   const equipment = isCapable ? preferred : TYPED_EQUIPMENT;
