@@ -1,6 +1,6 @@
 import type { Assessment, CrossSection } from '@/domain/records';
 
-export interface Signature {
+interface Signature {
   assessorName: string;
   finalisedAt: string;
 }

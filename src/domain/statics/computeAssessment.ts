@@ -28,7 +28,7 @@ import {
 /** Increment whenever the same inputs would give a different result. */
 const METHOD_VERSION = 1;
 
-export interface AssessmentOutput {
+interface AssessmentOutput {
   safetyFactor: number;
   governingSectionId: string;
   /** `result.warnings` as sentences in metric units. */

@@ -2,7 +2,7 @@ import { translatePolygon } from '@/domain/geometry/transforms';
 import type { Point, Region } from '@/domain/geometry/types';
 
 /** The area of a region and its second moments of area about its centroid. */
-export interface SectionProperties {
+interface SectionProperties {
   area: number;
   centroid: Point;
   /** ∫ y² dA */

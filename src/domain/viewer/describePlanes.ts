@@ -1,7 +1,7 @@
 import { isAssumedSolid } from '@/domain/assessment/describeInputs';
 import { findGeometryViolation } from '@/domain/assessment/findSectionViolations';
 import { formatSectionHeight } from '@/domain/crossSection/describeSection';
-import { computeArea, computeEquivalentRadius } from '@/domain/geometry/polygon';
+import { computeMeanDiameterCm } from '@/domain/crossSection/outlineShape';
 import { formatPercent } from '@/domain/numbers';
 import type { Assessment, CrossSection } from '@/domain/records';
 import { analyseSection } from '@/domain/statics/analyseSection';
@@ -40,7 +40,7 @@ export function describePreview(
   units: UnitFormatter,
 ): string {
   if (!extraction) return 'Too few points for an outline';
-  const diameterCm = 200 * computeEquivalentRadius(computeArea(outline));
+  const diameterCm = computeMeanDiameterCm(outline);
   const summary = extraction.needsReview
     ? 'Uncertain'
     : `${units.formatQuantity('diameter', diameterCm)} across`;

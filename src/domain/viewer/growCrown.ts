@@ -21,7 +21,7 @@ export interface CrownEnvelope {
   widthYM: number;
 }
 
-export interface LimbNode {
+interface LimbNode {
   position: Vector3;
   radiusM: number;
 }

@@ -12,7 +12,7 @@ import type { CrownEnvelope } from './growCrown';
 import { resamplePolygon } from './resamplePolygon';
 import { getOutlineCenter, listDrawableSections } from './sectionPlanes';
 
-export type MeasuredInputs = CrownInput & Pick<Assessment, 'dbhCm' | 'crossSections'>;
+type MeasuredInputs = CrownInput & Pick<Assessment, 'dbhCm' | 'crossSections'>;
 
 export interface StemRing {
   heightM: number;

@@ -14,7 +14,7 @@ import {
 import { createRandomSource, type RandomSource } from './randomSource';
 
 /** SVG path data, to be stroked with round caps. */
-export interface SketchStroke {
+interface SketchStroke {
   path: string;
   color: RgbColor;
   width: number;

@@ -124,7 +124,7 @@ it('reconnects when Bluetooth is switched on again', async () => {
   expect(getStatus()).toBe('connected');
 });
 
-it('gives up on a connection attempt after 15 s', async () => {
+it('times out a connection attempt after 15 s', async () => {
   const { bluetooth, source, instruments } = await startAndScan();
   jest.spyOn(bluetooth, 'connect').mockReturnValue(new Promise(() => {}));
 

@@ -6,7 +6,7 @@ import type { InstrumentDriver, ReadingListener } from './drivers/instrumentDriv
 import { createInstrumentLink } from './instrumentLink';
 
 const CONNECT_TIMEOUT_MS = 15_000;
-/** Nobody fires twice this quickly, so an identical reading within it is a repeated message. */
+/** Shorter than the interval between two shots, so an identical reading within it is a duplicate. */
 const DUPLICATE_WINDOW_MS = 400;
 
 export interface Instrument {

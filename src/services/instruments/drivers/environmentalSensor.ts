@@ -12,7 +12,7 @@ const TEMPERATURE_UUID = '2a6e';
 const PRESSURE_STEPS_PER_HPA = 1000;
 const TEMPERATURE_STEPS_PER_DEGREE = 100;
 const UNKNOWN_TEMPERATURE = -0x8000;
-/** Air pressure wherever trees grow. */
+/** Covers altitudes from sea level to about 5,500 m. */
 const PRESSURE_RANGE_HPA = { min: 500, max: 1100 };
 const POLL_INTERVAL_MS = 1000;
 
