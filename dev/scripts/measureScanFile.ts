@@ -27,8 +27,8 @@ export function resolveArgumentPath(path: string): string {
 /** Runs the app's import and extraction on a file, accepting the preview as it is. */
 export function measureScanFile(path: string): MeasuredScanFile {
   checkFileSize(statSync(path).size);
-  const { cloud, offset } = runTaskSync(parseScanFile(readFileSync(path)));
-  const orientation = guessOrientation(cloud);
+  const { cloud, offset, isInFeet } = runTaskSync(parseScanFile(readFileSync(path)));
+  const orientation = guessOrientation(cloud, isInFeet);
   const survey = runTaskSync(surveyScan(cloud, orientation));
   const { findings, baseM } = runTaskSync(prepareScan(survey));
   const upOffset = orientation.upAxis === 'y' ? offset[1] : offset[2];

@@ -18,7 +18,7 @@ export function ScanLimitNotice({ findings }: { findings: ScanFindings }): React
     return (
       <Banner
         tone="primary"
-        message="This scan shows the trunk alone"
+        message="This scan does not reach the top of the tree"
         detail="Enter the height and crown in Measurements."
       />
     );

@@ -1,14 +1,13 @@
 import { computeArea } from '@/domain/geometry/polygon';
-import type { Polygon } from '@/domain/geometry/types';
-import { analyseSection } from '@/domain/statics/analyseSection';
-import { createTrunkShape, getTrunkOutline } from '@dev/generators/trunkShape';
 
 import { extractSection } from './extractSection';
-import { createTrunkCloud, mergeClouds, moveCloud, prepareCloud } from './testing/clouds';
-
-function computeModulus(outline: Polygon) {
-  return analyseSection({ outline, decayPolygons: [], barkThicknessCm: 0 }).sectionModulusM3;
-}
+import {
+  createTrunkCloud,
+  measureModulusErrors,
+  mergeClouds,
+  moveCloud,
+  prepareCloud,
+} from './testing/clouds';
 
 it.each([
   ['a round trunk', { radiusM: 0.25 }],
@@ -26,10 +25,7 @@ it.each([
     undergrowthPointCount: 2000,
   });
 
-  const errors = prepareCloud(cloud).findings.sections.map(({ heightM, stems }) => {
-    const expectedM3 = computeModulus(getTrunkOutline(createTrunkShape(options), heightM));
-    return Math.abs(computeModulus(stems[0].outline) / expectedM3 - 1);
-  });
+  const errors = measureModulusErrors(options, cloud).map(Math.abs);
 
   expect(Math.max(...errors)).toBeLessThan(0.03);
 });

@@ -4,6 +4,7 @@ import { BREAST_HEIGHT_M } from '@/domain/statics/inputLimits';
 import { scaleProgress, type Task } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
 
+import { getPointIndicesBetween } from './heightIndex';
 import { isolateTree } from './isolateTree';
 import { measureCrownWidths } from './measureCrownWidths';
 import { CROWN } from './parameters';
@@ -19,6 +20,8 @@ export interface CrownDimensions {
   /** The width at right angles to the greatest. */
   crownWidthYM: number | null;
 }
+
+const TOP_HEIGHT_FRACTIONS = [0.02, 0.15];
 
 /** Returns how far each layer of the tree reaches beyond the bark, from the ground up. */
 function measureSpreads(model: ScanModel, positions: Vector3[], heightM: number): number[] {
@@ -41,12 +44,22 @@ function findCrownBase(spreadsM: number[]): number {
   return baseLayer * CROWN.layerHeightM;
 }
 
-/** Measures the tree's height and crown. Returns null for a scan of the trunk alone. */
+/** Compares the points per metre in the top 2% of the height with those in the top 15%. */
+function isTopCutOff(model: ScanModel, heightM: number): boolean {
+  const [topDensity, upperDensity] = TOP_HEIGHT_FRACTIONS.map(
+    (fraction) =>
+      getPointIndicesBetween(model, (1 - fraction) * heightM, heightM).length / fraction,
+  );
+  return topDensity > CROWN.maxTopRelativeDensity * upperDensity;
+}
+
+/** Measures the tree's height and crown. Returns null unless the scan reaches the top. */
 export function* measureCrown(model: ScanModel): Task<CrownDimensions | null> {
   const positions = yield* scaleProgress(isolateTree(model), 0, 0.7);
   const heightM = max(positions, (position) => position[2]) ?? 0;
   const stemDiameterM = 2 * getNearestNode(model.stemAxis, BREAST_HEIGHT_M).radiusM;
   if (heightM < Math.max(CROWN.minHeightM, CROWN.minHeightPerDiameter * stemDiameterM)) return null;
+  if (isTopCutOff(model, heightM)) return null;
   yield 0.8;
   const crownBaseM = findCrownBase(measureSpreads(model, positions, heightM));
   yield 0.9;

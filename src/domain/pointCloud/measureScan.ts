@@ -14,7 +14,7 @@ import type { ExtractedSection, ScanModel } from './types';
 
 /** What a scan offers to an assessment. */
 export interface ScanFindings {
-  /** Null for a scan of the trunk alone. */
+  /** Null for a scan that ends below the top of the tree. */
   crown: CrownDimensions | null;
   /** Null unless the scan shows the stem at breast height. */
   dbhCm: number | null;

@@ -3,7 +3,7 @@
 import { BREAST_HEIGHT_M } from '@/domain/statics/inputLimits';
 
 export const ORIENTATION = {
-  /** Over this share of its height, starting in its lower half, a tree is only a trunk. */
+  /** Over this share of its height, a scan holds little more than the trunk. */
   trunkHeightFraction: 0.2,
   /** Z-up is the more common, so a scan must be this much narrower along Y to be Y-up. */
   maxWaistRatioForYUp: 0.8,
@@ -47,6 +47,8 @@ export const BARK_NODES = {
   ],
   /** A fluted stem in a clean scan fits this well. */
   sufficientFit: 0.7,
+  /** A closed ring with this share of the nodes is the stem, and the rest are other objects. */
+  minClosedRingShare: 0.25,
   /** A retry rounds off flutes and drops sparse bark, so it must fit clearly better. */
   minFitGain: 0.1,
   /** Enough for 25 m of buttressed perimeter. It bounds the time of the tour search. */
@@ -65,6 +67,9 @@ export const CLUTTER = {
   /** A tour with more nodes than one ring has, which turns this much at most of them, is foliage. */
   minFoliageNodeCount: 100,
   minFoliageTurnDeg: 36,
+  /** Not even a plank buttress runs this straight for this far. */
+  minWallLengthM: 1.6,
+  wallToleranceM: 0.025,
 };
 
 export const PLANKS = {
@@ -89,6 +94,9 @@ export const OUTLINE = {
   oneSidedGapFraction: 0.22,
   /** One side of a stem bulges and nearly fills its hull. Crossing branches do not. */
   minOneSidedSolidity: 0.7,
+  /** Taken in 16 steps, a third of a ring turns by 8° at each. Walls and fences run straight. */
+  coarseStepCount: 16,
+  minOneSidedTurnDeg: 5,
   /** A loop with less area per half perimeter, in spacings, is a twig or a clump of leaves. */
   minWidthSpacings: 1.5,
   /** A scanner cannot see into wood, so a loop round this many other nodes is undergrowth. */
@@ -162,6 +170,8 @@ export const TERRAIN = {
   cellSizeM: 1,
   /** Neighbouring cells that differ by more are not both ground: about a 40° slope. */
   maxStepM: 0.85,
+  /** Trees that were cut out of one site stand within this height of each other. */
+  maxLevelDifferenceM: 1.5,
   /** This share of a cell's points may be reflections below the ground. */
   lowOutlierFraction: 0.01,
   /** Trunks are looked for in a band of this half height round each seed height. */
@@ -233,6 +243,8 @@ export const CROWN = {
   croppedEdgeTolerance: 0.01,
   /** in this share of all directions. Whole crowns do so by chance in a tenth of them. */
   minCroppedDirectionFraction: 0.25,
+  /** A crown thins out toward its top. One that the scan cuts off stays this dense to the end. */
+  maxTopRelativeDensity: 0.6,
   /** Phone LiDAR ends near 5 m, so a lower top is the sensor's range and not the tree's. */
   minHeightM: 5,
 };

@@ -1,3 +1,6 @@
+import { cross, range } from 'd3-array';
+
+import type { Vector3 } from '@/domain/vector3';
 import { createMatureTrunk, generateTree } from '@dev/generators/generateTree';
 
 import { guessOrientation } from './normalise/guessOrientation';
@@ -104,6 +107,12 @@ describe('a whole tree', () => {
     expect(findings.dbhCm).toBeCloseTo(60, 0);
   });
 
+  it('gives no height when the scan ends inside the crown', () => {
+    const positions = listPositions(cloud).filter(([, , z]) => z < 10);
+
+    expect(prepareCloud(createCloud(positions)).findings.crown).toBeNull();
+  });
+
   it('does not count a bird above the crown', () => {
     const { crown } = prepareCloud(mergeClouds(cloud, createCloud([[0, 0, 25]]))).findings;
 
@@ -122,6 +131,14 @@ describe('a whole tree', () => {
 
 it.each([2.3, 8])('gives no height or crown for %d m of trunk alone', (topHeightM) => {
   expect(prepareCloud(createTrunkCloud({}, { topHeightM })).findings.crown).toBeNull();
+});
+
+it('gives the DBH of a trunk that stands 20 cm from a wall', () => {
+  const wall = cross(range(-2.5, 2.5, 0.02), range(0, 1.8, 0.02), (x, z): Vector3 => [x, 0.5, z]);
+
+  const { findings } = prepareCloud(mergeClouds(TRUNK_CLOUD, createCloud(wall)));
+
+  expect(findings.dbhCm).toBeCloseTo(60, 0);
 });
 
 it('stores no more points when every point is repeated', () => {

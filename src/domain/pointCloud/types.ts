@@ -15,6 +15,8 @@ export interface ParsedScan {
   cloud: PointCloud;
   /** Subtracted from the file's coordinates, so that map coordinates keep their millimetres. */
   offset: Vector3;
+  /** True when the file's coordinate system says so. Feet cannot be told from metres by size. */
+  isInFeet?: boolean;
 }
 
 /** A Z-up cloud in metres, with its points grouped into thin horizontal layers. */

@@ -1,5 +1,8 @@
 import { createLas, readScanFile } from '@/domain/pointCloud/testing/scanFiles';
+import { runTaskSync } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
+
+import { parseLas } from './parseLas';
 
 const UTM_POINTS: Vector3[] = [
   [626_481.123, 5_834_299.457, 61.001],
@@ -19,6 +22,14 @@ it.each([
   ['unset', [0, 0, 0], null],
 ])('reads %s colours', (_, color, expected) => {
   expect(readScanFile(createLas([UTM_POINTS[0]], { color })).colors).toEqual(expected);
+});
+
+it.each([
+  ['WKT in US survey feet', 'UNIT["US survey foot",0.3048006096]', true],
+  ['a GeoTIFF key for feet', '\x04\x0c\x00\x00\x01\x00\x2a\x23', true],
+  ['WKT in metres', 'UNIT["metre",1]', false],
+])('reads the unit from %s', (_, metadata, expected) => {
+  expect(runTaskSync(parseLas(createLas(UTM_POINTS, { metadata }))).isInFeet).toBe(expected);
 });
 
 it.each([

@@ -3,6 +3,7 @@ import type { ParsedScan } from '@/domain/pointCloud/types';
 import type { Task } from '@/domain/task';
 import { addVectors, type Vector3 } from '@/domain/vector3';
 
+import { decodeAscii } from './ascii';
 import {
   checkRecordsFit,
   readBinaryRecords,
@@ -37,6 +38,13 @@ const COLOR_OFFSETS_BY_POINT_FORMAT: Record<number, number | undefined> = {
   10: 30,
 };
 const COLOR_SIZE_BYTES = 6;
+const MAX_METADATA_SIZE_BYTES = 16_384;
+const WKT_FOOT_UNIT = /UNIT\["[^"]*foot/i;
+/** ProjLinearUnitsGeoKey, set to the international foot or the US survey foot. */
+const FOOT_GEO_KEYS = [
+  [3076, 0, 1, 9002],
+  [3076, 0, 1, 9003],
+];
 
 function readVector(view: DataView, byteOffset: number): Vector3 {
   const [x, y, z] = [0, 8, 16].map((delta) => view.getFloat64(byteOffset + delta, true));
@@ -94,6 +102,17 @@ function findColorFields(view: DataView, layout: RecordLayout): RecordField[] {
   return maxValue > 255 ? fields.map((field) => ({ ...field, scale: 1 / 256 })) : fields;
 }
 
+/** Looks for feet in the coordinate system, which is stored as WKT text or as GeoTIFF keys. */
+function declaresFeet(header: Uint8Array): boolean {
+  const text = decodeAscii(header.subarray(0, MAX_METADATA_SIZE_BYTES));
+  return (
+    WKT_FOOT_UNIT.test(text) ||
+    FOOT_GEO_KEYS.some((key) =>
+      text.includes(decodeAscii(new Uint8Array(Uint16Array.from(key).buffer))),
+    )
+  );
+}
+
 export function* parseLas(bytes: Uint8Array): Task<ParsedScan> {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   checkHeaderFits(view, HEADER_SIZE_BYTES);
@@ -106,5 +125,9 @@ export function* parseLas(bytes: Uint8Array): Task<ParsedScan> {
   checkRecordsFit(view, layout);
   const colorFields = findColorFields(view, layout);
   const { cloud, offset } = yield* readBinaryRecords(view, { ...layout, colorFields });
-  return { cloud, offset: addVectors(offset, readVector(view, HEADER_OFFSETS.offset)) };
+  return {
+    cloud,
+    offset: addVectors(offset, readVector(view, HEADER_OFFSETS.offset)),
+    isInFeet: declaresFeet(bytes.subarray(0, layout.byteOffset)),
+  };
 }

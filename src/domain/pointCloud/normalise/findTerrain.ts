@@ -1,4 +1,4 @@
-import { greatest, median, quantile, sum } from 'd3-array';
+import { greatest, median, min, quantile, sum } from 'd3-array';
 
 import { TERRAIN } from '@/domain/pointCloud/parameters';
 import {
@@ -21,8 +21,8 @@ function findLowZ(positions: Vector3[]): number {
 }
 
 /**
- * Finds the continuous surface that holds the scan's lowest points. The underside of a crown is a
- * surface too, but a step separates it from the ground.
+ * Finds the continuous surface that holds the scan's lowest points, and any others at its level.
+ * The underside of a crown is a surface too, but a step separates it from the ground.
  */
 export function* findTerrain(positions: Vector3[]): Task<TerrainCell[]> {
   const lowZM = findLowZ(positions);
@@ -42,7 +42,13 @@ export function* findTerrain(positions: Vector3[]): Task<TerrainCell[]> {
   yield 0.8;
   const countLowPoints = (key: number): number =>
     getPositions(key).filter((position) => position[2] <= lowZM).length;
-  const groundKeys = new Set(greatest(surfaces, (keys) => sum(keys, countLowPoints)));
+  const getLowestZ = (keys: number[]): number => min(keys, getFloorZ) ?? 0;
+  const groundZM = getLowestZ(greatest(surfaces, (keys) => sum(keys, countLowPoints)) ?? []);
+  const groundKeys = new Set(
+    surfaces
+      .filter((keys) => Math.abs(getLowestZ(keys) - groundZM) <= TERRAIN.maxLevelDifferenceM)
+      .flat(),
+  );
 
   // The median also gives a floor to a cell that has outliers, or that a leaning stem overhangs.
   return [...cells.keys()].flatMap((key) => {

@@ -36,7 +36,7 @@ function measureProfile(positions: Vector3[]): Profile {
     Math.floor((LAYER_COUNT * (position[2] - bottom)) / height),
   );
   const stretchLength = Math.round(ORIENTATION.trunkHeightFraction * LAYER_COUNT);
-  const waistRadius = min(range(LAYER_COUNT / 2 + 1), (start) =>
+  const waistRadius = min(range(LAYER_COUNT - stretchLength + 1), (start) =>
     measureRadius(range(start, start + stretchLength).flatMap((layer) => layers.get(layer) ?? [])),
   );
   return { height, waistRadius: waistRadius ?? Infinity };
@@ -52,7 +52,8 @@ function guessUnit({ height, waistRadius }: Profile): ScanUnit {
 }
 
 /** Guesses that up is the axis along which the scan has the narrowest waist: the trunk. */
-export function guessOrientation(cloud: PointCloud): ScanOrientation {
+export function guessOrientation(cloud: PointCloud, isInFeet = false): ScanOrientation {
+  if (isInFeet) return { upAxis: 'z', unit: 'ft' };
   const positions = samplePositions(cloud, SAMPLE_COUNT);
   const alongZ = measureProfile(positions);
   const alongY = measureProfile(

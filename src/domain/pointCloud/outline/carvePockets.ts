@@ -2,7 +2,7 @@ import { maxIndex, minIndex } from 'd3-array';
 
 import { findSelfIntersection } from '@/domain/geometry/findSelfIntersection';
 import type { Point, Polygon } from '@/domain/geometry/types';
-import { CLUTTER } from '@/domain/pointCloud/parameters';
+import { CLUTTER, OUTLINE } from '@/domain/pointCloud/parameters';
 import { clusterPositions, computePlanDistance } from '@/domain/pointCloud/planGrid';
 
 import { findShortestTour } from './findShortestTour';
@@ -46,6 +46,10 @@ function followChain(ring: Polygon, chain: Point[], maxGapM: number): Polygon {
  */
 export function carvePockets(ring: Polygon, innerNodes: Point[], maxGapM: number): Polygon {
   return clusterPositions(innerNodes, maxGapM / 2)
-    .filter((cluster) => cluster.length >= CLUTTER.minPocketNodeCount)
+    .filter(
+      (cluster) =>
+        cluster.length >= CLUTTER.minPocketNodeCount &&
+        cluster.length <= OUTLINE.maxInnerNodeFraction * ring.length,
+    )
     .reduce((carved, cluster) => followChain(carved, orderIntoChain(cluster), maxGapM), ring);
 }

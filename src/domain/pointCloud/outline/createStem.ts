@@ -14,7 +14,7 @@ import type { ExtractedStem } from '@/domain/pointCloud/types';
 import { completeGaps, type RingVertex } from './completeGaps';
 import { findRoundCenter } from './findRoundCenter';
 import { limitVertexCount } from './limitVertexCount';
-import { computeMedianTurn, hasStemShape, isOval } from './loopShape';
+import { computeMedianTurn, hasStemShape, isHorseshoe, isOval } from './loopShape';
 import { computeEdgeLengths } from './tourEdges';
 
 /** π/3 from averaging over one spacing each way, and π/6 from chords one spacing long. */
@@ -63,6 +63,9 @@ export function createStem(loop: Polygon, spacingM: number): ExtractedStem | nul
     outline,
     coverage,
     inferredEdgeIndices: range(ring.length).filter((index) => ring[index].isInferred),
-    needsReview: coverage < OUTLINE.minConfidentCoverage || turnDeg > OUTLINE.maxConfidentTurnDeg,
+    needsReview:
+      coverage < OUTLINE.minConfidentCoverage ||
+      turnDeg > OUTLINE.maxConfidentTurnDeg ||
+      isHorseshoe(loop),
   };
 }

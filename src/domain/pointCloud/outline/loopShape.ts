@@ -1,10 +1,11 @@
 import { median } from 'd3-array';
-import { polygonHull } from 'd3-polygon';
+import { polygonContains, polygonHull } from 'd3-polygon';
 
-import { computeArea, computePerimeter } from '@/domain/geometry/polygon';
+import { computeArea, computeCentroid, computePerimeter } from '@/domain/geometry/polygon';
 import type { Polygon } from '@/domain/geometry/types';
 import { convertToDegrees } from '@/domain/numbers';
 import { CLUTTER, OUTLINE, PLANKS } from '@/domain/pointCloud/parameters';
+import { sampleItems } from '@/domain/pointCloud/samplePositions';
 
 import { computeEdgeLengths } from './tourEdges';
 
@@ -35,6 +36,11 @@ export function isFoliage(tour: Polygon): boolean {
   );
 }
 
+/** A horseshoe is an open cavity, or else the space between a stem and a guard or ivy round it. */
+export function isHorseshoe(loop: Polygon): boolean {
+  return !polygonContains(loop, computeCentroid(loop));
+}
+
 export function isOval(loop: Polygon, spacingM: number): boolean {
   return !hasGap(loop, spacingM) && computeSolidity(loop) >= OUTLINE.minOvalSolidity;
 }
@@ -54,5 +60,9 @@ export function hasStemShape(loop: Polygon): boolean {
   if (loop.length < OUTLINE.minIrregularNodeCount) return false;
   const longestEdgeM = Math.max(...computeEdgeLengths(loop));
   const isOneSided = longestEdgeM > OUTLINE.oneSidedGapFraction * computePerimeter(loop);
-  return !isOneSided || computeSolidity(loop) >= OUTLINE.minOneSidedSolidity;
+  if (!isOneSided) return true;
+  return (
+    computeSolidity(loop) >= OUTLINE.minOneSidedSolidity &&
+    computeMedianTurn(sampleItems(loop, OUTLINE.coarseStepCount)) >= OUTLINE.minOneSidedTurnDeg
+  );
 }

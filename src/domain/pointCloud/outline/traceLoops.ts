@@ -13,6 +13,7 @@ import { fillGaps } from './fillGaps';
 import type { BarkNodes } from './findBarkNodes';
 import { findShortestTour, shortenTour } from './findShortestTour';
 import { hasShadedPlanks, isFoliage } from './loopShape';
+import { removeWalls } from './removeWalls';
 import { splitTour } from './splitTour';
 
 function findInnerNodes(ring: Polygon, nodes: Point[]): Point[] {
@@ -24,8 +25,8 @@ function findInnerNodes(ring: Polygon, nodes: Point[]): Point[] {
 export function* traceLoops({ strongNodes, weakNodes, spacingM }: BarkNodes): Task<Polygon[]> {
   if (strongNodes.length < OUTLINE.minNodeCount) return [];
   const minGapM = OUTLINE.minGapSpacings * spacingM;
-  const greedyTour = buildGreedyTour(strongNodes);
-  if (isFoliage(greedyTour)) return [];
+  const greedyTour = removeWalls(buildGreedyTour(strongNodes), spacingM, minGapM);
+  if (greedyTour.length < OUTLINE.minNodeCount || isFoliage(greedyTour)) return [];
 
   const strongTour = shortenTour(greedyTour);
   const filledTour = fillGaps(strongTour, weakNodes, minGapM);

@@ -113,6 +113,12 @@ it('gives two stems that are 6 cm apart an outline each', () => {
   ]);
 });
 
+it('finds the stem inside a tree guard', () => {
+  const [{ outline }] = tracePoints([...RING_POINTS, ...sampleEdges(createCircle(0.45))]);
+
+  expect(computeArea(outline)).toBeCloseTo(RING_AREA_M2, 2);
+});
+
 describe('half a ring', () => {
   const [stem] = tracePoints(RING_POINTS.filter(([x]) => x > 0));
 

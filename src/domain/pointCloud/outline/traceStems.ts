@@ -1,4 +1,4 @@
-import type { Point } from '@/domain/geometry/types';
+import type { Point, Polygon } from '@/domain/geometry/types';
 import { clampNumber } from '@/domain/numbers';
 import { BARK_NODES, OUTLINE } from '@/domain/pointCloud/parameters';
 import type { ExtractedStem } from '@/domain/pointCloud/types';
@@ -6,14 +6,14 @@ import type { Task } from '@/domain/task';
 
 import { createStem } from './createStem';
 import { findBarkNodes } from './findBarkNodes';
-import { computeMedianTurn } from './loopShape';
+import { computeMedianTurn, isHorseshoe } from './loopShape';
 import { traceLoops } from './traceLoops';
 
 export interface TracedStem extends ExtractedStem {
   spacingM: number;
   /** Slice points per metre of typical bark. */
   barkDensityPerM: number;
-  /** 1 for a smooth ring through every strong node, less for nodes left out and for zigzags. */
+  /** 1 for a smooth, whole ring, and less for nodes left out and for zigzags. */
   fit: number;
 }
 
@@ -23,6 +23,14 @@ const RANDOM_TURN_DEG = 50;
 export function chooseNodeSpacing(outerRadiusM: number): number {
   const { spacingPerRadius, minSpacingM, maxSpacingM } = BARK_NODES;
   return clampNumber(outerRadiusM * spacingPerRadius, minSpacingM, maxSpacingM);
+}
+
+function computeFit(loop: Polygon, coverage: number, nodeCount: number): number {
+  if (coverage === 1 && isHorseshoe(loop)) return 0;
+  const nodeShare = Math.min(loop.length / nodeCount, 1);
+  const isWholeRing = coverage === 1 && nodeShare >= BARK_NODES.minClosedRingShare;
+  const zigzagDeg = Math.max(computeMedianTurn(loop) - 360 / loop.length, 0);
+  return (isWholeRing ? 1 : nodeShare) - zigzagDeg / RANDOM_TURN_DEG;
 }
 
 function* traceStemsOnce(
@@ -37,8 +45,7 @@ function* traceStemsOnce(
   return loops.flatMap((loop) => {
     const stem = createStem(loop, spacingM);
     if (!stem) return [];
-    const zigzagDeg = Math.max(computeMedianTurn(loop) - 360 / loop.length, 0);
-    const fit = Math.min(loop.length / nodes.strongNodes.length, 1) - zigzagDeg / RANDOM_TURN_DEG;
+    const fit = computeFit(loop, stem.coverage, nodes.strongNodes.length);
     return { ...stem, spacingM, barkDensityPerM: nodes.barkDensityPerM, fit };
   });
 }

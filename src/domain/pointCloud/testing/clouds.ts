@@ -1,20 +1,24 @@
+import type { Polygon } from '@/domain/geometry/types';
 import { guessOrientation } from '@/domain/pointCloud/normalise/guessOrientation';
 import type { BaseChoice } from '@/domain/pointCloud/normalise/normaliseScan';
 import { surveyScan } from '@/domain/pointCloud/normalise/surveyScan';
 import { prepareScan } from '@/domain/pointCloud/prepareScan';
 import { getPosition } from '@/domain/pointCloud/samplePositions';
 import type { PointCloud } from '@/domain/pointCloud/types';
+import { analyseSection } from '@/domain/statics/analyseSection';
 import { runTaskSync } from '@/domain/task';
 import { addVectors, type Vector3 } from '@/domain/vector3';
 import { sampleTrunk, type TrunkSamplingOptions } from '@dev/generators/sampleTrunk';
-import { createTrunkShape, type TrunkOptions } from '@dev/generators/trunkShape';
+import { createTrunkShape, getTrunkOutline, type TrunkOptions } from '@dev/generators/trunkShape';
 
 export function createCloud(positions: Vector3[]): PointCloud {
   return { positions: new Float32Array(positions.flat()), colors: null };
 }
 
 export function listPositions(cloud: PointCloud) {
-  return Array.from({ length: cloud.positions.length / 3 }, (_, index) => getPosition(cloud, index));
+  return Array.from({ length: cloud.positions.length / 3 }, (_, index) =>
+    getPosition(cloud, index),
+  );
 }
 
 export function mapPositions(cloud: PointCloud, mapPosition: (position: Vector3) => Vector3) {
@@ -30,8 +34,16 @@ export function mergeClouds(...clouds: PointCloud[]) {
 }
 
 /** Returns a small scan, up to 2.3 m, of a trunk that stands on the origin. */
-export function createTrunkCloud(shape: Partial<TrunkOptions> = {}, sampling: Partial<TrunkSamplingOptions> = {}) {
-  return sampleTrunk(createTrunkShape(shape), { topHeightM: 2.3, barkPointCount: 12_000, groundPointCount: 3000, ...sampling });
+export function createTrunkCloud(
+  shape: Partial<TrunkOptions> = {},
+  sampling: Partial<TrunkSamplingOptions> = {},
+) {
+  return sampleTrunk(createTrunkShape(shape), {
+    topHeightM: 2.3,
+    barkPointCount: 12_000,
+    groundPointCount: 3000,
+    ...sampling,
+  });
 }
 
 /** Returns trunks of 80, 50 and 36 cm on shared ground. The second stands at (2.5, 1). */
@@ -51,4 +63,16 @@ export function surveyCloud(cloud: PointCloud) {
 /** Runs everything that an import does after parsing. */
 export function prepareCloud(cloud: PointCloud, choice?: BaseChoice) {
   return runTaskSync(prepareScan(surveyCloud(cloud), choice));
+}
+
+function computeModulus(outline: Polygon) {
+  return analyseSection({ outline, decayPolygons: [], barkThicknessCm: 0 }).sectionModulusM3;
+}
+
+/** Returns the relative error of the section modulus at each default height: -1 without an outline. */
+export function measureModulusErrors(shape: Partial<TrunkOptions>, cloud: PointCloud) {
+  return prepareCloud(cloud).findings.sections.map(({ heightM, stems }) => {
+    const expectedM3 = computeModulus(getTrunkOutline(createTrunkShape(shape), heightM));
+    return stems.length > 0 ? computeModulus(stems[0].outline) / expectedM3 - 1 : -1;
+  });
 }

@@ -41,17 +41,25 @@ interface LasOptions {
   pointFormat?: number;
   declaredPointCount?: number;
   color?: number[];
+  /** The content of the variable-length records. */
+  metadata?: string;
 }
 
 /** Writes point format 2, or 7 for LAS 1.4, at millimetre scale and with offsets for y and z. */
 export function createLas(points: Vector3[], options: LasOptions = {}) {
-  const { minorVersion = 2, declaredPointCount = points.length, color = [0, 0, 0] } = options;
-  const headerSize = { 2: 227, 3: 235, 4: 375 }[minorVersion];
+  const {
+    minorVersion = 2,
+    declaredPointCount = points.length,
+    color = [0, 0, 0],
+    metadata = '',
+  } = options;
+  const headerSize = { 2: 227, 3: 235, 4: 375 }[minorVersion] + metadata.length;
   const [pointFormat, recordSize, countOffset] = minorVersion === 4 ? [7, 36, 247] : [2, 26, 107];
   const offsets = [0, 5_800_000, 100];
   const bytes = new Uint8Array(headerSize + points.length * recordSize);
   const view = new DataView(bytes.buffer);
   bytes.set(encodeAscii('LASF'));
+  bytes.set(encodeAscii(metadata), headerSize - metadata.length);
   bytes.set([1, minorVersion], 24);
   view.setUint32(96, headerSize, true);
   view.setUint8(104, options.pointFormat ?? pointFormat);
