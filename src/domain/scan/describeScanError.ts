@@ -9,7 +9,7 @@ interface ScanErrorText {
 
 const CROP_ADVICE = 'Crop it to one tree, or thin it, in your scanning software.';
 
-const TEXTS: Record<ScanErrorCode, ScanErrorText> = {
+export const SCAN_ERROR_TEXTS: Record<ScanErrorCode, ScanErrorText> = {
   fileTooLarge: {
     title: 'This file is too large',
     message: `A scan can be up to ${MAX_FILE_SIZE_MB} MB. ${CROP_ADVICE}`,
@@ -52,7 +52,7 @@ export function describeScanError(error: unknown): ScanErrorText {
       message: 'Check that it has finished downloading to this phone, then choose it again.',
     };
   }
-  const text = TEXTS[error.code];
+  const text = SCAN_ERROR_TEXTS[error.code];
   return error.lineNumber === null
     ? text
     : { ...text, title: `Line ${formatNumber(error.lineNumber)} could not be read` };
