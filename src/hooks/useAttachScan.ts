@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { createScan } from '@/domain/capture/createScan';
 import { findSectionAtHeight } from '@/domain/crossSection/sectionList';
 import { writeStoredPly } from '@/domain/pointCloud/formats/writeStoredPly';
 import { extractSections } from '@/domain/pointCloud/measureScan';
@@ -7,37 +8,29 @@ import type { PreparedScan } from '@/domain/pointCloud/prepareScan';
 import type { Scan } from '@/domain/records';
 import { applyScan } from '@/domain/scan/applyScan';
 import { runTask } from '@/domain/task';
-import { getScanFileKey } from '@/domain/fileKeys';
 import { createId } from '@/services/ids';
+import type { ScanSource } from '@/services/scans/scanSources';
 
 import { useDraft } from './useDraft';
 import { useSession } from './useSession';
 
 type ScanToAttach = Pick<PreparedScan, 'model' | 'findings'> &
-  Pick<Scan, 'method' | 'sourceFileName'>;
+  { source: ScanSource };
 
-/** Stores the result of `prepareScan` and makes it the draft's scan. A failure leaves the draft as it was. */
+/** Stores the result of `prepareScan` and makes it the draft's scan. A failure keeps the source. */
 export function useAttachScan(): UseMutationResult<void, Error, ScanToAttach> {
   const { files, store } = useSession();
-  const { assessment, editInputs } = useDraft();
+  const { assessment, editInputs, flush } = useDraft();
 
-  async function storeScan({ model, method, sourceFileName }: ScanToAttach): Promise<Scan> {
-    const id = createId();
-    const capturedAt = new Date().toISOString();
-    const scan: Scan = {
-      id,
+  async function storeScan({ model, source }: ScanToAttach): Promise<Scan> {
+    const scan = createScan({
+      id: createId(),
       assessmentId: assessment.id,
-      method,
-      fileKey: getScanFileKey(id),
-      sourceFileName,
-      sourceFileKey: null,
-      photoSet: null,
-      job: null,
+      method: source.method,
+      sourceFileName: source.sourceFileName,
+      capturedAt: source.capturedAt,
       pointCount: model.cloud.positions.length / 3,
-      uploadState: 'local',
-      capturedAt,
-      updatedAt: capturedAt,
-    };
+    });
     await files.writeFile(scan.fileKey, await runTask(writeStoredPly(model.cloud)));
     await store.saveScan(scan);
     return scan;
@@ -57,6 +50,10 @@ export function useAttachScan(): UseMutationResult<void, Error, ScanToAttach> {
     ];
     const scan = await storeScan(scanToAttach);
     editInputs((draft) => applyScan(draft, scan, { ...findings, sections }, createId));
+    await flush();
+    // Another device may have finalised the draft, and then it has not taken the scan.
+    const storedAssessment = await store.readAssessment(assessment.id);
+    if (storedAssessment?.scanIds.includes(scan.id)) await scanToAttach.source.deleteInputs?.();
   }
 
   return useMutation({ mutationFn: attachScan });

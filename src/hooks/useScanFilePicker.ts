@@ -1,14 +1,13 @@
 import { createStore, useStore } from 'zustand';
 
 import type { PickedDocument } from '@/adapters/documentPicker/documentPickerAdapter';
-import { createId } from '@/services/ids';
+import { createDocumentSource, type ScanSource } from '@/services/scans/scanSources';
 
 import { useAdapters } from './useAdapters';
 import { useFeedback } from './useFeedback';
 
-export interface PickedScanFile {
-  /** New for each pick, since a corrected file has the same name. */
-  id: string;
+interface PickedScanFile {
+  source: ScanSource;
   document: PickedDocument;
 }
 
@@ -31,7 +30,7 @@ export function useScanFilePicker(): ScanFilePicker {
   async function pickFile(): Promise<boolean> {
     try {
       const document = await documentPicker.pickDocument();
-      if (document) pickedFileStore.setState({ pickedFile: { id: createId(), document } });
+      if (document) pickedFileStore.setState({ pickedFile: { source: createDocumentSource(document), document } });
       return document !== null;
     } catch {
       showToast('The file could not be opened. Try again.', 'error');

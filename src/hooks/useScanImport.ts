@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { limitFindings } from '@/domain/capture/limitFindings';
+import { guessOrientation } from '@/domain/pointCloud/normalise/guessOrientation';
 import { DEFAULT_BASE_CHOICE, type BaseChoice } from '@/domain/pointCloud/normalise/normaliseScan';
 import type { ScanOrientation } from '@/domain/pointCloud/normalise/orientation';
 import {
@@ -9,9 +11,8 @@ import {
   type SurveyPreview,
 } from '@/domain/scan/previews';
 import { runTask } from '@/domain/task';
-import { readScanDocument } from '@/services/scans/readScanDocument';
+import type { ScanSource } from '@/services/scans/scanSources';
 
-import type { PickedScanFile } from './useScanFilePicker';
 import { useTaskQuery } from './useTaskQuery';
 
 export interface ScanReview {
@@ -33,17 +34,22 @@ interface ScanImport {
   error: Error | null;
 }
 
-/** Reads a file and previews it. A correction repeats only the stages that depend on it. */
-export function useScanImport({ id, document }: PickedScanFile): ScanImport {
+const CAPTURE_ORIENTATION: ScanOrientation = { upAxis: 'z', unit: 'm' };
+
+/** Reads a source and previews it. A correction repeats only the stages that depend on it. */
+export function useScanImport({ id, method, readCloud }: ScanSource): ScanImport {
   const [correctedOrientation, setCorrectedOrientation] = useState<ScanOrientation | null>(null);
   const [baseChoice, setBaseChoice] = useState(DEFAULT_BASE_CHOICE);
 
   const fileQuery = useTaskQuery({
     queryKey: ['scanImports', id],
-    run: (options) => readScanDocument(document, options),
+    async run(options) {
+      const cloud = await readCloud(options);
+      return { cloud, orientation: method === 'import' ? guessOrientation(cloud) : CAPTURE_ORIENTATION };
+    },
   });
   const file = fileQuery.data;
-  const orientation = correctedOrientation ?? file?.guessedOrientation;
+  const orientation = correctedOrientation ?? file?.orientation;
 
   const surveyQuery = useTaskQuery({
     queryKey: ['scanImports', id, 'survey', orientation],
@@ -77,7 +83,7 @@ export function useScanImport({ id, document }: PickedScanFile): ScanImport {
             ...corrections,
             orientation,
             survey,
-            preview,
+            preview: { ...preview, findings: limitFindings(preview.findings, method) },
             isUpdating: previewQuery.isPlaceholderData,
           }
         : null,

@@ -1,5 +1,6 @@
 import { getWizardProgress, type WizardProgress } from '@/domain/assessment/wizardProgress';
 
+import { useCaptureProgress } from './useCaptureProgress';
 import { useDraft } from './useDraft';
 import { useScan } from './useScan';
 import { useUnits } from './useUnits';
@@ -8,5 +9,8 @@ export function useWizardProgress(): WizardProgress {
   const { assessment } = useDraft();
   const { data: scan } = useScan(assessment.scanIds.at(-1));
   const units = useUnits();
-  return getWizardProgress(assessment, scan, units);
+  const captureProgress = useCaptureProgress();
+  const progress = getWizardProgress(assessment, scan, units);
+  if (!captureProgress) return progress;
+  return { ...progress, steps: { ...progress.steps, GeometryScan: captureProgress } };
 }

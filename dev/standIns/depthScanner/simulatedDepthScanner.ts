@@ -5,9 +5,9 @@ import type {
   DepthSession,
   DepthSessionOptions,
 } from '@/adapters/depthScanner/depthScannerAdapter';
-import { createMatureTrunk } from '@dev/generators/generateTree';
 import { renderDepthFrame } from '@dev/generators/renderDepthFrame';
 
+import { SCANNED_TRUNK } from './scannedTrunk';
 import { TrunkCloseUp } from './TrunkCloseUp';
 
 export const WALKS = {
@@ -36,7 +36,6 @@ const DEFAULT_CONDITIONS: ScannerConditions = {
   isTrackingLost: false,
 };
 
-const TRUNK = createMatureTrunk(71, { groundSlopeDeg: 8 });
 /** The walk is played faster than its timestamps, so that a ring takes ten seconds. */
 const TIMER_INTERVAL_MS = 200;
 const FRAME_INTERVAL_S = 0.5;
@@ -60,7 +59,7 @@ export function createSimulatedDepthScanner(
     if (!isHalfRing || angleDeg % 360 < 180) angleDeg += stepDeg;
     const sweepPhaseRad = (2 * Math.PI * timeS) / SWEEP.periodS;
     const aimHeightM = SWEEP.meanHeightM + SWEEP.amplitudeM * Math.sin(sweepPhaseRad);
-    onFrame(renderDepthFrame(TRUNK, { timeS, angleDeg, barkDistanceM, aimHeightM }));
+    onFrame(renderDepthFrame(SCANNED_TRUNK, { timeS, angleDeg, barkDistanceM, aimHeightM }));
   }
 
   function startSession(options: DepthSessionOptions): DepthSession {

@@ -10,6 +10,7 @@ import type {
   Photo,
 } from '@/adapters/camera/cameraAdapter';
 import { TreeFigure } from '@/components/illustrations/TreeFigure';
+import { TrunkCloseUp } from '@dev/standIns/depthScanner/TrunkCloseUp';
 
 import type { ConditionStore } from './fieldConditions';
 import { SIMULATED_TREE, TARGETS } from './simulatedSite';
@@ -50,6 +51,9 @@ export function createSimulatedCamera(conditions: ConditionStore): SimulatedCame
       reportReady();
       return registerPreview();
     }, []);
+
+    // Only a photo set takes photos, and it is taken close to the trunk.
+    if (ref) return <TrunkCloseUp />;
 
     const origin = [eastM - FIELD_OF_VIEW_M / 2, -upM - FIELD_OF_VIEW_M / 2];
     return (

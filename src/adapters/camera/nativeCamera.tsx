@@ -3,17 +3,16 @@ import { File } from 'expo-file-system';
 import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { CameraAdapter, CameraPreviewProps, Photo } from './cameraAdapter';
+import { readAsJpeg } from '@/adapters/readAsJpeg';
 
-const JPEG_QUALITY = 0.85;
+import type { CameraAdapter, CameraPreviewProps, Photo } from './cameraAdapter';
 
 async function takePhoto(cameraView: CameraView | null): Promise<Photo> {
   if (!cameraView) throw new Error('takePhoto was called after CameraPreview was unmounted');
-  const { uri, width, height } = await cameraView.takePictureAsync({ quality: JPEG_QUALITY });
-  const cacheFile = new File(uri);
-  const jpegBytes = await cacheFile.bytes();
-  cacheFile.delete();
-  return { jpegBytes, widthPx: width, heightPx: height };
+  const { uri } = await cameraView.takePictureAsync();
+  const photo = await readAsJpeg(uri);
+  new File(uri).delete();
+  return photo;
 }
 
 function CameraPreview({ ref, onReady }: CameraPreviewProps): ReactElement {

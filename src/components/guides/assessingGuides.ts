@@ -1,3 +1,4 @@
+import { describeLidarRange } from '@/domain/capture/lidarGuidance';
 import { formatNumber, formatPercent } from '@/domain/numbers';
 import { MAX_ADVISABLE_FRACTION } from '@/domain/statics/crownReduction';
 import { HURRICANE_WIND_SPEED } from '@/domain/statics/safetyFactor';
@@ -29,8 +30,8 @@ const scan: Guide = {
       points: [
         'Clear grass, ivy and shoots from the foot of the trunk.',
         `Walk right round, about ${units.formatQuantity('length', 1.5)} from the bark, sweeping from the ground to head height.`,
-        'With photos, move a small step between each so that they overlap well. Even light works best.',
-        'A phone can’t reach the crown, so measure height and crown separately.',
+        'With photos, start on the north side and move half a step between each. Even light works best.',
+        describeLidarRange(units),
       ],
     },
   ],

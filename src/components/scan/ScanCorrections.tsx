@@ -35,7 +35,12 @@ function describeGroundOffset(stepCount: number, units: UnitFormatter): string {
   return `${distance} ${stepCount > 0 ? 'higher' : 'lower'} than found`;
 }
 
-export function ScanCorrections({ review }: { review: ScanReview }): ReactElement {
+interface ScanCorrectionsProps {
+ review: ScanReview;
+ isOrientationKnown: boolean;
+}
+
+export function ScanCorrections({ review, isOrientationKnown }: ScanCorrectionsProps): ReactElement {
   const units = useUnits();
   const { orientation, baseChoice, correctOrientation, correctBase } = review;
   const groundStepCount = Math.round(baseChoice.groundOffsetM / GROUND_STEP_M);
@@ -66,8 +71,8 @@ export function ScanCorrections({ review }: { review: ScanReview }): ReactElemen
           onPress={() => moveGround(1)}
         />
       </View>
-      <View style={styles.row}>
-        <View style={styles.axisField}>
+      {!isOrientationKnown && (<View style={styles.row}>
+<View style={styles.axisField}>
           <FieldFrame label="Up axis">
             <SegmentedControl
               label="Up axis"
@@ -87,7 +92,7 @@ export function ScanCorrections({ review }: { review: ScanReview }): ReactElemen
             />
           </FieldFrame>
         </View>
-      </View>
+      </View>)}
     </Card>
   );
 }

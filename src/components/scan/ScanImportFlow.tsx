@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { describeScanError } from '@/domain/scan/describeScanError';
+import { ScreenHeader, type HeaderAction } from '@/components/ui/ScreenHeader';
+import { getScanTitle } from '@/domain/capture/getScanTitle';
 import type { ScanPreview } from '@/domain/scan/previews';
 import { useAttachScan } from '@/hooks/useAttachScan';
 import { useFeedback } from '@/hooks/useFeedback';
-import type { PickedScanFile } from '@/hooks/useScanFilePicker';
 import { useScanImport } from '@/hooks/useScanImport';
+import type { ScanSource } from '@/services/scans/scanSources';
 
 import { ReviewPicture } from './ReviewPicture';
 import { ScanCorrections } from './ScanCorrections';
@@ -19,31 +19,37 @@ import { ScanLimitNotice } from './ScanLimitNotice';
 import { ScanOutlines } from './ScanOutlines';
 import { ScanProgress } from './ScanProgress';
 
-const MAX_FILE_NAME_LENGTH = 200;
-
 const STAGE_TITLES = {
   reading: 'Reading the points',
   surveying: 'Finding the trunk',
   measuring: 'Tracing the outlines',
 };
 
-interface ScanImportFlowProps {
-  file: PickedScanFile;
-  onChooseFile: () => void;
+export interface ImportFailure {
+  state: ComponentProps<typeof EmptyState>;
+  button: ButtonProps;
 }
 
-/** Reads `file`, lets the user check and correct it, and then attaches it to the draft. */
-export function ScanImportFlow({ file, onChooseFile }: ScanImportFlowProps): ReactElement {
+interface ScanImportFlowProps {
+  /** Shown until there is a preview. */
+  title: string;
+  source: ScanSource;
+  headerAction?: HeaderAction;
+  describeFailure: (error: Error) => ImportFailure;
+}
+
+/** Reads `source`, lets the user check and correct it, and then attaches it to the draft. */
+export function ScanImportFlow({ title, source, headerAction, describeFailure }: ScanImportFlowProps): ReactElement {
   const navigation = useNavigation();
   const { showToast } = useFeedback();
-  const { review, stage, progress, error } = useScanImport(file);
+  const { review, stage, progress, error } = useScanImport(source);
   const attachScan = useAttachScan();
-  const sourceFileName = file.document.name.slice(-MAX_FILE_NAME_LENGTH);
-  const chooseAction = { label: 'Choose another file', onPress: onChooseFile };
+  const subtitle = getScanTitle(source);
+  const failure = error && describeFailure(error);
 
   function confirmScan({ model, findings }: ScanPreview): void {
     attachScan.mutate(
-      { model, findings, method: 'import', sourceFileName },
+      { model, findings, source },
       {
         onSuccess: () => navigation.goBack(),
         onError: () =>
@@ -52,24 +58,23 @@ export function ScanImportFlow({ file, onChooseFile }: ScanImportFlowProps): Rea
     );
   }
 
-  if (error || !review) {
+  if (failure || !review) {
     return (
       <Screen
-        header={<ScreenHeader title="Import a scan" subtitle={sourceFileName} />}
+        header={<ScreenHeader title={title} subtitle={subtitle} />}
         footer={
-          error ? (
-            <Button {...chooseAction} />
+          failure ? (
+<Button {...failure.button} />
           ) : (
             <Button label="Cancel" variant="outline" onPress={() => navigation.goBack()} />
           )
         }
       >
-        {error ? (
-          <EmptyState icon="file-alert-outline" tone="critical" {...describeScanError(error)} />
+        {failure ? (<EmptyState {...failure.state} />
         ) : (
           <ScanProgress
             title={STAGE_TITLES[stage]}
-            message="This runs on your phone and needs no signal."
+            message="You can check the result before anything changes."
             progress={progress}
           />
         )}
@@ -83,8 +88,8 @@ export function ScanImportFlow({ file, onChooseFile }: ScanImportFlowProps): Rea
       header={
         <ScreenHeader
           title="Check the scan"
-          subtitle={sourceFileName}
-          action={{ ...chooseAction, icon: 'folder-open-outline' }}
+          subtitle={subtitle}
+          action={headerAction}
         />
       }
       footer={
@@ -99,7 +104,7 @@ export function ScanImportFlow({ file, onChooseFile }: ScanImportFlowProps): Rea
     >
       <ReviewPicture review={review} />
       <ScanFigures findings={preview.findings} />
-      <ScanCorrections review={review} />
+      <ScanCorrections review={review} isOrientationKnown={source.method !== 'import'} />
       <ScanOutlines sections={preview.findings.sections} />
       <ScanLimitNotice findings={preview.findings} />
     </Screen>

@@ -2,18 +2,20 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CameraDeniedState } from '@/components/capture/CameraDeniedState';
 import { AppText } from '@/components/ui/AppText';
+import { GroupHeading } from '@/components/ui/GroupHeading';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { colors } from '@/constants/theme';
+import { useIsCameraDenied } from '@/hooks/useIsCameraDenied';
 
 import { ScanIllustration } from './ScanIllustration';
 import { useScanMethods } from './useScanMethods';
 
-/** The Geometry scan step before there is a scan. */
-export function ScanMethods(): ReactElement {
-  const navigation = useNavigation();
-  const methods = useScanMethods();
+function Introduction(): ReactElement {
+  const isCameraDenied = useIsCameraDenied();
+  if (isCameraDenied) return <CameraDeniedState />;
   return (
     <>
       <ScanIllustration />
@@ -25,6 +27,16 @@ export function ScanMethods(): ReactElement {
           A scan follows the flutes and buttresses that a tape bridges.
         </AppText>
       </View>
+</>);
+}
+
+/** The Geometry scan step before there is a scan. */
+export function ScanMethods({ hasPendingCapture }: { hasPendingCapture: boolean }): ReactElement {
+  const navigation = useNavigation();
+  const methods = useScanMethods();
+  return (
+    <>
+      {hasPendingCapture ? <GroupHeading title="Other ways" /> : <Introduction />}
       <ListCard>
         {methods.map((method) => (
           <ListRow key={method.title} {...method} />

@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { TextButton } from '@/components/ui/TextButton';
+import { getScanTitle } from '@/domain/capture/getScanTitle';
 import { formatDate } from '@/domain/dates';
 import { formatCount } from '@/domain/numbers';
 import type { Scan } from '@/domain/records';
@@ -13,12 +14,6 @@ import { useDraft } from '@/hooks/useDraft';
 import { useFeedback } from '@/hooks/useFeedback';
 
 import { useScanMethods } from './useScanMethods';
-
-const METHOD_TITLES: Record<Scan['method'], string> = {
-  lidar: 'LiDAR scan',
-  photo: 'Photo set',
-  import: 'Imported scan',
-};
 
 /** Names the draft's scan, and replaces or removes it. `scan` is null until its record has synced. */
 export function ScanSourceCard({ scan }: { scan: Scan | null }): ReactElement {
@@ -52,7 +47,7 @@ export function ScanSourceCard({ scan }: { scan: Scan | null }): ReactElement {
       <ListCard>
         <ListRow
           icon="cube-scan"
-          title={scan ? (scan.sourceFileName ?? METHOD_TITLES[scan.method]) : 'Scan'}
+          title={scan ? getScanTitle(scan) : 'Scan'}
           subtitle={
             scan
               ? `${formatCount(scan.pointCount, 'point')} · ${formatDate(scan.capturedAt)}`

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { limitFindings } from '@/domain/capture/limitFindings';
+import { useScan } from '@/hooks/useScan';
 import { useScanPreview } from '@/hooks/useScanPreview';
 
 import { ScanFigures } from './ScanFigures';
@@ -29,6 +31,7 @@ const FAILURE_STATES = {
 /** A stored scan's picture and what it shows, or why it cannot be shown yet. */
 export function StoredScanPreview({ scanId }: { scanId: string }): ReactElement {
   const { preview, progress, failure, retry } = useScanPreview(scanId);
+  const { data: scan } = useScan(scanId);
   if (failure) {
     return (
       <EmptyState {...FAILURE_STATES[failure]}>
@@ -45,12 +48,13 @@ export function StoredScanPreview({ scanId }: { scanId: string }): ReactElement 
       />
     );
   }
+  const findings = scan ? limitFindings(preview.findings, scan.method) : preview.findings;
   return (
     <>
       <SidePicture preview={preview} />
-      <ScanFigures findings={preview.findings} />
-      <ScanOutlines sections={preview.findings.sections} />
-      <ScanLimitNotice findings={preview.findings} />
+      <ScanFigures findings={findings} />
+      <ScanOutlines sections={findings.sections} />
+      <ScanLimitNotice findings={findings} />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { colors } from '@/constants/theme';
 import { HeaderScrim, SceneBackdrop } from './SceneBackdrop';
 
 interface ViewerFrameProps extends PropsWithChildren {
+  title?: string;
   subtitle: string;
   action?: HeaderAction;
   /** Fills the screen, behind the header and the children. */
@@ -16,14 +17,14 @@ interface ViewerFrameProps extends PropsWithChildren {
 
 const SCRIM_HEIGHT = 120;
 
-export function ViewerFrame({ subtitle, action, scene, children }: ViewerFrameProps): ReactElement {
+export function ViewerFrame({ title = '3D view', subtitle, action, scene, children }: ViewerFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.screen}>
       <SceneBackdrop />
       {scene}
       <HeaderScrim height={insets.top + SCRIM_HEIGHT} />
-      <ScreenHeader title="3D view" subtitle={subtitle} action={action} variant="transparent" />
+      <ScreenHeader title={title} subtitle={subtitle} action={action} variant="transparent" />
       {children}
     </View>
   );

@@ -14,6 +14,7 @@ import { STEP_APPEARANCES } from './stepAppearance';
 
 const STATE_BADGES: Record<StepProgress['state'], BadgeProps> = {
   optional: { label: 'Optional', tone: 'unassessed' },
+  inProgress: { label: 'In progress', tone: 'monitor', icon: 'progress-clock' },
   needed: { label: 'Needed', tone: 'monitor', icon: 'pencil-outline' },
   invalid: { label: 'Check', tone: 'critical', icon: 'alert-circle' },
   carriedOver: { label: 'Carried over', tone: 'monitor', icon: 'history' },

@@ -25,7 +25,7 @@ export const WIZARD_STEPS = [
 export type WizardStep = (typeof WIZARD_STEPS)[number];
 
 export interface StepProgress {
-  state: 'optional' | 'needed' | 'invalid' | 'carriedOver' | 'notComputed' | 'done';
+  state: 'optional' | 'inProgress' | 'needed' | 'invalid' | 'carriedOver' | 'notComputed' | 'done';
   summary: string;
 }
 
@@ -48,7 +48,6 @@ function getScanProgress(assessment: Assessment, scan: Scan | null): StepProgres
     return { state: 'carriedOver', summary: `Scan from ${formatMonth(scan.capturedAt)}` };
   }
   const method = SCAN_METHOD_LABELS[scan.method];
-  if (scan.pointCount === 0) return { state: 'optional', summary: `${method} · No model yet` };
   return { state: 'done', summary: `${formatCount(scan.pointCount, 'point')} · ${method}` };
 }
 

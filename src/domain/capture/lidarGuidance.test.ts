@@ -1,6 +1,6 @@
 import { range } from 'd3-array';
 
-import { getUnitFormatter } from '@/domain/units';
+import { UNIT_FORMATTERS } from '@/domain/units';
 
 import { computeCoverage } from './coverage';
 import { describeLidarRange, getLidarGuidance, type LidarStatus } from './lidarGuidance';
@@ -14,7 +14,7 @@ function getTitle(overrides: Partial<LidarStatus>) {
     coverage: computeCoverage(createSightings([0])),
     ...overrides,
   };
-  return getLidarGuidance(status, getUnitFormatter('metric')).title;
+  return getLidarGuidance(status, UNIT_FORMATTERS.metric).title;
 }
 
 it.each<[string, Partial<LidarStatus>]>([
@@ -38,5 +38,5 @@ it.each([
 });
 
 it('gives the range in feet to an imperial user', () => {
-  expect(describeLidarRange(getUnitFormatter('imperial'))).toMatch(/about 16\sft/);
+  expect(describeLidarRange(UNIT_FORMATTERS.imperial)).toMatch(/about 16\sft/);
 });

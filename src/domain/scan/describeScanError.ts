@@ -24,11 +24,11 @@ export const SCAN_ERROR_TEXTS: Record<ScanErrorCode, ScanErrorText> = {
   },
   unknownFormat: {
     title: 'This is not a scan file',
-    message: 'Choose a PLY or LAS file, or a plain text file with x, y and z on each line.',
+    message: 'Choose a PLY, LAS or LAZ file, or a plain text file with x, y and z on each line.',
   },
   compressedLas: {
     title: 'This is a compressed LAZ file',
-    message: 'Save it as LAS or PLY in your scanning software to open it on the phone.',
+    message: 'The server unpacks it once you have signal, and you check it afterwards. To open it now, save it as LAS or PLY.',
   },
   invalidHeader: {
     title: 'This file is damaged',

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { JobCard } from '@/components/capture/JobCard';
+import { UnfinishedLidarCard } from '@/components/capture/UnfinishedLidarCard';
 import { ScanMethods } from '@/components/scan/ScanMethods';
 import { ScanSourceCard } from '@/components/scan/ScanSourceCard';
 import { StoredScanPreview } from '@/components/scan/StoredScanPreview';
@@ -9,6 +11,8 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { NextStepButton } from '@/components/wizard/NextStepButton';
 import { WizardStepScreen } from '@/components/wizard/WizardStepScreen';
 import { useDraft } from '@/hooks/useDraft';
+import { useJobScans } from '@/hooks/useJobScans';
+import { useUnfinishedLidarScan } from '@/hooks/useLidarCheckpoint';
 import { useScan } from '@/hooks/useScan';
 
 export function GeometryScanScreen(): ReactElement {
@@ -16,11 +20,23 @@ export function GeometryScanScreen(): ReactElement {
   const { assessment } = useDraft();
   const scanId = assessment.scanIds.at(-1);
   const { data: scan } = useScan(scanId);
+  const lidarScan = useUnfinishedLidarScan();
+  const jobScans = useJobScans();
+
+  const pendingCaptures = (
+    <>
+      {lidarScan && <UnfinishedLidarCard scan={lidarScan} />}
+      {jobScans.map((jobScan) => (
+        <JobCard key={jobScan.scan.id} {...jobScan} />
+      ))}
+    </>
+  );
 
   if (!scanId) {
     return (
       <WizardStepScreen step="GeometryScan">
-        <ScanMethods />
+        {pendingCaptures}
+<ScanMethods hasPendingCapture={lidarScan !== null || jobScans.length > 0} />
       </WizardStepScreen>
     );
   }
@@ -42,7 +58,8 @@ export function GeometryScanScreen(): ReactElement {
         </ButtonRow>
       }
     >
-      <ScanSourceCard scan={scan} />
+      {pendingCaptures}
+<ScanSourceCard scan={scan} />
       <StoredScanPreview scanId={scanId} />
     </WizardStepScreen>
   );

@@ -1,0 +1,99 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { useGuideAction } from '@/components/guides/useGuideAction';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { LiveScene } from '@/components/viewer/LiveScene';
+import { ViewerFrame } from '@/components/viewer/ViewerFrame';
+import { ViewerPanel } from '@/components/viewer/ViewerPanel';
+import { isRingClosed } from '@/domain/capture/coverage';
+import { describeLidarRange, getLidarGuidance } from '@/domain/capture/lidarGuidance';
+import { formatCount, formatPercent } from '@/domain/numbers';
+import { useAdapters } from '@/hooks/useAdapters';
+import { useDraft } from '@/hooks/useDraft';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useLidarSession } from '@/hooks/useLidarSession';
+import { useTree } from '@/hooks/useTree';
+import { useUnits } from '@/hooks/useUnits';
+import type { LidarRecorder } from '@/services/capture/lidarRecorder';
+
+import { CaptureNote } from './CaptureNote';
+import { describeLidarRing } from './describeLidarRing';
+import { GuidanceRow } from './GuidanceRow';
+import { Viewfinder } from './Viewfinder';
+
+function formatDuration(durationS: number): string {
+  const seconds = String(Math.floor(durationS % 60)).padStart(2, '0');
+  return `${Math.floor(durationS / 60)}:${seconds}`;
+}
+
+export function LidarCapture({ recorder }: { recorder: LidarRecorder }): ReactElement {
+  const navigation = useNavigation();
+  const { DepthPreview } = useAdapters().depthScanner;
+  const { requestConfirmation } = useFeedback();
+  const { data: tree } = useTree(useDraft().assessment.treeId);
+  const units = useUnits();
+  const guideAction = useGuideAction('scan');
+  const state = useLidarSession(recorder);
+  const { phase, coverage } = state;
+  const pointCount = state.barkVoxelCount + state.surroundingsVoxelCount;
+  const resumeScan = (): void => recorder.resumeScan();
+
+  async function refuseOpenRing(): Promise<void> {
+    const shouldLeave = await requestConfirmation({
+      title: 'The ring is not closed',
+      message: `Only ${formatPercent(coverage.fraction)} of the trunk is scanned. The unseen side could hide a cavity, so it gives no outline yet.`,
+      confirmLabel: 'Finish later',
+      cancelLabel: 'Keep going',
+    });
+    if (shouldLeave) navigation.goBack();
+    else resumeScan();
+  }
+
+  async function finishScan(): Promise<void> {
+    const isSaved = await recorder.pauseScan();
+    if (!isSaved) return;
+    if (!isRingClosed(coverage)) return refuseOpenRing();
+    const lidarCapturedAt = new Date().toISOString();
+    navigation.dispatch(StackActions.replace('CaptureReview', { lidarCapturedAt }));
+  }
+
+  return (
+    <ViewerFrame
+      title={`Scanning ${tree?.tag ?? 'the tree'}`}
+      subtitle={`${formatCount(pointCount, 'point')} · ${formatDuration(state.durationS)}`}
+      action={guideAction}
+      scene={
+        // The ring and the guidance are enough to finish a scan that cannot be drawn.
+        <ErrorBoundary fallback={null}>
+          {pointCount > 0 && <LiveScene recorder={recorder} />}
+        </ErrorBoundary>
+      }
+    >
+      <Viewfinder isCompact={pointCount > 0 && state.trackingState !== 'lost'}>
+        <DepthPreview />
+      </Viewfinder>
+      <ViewerPanel tools={phase === 'ready' && <CaptureNote text={describeLidarRange(units)} />}>
+        {state.hasSaveFailed && (
+          <Banner tone="critical" message="The points are not saved. Free some space on this phone." />
+        )}
+        <GuidanceRow ring={describeLidarRing(coverage)} guidance={getLidarGuidance(state, units)} />
+        {phase === 'ready' ? (
+          <Button label="Start scan" icon="cube-scan" variant="accent" onPress={resumeScan} />
+        ) : (
+          <ButtonRow>
+            {phase === 'paused' ? (
+              <Button label="Resume" icon="play" variant="onDark" onPress={resumeScan} />
+            ) : (
+              <Button label="Pause" icon="pause" variant="onDark" onPress={() => recorder.pauseScan()} />
+            )}
+            <Button label="Finish scan" icon="check" variant="accent" onPress={finishScan} />
+          </ButtonRow>
+        )}
+      </ViewerPanel>
+    </ViewerFrame>
+  );
+}

@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+
+import type { CameraHandle } from '@/adapters/camera/cameraAdapter';
+import { useGuideAction } from '@/components/guides/useGuideAction';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ViewerFrame } from '@/components/viewer/ViewerFrame';
+import { ViewerPanel } from '@/components/viewer/ViewerPanel';
+import {
+  getPhotoCoverage,
+  getPhotoGuidance,
+  MAX_PHOTO_COUNT,
+  MIN_PHOTO_COUNT,
+  TARGET_PHOTO_COUNT,
+} from '@/domain/capture/photoSet';
+import { formatCount } from '@/domain/numbers';
+import { useAdapters } from '@/hooks/useAdapters';
+import { useFeedback } from '@/hooks/useFeedback';
+import { usePhoneAttitude } from '@/hooks/usePhoneAttitude';
+import { useScaleDistance } from '@/hooks/useScaleDistance';
+import { useScan } from '@/hooks/useScan';
+import { useTakePhoto } from '@/hooks/useTakePhoto';
+import { useUnits } from '@/hooks/useUnits';
+
+import { CaptureNote } from './CaptureNote';
+import { FramingGuide } from './FramingGuide';
+import { GuidanceRow } from './GuidanceRow';
+import { PhotoStrip } from './PhotoStrip';
+import { Viewfinder } from './Viewfinder';
+
+const SCALE_NOTE =
+  'No girth tape? Take a level laser shot to the bark from beside the phone, at the first photo.';
+
+export function PhotoCapture({ scanId }: { scanId: string }): ReactElement {
+  const navigation = useNavigation();
+  const { CameraPreview } = useAdapters().camera;
+  const { requestConfirmation } = useFeedback();
+  const units = useUnits();
+  const guideAction = useGuideAction('scan');
+  const attitude = usePhoneAttitude();
+  const photos = useScan(scanId).data?.photoSet?.photos ?? [];
+  const photoMutation = useTakePhoto(scanId);
+  const cameraRef = useRef<CameraHandle>(null);
+  const [isCameraReady, setIsCameraReady] = useState(false);
+  const [retakeIndex, setRetakeIndex] = useState<number | null>(null);
+  const [distanceM, setDistanceM] = useState<number>();
+
+  const photoCount = photos.length;
+  const nextPhotoIndex = retakeIndex ?? photoCount;
+  const canTakePhoto = isCameraReady && attitude?.isUpright && nextPhotoIndex < MAX_PHOTO_COUNT;
+  useScaleDistance(photoCount <= 1 ? setDistanceM : null);
+
+  function takePhoto(): void {
+    if (!cameraRef.current || !attitude) return;
+    // The distance belongs to the position of the first photo.
+    if (retakeIndex === 0) setDistanceM(undefined);
+    photoMutation.mutate(
+      { camera: cameraRef.current, photoIndex: nextPhotoIndex, gravity: attitude.gravity },
+      { onSuccess: () => setRetakeIndex(null) },
+    );
+  }
+
+  async function finishSet(): Promise<void> {
+    if (photoCount >= MIN_PHOTO_COUNT) return navigation.navigate('PhotoScale', { scanId, distanceM });
+    const shouldLeave = await requestConfirmation({
+      title: 'The ring is not closed',
+      message: `An outline needs at least ${MIN_PHOTO_COUNT} photos, right round the trunk. You have ${photoCount}.`,
+      confirmLabel: 'Finish later',
+      cancelLabel: 'Keep going',
+    });
+    if (shouldLeave) navigation.goBack();
+  }
+
+  const countText = formatCount(photoCount, 'photo');
+  return (
+    <ViewerFrame
+      title="Photo set"
+      subtitle={`${countText} saved · ${MIN_PHOTO_COUNT} to ${TARGET_PHOTO_COUNT} needed`}
+      action={guideAction}
+    >
+      <Viewfinder>
+        <CameraPreview ref={cameraRef} onReady={() => setIsCameraReady(true)} />
+        <FramingGuide isShaking={attitude?.isSteady === false} />
+      </Viewfinder>
+      <ViewerPanel
+        tools={
+          photoCount === 0 ? (
+            <CaptureNote text={SCALE_NOTE} />
+          ) : (
+            <PhotoStrip photos={photos} selectedIndex={retakeIndex} onSelect={setRetakeIndex} />
+          )
+        }
+      >
+        <GuidanceRow
+          ring={{
+            coverage: getPhotoCoverage(photoCount, nextPhotoIndex),
+            value: String(photoCount),
+            label: `${countText} taken`,
+          }}
+          guidance={getPhotoGuidance({ photoCount, nextPhotoIndex, attitude }, units)}
+        />
+        <ButtonRow>
+          {retakeIndex === null ? (
+            <Button label="Finish set" icon="check" variant="onDark" onPress={finishSet} />
+          ) : (
+            <Button label="Keep it" variant="onDark" onPress={() => setRetakeIndex(null)} />
+          )}
+          <Button
+            label={retakeIndex === null ? 'Take photo' : 'Retake'}
+            icon="camera"
+            variant="accent"
+            isDisabled={!canTakePhoto}
+            isLoading={photoMutation.isPending}
+            onPress={takePhoto}
+          />
+        </ButtonRow>
+      </ViewerPanel>
+    </ViewerFrame>
+  );
+}
