@@ -4,7 +4,13 @@ import { createTestAssessment } from '@/testing/records';
 import { getTrunkOutline } from '@dev/generators/trunkShape';
 import { SCANNED_TRUNK } from '@dev/standIns/depthScanner/scannedTrunk';
 
-import { CAPTURE_TIMEOUT, createLazFile, startLidarScan, waitForCompleteRing, waitForHalfRing } from './steps/capture';
+import {
+  CAPTURE_TIMEOUT,
+  createLazFile,
+  startLidarScan,
+  waitForCompleteRing,
+  waitForHalfRing,
+} from './steps/capture';
 import { getButton, getVisibleText, pressDevControls } from './steps/controls';
 import { computeResult, openDraft } from './steps/result';
 import { confirmScan, pickScanFile } from './steps/scans';
@@ -12,14 +18,27 @@ import { openStep } from './steps/wizard';
 import { expect, test } from './support/fixtures';
 
 /** The load of acceptance check 4: 10,532 N at 13 m. */
-const LOAD = { heightM: 20, crownBaseM: 6, crownWidthXM: 10, windSpeed: 25, exposure: 'open' } as const;
+const LOAD = {
+  heightM: 20,
+  crownBaseM: 6,
+  crownWidthXM: 10,
+  windSpeed: 25,
+  exposure: 'open',
+} as const;
 
 test.beforeEach(async ({ page, account }) => {
-  const draft = createTestAssessment({ ...LOAD, woodStrengthMPa: 40, dbhCm: null, crossSections: [] });
+  const draft = createTestAssessment({
+    ...LOAD,
+    woodStrengthMPa: 40,
+    dbhCm: null,
+    crossSections: [],
+  });
   await openDraft(page, account, draft);
 });
 
-test('check 9: with the camera denied, the Geometry scan step offers manual measurement', async ({ page }) => {
+test('check 9: with the camera denied, the Geometry scan step offers manual measurement', async ({
+  page,
+}) => {
   await pressDevControls(page, 'Camera denied');
 
   await openStep(page, 'GeometryScan');

@@ -5,8 +5,21 @@ import { createTrunkCloud } from '@/domain/pointCloud/testing/clouds';
 import { createTestAssessment } from '@/testing/records';
 import { createUpsert, TestClient } from '@dev/backend/testClient';
 
-import { CAPTURE_TIMEOUT, createLazFile, submitGirth, takePhotos, waitForCompleteRing, waitForHalfRing } from '../steps/capture';
-import { answerDialog, getButton, getVisibleText, navigateBack, pressDevControls } from '../steps/controls';
+import {
+  CAPTURE_TIMEOUT,
+  createLazFile,
+  submitGirth,
+  takePhotos,
+  waitForCompleteRing,
+  waitForHalfRing,
+} from '../steps/capture';
+import {
+  answerDialog,
+  getButton,
+  getVisibleText,
+  navigateBack,
+  pressDevControls,
+} from '../steps/controls';
 import { openDraft } from '../steps/result';
 import { pickScanFile } from '../steps/scans';
 import { openStep } from '../steps/wizard';
@@ -19,8 +32,16 @@ const DRAFT = createTestAssessment({ crossSections: [] });
 const JOB_STATES = [
   { name: 'queued', text: 'Queued', fields: createJobFields('queued') },
   { name: 'building', text: 'Building', fields: createJobFields('building', { progress: 0.45 }) },
-  { name: 'half-ring', text: 'Take the photos again', fields: createJobFields('failed', { failureReason: 'incompleteRing' }) },
-  { name: 'wrong-scale', text: 'Correct the scale', fields: createJobFields('failed', { failureReason: 'implausibleScale' }) },
+  {
+    name: 'half-ring',
+    text: 'Take the photos again',
+    fields: createJobFields('failed', { failureReason: 'incompleteRing' }),
+  },
+  {
+    name: 'wrong-scale',
+    text: 'Correct the scale',
+    fields: createJobFields('failed', { failureReason: 'implausibleScale' }),
+  },
   { name: 'ready', text: 'Check the model', fields: createJobFields('ready', { progress: 1 }) },
 ];
 
@@ -65,7 +86,7 @@ test('LiDAR scan', async ({ page }) => {
 });
 
 test('photo set', async ({ page }) => {
-  await pressDevControls(page, 'OFFLINE');
+  await pressDevControls(page, 'Airplane mode');
   await openStep(page, 'GeometryScan');
   await getButton(page, /^Take a photo set/).click();
   await expect(getButton(page, 'Take photo')).toBeEnabled();
@@ -88,7 +109,7 @@ test('photo set', async ({ page }) => {
 
   let uploadCount = 0;
   await page.route('**/files/*', (route) => (uploadCount++ < 12 ? route.continue() : undefined));
-  await pressDevControls(page, 'OFFLINE');
+  await pressDevControls(page, 'Airplane mode');
   await captureWithText(page, 'Upload 40%', 'job-uploading');
   await navigateBack(page);
   await captureWithText(page, 'Photos · Uploading', 'job-overview');
@@ -108,7 +129,9 @@ test('job states', async ({ page, account }) => {
       }
       await route.fulfill({ response, json });
     });
-    await client.pushItems([createUpsert('scans', { ...scan, updatedAt: new Date().toISOString() })]);
+    await client.pushItems([
+      createUpsert('scans', { ...scan, updatedAt: new Date().toISOString() }),
+    ]);
     await captureWithText(page, text, `job-${name}`);
   }
   await getButton(page, 'Check the model').click();

@@ -32,7 +32,9 @@ export async function startLidarScan(page: Page) {
 }
 
 export async function waitForHalfRing(page: Page) {
-  await expect(page.getByRole('img', { name: /^[4-7]\d% of the trunk/ })).toBeVisible(CAPTURE_TIMEOUT);
+  await expect(page.getByRole('img', { name: /^[4-7]\d% of the trunk/ })).toBeVisible(
+    CAPTURE_TIMEOUT,
+  );
 }
 
 export async function waitForCompleteRing(page: Page) {

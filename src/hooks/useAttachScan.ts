@@ -14,8 +14,7 @@ import type { ScanSource } from '@/services/scans/scanSources';
 import { useDraft } from './useDraft';
 import { useSession } from './useSession';
 
-type ScanToAttach = Pick<PreparedScan, 'model' | 'findings'> &
-  { source: ScanSource };
+type ScanToAttach = Pick<PreparedScan, 'model' | 'findings'> & { source: ScanSource };
 
 /** Stores the result of `prepareScan` and makes it the draft's scan. A failure keeps the source. */
 export function useAttachScan(): UseMutationResult<void, Error, ScanToAttach> {

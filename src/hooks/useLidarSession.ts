@@ -15,7 +15,10 @@ export function useLidarSession(recorder: LidarRecorder): RecorderState {
   const isRingComplete = state.coverage.fraction === 1;
 
   useEffect(() => recorder.connectScanner(depthScanner), [recorder, depthScanner]);
-  useEffect(() => navigation.addListener('blur', () => recorder.pauseScan()), [navigation, recorder]);
+  useEffect(
+    () => navigation.addListener('blur', () => recorder.pauseScan()),
+    [navigation, recorder],
+  );
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'active') void recorder.pauseScan();

@@ -1,4 +1,8 @@
-import { getScaleDistanceM, isAccurateEnoughForScale, formatScaleLength } from '@/domain/capture/photoScale';
+import {
+  getScaleDistanceM,
+  isAccurateEnoughForScale,
+  formatScaleLength,
+} from '@/domain/capture/photoScale';
 import type { RangeFinderState } from '@/services/instruments/rangeFinderSource';
 
 import { useAdapters } from './useAdapters';
@@ -8,7 +12,9 @@ import { useRangeFinder } from './useRangeFinder';
 import { useUnits } from './useUnits';
 
 /** Reports the range finder's distances that can scale a photo set, unless `onDistance` is null. */
-export function useScaleDistance(onDistance: ((distanceM: number) => void) | null): RangeFinderState {
+export function useScaleDistance(
+  onDistance: ((distanceM: number) => void) | null,
+): RangeFinderState {
   const { haptics } = useAdapters();
   const { showToast } = useFeedback();
   const units = useUnits();
@@ -20,7 +26,10 @@ export function useScaleDistance(onDistance: ((distanceM: number) => void) | nul
     if (!onDistance || !driver || distanceM === null) return;
     if (!isAccurateEnoughForScale(driver.accuracy)) {
       const uncertainty = formatScaleLength(driver.accuracy.distanceM, units);
-      showToast(`The ${driver.modelName} can be ${uncertainty} out. Tape the girth instead.`, 'error');
+      showToast(
+        `The ${driver.modelName} can be ${uncertainty} out. Tape the girth instead.`,
+        'error',
+      );
       return;
     }
     haptics.playTick();

@@ -30,7 +30,10 @@ export function useScanFilePicker(): ScanFilePicker {
   async function pickFile(): Promise<boolean> {
     try {
       const document = await documentPicker.pickDocument();
-      if (document) pickedFileStore.setState({ pickedFile: { source: createDocumentSource(document), document } });
+      if (document)
+        pickedFileStore.setState({
+          pickedFile: { source: createDocumentSource(document), document },
+        });
       return document !== null;
     } catch {
       showToast('The file could not be opened. Try again.', 'error');

@@ -45,7 +45,10 @@ export function useScanImport({ id, method, readCloud }: ScanSource): ScanImport
     queryKey: ['scanImports', id],
     async run(options) {
       const cloud = await readCloud(options);
-      return { cloud, orientation: method === 'import' ? guessOrientation(cloud) : CAPTURE_ORIENTATION };
+      return {
+        cloud,
+        orientation: method === 'import' ? guessOrientation(cloud) : CAPTURE_ORIENTATION,
+      };
     },
   });
   const file = fileQuery.data;

@@ -24,6 +24,7 @@ export function useTakePhoto(scanId: string): UseMutationResult<void, Error, Sho
       await savePhoto(session, { id: scanId, assessmentId: assessment.id }, { ...shot, jpegBytes });
     },
     onSuccess: () => haptics.playTick(),
-    onError: () => showToast('That photo was not saved. Check for free space and take it again.', 'error'),
+    onError: () =>
+      showToast('That photo was not saved. Check for free space and take it again.', 'error'),
   });
 }

@@ -15,6 +15,6 @@ export const nativePhotoPicker: PhotoPickerAdapter = {
       : ImagePicker.launchImageLibraryAsync());
     if (result.canceled) return { outcome: 'cancelled' };
     const { jpegBytes } = await readAsJpeg(result.assets[0].uri);
-return { outcome: 'picked', jpegBytes };
+    return { outcome: 'picked', jpegBytes };
   },
 };

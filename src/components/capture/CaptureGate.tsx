@@ -27,7 +27,11 @@ export function CaptureGate({ title, children }: PropsWithChildren<{ title: stri
         <LoadingState message="Opening the camera…" isOnDark />
       ) : (
         <CameraDeniedState isOnDark>
-          <Button label="Open device settings" variant="accent" onPress={deviceSettings.openSettings} />
+          <Button
+            label="Open device settings"
+            variant="accent"
+            onPress={deviceSettings.openSettings}
+          />
           <Button label="Measure or import" variant="onDark" onPress={navigation.goBack} />
         </CameraDeniedState>
       )}

@@ -46,7 +46,9 @@ export function CoverageRing({ coverage, value, label }: CoverageRingProps): Rea
               y1={INNER_RADIUS * Math.cos(angleRad)}
               x2={OUTER_RADIUS * Math.sin(angleRad)}
               y2={OUTER_RADIUS * Math.cos(angleRad)}
-              stroke={sectorIndex === currentSectorIndex ? colors.textOnPrimary : SECTOR_COLORS[state]}
+              stroke={
+                sectorIndex === currentSectorIndex ? colors.textOnPrimary : SECTOR_COLORS[state]
+              }
               strokeWidth={TICK_WIDTH}
               strokeLinecap="round"
             />

@@ -12,7 +12,13 @@ const GUIDE_PATH = 'M150 24 V352 M60 352 H240';
 export function FramingGuide({ isShaking }: { isShaking: boolean }): ReactElement {
   return (
     <View style={styles.overlay}>
-      <Svg aria-hidden width="100%" height="100%" viewBox="0 0 300 400" style={StyleSheet.absoluteFill}>
+      <Svg
+        aria-hidden
+        width="100%"
+        height="100%"
+        viewBox="0 0 300 400"
+        style={StyleSheet.absoluteFill}
+      >
         <Path
           d={GUIDE_PATH}
           fill="none"

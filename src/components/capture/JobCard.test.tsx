@@ -1,6 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createJobFields, createPhotoScan, createPhotoSet } from '@/domain/capture/testing/jobScans';
+import {
+  createJobFields,
+  createPhotoScan,
+  createPhotoSet,
+} from '@/domain/capture/testing/jobScans';
 import { listScanSourceKeys } from '@/domain/fileKeys';
 import type { Scan } from '@/domain/records';
 import { GeometryScanScreen } from '@/screens/assessment/GeometryScanScreen';
@@ -29,7 +33,10 @@ it.each([
   ['Queued', createJobFields('queued')],
   ['Model 45%', createJobFields('building', { progress: 0.45 })],
   ['The model is ready', createJobFields('ready')],
-  ['The photos do not go right round', createJobFields('failed', { failureReason: 'incompleteRing' })],
+  [
+    'The photos do not go right round',
+    createJobFields('failed', { failureReason: 'incompleteRing' }),
+  ],
   ['The photos do not join up', createJobFields('failed', { failureReason: 'photosDoNotMatch' })],
 ])('shows "%s" for its job state', async (expectedText, jobFields) => {
   await renderJob(jobFields);

@@ -78,7 +78,10 @@ export function LidarCapture({ recorder }: { recorder: LidarRecorder }): ReactEl
       </Viewfinder>
       <ViewerPanel tools={phase === 'ready' && <CaptureNote text={describeLidarRange(units)} />}>
         {state.hasSaveFailed && (
-          <Banner tone="critical" message="The points are not saved. Free some space on this phone." />
+          <Banner
+            tone="critical"
+            message="The points are not saved. Free some space on this phone."
+          />
         )}
         <GuidanceRow ring={describeLidarRing(coverage)} guidance={getLidarGuidance(state, units)} />
         {phase === 'ready' ? (
@@ -88,7 +91,12 @@ export function LidarCapture({ recorder }: { recorder: LidarRecorder }): ReactEl
             {phase === 'paused' ? (
               <Button label="Resume" icon="play" variant="onDark" onPress={resumeScan} />
             ) : (
-              <Button label="Pause" icon="pause" variant="onDark" onPress={() => recorder.pauseScan()} />
+              <Button
+                label="Pause"
+                icon="pause"
+                variant="onDark"
+                onPress={() => recorder.pauseScan()}
+              />
             )}
             <Button label="Finish scan" icon="check" variant="accent" onPress={finishScan} />
           </ButtonRow>

@@ -62,7 +62,8 @@ export function PhotoCapture({ scanId }: { scanId: string }): ReactElement {
   }
 
   async function finishSet(): Promise<void> {
-    if (photoCount >= MIN_PHOTO_COUNT) return navigation.navigate('PhotoScale', { scanId, distanceM });
+    if (photoCount >= MIN_PHOTO_COUNT)
+      return navigation.navigate('PhotoScale', { scanId, distanceM });
     const shouldLeave = await requestConfirmation({
       title: 'The ring is not closed',
       message: `An outline needs at least ${MIN_PHOTO_COUNT} photos, right round the trunk. You have ${photoCount}.`,

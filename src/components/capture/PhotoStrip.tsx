@@ -31,7 +31,11 @@ export function PhotoStrip({ photos, selectedIndex, onSelect }: PhotoStripProps)
           onPress={() => onSelect(photoIndex)}
           style={[styles.thumbnail, photoIndex === selectedIndex && styles.selected]}
         >
-          <StoredImage fileKey={fileKey} description={`Photo ${photoIndex + 1}`} style={styles.image} />
+          <StoredImage
+            fileKey={fileKey}
+            description={`Photo ${photoIndex + 1}`}
+            style={styles.image}
+          />
           <View style={styles.number}>
             <AppText variant="badge" color={colors.textOnPrimary} maxFontSizeMultiplier={1}>
               {photoIndex + 1}

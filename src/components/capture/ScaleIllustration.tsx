@@ -42,7 +42,12 @@ function DistanceDrawing(): ReactElement {
     <G transform="translate(85 0)">
       <Path d={TRUNK_PATH} fill={colors.bark} />
       <Rect x={-180} y={LEVEL_Y - 12} width={20} height={38} rx={5} fill={colors.primary} />
-      <Path d={`M-158 ${LEVEL_Y} H-27`} stroke={tones.critical.fill} strokeWidth={2} strokeDasharray={[6, 4]} />
+      <Path
+        d={`M-158 ${LEVEL_Y} H-27`}
+        stroke={tones.critical.fill}
+        strokeWidth={2}
+        strokeDasharray={[6, 4]}
+      />
       <Circle cx={-27} cy={LEVEL_Y} r={4} fill={tones.critical.fill} />
       <DiagramLabel text="First photo" x={-170} y={LEVEL_Y + 48} />
     </G>

@@ -20,7 +20,9 @@ export function Viewfinder({
   return (
     <MeasuredView style={styles.area}>
       {(size) => (
-        <View style={[styles.picture, isCompact ? styles.compact : { width: getFittingWidth(size) }]}>
+        <View
+          style={[styles.picture, isCompact ? styles.compact : { width: getFittingWidth(size) }]}
+        >
           {children}
         </View>
       )}

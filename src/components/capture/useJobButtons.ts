@@ -40,7 +40,8 @@ export function useJobButtons(scan: Scan): JobButtons {
     },
     takeNewPhotos: {
       label: 'Take the photos again',
-      onPress: () => confirmDiscard(() => navigation.navigate('PhotoCapture', { scanId: createId() })),
+      onPress: () =>
+        confirmDiscard(() => navigation.navigate('PhotoCapture', { scanId: createId() })),
     },
     correctScale: {
       label: 'Correct the scale',

@@ -36,11 +36,14 @@ function describeGroundOffset(stepCount: number, units: UnitFormatter): string {
 }
 
 interface ScanCorrectionsProps {
- review: ScanReview;
- isOrientationKnown: boolean;
+  review: ScanReview;
+  isOrientationKnown: boolean;
 }
 
-export function ScanCorrections({ review, isOrientationKnown }: ScanCorrectionsProps): ReactElement {
+export function ScanCorrections({
+  review,
+  isOrientationKnown,
+}: ScanCorrectionsProps): ReactElement {
   const units = useUnits();
   const { orientation, baseChoice, correctOrientation, correctBase } = review;
   const groundStepCount = Math.round(baseChoice.groundOffsetM / GROUND_STEP_M);
@@ -71,28 +74,30 @@ export function ScanCorrections({ review, isOrientationKnown }: ScanCorrectionsP
           onPress={() => moveGround(1)}
         />
       </View>
-      {!isOrientationKnown && (<View style={styles.row}>
-<View style={styles.axisField}>
-          <FieldFrame label="Up axis">
-            <SegmentedControl
-              label="Up axis"
-              options={UP_AXIS_OPTIONS}
-              value={orientation.upAxis}
-              onChange={(upAxis) => correctOrientation({ ...orientation, upAxis })}
-            />
-          </FieldFrame>
+      {!isOrientationKnown && (
+        <View style={styles.row}>
+          <View style={styles.axisField}>
+            <FieldFrame label="Up axis">
+              <SegmentedControl
+                label="Up axis"
+                options={UP_AXIS_OPTIONS}
+                value={orientation.upAxis}
+                onChange={(upAxis) => correctOrientation({ ...orientation, upAxis })}
+              />
+            </FieldFrame>
+          </View>
+          <View style={styles.unitField}>
+            <FieldFrame label="Unit in the file">
+              <SegmentedControl
+                label="Unit in the file"
+                options={UNIT_OPTIONS}
+                value={orientation.unit}
+                onChange={(unit) => correctOrientation({ ...orientation, unit })}
+              />
+            </FieldFrame>
+          </View>
         </View>
-        <View style={styles.unitField}>
-          <FieldFrame label="Unit in the file">
-            <SegmentedControl
-              label="Unit in the file"
-              options={UNIT_OPTIONS}
-              value={orientation.unit}
-              onChange={(unit) => correctOrientation({ ...orientation, unit })}
-            />
-          </FieldFrame>
-        </View>
-      </View>)}
+      )}
     </Card>
   );
 }

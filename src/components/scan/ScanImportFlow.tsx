@@ -39,7 +39,12 @@ interface ScanImportFlowProps {
 }
 
 /** Reads `source`, lets the user check and correct it, and then attaches it to the draft. */
-export function ScanImportFlow({ title, source, headerAction, describeFailure }: ScanImportFlowProps): ReactElement {
+export function ScanImportFlow({
+  title,
+  source,
+  headerAction,
+  describeFailure,
+}: ScanImportFlowProps): ReactElement {
   const navigation = useNavigation();
   const { showToast } = useFeedback();
   const { review, stage, progress, error } = useScanImport(source);
@@ -64,13 +69,14 @@ export function ScanImportFlow({ title, source, headerAction, describeFailure }:
         header={<ScreenHeader title={title} subtitle={subtitle} />}
         footer={
           failure ? (
-<Button {...failure.button} />
+            <Button {...failure.button} />
           ) : (
             <Button label="Cancel" variant="outline" onPress={() => navigation.goBack()} />
           )
         }
       >
-        {failure ? (<EmptyState {...failure.state} />
+        {failure ? (
+          <EmptyState {...failure.state} />
         ) : (
           <ScanProgress
             title={STAGE_TITLES[stage]}
@@ -85,13 +91,7 @@ export function ScanImportFlow({ title, source, headerAction, describeFailure }:
   const { preview, isUpdating } = review;
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title="Check the scan"
-          subtitle={subtitle}
-          action={headerAction}
-        />
-      }
+      header={<ScreenHeader title="Check the scan" subtitle={subtitle} action={headerAction} />}
       footer={
         <Button
           label="Use this scan"

@@ -10,7 +10,10 @@ import { createFieldSimulator } from '@dev/standIns/field/fieldSimulator';
 import { ScanMethods } from './ScanMethods';
 
 function renderMethods(adapters: Partial<Adapters>) {
-  return renderWithSession(<ScanMethods hasPendingCapture />, { adapters, draft: createTestAssessment() });
+  return renderWithSession(<ScanMethods hasPendingCapture />, {
+    adapters,
+    draft: createTestAssessment(),
+  });
 }
 
 it('offers the photo set first on a phone without a depth sensor', async () => {

@@ -27,7 +27,8 @@ function Introduction(): ReactElement {
           A scan follows the flutes and buttresses that a tape bridges.
         </AppText>
       </View>
-</>);
+    </>
+  );
 }
 
 /** The Geometry scan step before there is a scan. */

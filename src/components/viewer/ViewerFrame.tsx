@@ -17,7 +17,13 @@ interface ViewerFrameProps extends PropsWithChildren {
 
 const SCRIM_HEIGHT = 120;
 
-export function ViewerFrame({ title = '3D view', subtitle, action, scene, children }: ViewerFrameProps): ReactElement {
+export function ViewerFrame({
+  title = '3D view',
+  subtitle,
+  action,
+  scene,
+  children,
+}: ViewerFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.screen}>

@@ -71,7 +71,9 @@ export function computeCoverage(sightings: Sighting[]): Coverage {
     }
   });
   const baseZM = findBaseZ(sightings) ?? 0;
-  const sectors = sightingsBySector.map((sectorSightings) => getSectorState(sectorSightings, baseZM));
+  const sectors = sightingsBySector.map((sectorSightings) =>
+    getSectorState(sectorSightings, baseZM),
+  );
   return {
     sectors,
     currentSectorIndex: sectorIndices.at(-1) ?? null,

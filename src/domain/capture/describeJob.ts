@@ -4,12 +4,7 @@ import { SCAN_ERROR_TEXTS } from '@/domain/scan/describeScanError';
 import type { JobStatus } from './jobStatus';
 
 export type JobAction =
-  | 'continuePhotos'
-  | 'takeNewPhotos'
-  | 'correctScale'
-  | 'retryUpload'
-  | 'retryJob'
-  | 'review';
+  'continuePhotos' | 'takeNewPhotos' | 'correctScale' | 'retryUpload' | 'retryJob' | 'review';
 
 export interface JobDescription {
   title: string;

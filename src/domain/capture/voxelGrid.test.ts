@@ -22,9 +22,12 @@ it('averages the samples of one voxel', () => {
 
 it('keeps one voxel for each distinct cell', () => {
   const index = fc.integer({ min: -3, max: 3 });
-  const property = fc.property(fc.array(fc.tuple(index, index, index), { maxLength: 40, size: 'max' }), (cells) => {
-    expect(createGrid(40, cells).voxelCount).toBe(new Set(cells.map(String)).size);
-  });
+  const property = fc.property(
+    fc.array(fc.tuple(index, index, index), { maxLength: 40, size: 'max' }),
+    (cells) => {
+      expect(createGrid(40, cells).voxelCount).toBe(new Set(cells.map(String)).size);
+    },
+  );
   fc.assert(property, { seed: 1 });
 });
 

@@ -49,7 +49,11 @@ export class VoxelGrid {
   /** Adds the result of another grid's `getRecords`. */
   addRecords(records: Float32Array): Task<void> {
     return forEachChunk(records.length / RECORD_LENGTH, (start, end) => {
-      for (let offset = start * RECORD_LENGTH; offset < end * RECORD_LENGTH; offset += RECORD_LENGTH) {
+      for (
+        let offset = start * RECORD_LENGTH;
+        offset < end * RECORD_LENGTH;
+        offset += RECORD_LENGTH
+      ) {
         const sampleCount = records[offset + COUNT_OFFSET];
         this.addSample(records[offset], records[offset + 1], records[offset + 2], sampleCount);
       }
@@ -89,7 +93,11 @@ export function* convertRecordsToCloud(recordSets: Float32Array[]): Task<PointCl
   let valueCount = 0;
   for (const [setIndex, records] of recordSets.entries()) {
     yield* forEachChunk(voxelCounts[setIndex], (start, end) => {
-      for (let offset = start * RECORD_LENGTH; offset < end * RECORD_LENGTH; offset += RECORD_LENGTH) {
+      for (
+        let offset = start * RECORD_LENGTH;
+        offset < end * RECORD_LENGTH;
+        offset += RECORD_LENGTH
+      ) {
         if (records[offset + COUNT_OFFSET] < MIN_SAMPLE_COUNT) continue;
         for (let axis = 0; axis < 3; axis += 1) positions[valueCount++] = records[offset + axis];
       }

@@ -28,7 +28,8 @@ export const SCAN_ERROR_TEXTS: Record<ScanErrorCode, ScanErrorText> = {
   },
   compressedLas: {
     title: 'This is a compressed LAZ file',
-    message: 'The server unpacks it once you have signal, and you check it afterwards. To open it now, save it as LAS or PLY.',
+    message:
+      'The server unpacks it once you have signal, and you check it afterwards. To open it now, save it as LAS or PLY.',
   },
   invalidHeader: {
     title: 'This file is damaged',

@@ -17,7 +17,12 @@ import { CaptureReviewScreen } from './CaptureReviewScreen';
 
 const TASK_TIMEOUT = { timeout: 30_000 };
 const MODEL_BYTES = runTaskSync(
-  writeStoredPly(createTrunkCloud({ radiusM: 0.2, taperPerM: 0 }, { barkPointCount: 5000, groundPointCount: 1000 })),
+  writeStoredPly(
+    createTrunkCloud(
+      { radiusM: 0.2, taperPerM: 0 },
+      { barkPointCount: 5000, groundPointCount: 1000 },
+    ),
+  ),
 );
 
 async function acceptModel(draft: Assessment) {
@@ -36,7 +41,9 @@ async function acceptModel(draft: Assessment) {
 }
 
 it('replaces the photo set with its model', async () => {
-  const { assessment, jobScans } = await acceptModel(createTestAssessment({ dbhCm: null, measurements: [] }));
+  const { assessment, jobScans } = await acceptModel(
+    createTestAssessment({ dbhCm: null, measurements: [] }),
+  );
 
   expect(assessment?.dbhCm).toBeCloseTo(40, 0);
   expect(jobScans).toEqual([]);
@@ -48,11 +55,17 @@ it('keeps an outline that was drawn while the model was being built', async () =
 
   const { assessment } = await acceptModel({ ...draft, crossSections: [drawnSection] });
 
-  expect(assessment?.crossSections.find(({ id }) => id === drawnSection.id)?.outline).toEqual(drawnSection.outline);
+  expect(assessment?.crossSections.find(({ id }) => id === drawnSection.id)?.outline).toEqual(
+    drawnSection.outline,
+  );
 });
 
 it('changes nothing once the assessment is final', async () => {
-  const final: Assessment = { ...createTestComputedAssessment(), state: 'final', finalisedAt: TEST_TIMESTAMP };
+  const final: Assessment = {
+    ...createTestComputedAssessment(),
+    state: 'final',
+    finalisedAt: TEST_TIMESTAMP,
+  };
 
   const { assessment, jobScans } = await acceptModel(final);
 
@@ -63,7 +76,9 @@ it('changes nothing once the assessment is final', async () => {
 it('waits for signal to download the model', async () => {
   const jobScan = createPhotoScan(randomUUID(), createJobFields('ready'));
 
-  await renderWithSession(<CaptureReviewScreen route={{ params: { jobScan } }} />, { draft: createTestAssessment() });
+  await renderWithSession(<CaptureReviewScreen route={{ params: { jobScan } }} />, {
+    draft: createTestAssessment(),
+  });
 
   expect(await screen.findByText('The model is not on this phone')).toBeVisible();
 });

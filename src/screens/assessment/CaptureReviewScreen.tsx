@@ -42,5 +42,7 @@ export function CaptureReviewScreen({ route: { params } }: CaptureReviewScreenPr
     };
   }
 
-  return <ScanImportFlow title="Check the scan" source={source} describeFailure={describeFailure} />;
+  return (
+    <ScanImportFlow title="Check the scan" source={source} describeFailure={describeFailure} />
+  );
 }

@@ -36,7 +36,7 @@ export function GeometryScanScreen(): ReactElement {
     return (
       <WizardStepScreen step="GeometryScan">
         {pendingCaptures}
-<ScanMethods hasPendingCapture={lidarScan !== null || jobScans.length > 0} />
+        <ScanMethods hasPendingCapture={lidarScan !== null || jobScans.length > 0} />
       </WizardStepScreen>
     );
   }
@@ -59,7 +59,7 @@ export function GeometryScanScreen(): ReactElement {
       }
     >
       {pendingCaptures}
-<ScanSourceCard scan={scan} />
+      <ScanSourceCard scan={scan} />
       <StoredScanPreview scanId={scanId} />
     </WizardStepScreen>
   );

@@ -29,7 +29,8 @@ const KIND_OPTIONS: Option<ScaleKind>[] = [
 
 const HINTS: Record<ScaleKind, string> = {
   girth: 'The length round the trunk, with the tape pulled tight. This is the more accurate way.',
-  distance: 'A level shot from where the phone was for the first photo. Type it, or fire the laser.',
+  distance:
+    'A level shot from where the phone was for the first photo. Type it, or fire the laser.',
 };
 
 export function PhotoScaleScreen({ route }: PhotoScaleScreenProps): ReactElement {
@@ -49,8 +50,11 @@ export function PhotoScaleScreen({ route }: PhotoScaleScreenProps): ReactElement
   const [isSubmitted, setIsSubmitted] = useState(false);
   const lengthM = lengthsM[kind] ?? null;
   const error = findScaleError(kind, lengthM, units);
-  const { allowNavigation } = useUnsavedEditGuard(lengthM !== null && lengthM !== initialScale?.lengthM);
-  const setLengthM = (newLengthM: number | null): void => setLengthsM({ ...lengthsM, [kind]: newLengthM });
+  const { allowNavigation } = useUnsavedEditGuard(
+    lengthM !== null && lengthM !== initialScale?.lengthM,
+  );
+  const setLengthM = (newLengthM: number | null): void =>
+    setLengthsM({ ...lengthsM, [kind]: newLengthM });
   const rangeFinder = useScaleDistance(kind === 'distance' ? setLengthM : null);
 
   function closeScreen(): void {
@@ -67,7 +71,12 @@ export function PhotoScaleScreen({ route }: PhotoScaleScreenProps): ReactElement
     <Screen
       header={<ScreenHeader title="Scale the photos" subtitle="One measurement sets the size" />}
       footer={
-        <Button label="Build the model" icon="cube-scan" isLoading={saveScale.isPending} onPress={submitScale} />
+        <Button
+          label="Build the model"
+          icon="cube-scan"
+          isLoading={saveScale.isPending}
+          onPress={submitScale}
+        />
       }
     >
       <SegmentedControl label="Scale from" options={KIND_OPTIONS} value={kind} onChange={setKind} />

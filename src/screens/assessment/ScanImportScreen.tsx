@@ -29,7 +29,10 @@ export function ScanImportScreen(): ReactElement {
         },
       };
     }
-    return { state: { ...texts, icon: 'file-alert-outline', tone: 'critical' }, button: chooseAction };
+    return {
+      state: { ...texts, icon: 'file-alert-outline', tone: 'critical' },
+      button: chooseAction,
+    };
   }
 
   return (

@@ -12,7 +12,11 @@ const DRAFT = createTestAssessment();
 const IDENTITY = { id: randomUUID(), assessmentId: DRAFT.id };
 
 function saveTextPhoto(session: Session, photoIndex: number, content: string) {
-  return savePhoto(session, IDENTITY, { photoIndex, jpegBytes: Buffer.from(content), gravity: [0, 1, 0] });
+  return savePhoto(session, IDENTITY, {
+    photoIndex,
+    jpegBytes: Buffer.from(content),
+    gravity: [0, 1, 0],
+  });
 }
 
 function readPhotos({ store, files }: Session) {
@@ -47,7 +51,11 @@ it('replaces a built scan with a new one when its scale is corrected', async () 
   await savePhotoScale(store, builtScan.id, scale);
 
   expect(listJobScans(store, DRAFT.treeId)).toMatchObject([
-    { id: expect.not.stringMatching(builtScan.id), job: null, photoSet: { ...builtScan.photoSet, scale } },
+    {
+      id: expect.not.stringMatching(builtScan.id),
+      job: null,
+      photoSet: { ...builtScan.photoSet, scale },
+    },
   ]);
 });
 
@@ -56,7 +64,11 @@ it('lists the photo sets of every assessment of the tree, and of no other tree',
   const unrelated = createTestAssessment({ id: randomUUID(), treeId: randomUUID() });
   const scans = [createPhotoScan(earlier.id), createPhotoScan(unrelated.id)];
 
-  const { store } = await createTestSession({ draft: DRAFT, assessments: [earlier, unrelated], scans });
+  const { store } = await createTestSession({
+    draft: DRAFT,
+    assessments: [earlier, unrelated],
+    scans,
+  });
 
   expect(listJobScans(store, DRAFT.treeId)).toEqual([scans[0]]);
 });

@@ -16,7 +16,10 @@ const FRAMES = listViewpoints(90).map((viewpoint) =>
 );
 
 /** Starts the app on the device `environment` and opens the scanner. */
-async function openScanner(environment = createTestEnvironment(), worldMap: Uint8Array | null = WORLD_MAP) {
+async function openScanner(
+  environment = createTestEnvironment(),
+  worldMap: Uint8Array | null = WORLD_MAP,
+) {
   const session = await createTestSession({ draft: DRAFT }, environment);
   const checkpoint = new LidarCheckpoint(session, DRAFT.id);
   const recorder = await openLidarRecorder(checkpoint);
@@ -81,7 +84,9 @@ it('saves the points even when there is no world map', async () => {
 it('repeats a save that failed', async () => {
   const environment = createTestEnvironment();
   const { recorder, checkpoint, scanFrames } = await openScanner(environment);
-  const writeFile = jest.spyOn(environment.files, 'writeFile').mockRejectedValue(new Error('ENOSPC'));
+  const writeFile = jest
+    .spyOn(environment.files, 'writeFile')
+    .mockRejectedValue(new Error('ENOSPC'));
   await scanFrames();
   expect(recorder.state.getState().hasSaveFailed).toBe(true);
   writeFile.mockRestore();

@@ -1,6 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { DepthScannerAdapter, DepthSession } from '@/adapters/depthScanner/depthScannerAdapter';
+import type {
+  DepthScannerAdapter,
+  DepthSession,
+} from '@/adapters/depthScanner/depthScannerAdapter';
 import { computeCoverage, findBaseZ, findTrunkCenter } from '@/domain/capture/coverage';
 import type { DepthFrame } from '@/domain/capture/depthFrame';
 import { DepthFusion } from '@/domain/capture/depthFusion';

@@ -9,7 +9,10 @@ import type { TrunkShape } from '@dev/generators/trunkShape';
 export const COARSE_WIDTH_PX = 32;
 
 /** Returns viewpoints one second apart, from 0° up to but not including `endAngleDeg`. */
-export function listViewpoints(endAngleDeg: number, overrides: Partial<Viewpoint> = {}): Viewpoint[] {
+export function listViewpoints(
+  endAngleDeg: number,
+  overrides: Partial<Viewpoint> = {},
+): Viewpoint[] {
   return range(0, endAngleDeg, 15).map((angleDeg, timeS) => ({ timeS, angleDeg, ...overrides }));
 }
 
@@ -20,7 +23,10 @@ export function fuseWalk(shape: TrunkShape, viewpoints: Viewpoint[], widthPx?: n
 }
 
 /** Returns a complete sighting, from each of `anglesDeg`, of a trunk that stands on the origin. */
-export function createSightings(anglesDeg: number[], overrides: Partial<Sighting> = {}): Sighting[] {
+export function createSightings(
+  anglesDeg: number[],
+  overrides: Partial<Sighting> = {},
+): Sighting[] {
   return anglesDeg.map(convertToRadians).map((angleRad) => ({
     sensorM: [2 * Math.cos(angleRad), 2 * Math.sin(angleRad)],
     barkM: [0, 0],
