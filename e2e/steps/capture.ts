@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { expect, type Page } from '@playwright/test';
 
 import type { PointCloud } from '@/domain/pointCloud/types';
+import { PYTHON_PATH } from '@dev/backend/startBackend';
 
 import { getButton, getField, getVisibleText } from './controls';
 import { createScanFile } from './scans';
@@ -22,8 +23,8 @@ sys.stdout.buffer.write(output.getvalue())
 
 /** Compresses `cloud` with the server's laspy. */
 export function createLazFile({ positions }: PointCloud) {
-  const poetryArguments = ['-C', 'server', 'run', 'python', '-c', WRITE_LAZ_SCRIPT];
-  return createScanFile(execFileSync('poetry', poetryArguments, { input: positions }), 'lime.laz');
+  const bytes = execFileSync(PYTHON_PATH, ['-c', WRITE_LAZ_SCRIPT], { input: positions });
+  return createScanFile(bytes, 'lime.laz');
 }
 
 export async function startLidarScan(page: Page) {

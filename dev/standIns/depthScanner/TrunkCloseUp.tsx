@@ -17,7 +17,7 @@ export function TrunkCloseUp(): ReactElement {
       aria-hidden
       width="100%"
       height="100%"
-      viewBox="-50 0 100 200"
+      viewBox="-50 0 100 164"
       preserveAspectRatio="xMidYMid slice"
       style={StyleSheet.absoluteFill}
     >

@@ -11,7 +11,7 @@ import { SCANNED_TRUNK } from './scannedTrunk';
 import { TrunkCloseUp } from './TrunkCloseUp';
 
 export const WALKS = {
-  'Steady walk': { stepDeg: 7.5, barkDistanceM: 1.6 },
+  'Steady walk': { stepDeg: 10, barkDistanceM: 1.6 },
   'Stand still': { stepDeg: 0, barkDistanceM: 1.6 },
   'Too fast': { stepDeg: 20, barkDistanceM: 1.6 },
   'Too far': { stepDeg: 0, barkDistanceM: 3.2 },
@@ -36,7 +36,7 @@ const DEFAULT_CONDITIONS: ScannerConditions = {
   isTrackingLost: false,
 };
 
-/** The walk is played faster than its timestamps, so that a ring takes ten seconds. */
+/** The walk is played faster than its timestamps, so that a ring takes seven seconds. */
 const TIMER_INTERVAL_MS = 200;
 const FRAME_INTERVAL_S = 0.5;
 const SWEEP = { meanHeightM: 0.9, amplitudeM: 0.35, periodS: 2.5 };

@@ -14,7 +14,6 @@ import { describeLidarRange, getLidarGuidance } from '@/domain/capture/lidarGuid
 import { formatCount, formatPercent } from '@/domain/numbers';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useDraft } from '@/hooks/useDraft';
-import { useFeedback } from '@/hooks/useFeedback';
 import { useLidarSession } from '@/hooks/useLidarSession';
 import { useTree } from '@/hooks/useTree';
 import { useUnits } from '@/hooks/useUnits';
@@ -23,6 +22,7 @@ import type { LidarRecorder } from '@/services/capture/lidarRecorder';
 import { CaptureNote } from './CaptureNote';
 import { describeLidarRing } from './describeLidarRing';
 import { GuidanceRow } from './GuidanceRow';
+import { useOpenRingRefusal } from './useOpenRingRefusal';
 import { Viewfinder } from './Viewfinder';
 
 function formatDuration(durationS: number): string {
@@ -33,7 +33,7 @@ function formatDuration(durationS: number): string {
 export function LidarCapture({ recorder }: { recorder: LidarRecorder }): ReactElement {
   const navigation = useNavigation();
   const { DepthPreview } = useAdapters().depthScanner;
-  const { requestConfirmation } = useFeedback();
+  const refuseOpenRing = useOpenRingRefusal();
   const { data: tree } = useTree(useDraft().assessment.treeId);
   const units = useUnits();
   const guideAction = useGuideAction('scan');
@@ -42,23 +42,18 @@ export function LidarCapture({ recorder }: { recorder: LidarRecorder }): ReactEl
   const pointCount = state.barkVoxelCount + state.surroundingsVoxelCount;
   const resumeScan = (): void => recorder.resumeScan();
 
-  async function refuseOpenRing(): Promise<void> {
-    const shouldLeave = await requestConfirmation({
-      title: 'The ring is not closed',
-      message: `Only ${formatPercent(coverage.fraction)} of the trunk is scanned. The unseen side could hide a cavity, so it gives no outline yet.`,
-      confirmLabel: 'Finish later',
-      cancelLabel: 'Keep going',
-    });
-    if (shouldLeave) navigation.goBack();
-    else resumeScan();
-  }
-
   async function finishScan(): Promise<void> {
     const isSaved = await recorder.pauseScan();
     if (!isSaved) return;
-    if (!isRingClosed(coverage)) return refuseOpenRing();
-    const lidarCapturedAt = new Date().toISOString();
-    navigation.dispatch(StackActions.replace('CaptureReview', { lidarCapturedAt }));
+    if (isRingClosed(coverage)) {
+      const lidarCapturedAt = new Date().toISOString();
+      navigation.dispatch(StackActions.replace('CaptureReview', { lidarCapturedAt }));
+      return;
+    }
+    const shouldContinue = await refuseOpenRing(
+      `Only ${formatPercent(coverage.fraction)} of the trunk is scanned. The unseen side could hide a cavity, so it gives no outline yet.`,
+    );
+    if (shouldContinue) resumeScan();
   }
 
   return (
@@ -98,7 +93,12 @@ export function LidarCapture({ recorder }: { recorder: LidarRecorder }): ReactEl
                 onPress={() => recorder.pauseScan()}
               />
             )}
-            <Button label="Finish scan" icon="check" variant="accent" onPress={finishScan} />
+            <Button
+              label="Finish scan"
+              icon="check"
+              variant="accent"
+              onPress={() => void finishScan()}
+            />
           </ButtonRow>
         )}
       </ViewerPanel>

@@ -16,7 +16,6 @@ import {
 } from '@/domain/capture/photoSet';
 import { formatCount } from '@/domain/numbers';
 import { useAdapters } from '@/hooks/useAdapters';
-import { useFeedback } from '@/hooks/useFeedback';
 import { usePhoneAttitude } from '@/hooks/usePhoneAttitude';
 import { useScaleDistance } from '@/hooks/useScaleDistance';
 import { useScan } from '@/hooks/useScan';
@@ -27,6 +26,7 @@ import { CaptureNote } from './CaptureNote';
 import { FramingGuide } from './FramingGuide';
 import { GuidanceRow } from './GuidanceRow';
 import { PhotoStrip } from './PhotoStrip';
+import { useOpenRingRefusal } from './useOpenRingRefusal';
 import { Viewfinder } from './Viewfinder';
 
 const SCALE_NOTE =
@@ -35,7 +35,7 @@ const SCALE_NOTE =
 export function PhotoCapture({ scanId }: { scanId: string }): ReactElement {
   const navigation = useNavigation();
   const { CameraPreview } = useAdapters().camera;
-  const { requestConfirmation } = useFeedback();
+  const refuseOpenRing = useOpenRingRefusal();
   const units = useUnits();
   const guideAction = useGuideAction('scan');
   const attitude = usePhoneAttitude();
@@ -61,16 +61,14 @@ export function PhotoCapture({ scanId }: { scanId: string }): ReactElement {
     );
   }
 
-  async function finishSet(): Promise<void> {
-    if (photoCount >= MIN_PHOTO_COUNT)
-      return navigation.navigate('PhotoScale', { scanId, distanceM });
-    const shouldLeave = await requestConfirmation({
-      title: 'The ring is not closed',
-      message: `An outline needs at least ${MIN_PHOTO_COUNT} photos, right round the trunk. You have ${photoCount}.`,
-      confirmLabel: 'Finish later',
-      cancelLabel: 'Keep going',
-    });
-    if (shouldLeave) navigation.goBack();
+  function finishSet(): void {
+    if (photoCount >= MIN_PHOTO_COUNT) {
+      navigation.navigate('PhotoScale', { scanId, distanceM });
+      return;
+    }
+    void refuseOpenRing(
+      `An outline needs at least ${MIN_PHOTO_COUNT} photos, right round the trunk. You have ${photoCount}.`,
+    );
   }
 
   const countText = formatCount(photoCount, 'photo');

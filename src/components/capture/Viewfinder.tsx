@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     marginHorizontal: spacing.screenEdge,
-    marginBottom: 8,
+    marginVertical: 8,
   },
   picture: {
     position: 'absolute',

@@ -41,7 +41,7 @@ export function useJobButtons(scan: Scan): JobButtons {
     takeNewPhotos: {
       label: 'Take the photos again',
       onPress: () =>
-        confirmDiscard(() => navigation.navigate('PhotoCapture', { scanId: createId() })),
+        void confirmDiscard(() => navigation.navigate('PhotoCapture', { scanId: createId() })),
     },
     correctScale: {
       label: 'Correct the scale',
@@ -55,7 +55,7 @@ export function useJobButtons(scan: Scan): JobButtons {
     },
     discard: {
       label: scan.photoSet ? 'Discard the photos' : 'Discard the file',
-      onPress: () => confirmDiscard(),
+      onPress: () => void confirmDiscard(),
     },
   };
 }

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CameraDeniedState } from '@/components/capture/CameraDeniedState';
 import { AppText } from '@/components/ui/AppText';
@@ -13,18 +13,22 @@ import { useIsCameraDenied } from '@/hooks/useIsCameraDenied';
 import { ScanIllustration } from './ScanIllustration';
 import { useScanMethods } from './useScanMethods';
 
+/** In a shorter window, the illustration would push every method off the screen. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 740;
+
 function Introduction(): ReactElement {
   const isCameraDenied = useIsCameraDenied();
+  const window = useWindowDimensions();
   if (isCameraDenied) return <CameraDeniedState />;
   return (
     <>
-      <ScanIllustration />
+      {window.height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <ScanIllustration />}
       <View style={styles.introduction}>
         <AppText role="heading" variant="subtitle" align="center">
           Capture the trunk’s true shape
         </AppText>
         <AppText color={colors.textMuted} align="center">
-          A scan follows the flutes and buttresses that a tape bridges.
+          A scan follows the flutes that a tape bridges.
         </AppText>
       </View>
     </>

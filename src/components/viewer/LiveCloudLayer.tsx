@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { RECORD_LENGTH, type VoxelGrid } from '@/domain/capture/voxelGrid';
 
+import { GeometryAttribute } from './GeometryAttribute';
 import { POINT_FRAGMENT_SHADER } from './pointShaders';
 
 interface LiveCloudLayerProps {
@@ -16,8 +17,8 @@ interface LiveCloudLayerProps {
 const POINT_SIZE = 1.9;
 
 const VERTEX_SHADER = /* glsl */ `
-  const vec3 SHADOW_COLOR = vec3(0.1, 0.56, 0.3);
-  const vec3 LIGHT_COLOR = vec3(0.62, 0.98, 0.74);
+  const vec3 SHADOW_COLOR = vec3(0.16, 0.74, 0.41);
+  const vec3 LIGHT_COLOR = vec3(0.66, 1.0, 0.78);
   const vec3 LIGHT_DIRECTION = vec3(-0.6, 0.0, 0.8);
 
   uniform float density;
@@ -37,10 +38,10 @@ const VERTEX_SHADER = /* glsl */ `
     vec3 viewNormal = normalize(mat3(viewMatrix) * vec3(scenePosition.xy, 0.0));
     float lighting = max(dot(viewNormal, LIGHT_DIRECTION), 0.0);
     float farSideFactor = mix(0.35, 1.0, smoothstep(-0.3, 0.1, viewNormal.z));
-    float heightFactor = mix(0.5, 1.0, smoothstep(0.05, 0.3, scenePosition.z));
+    float trunkWeight = smoothstep(0.0, 0.25, scenePosition.z);
     float random = getRandomFraction() / density;
-    pointColor = mix(SHADOW_COLOR, LIGHT_COLOR, lighting * lighting)
-      * farSideFactor * heightFactor * mix(1.0, 0.7, random);
+    pointColor = mix(SHADOW_COLOR, LIGHT_COLOR, lighting * lighting * trunkWeight)
+      * farSideFactor * mix(0.6, 1.0, trunkWeight) * mix(1.0, 0.8, random);
 
     gl_PointSize = pointSizePx;
     // A position outside the clip volume hides the point.
@@ -55,9 +56,10 @@ export function LiveCloudLayer({ grid, voxelCount, density }: LiveCloudLayerProp
     <points frustumCulled={false}>
       <bufferGeometry key={voxelCount}>
         <sphere attach="boundingSphere" />
-        <bufferAttribute
-          attach="attributes-position"
-          args={[grid.getRecords(voxelCount), RECORD_LENGTH]}
+        <GeometryAttribute
+          name="position"
+          values={grid.getRecords(voxelCount)}
+          valuesPerVertex={RECORD_LENGTH}
         />
       </bufferGeometry>
       <shaderMaterial

@@ -13,12 +13,12 @@ import { LiveCloudLayer } from './LiveCloudLayer';
 import { SceneCanvas } from './SceneCanvas';
 
 const INSETS = { topInset: 100, bottomInset: 230 };
-const TARGET_M: Vector3 = [0, 0, 1.1];
+const TARGET_M: Vector3 = [0, 0, 0.95];
 const ELEVATION_RAD = 0.24;
-const MIN_DISTANCE_M = 5.5;
-const DISTANCE_PER_SENSOR_DISTANCE = 2.8;
+const MIN_DISTANCE_M = 6;
+const DISTANCE_PER_SENSOR_DISTANCE = 3;
 /** Noise makes the bark several voxels thick, which would draw as a solid wall. */
-const BARK_DENSITY = 0.45;
+const BARK_DENSITY = 0.55;
 
 /** Looks at the trunk from behind the user, so that the unscanned side is where they would walk. */
 function getFollowingOrbit(trunkBaseM: Vector3, sensorM: Point): Orbit {

@@ -47,7 +47,7 @@ export function PhotoScaleScreen({ route }: PhotoScaleScreenProps): ReactElement
   const [lengthsM, setLengthsM] = useState<Partial<Record<ScaleKind, number | null>>>(
     initialScale ? { [initialScale.kind]: initialScale.lengthM } : {},
   );
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [submittedKind, setSubmittedKind] = useState<ScaleKind | null>(null);
   const lengthM = lengthsM[kind] ?? null;
   const error = findScaleError(kind, lengthM, units);
   const { allowNavigation } = useUnsavedEditGuard(
@@ -63,7 +63,7 @@ export function PhotoScaleScreen({ route }: PhotoScaleScreenProps): ReactElement
   }
 
   function submitScale(): void {
-    setIsSubmitted(true);
+    setSubmittedKind(kind);
     if (lengthM !== null && !error) saveScale.mutate({ kind, lengthM }, { onSuccess: closeScreen });
   }
 
@@ -89,7 +89,7 @@ export function PhotoScaleScreen({ route }: PhotoScaleScreenProps): ReactElement
           value={lengthM && lengthM * CM_PER_METRE}
           onChange={(lengthCm) => setLengthM(lengthCm && lengthCm / CM_PER_METRE)}
           hint={HINTS[kind]}
-          error={isSubmitted ? error : undefined}
+          error={submittedKind === kind ? error : undefined}
         />
         {kind === 'distance' && (
           <InstrumentStatusRow
@@ -104,7 +104,7 @@ export function PhotoScaleScreen({ route }: PhotoScaleScreenProps): ReactElement
       <Banner
         tone="primary"
         message="Measure it carefully"
-        detail="An error of 1% here changes the safety factor by 3%."
+        detail="1% out here is 3% out in the safety factor."
       />
     </Screen>
   );
