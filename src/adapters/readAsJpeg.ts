@@ -7,7 +7,10 @@ import type { Photo } from './camera/cameraAdapter';
 const MAX_SIDE_PX = 1600;
 const JPEG_QUALITY = 0.85;
 
-/** Re-encoding also applies the EXIF orientation, converts HEIC and removes the EXIF position. */
+/**
+ * Reads and deletes the cache file at `uri`. Re-encoding also applies the EXIF orientation,
+ * converts HEIC and removes the EXIF position.
+ */
 export async function readAsJpeg(uri: string): Promise<Photo> {
   const context = ImageManipulator.manipulate(uri);
   const original = await context.renderAsync();
@@ -20,5 +23,6 @@ export async function readAsJpeg(uri: string): Promise<Photo> {
   const file = new File(saved.uri);
   const jpegBytes = await file.bytes();
   file.delete();
+  new File(uri).delete();
   return { jpegBytes, widthPx: saved.width, heightPx: saved.height };
 }

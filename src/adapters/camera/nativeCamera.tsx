@@ -1,5 +1,4 @@
 import { Camera, CameraView } from 'expo-camera';
-import { File } from 'expo-file-system';
 import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,9 +9,7 @@ import type { CameraAdapter, CameraPreviewProps, Photo } from './cameraAdapter';
 async function takePhoto(cameraView: CameraView | null): Promise<Photo> {
   if (!cameraView) throw new Error('takePhoto was called after CameraPreview was unmounted');
   const { uri } = await cameraView.takePictureAsync();
-  const photo = await readAsJpeg(uri);
-  new File(uri).delete();
-  return photo;
+  return readAsJpeg(uri);
 }
 
 function CameraPreview({ ref, onReady }: CameraPreviewProps): ReactElement {

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 
 import type { CameraHandle } from '@/adapters/camera/cameraAdapter';
 import { useGuideAction } from '@/components/guides/useGuideAction';
@@ -34,6 +34,7 @@ const SCALE_NOTE =
 
 export function PhotoCapture({ scanId }: { scanId: string }): ReactElement {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { CameraPreview } = useAdapters().camera;
   const refuseOpenRing = useOpenRingRefusal();
   const units = useUnits();
@@ -50,6 +51,7 @@ export function PhotoCapture({ scanId }: { scanId: string }): ReactElement {
   const nextPhotoIndex = retakeIndex ?? photoCount;
   const canTakePhoto = isCameraReady && attitude?.isUpright && nextPhotoIndex < MAX_PHOTO_COUNT;
   useScaleDistance(photoCount <= 1 ? setDistanceM : null);
+  useEffect(() => navigation.addListener('blur', () => setIsCameraReady(false)), [navigation]);
 
   function takePhoto(): void {
     if (!cameraRef.current || !attitude) return;
@@ -79,7 +81,7 @@ export function PhotoCapture({ scanId }: { scanId: string }): ReactElement {
       action={guideAction}
     >
       <Viewfinder>
-        <CameraPreview ref={cameraRef} onReady={() => setIsCameraReady(true)} />
+        {isFocused && <CameraPreview ref={cameraRef} onReady={() => setIsCameraReady(true)} />}
         <FramingGuide isShaking={attitude?.isSteady === false} />
       </Viewfinder>
       <ViewerPanel

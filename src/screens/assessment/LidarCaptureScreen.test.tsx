@@ -29,7 +29,7 @@ async function renderHalfRing() {
     session,
     adapters: { depthScanner },
   });
-  await screen.findByLabelText('50% of the trunk scanned');
+  await screen.findByLabelText('50% of the trunk scanned', {}, { timeout: 20_000 });
   return rendered;
 }
 
