@@ -9,6 +9,7 @@ import { getTreeStatus, TREE_STATUS_LABELS } from '@/domain/treeStatus';
 import { useCloseWizard } from '@/hooks/useCloseWizard';
 import { useDraft } from '@/hooks/useDraft';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useSession } from '@/hooks/useSession';
 import { useWoodStrengthReset } from '@/hooks/useWoodStrengthReset';
 
 import { PrioritySheet } from './PrioritySheet';
@@ -20,14 +21,23 @@ export function FinaliseActions({ tree, assessment }: ResultProps): ReactElement
   const { requestConfirmation } = useFeedback();
   const closeWizard = useCloseWizard();
   const woodStrength = useWoodStrengthReset(tree);
+  const { store } = useSession();
   const [isPrioritySheetOpen, setIsPrioritySheetOpen] = useState(false);
   const unprioritisedDefects = findUnprioritisedDefects(assessment.health);
 
-  async function confirmAndFinalise(): Promise<void> {
+  function describeStatusChange(): string {
+    const summaries = store.database.assessments.listTreeSummaries(tree.id);
+    if (summaries.some(({ isFinal, sequence }) => isFinal && sequence > assessment.sequence)) {
+      return `A later assessment of ${tree.tag} is already final, so this one will not change its status.`;
+    }
     const status = TREE_STATUS_LABELS[getTreeStatus(assessment.safetyFactor)];
+    return `The status of ${tree.tag} will be ${status}.`;
+  }
+
+  async function confirmAndFinalise(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Finalise this assessment?',
-      message: `The status of ${tree.tag} will be ${status}. A final assessment cannot be changed, but you can re-evaluate the tree at any time.`,
+      message: `${describeStatusChange()} A final assessment cannot be changed, but you can re-evaluate the tree at any time.`,
       confirmLabel: 'Finalise',
     });
     if (isConfirmed) closeWizard.mutate('finalise');

@@ -6,6 +6,7 @@ import { GroupHeading } from '@/components/ui/GroupHeading';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatCard } from '@/components/ui/StatCard';
+import { formatCriticalWind } from '@/domain/assessment/describeInputs';
 import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
 import { describeWarning } from '@/domain/statics/describeWarning';
 import { SCOPE_STATEMENT } from '@/domain/statics/scopeStatement';
@@ -35,7 +36,7 @@ export function ResultDetails({ assessment, links }: ResultDetailsProps): ReactE
         stats={[
           {
             label: 'Critical wind',
-            value: units.formatQuantity('windSpeed', result.criticalWindSpeed),
+            value: formatCriticalWind(result.criticalWindSpeed, units),
           },
           { label: 'Wind load', value: units.formatQuantity('force', result.windLoadN) },
           { label: 'Moment', value: units.formatQuantity('moment', result.bendingMomentNm) },

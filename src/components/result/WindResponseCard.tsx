@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { MeasuredView } from '@/components/ui/MeasuredView';
 import { SafetyFactorSummary } from '@/components/ui/SafetyFactorSummary';
 import { colors, spacing, tones } from '@/constants/theme';
-import { formatWindSpeed } from '@/domain/assessment/describeInputs';
+import { formatCriticalWind, formatWindSpeed } from '@/domain/assessment/describeInputs';
 import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
 import { HURRICANE_WIND_SPEED } from '@/domain/statics/safetyFactor';
 import { formatSafetyFactor, getTreeStatus } from '@/domain/treeStatus';
@@ -23,7 +23,7 @@ export function WindResponseCard({
 }): ReactElement {
   const units = useUnits();
   const { safetyFactor, windSpeed, result } = assessment;
-  const criticalWind = units.formatQuantity('windSpeed', result.criticalWindSpeed);
+  const criticalWind = formatCriticalWind(result.criticalWindSpeed, units);
   const designWind = formatWindSpeed(windSpeed, units);
   const summary = `The factor is ${formatSafetyFactor(safetyFactor)} at ${designWind} and 1.0 at the critical wind of ${criticalWind}.`;
   return (

@@ -13,6 +13,7 @@ import { formatResultSubtitle, type ResultProps } from '@/components/result/resu
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StatCard } from '@/components/ui/StatCard';
+import { formatCriticalWind } from '@/domain/assessment/describeInputs';
 import { formatPercent } from '@/domain/numbers';
 import {
   computeReductionEffect,
@@ -85,7 +86,7 @@ function CrownReduction({ tree, assessment }: ResultProps): ReactElement {
           { label: 'Moment', value: formatPercent(effect.bendingMomentChange) },
           {
             label: 'Critical wind',
-            value: units.formatQuantity('windSpeed', effect.criticalWindSpeed),
+            value: formatCriticalWind(effect.criticalWindSpeed, units),
           },
         ]}
       />

@@ -1,6 +1,9 @@
 import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 
-import { createTestComputedAssessment } from '@/domain/assessment/testing/assessments';
+import {
+  createTestComputedAssessment,
+  createTestFinalAssessment,
+} from '@/domain/assessment/testing/assessments';
 import { createSectionWithTomogram } from '@/domain/crossSection/testing/sections';
 import { createMeasurement } from '@/domain/measurements/createMeasurement';
 import { recordMeasurement } from '@/domain/measurements/recordMeasurement';
@@ -117,4 +120,14 @@ describe('Finalise', () => {
     expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
     expect(onNavigate).not.toHaveBeenCalled();
   });
+});
+
+it('does not promise a new status when a later assessment is already final', async () => {
+  const draft = createMonitorAssessment();
+  const laterFinal = createTestFinalAssessment({ treeId: draft.treeId, sequence: 2 });
+  await renderWithSession(<ResultScreen />, { draft, assessments: [laterFinal] });
+
+  await pressButton('Finalise');
+
+  expect(screen.getByText(/this one will not change its status/)).toBeOnTheScreen();
 });
