@@ -100,7 +100,7 @@ test('the draft survives a render error and a restart', async ({ page, account }
   await enterMeasurements(page, { heightM: 23.5 });
   await navigateBack(page);
 
-  await injectRenderError(page, 'cannot format the height of T-001');
+  await injectRenderError(page, 23.5);
   await getButton(page, /^Measurements,/).click();
   await expect(getVisibleText(page, 'Something went wrong')).toBeVisible();
   await getButton(page, 'Restart').click();

@@ -54,9 +54,15 @@ test('export', async ({ page, account }) => {
   await getField(page, 'Search tags').fill('14');
   await page.getByRole('radio', { name: /^T-014/ }).click();
   await captureScreen(page, 'export-tree');
+});
 
+test('export from Tree Detail', async ({ page, account }) => {
+  await signInWithRecords(page, account, buildFeaturedTree(account.user.id, { hasScans: false }));
+  await openTree(page, 'T-014');
   await pressDevControls(page, 'Storage full');
-  await getButton(page, 'Export 1 tree').click();
+  await getButton(page, 'More').click();
+  await getButton(page, 'Export this tree').click();
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'export-failed');
   await pressDevControls(page, 'Storage full');
@@ -100,9 +106,10 @@ test('reports', async ({ page, account }) => {
 });
 
 test('render error and deleted account', async ({ page, account }) => {
-  await openTreeWithHistory(page, account, [createTestComputedAssessment()]);
-  await injectRenderError(page, 'cannot format a number');
-  await getButton(page, /^Assessment 1,/).click();
+  await openTreeWithHistory(page, account, [createTestComputedAssessment({ heightM: 23.5 })]);
+  await startAssessment(page);
+  await injectRenderError(page, 23.5);
+  await getButton(page, /^Measurements,/).click();
   await expect(getButton(page, 'Restart')).toBeVisible();
   await captureScreen(page, 'crash');
 

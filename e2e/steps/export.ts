@@ -21,13 +21,15 @@ export async function deleteAccountFromOtherDevice(page: Page, { token }: Accoun
   await expect(getVisibleText(page, 'This account no longer exists')).toBeVisible();
 }
 
-/** Makes each render that formats a number throw, until the page is reloaded. */
-export async function injectRenderError(page: Page, message: string) {
-  await page.evaluate((errorMessage) => {
+/** Makes a render that formats `value` throw, until the page is reloaded. */
+export async function injectRenderError(page: Page, value: number) {
+  await page.evaluate((failingValue) => {
+    const { toFixed } = Number.prototype;
     Object.assign(Number.prototype, {
-      toFixed() {
-        throw new RangeError(errorMessage);
+      toFixed(decimalCount?: number) {
+        if (Number(this) === failingValue) throw new RangeError(`cannot format ${failingValue}`);
+        return toFixed.call(this, decimalCount);
       },
     });
-  }, message);
+  }, value);
 }

@@ -44,7 +44,7 @@ export function ExportRun({ header, request, onClose }: ExportRunProps): ReactEl
       footer={
         <>
           {file && <ShareFileButton label="Share ZIP" file={file} opensOnMount />}
-          {error && <Button label="Try again" icon="refresh" onPress={() => refetch()} />}
+          {error && <Button label="Try again" icon="refresh" onPress={() => void refetch()} />}
           <Button label={file ? 'Done' : 'Cancel'} variant="outline" onPress={onClose} />
         </>
       }

@@ -1,5 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import type { OutgoingFile } from '@/adapters/sharing/sharingAdapter';
 import { Banner } from '@/components/ui/Banner';
@@ -12,18 +11,21 @@ interface ShareFileButtonProps {
 }
 
 export function ShareFileButton({ label, file, opensOnMount }: ShareFileButtonProps): ReactElement {
-  const { mutate: openShareSheet, isError } = useMutation({
-    mutationFn: () => file.openShareSheet(),
-  });
+  const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
-    if (opensOnMount) openShareSheet();
-  }, [openShareSheet, opensOnMount]);
+    if (opensOnMount) file.openShareSheet().catch(() => setHasFailed(true));
+  }, [file, opensOnMount]);
+
+  function openShareSheet(): void {
+    setHasFailed(false);
+    file.openShareSheet().catch(() => setHasFailed(true));
+  }
 
   return (
     <>
-      {isError && <Banner tone="critical" message="The share sheet did not open. Try again." />}
-      <Button label={label} icon="share-variant-outline" onPress={() => openShareSheet()} />
+      {hasFailed && <Banner tone="critical" message="The share sheet did not open. Try again." />}
+      <Button label={label} icon="share-variant-outline" onPress={openShareSheet} />
     </>
   );
 }

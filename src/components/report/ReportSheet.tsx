@@ -38,7 +38,7 @@ function ReportStatus({ tree, assessment, onClose }: ReportProps): ReactElement 
           message="The report could not be made"
           detail="Check that this phone has free storage."
         />
-        <Button label="Try again" icon="refresh" onPress={() => refetch()} />
+        <Button label="Try again" icon="refresh" onPress={() => void refetch()} />
       </>
     );
   }

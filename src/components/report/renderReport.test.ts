@@ -46,8 +46,8 @@ it.each([
   ['the site', 'Site Abbey Park'],
   ['the assessor and date', 'Assessor Robin Ash Finalised 20 Nov 2026'],
   ['the factor, rounded down', 'Safety factor at 25 m/s 1.49 Monitor'],
-  ['the critical wind, 25 × √1.497', 'Critical wind 31 m/s'],
-  ['a warning', 'Warning. The sound wall at 1.0 m'],
+  ['the critical wind, 25 × √1.497 rounded down', 'Critical wind 30 m/s'],
+  ['a warning', 'Warnings The sound wall at 1.0 m'],
   ['the earlier result', '1.84 Stable'],
   ['the scope', SCOPE_STATEMENT],
 ])('states %s', (_description, expectedText) => {

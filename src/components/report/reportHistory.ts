@@ -41,14 +41,16 @@ export function renderHistory({ assessment, finals, units }: ReportData): Html {
   }
   const history = [...earlierFinals, assessment];
   return renderChapter('History', [
-    renderHistoryChart(buildHistorySeries(history, 'safetyFactor', units)),
-    html`<table>
-      <thead>
-        <tr>
-          ${HEADERS.map((header) => html`<th>${header}</th>`)}
-        </tr>
-      </thead>
-      ${history.map((entry) => renderRow(entry, units))}
-    </table>`,
+    [
+      renderHistoryChart(buildHistorySeries(history, 'safetyFactor', units)),
+      html`<table>
+        <thead>
+          <tr>
+            ${HEADERS.map((header) => html`<th>${header}</th>`)}
+          </tr>
+        </thead>
+        ${history.map((entry) => renderRow(entry, units))}
+      </table>`,
+    ],
   ]);
 }

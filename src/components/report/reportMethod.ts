@@ -37,10 +37,10 @@ export function renderCalculation({ assessment, units }: ReportData): Html {
 export function renderMethod({ assessment, units }: ReportData): Html {
   const { uncertainty, methodVersion } = assessment.result;
   const guideSections = ASSESSING_GUIDES.method.getSections(units);
-  return renderChapter('Method', [
+  const notes = [
     ...guideSections.map(({ heading, points }) => renderNote(heading, points.join(' '))),
     renderNote('Critical wind', 'The gust speed at which the safety factor falls to 1.0.'),
     renderNote('Factor range', describeAllowances(uncertainty, units)),
-    renderNote('Version', `Windfirm method ${methodVersion}`),
-  ]);
+  ];
+  return renderChapter(`Method (version ${methodVersion})`, [notes]);
 }

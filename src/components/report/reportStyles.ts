@@ -26,6 +26,7 @@ const RULES = `
   h2 { padding: 20px 0 6px; font-size: 17px; font-weight: 800; color: ${colors.primary} }
   h3 { display: flex; align-items: center; gap: 8px; font-size: 15px }
   h3 > :first-child { flex: 1 }
+  ul { padding-left: 16px }
   small { display: block; font-size: 11px }
   small, th, .muted { color: ${colors.textMuted} }
 
@@ -49,10 +50,10 @@ const RULES = `
   .factor { display: flex; align-items: center; gap: 8px }
   .factor b { font-size: 42px; font-weight: 800; line-height: 1.15; letter-spacing: -1px }
 
-  .note { display: flex; padding: 5px 0; border-top: 1px solid ${colors.border} }
+  .note { display: flex; padding: 4px 0; border-top: 1px solid ${colors.border} }
   .note small { flex: 0 0 ${LABEL_WIDTH}; font-size: inherit }
   table { width: 100%; border-collapse: collapse }
-  th, td { padding: 5px 10px 5px 0; border-top: 1px solid ${colors.border}; text-align: left; vertical-align: top; font-weight: 400 }
+  th, td { padding: 3.5px 10px 3.5px 0; border-top: 1px solid ${colors.border}; text-align: left; vertical-align: top; font-weight: 400 }
   thead th { border: 0; font-size: 11px }
   .inputs th, .steps th { width: ${LABEL_WIDTH} }
   .inputs .muted { width: 50% }

@@ -1,6 +1,6 @@
 import { getAssessmentDate } from '@/domain/assessment/assessmentHistory';
 import { getComputedSection } from '@/domain/assessment/computedSections';
-import { formatWindSpeed } from '@/domain/assessment/describeInputs';
+import { formatCriticalWind, formatWindSpeed } from '@/domain/assessment/describeInputs';
 import { formatSectionHeight } from '@/domain/crossSection/describeSection';
 import { formatDate } from '@/domain/dates';
 import { formatCoordinate } from '@/domain/inventory/coordinates';
@@ -52,6 +52,9 @@ export function renderResult({ assessment, units }: ReportData): Html {
   const { safetyFactor, result, health, windSpeed } = assessment;
   const { minSafetyFactor, maxSafetyFactor } = result.uncertainty;
   const weakestHeight = formatSectionHeight(getComputedSection(assessment).section.heightM, units);
+  const warnings = result.warnings.map(
+    (warning) => html`<li>${describeWarning(warning, units)}</li>`,
+  );
   return renderChapter('Result', [
     html`<div class="card result ${getTreeStatus(safetyFactor)}-edge">
       <div class="verdict">
@@ -68,7 +71,7 @@ export function renderResult({ assessment, units }: ReportData): Html {
       ${renderStats([
         {
           label: 'Critical wind',
-          value: units.formatQuantity('windSpeed', result.criticalWindSpeed),
+          value: formatCriticalWind(result.criticalWindSpeed, units),
         },
         {
           label: 'Factor range',
@@ -82,10 +85,13 @@ export function renderResult({ assessment, units }: ReportData): Html {
         { label: 'Moment', value: units.formatQuantity('moment', result.bendingMomentNm) },
       ])}
     </div>`,
-    ...result.warnings.map(
-      (warning) =>
-        html`<p class="notice monitor"><b>Warning.</b> ${describeWarning(warning, units)}</p>`,
-    ),
+    warnings.length > 0 &&
+      html`<div class="notice monitor">
+        <b>Warnings</b>
+        <ul>
+          ${warnings}
+        </ul>
+      </div>`,
     html`<p class="notice unassessed"><b>Scope.</b> ${SCOPE_STATEMENT}</p>`,
   ]);
 }

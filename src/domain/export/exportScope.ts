@@ -1,8 +1,8 @@
 import type { Tree, TreeStatus } from '@/domain/records';
 import { TREE_STATUS_LABELS } from '@/domain/treeStatus';
 
-/** At up to 0.8 MB each, these fit in the 4 GB that a ZIP can hold. */
-export const MAX_IMAGE_COUNT = 5000;
+/** At up to 1.3 MB each, these fit in the 4 GB that a ZIP can hold. */
+export const MAX_IMAGE_COUNT = 3000;
 
 export type ExportScope =
   | { kind: 'all' }
