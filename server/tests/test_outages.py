@@ -48,11 +48,16 @@ def services(setting_values):
 
 @pytest.fixture
 def client(services):
-    for service in (services.redis, services.worker, services.api):
-        service.start()
+    services.redis.start()
+    services.api.start()
     base_url = f"http://{LOOPBACK_ADDRESS}:{services.api.port}"
     with httpx.Client(base_url=base_url, timeout=30, trust_env=False) as client:
         yield client
+
+
+@pytest.fixture
+def running_worker(services):
+    services.worker.start()
 
 
 @pytest.fixture
@@ -107,17 +112,6 @@ def test_deleting_the_account_in_mid_upload_leaves_no_file(
     assert not account_directory.exists()
 
 
-def test_an_upload_survives_losing_redis_and_the_worker(
-    services, device, scan, upload_with_interruption
-):
-    def kill_redis_and_worker():
-        services.redis.kill()
-        services.worker.kill()
-
-    assert upload_with_interruption(kill_redis_and_worker).status_code == 204
-    assert device.download_file(get_scan_path(scan)).content == FILE_CONTENT
-
-
 def test_an_upload_cut_off_by_killing_the_api_can_be_repeated(
     services, device, scan, upload_with_interruption
 ):
@@ -151,16 +145,24 @@ def test_a_device_is_notified_when_redis_returns(services, device):
         assert websocket.recv(timeout=30) == '{"type":"changesAvailable"}'
 
 
-@pytest.mark.parametrize("service_name", ["redis", "worker"])
-def test_a_reset_mail_is_sent_when_the_service_returns(services, mailbox, device, service_name):
-    service = getattr(services, service_name)
-    service.kill()
+def test_a_reset_mail_is_sent_when_the_worker_returns(services, mailbox, device):
+    services.worker.kill()
     request_reset(device)
     assert device.email not in mailbox.codes_by_recipient
-    service.start()
+    services.worker.start()
     wait_until(lambda: device.email in mailbox.codes_by_recipient)
 
 
+@pytest.mark.usefixtures("running_worker")
+def test_a_reset_mail_is_sent_when_redis_returns(services, mailbox, device):
+    services.redis.kill()
+    request_reset(device)
+    assert device.email not in mailbox.codes_by_recipient
+    services.redis.start()
+    wait_until(lambda: device.email in mailbox.codes_by_recipient)
+
+
+@pytest.mark.usefixtures("running_worker")
 def test_a_scan_job_whose_worker_is_killed_runs_again(services, device, draft, account_directory):
     first_scan = upload_laz_scan(device, draft)
     wait_until(lambda: pull_job(device, first_scan)["state"] == "ready")
@@ -176,3 +178,15 @@ def test_a_scan_job_whose_worker_is_killed_runs_again(services, device, draft, a
     services.worker.start()
     wait_until(lambda: pull_job(device, scan)["state"] == "ready")
     assert device.download_file(get_scan_path(scan)).status_code == 200
+
+
+@pytest.mark.usefixtures("running_worker")
+def test_an_upload_survives_losing_redis_and_the_worker(
+    services, device, scan, upload_with_interruption
+):
+    def kill_redis_and_worker():
+        services.redis.kill()
+        services.worker.kill()
+
+    assert upload_with_interruption(kill_redis_and_worker).status_code == 204
+    assert device.download_file(get_scan_path(scan)).content == FILE_CONTENT
