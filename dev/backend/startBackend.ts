@@ -102,6 +102,7 @@ function startApi(options: BackendOptions): ChildProcess {
     '--timeout-keep-alive=75',
     '--timeout-graceful-shutdown=2',
     '--timeout-worker-healthcheck=60',
+    '--ws-max-size=4096',
     '--log-level=warning',
   ];
   return startPython(['-m', 'uvicorn', '--factory', 'windfirm.app:create_app', ...flags], options);

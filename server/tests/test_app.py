@@ -47,6 +47,11 @@ def test_an_unavailable_database_gives_a_503(setting_values):
     assert get_error(client.get("/health")) == (503, "serviceUnavailable")
 
 
+@pytest.mark.parametrize("path", ["/sync/pull", "/unknown"])
+def test_no_reply_may_be_cached(device, path):
+    assert device.request("GET", path).headers["Cache-Control"] == "no-store"
+
+
 def test_a_large_body_is_refused_on_a_small_route(client):
     assert get_error(log_in(client, "a" * 20_000)) == (413, "bodyTooLarge")
 

@@ -10,6 +10,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from windfirm.accounts.router import router as accounts_router
 from windfirm.body_limits import BodyLimitMiddleware
+from windfirm.cache_control import NoStoreMiddleware
 from windfirm.error_handlers import add_error_handlers
 from windfirm.errors import describe_errors
 from windfirm.files.router import router as files_router
@@ -34,6 +35,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.change_listener = ChangeListener(settings)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

@@ -50,7 +50,7 @@ async def upload_file(
 @router.get("/files/{key}", **DOWNLOAD_OPTIONS)
 def download_file(resources: ResourcesDep, user_id: CurrentUserId, key: FileKey) -> FileResponse:
     path = get_stored_file_path(resources, user_id, key)
-    return FileResponse(path, media_type=MEDIA_TYPE, headers={"Cache-Control": "no-store"})
+    return FileResponse(path, media_type=MEDIA_TYPE)
 
 
 @router.put("/scans/{scan_id}/file", **UPLOAD_OPTIONS)
