@@ -35,7 +35,7 @@ export function WelcomeHero(): ReactElement {
             Windfirm
           </AppText>
         </View>
-        <AppText variant="title" color={colors.textOnPrimary}>
+        <AppText variant="title" color={colors.textOnPrimary} allowFontScaling={false}>
           {'Measure\nbefore you fell.'}
         </AppText>
       </View>

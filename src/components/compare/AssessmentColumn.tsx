@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { StatusBadge } from '@/components/ui/StatusBadge';
@@ -34,7 +34,7 @@ export function AssessmentColumn({
         style={styles.chooser}
       >
         <View style={styles.row}>
-          <AppText variant="bodyStrong">Assessment {sequence}</AppText>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>Assessment {sequence}</AppText>
           <Icon name="menu-down" size={18} color={colors.text} />
         </View>
         <AppText variant="caption" color={colors.textMuted}>

@@ -4,6 +4,8 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 import { colors, textStyles } from '@/constants/theme';
 
 export const MAX_FONT_SCALE = 1.6;
+/** For text in narrow columns, where a larger size would break inside a word. */
+export const MAX_COMPACT_FONT_SCALE = 1.15;
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof textStyles;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { colors, shadows } from '@/constants/theme';
@@ -42,9 +42,11 @@ export function ConfirmDialog({
         <AppText role="heading" variant="figure" color={colors.textOnPrimary} align="center">
           {title}
         </AppText>
+        <ScrollView alwaysBounceVertical={false} style={styles.message}>
         <AppText color={colors.textMutedOnPrimary} align="center">
           {message}
         </AppText>
+        </ScrollView>
         <View style={styles.buttons}>
           <Button
             label={confirmLabel}
@@ -68,9 +70,11 @@ const styles = StyleSheet.create({
   dialog: {
     width: '100%',
     maxWidth: 380,
+    maxHeight: '100%',
     alignItems: 'center',
     padding: 22,
     boxShadow: shadows.floating,
   },
+  message: { flexGrow: 0, alignSelf: 'stretch' },
   buttons: { alignSelf: 'stretch', gap: 8, marginTop: 8 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, shadows, sizes } from '@/constants/theme';
 
-import { AppText } from './AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from './AppText';
 import { Touchable } from './Touchable';
 
 export interface Option<Value> {
@@ -44,7 +44,7 @@ export function SegmentedControl<Value>({
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
                 variant="control"
-                align="center"
+                align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 color={isSelected ? colors.primary : unselectedColor}
               >
                 {option.label}

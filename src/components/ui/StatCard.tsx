@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
 
-import { AppText } from './AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from './AppText';
 import { Card } from './Card';
 
 export interface Stat {
@@ -23,7 +23,7 @@ export function StatCard({ stats }: { stats: Stat[] }): ReactElement {
           aria-label={`${label}: ${value}`}
           style={[styles.stat, index > 0 && styles.divided]}
         >
-          <AppText variant="heading" align="center">
+          <AppText variant="heading" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {value}
           </AppText>
           <AppText variant="small" color={colors.textMuted} align="center">
