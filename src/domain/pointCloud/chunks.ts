@@ -1,7 +1,7 @@
 import type { Task } from '@/domain/task';
 
 /** A loop over this many points takes a few milliseconds in an interpreter. */
-export const POINTS_PER_CHUNK = 8192;
+const POINTS_PER_CHUNK = 8192;
 
 /** Calls `processChunk` on consecutive ranges of `pointCount` points, yielding after each. */
 export function* forEachChunk(

@@ -21,7 +21,7 @@ export const SLICE = {
   halfThicknessPerRadius: 0.025,
   /** A sparse scan needs a thicker slice, but beyond this taper and sweep blur the ring. */
   maxHalfThicknessM: 0.12,
-  /** A slice thickens until it holds about ten points per node, whose mean has a third of their noise. */
+  /** A slice thickens until each node averages about ten points, which cuts noise to a third. */
   targetPointCount: 700,
   /** More points than this no longer move the mean position of the bark. */
   maxPointCount: 3000,

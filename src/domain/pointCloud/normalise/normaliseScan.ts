@@ -19,7 +19,7 @@ export interface BaseChoice {
 
 export const DEFAULT_BASE_CHOICE: BaseChoice = { trunkIndex: 0, groundOffsetM: 0 };
 
-export interface NormalisedScan {
+interface NormalisedScan {
   /** The cloud to store: thinned, with its origin at the trunk base. */
   cloud: PointCloud;
   /** The trunk base in the survey's coordinates. */
