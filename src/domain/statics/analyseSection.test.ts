@@ -1,5 +1,5 @@
 import { createCircle, createEllipse } from '@/domain/geometry/shapes';
-import { createArc, createRectangle } from '@/domain/geometry/testing/shapes';
+import { createArc, createRectangle, parsePolygon } from '@/domain/geometry/testing/shapes';
 import { rotatePolygon } from '@/domain/geometry/transforms';
 import type { Polygon } from '@/domain/geometry/types';
 
@@ -47,6 +47,18 @@ describe('a centred cavity of 80% of the radius', () => {
 it('measures the wall on the side nearest to an eccentric cavity', () => {
   expect(analyseRoundStem([createCircle(0.1, [0.15, 0])]).thinnestWallCm).toBeCloseTo(5, 1);
 });
+
+it.each(['0,0 1,0 1,1 0.5,0.6 0,1', '0,1 0.5,0.6 1,1 1,0 0,0'])(
+  'measures the wall under the flute of the outline %s',
+  (points) => {
+    const { thinnestWallCm } = analyseSection({
+      outline: parsePolygon(points),
+      decayPolygons: [createRectangle(0.2, 0.2, 0.8, 0.5)],
+    });
+
+    expect(thinnestWallCm).toBeCloseTo(10);
+  },
+);
 
 it('subtracts overlapping decay once when the polygons wind in opposite directions', () => {
   const decayPolygons = [createCircle(0.15), createCircle(0.15).reverse()];
