@@ -24,9 +24,9 @@ export function* previewSurvey(
   cloud: PointCloud,
   orientation: ScanOrientation,
 ): Task<SurveyPreview> {
-  const survey = yield* surveyScan(cloud, orientation);
-  yield 1;
-  return { ...survey, planSketch: sketchFromAbove(survey) };
+  const survey = yield* scaleProgress(surveyScan(cloud, orientation), 0, 0.95);
+  yield 0.95;
+  return { ...survey, planSketch: yield* scaleProgress(sketchFromAbove(survey), 0.95, 1) };
 }
 
 export function* previewScan(survey: ScanSurvey, choice: BaseChoice): Task<ScanPreview> {

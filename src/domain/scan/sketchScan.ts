@@ -106,11 +106,12 @@ export function* sketchFromSide(model: ScanModel): Task<SideSketches> {
   const dots = projectFromSouth(model, positions, northM - southM);
   yield 0.8;
   const bounds = findBounds(dots);
+  yield 0.9;
   return { base, whole: bounds.maxY > MIN_WHOLE_VIEW_HEIGHT_M ? createSketch(dots, bounds) : null };
 }
 
 /** Sketches a surveyed scan from above, with the ring of each trunk picked out. */
-export function sketchFromAbove(survey: ScanSurvey): Sketch {
+export function* sketchFromAbove(survey: ScanSurvey): Task<Sketch> {
   const { cloud, trunks } = survey;
   const surroundings = samplePositions(cloud, DOT_COUNT).map(([x, y]): Dot => ({
     point: [x, y],
@@ -128,6 +129,7 @@ export function sketchFromAbove(survey: ScanSurvey): Sketch {
       .map(([x, y]): Dot => ({ point: [x, y], isBark: true, brightness: 1 })),
   );
   const { minX, minY, maxX, maxY } = findBounds(trunks.length > 1 ? rings : surroundings);
+  yield 0.5;
   return createSketch([...surroundings, ...rings], {
     minX: minX - PLAN_MARGIN_M,
     minY: minY - PLAN_MARGIN_M,

@@ -28,6 +28,7 @@ export function* traceLoops({ strongNodes, weakNodes, spacingM }: BarkNodes): Ta
   const greedyTour = removeWalls(buildGreedyTour(strongNodes), spacingM, minGapM);
   if (greedyTour.length < OUTLINE.minNodeCount || isFoliage(greedyTour)) return [];
 
+  yield 0;
   const strongTour = shortenTour(greedyTour);
   const filledTour = fillGaps(strongTour, weakNodes, minGapM);
   const tour = filledTour.length > strongTour.length ? shortenTour(filledTour) : strongTour;
