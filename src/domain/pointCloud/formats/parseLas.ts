@@ -102,9 +102,11 @@ function findColorFields(view: DataView, layout: RecordLayout): RecordField[] {
   return maxValue > 255 ? fields.map((field) => ({ ...field, scale: 1 / 256 })) : fields;
 }
 
-/** Looks for feet in the coordinate system, which is stored as WKT text or as GeoTIFF keys. */
-function declaresFeet(header: Uint8Array): boolean {
-  const text = decodeAscii(header.subarray(0, MAX_METADATA_SIZE_BYTES));
+/** Looks for feet in the coordinate system of a LAS or LAZ file: WKT text or GeoTIFF keys. */
+export function isLasInFeet(bytes: Uint8Array): boolean {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const pointDataOffset = view.getUint32(HEADER_OFFSETS.pointDataOffset, true);
+  const text = decodeAscii(bytes.subarray(0, Math.min(pointDataOffset, MAX_METADATA_SIZE_BYTES)));
   return (
     WKT_FOOT_UNIT.test(text) ||
     FOOT_GEO_KEYS.some((key) =>
@@ -128,6 +130,6 @@ export function* parseLas(bytes: Uint8Array): Task<ParsedScan> {
   return {
     cloud,
     offset: addVectors(offset, readVector(view, HEADER_OFFSETS.offset)),
-    isInFeet: declaresFeet(bytes.subarray(0, layout.byteOffset)),
+    isInFeet: isLasInFeet(bytes),
   };
 }
