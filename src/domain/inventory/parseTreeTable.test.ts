@@ -36,6 +36,15 @@ it('keeps the first row of a file without a header', () => {
   });
 });
 
+it('keeps the first row of a file without a header whose coordinates have minutes', () => {
+  expect(parseText('T-1,52°38′N,1°08′W\nT-2,52°39′N,1°08′W').rows).toHaveLength(2);
+});
+
+it('does not take a data row that reads "Park" and "No" for the header', () => {
+  const text = 'Asset,GPS N,GPS E,Setting,TPO\nT-1,52.6,-1.1,Verge,Yes\nT-2,52.7,-1.1,Park,No';
+  expect(parseText(text).rows).toHaveLength(2);
+});
+
 it('numbers rows as a spreadsheet does, counting empty rows but not breaks inside a cell', () => {
   const { rows } = parseText('tag,notes\nT-1,"two\nlines"\n\nT-2,');
   expect(rows.map((row) => row.rowNumber)).toEqual([2, 4]);

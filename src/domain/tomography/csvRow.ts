@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
+import { hasSurplusCells, isBlankCell } from '@/domain/csv/cells';
+
 import { COLUMN_NAMES, type CsvHeader } from './csvHeader';
 import { TomographyError } from './tomographyError';
-import type { VelocityPoint } from './types';
+import type { NoDataRow, VelocityPoint } from './types';
 
-/** Values outside this range are no-data markers or in another unit, and would read as decay. */
+/** Values outside this range are in another unit, or are no-data markers. */
 export const VELOCITY_RANGE_MS = { min: 10, max: 10_000 };
 
 /** Compiling makes the check of a row five times faster in an interpreter. */
@@ -12,20 +14,17 @@ const velocityPointSchema = z.compile(
   z.object({
     xM: z.number(),
     yM: z.number(),
-    velocityMs: z.number(),
+    velocityMs: z.number().min(VELOCITY_RANGE_MS.min).max(VELOCITY_RANGE_MS.max),
   }),
 );
 
 /** Matches the separator in "1,250", "1.250,5" or "1 250". No velocity is as low as 1.25 m/s. */
-const THOUSANDS_PATTERN = /^\s*([1-9])[,.\s'](?=\d{3}([.,]\d+)?\s*$)/;
-
-function isBlank(cell: string): boolean {
-  return cell.trim() === '';
-}
+const THOUSANDS_PATTERN = /^\s*([1-9])[,.\s'’](?=\d{3}([.,]\d+)?\s*$)/;
+const NO_DATA_PATTERN = /^(|-|nan|na|#?n\/a|null)$/i;
 
 /** Returns NaN unless `cell` is a number whose decimal separator is a point or a comma. */
 function parseNumberCell(cell = ''): number {
-  if (isBlank(cell)) return NaN;
+  if (isBlankCell(cell)) return NaN;
   return Number(cell.replace(',', '.').replace('−', '-'));
 }
 
@@ -35,37 +34,53 @@ function parseVelocityCell(cell = ''): number {
   return parseNumberCell(cell.replace(THOUSANDS_PATTERN, '$1'));
 }
 
-/** Returns the row's point, or null for a blank row. Throws `TomographyError` otherwise. */
+/** Accepts an invalid `point` whose velocity cell is a no-data marker, and throws for any other. */
+function parseNoDataRow(
+  point: VelocityPoint,
+  cells: string[],
+  { columnIndices }: CsvHeader,
+  rowNumber: number,
+): NoDataRow {
+  const getCell = (field: keyof VelocityPoint): string => cells[columnIndices[field]]?.trim() ?? '';
+  function assertFinite(field: keyof VelocityPoint): void {
+    if (Number.isFinite(point[field])) return;
+    const columnName = COLUMN_NAMES[field];
+    throw new TomographyError({
+      code: 'invalidNumber',
+      rowNumber,
+      columnName,
+      cell: getCell(field),
+    });
+  }
+
+  assertFinite('xM');
+  assertFinite('yM');
+  const cell = getCell('velocityMs');
+  const isTruncated = cells.length <= columnIndices.velocityMs;
+  if (!isTruncated && (point.velocityMs <= 0 || NO_DATA_PATTERN.test(cell))) {
+    return { xM: point.xM, yM: point.yM, velocityMs: null, rowNumber };
+  }
+  assertFinite('velocityMs');
+  throw new TomographyError({ code: 'velocityOutOfRange', rowNumber, cell });
+}
+
+/** Returns null for a blank row. Throws `TomographyError` for a malformed one. */
 export function parseCsvRow(
   cells: string[],
-  { columnCount, columnIndices }: CsvHeader,
+  header: CsvHeader,
   rowNumber: number,
-): VelocityPoint | null {
-  if (cells.length > columnCount && !cells.slice(columnCount).every(isBlank)) {
+): VelocityPoint | NoDataRow | null {
+  const { columnCount, columnIndices } = header;
+  if (hasSurplusCells(cells, columnCount)) {
     throw new TomographyError({ code: 'tooManyValues', rowNumber });
   }
   const xCell = cells[columnIndices.xM];
   const yCell = cells[columnIndices.yM];
-  const velocityCell = cells[columnIndices.velocityMs];
-  const { data: point, error } = velocityPointSchema.safeParse({
+  const point = {
     xM: Number(xCell) || parseNumberCell(xCell),
     yM: Number(yCell) || parseNumberCell(yCell),
-    velocityMs: parseVelocityCell(velocityCell),
-  });
-
-  if (error) {
-    if (cells.every(isBlank)) return null;
-    const field = error.issues[0].path[0] as keyof VelocityPoint;
-    const cell = cells[columnIndices[field]]?.trim() ?? '';
-    throw new TomographyError({
-      code: 'invalidNumber',
-      rowNumber,
-      columnName: COLUMN_NAMES[field],
-      cell,
-    });
-  }
-  if (point.velocityMs < VELOCITY_RANGE_MS.min || point.velocityMs > VELOCITY_RANGE_MS.max) {
-    throw new TomographyError({ code: 'velocityOutOfRange', rowNumber, cell: velocityCell.trim() });
-  }
-  return point;
+    velocityMs: parseVelocityCell(cells[columnIndices.velocityMs]),
+  };
+  if (z.validate(velocityPointSchema, point)) return point;
+  return cells.every(isBlankCell) ? null : parseNoDataRow(point, cells, header, rowNumber);
 }

@@ -1,3 +1,4 @@
+import { abbreviateCell } from '@/domain/csv/cells';
 import { formatCount, formatNumber } from '@/domain/numbers';
 import type { UnitFormatter } from '@/domain/units';
 
@@ -7,12 +8,7 @@ import { BYTES_PER_MEGABYTE, MAX_TOMOGRAPHY_FILE_MEGABYTES } from './parseTomogr
 import type { SizeMismatch } from './placement';
 import type { TomographyProblem } from './tomographyError';
 
-const MAX_QUOTED_LENGTH = 24;
 const HEADER_NAMES = Object.values(COLUMN_NAMES);
-
-function quoteCell(cell: string): string {
-  return cell.length > MAX_QUOTED_LENGTH ? `“${cell.slice(0, MAX_QUOTED_LENGTH)}…”` : `“${cell}”`;
-}
 
 export function describeSizeMismatch(mismatch: SizeMismatch, units: UnitFormatter): string {
   const tomogramSize = units.formatQuantity('diameter', mismatch.tomogramDiameterCm);
@@ -35,7 +31,7 @@ export function describeTomographyProblem(
     case 'missingColumns':
       return problem.columnNames.length === HEADER_NAMES.length
         ? `The file has no header row naming the columns ${HEADER_NAMES.join(', ')}.`
-        : `The header has no ${problem.columnNames.join(' or ')} column.`;
+        : `The header has no ${problem.columnNames.join(' or ')} column. Positions must be in metres, and velocities in metres per second.`;
     case 'noRows':
       return 'The file has a header but no rows of readings.';
     case 'invalidQuotes':
@@ -45,9 +41,11 @@ export function describeTomographyProblem(
     case 'invalidNumber':
       return problem.cell === ''
         ? `Row ${problem.rowNumber} has no value for ${problem.columnName}.`
-        : `Row ${problem.rowNumber} has ${quoteCell(problem.cell)} for ${problem.columnName}, which is not a plain number.`;
+        : `Row ${problem.rowNumber} has “${abbreviateCell(problem.cell)}” for ${problem.columnName}, which is not a plain number.`;
     case 'velocityOutOfRange':
-      return `Row ${problem.rowNumber} has a velocity of ${quoteCell(problem.cell)}. Velocities must be in metres per second, from ${VELOCITY_RANGE_MS.min} to ${formatNumber(VELOCITY_RANGE_MS.max)}. Delete rows that hold no reading.`;
+      return `Row ${problem.rowNumber} has a velocity of “${abbreviateCell(problem.cell)}”. Velocities must be in metres per second, from ${VELOCITY_RANGE_MS.min} to ${formatNumber(VELOCITY_RANGE_MS.max)}.`;
+    case 'missingReading':
+      return `Row ${problem.rowNumber} has no velocity and may be inside the trunk. Give rows in a cavity a low velocity such as 300, and delete rows outside the bark.`;
     case 'noArea':
       return `The file’s ${formatCount(problem.pointCount, 'point')} cannot cover an area. It needs at least 3 that are not in one line.`;
     case 'sizeMismatch':

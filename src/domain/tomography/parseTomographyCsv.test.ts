@@ -39,7 +39,7 @@ describe('parseTomographyCsv', () => {
     ]);
   });
 
-  it('reads every row of a file that spans several chunks', () => {
+  it('reads every row of a file that spans several batches', () => {
     expect(parseTomographyCsv(`${HEADER}\n${'0.1,0.2,1200\n'.repeat(9000)}`)).toHaveLength(9000);
   });
 
@@ -47,6 +47,28 @@ describe('parseTomographyCsv', () => {
     expect(() => parseTomographyCsv('tag,species\nT-001,Oak')).toThrow(
       'Tomography file not recognised',
     );
+  });
+});
+
+describe('a rectangular grid export', () => {
+  function formatGrid(getVelocityCell: (radiusM: number) => string) {
+    const positionsM = [-0.2, -0.1, 0, 0.1, 0.2];
+    const rows = positionsM.flatMap((yM) =>
+      positionsM.map((xM) => `${xM},${yM},${getVelocityCell(Math.hypot(xM, yM))}`),
+    );
+    return [HEADER, ...rows].join('\n');
+  }
+
+  it.each(['', 'NaN', '#N/A', '0', '-9999'])('skips "%s" outside the trunk', (marker) => {
+    const text = formatGrid((radiusM) => (radiusM > 0.21 ? marker : '1200'));
+
+    expect(parseTomographyCsv(text)).toHaveLength(13);
+  });
+
+  it('is rejected when a cell inside the trunk has no velocity', () => {
+    const text = formatGrid((radiusM) => (radiusM > 0.21 || radiusM === 0 ? '0' : '1200'));
+
+    expect(getCause(text)).toContain('Row 14 has no velocity and may be inside the trunk');
   });
 });
 
@@ -61,7 +83,12 @@ describe('the cause of a rejected file', () => {
     ['an empty cell', `${HEADER}\n,0,1200`, 'Row 2 has no value for x_m'],
     ['a truncated row', `${HEADER}\n0,0,1200\n0.1,0`, 'Row 3 has no value for velocity_ms'],
     ['an infinite value', `${HEADER}\nInfinity,0,1200`, 'Row 2 has “Infinity” for x_m'],
-    ['a no-data marker', `${HEADER}\n0,0,-9999`, 'Row 2 has a velocity of “-9999”'],
+    [
+      'a lone no-data marker',
+      `${HEADER}\n0,0,900\n1,0,900\n0,1,900\n1,1,-9999`,
+      'Row 5 has no velocity',
+    ],
+    ['positions in cm', 'x_cm,y_cm,velocity_ms\n0,0,1200', 'Positions must be in metres'],
     ['velocities in km/s', `${HEADER}\n0,0,1.2`, 'must be in metres per second'],
     [
       'an unclosed quote',
@@ -82,7 +109,7 @@ describe('the cause of a rejected file', () => {
     expect(getCause(text)).toContain(expectedCause);
   });
 
-  it('counts rows across chunks', () => {
+  it('counts rows across batches', () => {
     expect(getCause(`${HEADER}\n${'0.1,0.2,1200\n'.repeat(9000)}x,0,1200`)).toContain('Row 9002');
   });
 

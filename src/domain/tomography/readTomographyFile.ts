@@ -2,7 +2,7 @@ import { computeBounds } from '@/domain/geometry/polygon';
 import type { Polygon } from '@/domain/geometry/types';
 import { scaleProgress, type Task } from '@/domain/task';
 
-import { parseTomographyCsvInChunks } from './parseTomographyCsv';
+import { readVelocityPoints } from './parseTomographyCsv';
 import { findPointHull } from './pointHull';
 import { computeVelocityStatistics, type VelocityStatistics } from './referenceVelocity';
 import { TomographyError } from './tomographyError';
@@ -20,7 +20,7 @@ export interface TomographyFile {
 
 /** Throws `TomographyError` when `text` is malformed. */
 export function* readTomographyFile(text: string): Task<TomographyFile> {
-  const points = yield* scaleProgress(parseTomographyCsvInChunks(text), 0, 0.85);
+  const points = yield* scaleProgress(readVelocityPoints(text), 0, 0.85);
   const extent = findPointHull(points);
   if (!extent) throw new TomographyError({ code: 'noArea', pointCount: points.length });
   yield 0.9;

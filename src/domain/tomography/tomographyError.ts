@@ -8,6 +8,7 @@ export type TomographyProblem =
   | { code: 'tooManyValues'; rowNumber: number }
   | { code: 'invalidNumber'; rowNumber: number; columnName: string; cell: string }
   | { code: 'velocityOutOfRange'; rowNumber: number; cell: string }
+  | { code: 'missingReading'; rowNumber: number }
   | { code: 'noArea'; pointCount: number }
   | { code: 'sizeMismatch'; tomogramDiameterCm: number; outlineDiameterCm: number };
 

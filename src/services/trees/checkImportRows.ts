@@ -1,3 +1,4 @@
+import { abbreviateCell, hasSurplusCells } from '@/domain/csv/cells';
 import { unescapeFormula } from '@/domain/csv/formatCsv';
 import type { TreeFields } from '@/domain/inventory/createTree';
 import {
@@ -6,7 +7,7 @@ import {
   IMPORT_FIELDS,
   type ImportField,
 } from '@/domain/inventory/importColumns';
-import { abbreviateCell, type TreeTable } from '@/domain/inventory/parseTreeTable';
+import type { TreeTable } from '@/domain/inventory/parseTreeTable';
 import { normaliseTag } from '@/domain/inventory/tags';
 import { findTaxonByName, getGenus, type TaxonIndex } from '@/domain/inventory/taxonIndex';
 import type { Taxon } from '@/domain/records';
@@ -99,7 +100,7 @@ export function* checkImportRows(
   );
 
   function checkRow(cells: readonly string[], rowText: RowText): RowOutcome {
-    if (cells.slice(table.headers.length).some((cell) => cell.trim() !== '')) {
+    if (hasSurplusCells(cells, table.headers.length)) {
       return { reason: 'It has more cells than there are columns. Look for a stray separator.' };
     }
     const reason = duplicateReasonsByTag.get(normaliseTag(rowText.tag));

@@ -16,7 +16,8 @@ import {
   type ImportField,
   REQUIRED_IMPORT_FIELDS,
 } from '@/domain/inventory/importColumns';
-import { abbreviateCell, type TreeTable } from '@/domain/inventory/parseTreeTable';
+import { abbreviateCell } from '@/domain/csv/cells';
+import type { TreeTable } from '@/domain/inventory/parseTreeTable';
 
 const SAMPLE_ROW_COUNT = 3;
 

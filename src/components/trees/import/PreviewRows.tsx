@@ -5,7 +5,7 @@ import { StatCard } from '@/components/ui/StatCard';
 import { formatCoordinate } from '@/domain/inventory/coordinates';
 import type { TreeFields } from '@/domain/inventory/createTree';
 import { formatTreeTitle } from '@/domain/inventory/describeTree';
-import { abbreviateCell } from '@/domain/inventory/parseTreeTable';
+import { abbreviateCell } from '@/domain/csv/cells';
 import { formatNumber } from '@/domain/numbers';
 import type { ImportPreview, RefusedRow } from '@/services/trees/checkImportRows';
 
