@@ -5,7 +5,7 @@ import {
   GRADUAL_FIELD,
   sampleField,
 } from '@/domain/tomography/testing/tomograms';
-import { createTestCrossSection } from '@/testing/records';
+import { createTestCircle, createTestCrossSection } from '@/testing/records';
 import { createTrunkShape, getTrunkOutline } from '@dev/generators/trunkShape';
 
 import { getButton, getField, getVisibleText } from '../steps/controls';
@@ -38,6 +38,25 @@ test('a tomogram whose file has not arrived', async ({ page, account }) => {
   await openStep(page, 'Tomography');
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'tomography-file-unavailable');
+});
+
+test('decay at the edge of a tomogram, on a circle that differs from the DBH', async ({
+  page,
+  account,
+}) => {
+  const section = createTestCrossSection({ heightM: 1.3, outline: createTestCircle(0.32) });
+  await openDraft(page, account, createDraftRecords([section]));
+  await openStep(page, 'CrossSections');
+  await expect(getButton(page, 'Use DBH')).toBeVisible();
+  await captureScreen(page, 'cross-sections-circle-and-dbh');
+
+  await getButton(page, 'Next: Tomography').click();
+  await importTomographyFile(
+    page,
+    sampleField(createHollowField(0.16, [0.16, 0]), { radiusM: 0.29 }),
+  );
+  await getButton(page, 'Draw the opening').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'tomography-possible-opening');
 });
 
 test.describe('with sections', () => {

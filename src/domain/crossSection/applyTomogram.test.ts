@@ -1,4 +1,4 @@
-import { polygonCentroid } from 'd3-polygon';
+import { polygonArea, polygonCentroid } from 'd3-polygon';
 
 import { findGeometryViolation } from '@/domain/assessment/findSectionViolations';
 import { analyseSection } from '@/domain/statics/analyseSection';
@@ -49,6 +49,25 @@ describe('applyTomogram', () => {
     expect(createSectionWithTomogram(NORTH_CAVITY_FILE).tomogram?.isReferenceChoicePending).toBe(
       false,
     );
+  });
+
+  it('counts a line of slow points as decay one grid step wide', () => {
+    const file = createTestTomographyFile(
+      (xM, yM) => (xM === 0 && Math.abs(yM) < 0.11 ? 400 : 1500),
+      { stepM: 0.05 },
+    );
+
+    expect(createSectionWithTomogram(file).decayPolygons.map(polygonArea)).toEqual([
+      expect.closeTo(0.25 * 0.05, 2),
+    ]);
+  });
+
+  it('counts a single slow point as one grid cell of decay', () => {
+    const file = createTestTomographyFile(createHollowField(0.01), { stepM: 0.05 });
+
+    expect(createSectionWithTomogram(file).decayPolygons.map(polygonArea)).toEqual([
+      expect.closeTo(0.05 ** 2, 3),
+    ]);
   });
 
   it('flags a file that is slow throughout', () => {

@@ -1,28 +1,18 @@
 import type { CrossSection, Tomogram } from '@/domain/records';
-import { analyseSection } from '@/domain/statics/analyseSection';
 import type { Limits } from '@/domain/statics/inputLimits';
 import { findInitialPlacement, findSizeMismatch } from '@/domain/tomography/placement';
 import type { TomographyFile } from '@/domain/tomography/readTomographyFile';
 import {
   getDefaultReference,
-  getPercentile95Reference,
-  isMostlyDecayed,
   SLOW_THROUGHOUT_VELOCITY_MS,
 } from '@/domain/tomography/referenceVelocity';
 import { TomographyError } from '@/domain/tomography/tomographyError';
 
-import {
-  removeTomogram,
-  setTomogramReference,
-  simplifyHull,
-  updateTomogram,
-} from './tomogramEdits';
+import { updateReferenceChoice } from './referenceChoice';
+import { findDecayHull, removeTomogram, simplifyHull, updateTomogram } from './tomogramEdits';
 
 /** Tomogram diameter over outline diameter. Beyond this it is another trunk or another unit. */
 const IMPORTABLE_SIZE_RATIO: Limits = { min: 0.2, max: 1.6 };
-
-/** The user chooses the reference when the 95th percentile takes this much more strength. */
-const MAX_UNCONFIRMED_STRENGTH_DIFFERENCE = 0.1;
 
 const MAX_FILE_NAME_LENGTH = 200;
 
@@ -34,27 +24,22 @@ export interface TomogramSource {
 
 function createTomogram(section: CrossSection, file: TomographyFile, fileName: string): Tomogram {
   const extent = simplifyHull(file.extent);
+  const { reference, referenceVelocityMs } = getDefaultReference(file.statistics);
+  const { percentile95Ms } = file.statistics;
   return {
     ...findInitialPlacement(extent, section.outline),
-    ...getDefaultReference(file.statistics),
+    reference,
+    referenceVelocityMs,
     fileName: fileName.slice(0, MAX_FILE_NAME_LENGTH),
     pointCount: file.points.length,
     extent,
-    decayHull: null,
+    decayHull: findDecayHull(file, referenceVelocityMs),
+    percentile95DecayHull: reference === 'median' ? findDecayHull(file, percentile95Ms) : null,
     decayPolygonCount: 0,
     isReferenceChoicePending: false,
-    isSlowThroughout: file.statistics.percentile95Ms < SLOW_THROUGHOUT_VELOCITY_MS,
+    isSlowThroughout: percentile95Ms < SLOW_THROUGHOUT_VELOCITY_MS,
+    hasReadingGap: file.grid.hasReadingGap,
   };
-}
-
-function isDecayGradual(sectionByMedian: CrossSection, file: TomographyFile): boolean {
-  if (isMostlyDecayed(file.statistics)) return false;
-  const reference = getPercentile95Reference(file.statistics);
-  const sectionByPercentile95 = setTomogramReference(sectionByMedian, file, reference);
-  return (
-    analyseSection(sectionByPercentile95).sectionModulusM3 <
-    analyseSection(sectionByMedian).sectionModulusM3 * (1 - MAX_UNCONFIRMED_STRENGTH_DIFFERENCE)
-  );
 }
 
 /**
@@ -76,12 +61,5 @@ export function applyTomogram(
   const sizeMismatch = findSizeMismatch(placedSection, IMPORTABLE_SIZE_RATIO);
   if (sizeMismatch) throw new TomographyError({ code: 'sizeMismatch', ...sizeMismatch });
 
-  const decayedSection = setTomogramReference(
-    placedSection,
-    file,
-    getDefaultReference(file.statistics),
-  );
-  return isDecayGradual(decayedSection, file)
-    ? updateTomogram(decayedSection, { isReferenceChoicePending: true })
-    : decayedSection;
+  return updateReferenceChoice(updateTomogram(placedSection));
 }

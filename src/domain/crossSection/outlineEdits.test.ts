@@ -4,12 +4,17 @@ import { findGeometryViolation } from '@/domain/assessment/findSectionViolations
 import type { Polygon } from '@/domain/geometry/types';
 import type { ExtractedSection } from '@/domain/pointCloud/types';
 import type { CrossSection } from '@/domain/records';
-import { createHollowField, createTestTomographyFile } from '@/domain/tomography/testing/tomograms';
+import {
+  createHollowField,
+  createTestTomographyFile,
+  GRADUAL_FIELD,
+} from '@/domain/tomography/testing/tomograms';
 import { createTestCircle, createTestCrossSection, TEST_TIMESTAMP } from '@/testing/records';
 
 import { editOutline, replaceOutline } from './outlineEdits';
 import { applyExtractedSection } from './scannedSection';
 import { createSectionWithTomogram, EDIT_TIMESTAMP } from './testing/sections';
+import { setTomogramReference } from './tomogramEdits';
 
 const SQUARE: Polygon = [
   [0, 0],
@@ -19,6 +24,7 @@ const SQUARE: Polygon = [
 ];
 const SCAN_SOURCE = { id: 'new-section', scanId: 'scan', measuredAt: EDIT_TIMESTAMP };
 const DRAWN_SECTION = createTestCrossSection({ decayPolygons: [createTestCircle(0.1, [0.1, 0])] });
+const GRADUAL_FILE = createTestTomographyFile(GRADUAL_FIELD);
 const IMPORTED_SECTION = createSectionWithTomogram(
   createTestTomographyFile(createHollowField(0.105, [0.1, 0])),
 );
@@ -77,6 +83,36 @@ describe('replaceOutline', () => {
 
     expect(decay.flat()).toEqual(
       IMPORTED_SECTION.decayPolygons[0].flat().map((value) => expect.closeTo(value)),
+    );
+  });
+
+  it('centres a tomogram that lay inside only a mistyped outline', () => {
+    const file = createTestTomographyFile(createHollowField(0.105), { center: [0.15, 0] });
+    const mistypedSection = createSectionWithTomogram(file, { outline: createTestCircle(0.9) });
+
+    const [decay] = replaceWith(mistypedSection, createTestCircle(0.3)).decayPolygons;
+
+    expect(polygonCentroid(decay)).toEqual([expect.closeTo(0), expect.closeTo(0)]);
+  });
+
+  it('requires the choice of reference that a mistyped outline had made unnecessary', () => {
+    const mistypedSection = createSectionWithTomogram(GRADUAL_FILE, {
+      outline: createTestCircle(0.9),
+    });
+
+    const { tomogram } = replaceWith(mistypedSection, createTestCircle(0.3));
+
+    expect(tomogram?.isReferenceChoicePending).toBe(true);
+  });
+
+  it('does not ask again for a reference that the user has chosen', () => {
+    const section = setTomogramReference(createSectionWithTomogram(GRADUAL_FILE), GRADUAL_FILE, {
+      reference: 'median',
+      referenceVelocityMs: GRADUAL_FILE.statistics.medianMs,
+    });
+
+    expect(replaceWith(section, createTestCircle(0.31)).tomogram?.isReferenceChoicePending).toBe(
+      false,
     );
   });
 

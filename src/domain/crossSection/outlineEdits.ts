@@ -6,9 +6,12 @@ import { computeCentroid } from '@/domain/geometry/polygon';
 import { translatePolygon } from '@/domain/geometry/transforms';
 import type { Point, Polygon } from '@/domain/geometry/types';
 import type { CrossSection } from '@/domain/records';
+import { isExtentInside, placePolygon } from '@/domain/tomography/placement';
 
 import type { MeasuredOutline } from './createCrossSection';
-import { updateTomogram } from './tomogramEdits';
+import { keepCavitiesOpen } from './openCavities';
+import { updateReferenceChoice } from './referenceChoice';
+import { centreTomogram, updateTomogram } from './tomogramEdits';
 
 /** Outlines from different sources have different origins, so decay follows the centroid. */
 function computeDecayShift(section: CrossSection, { outline, extraction }: MeasuredOutline): Point {
@@ -19,23 +22,43 @@ function computeDecayShift(section: CrossSection, { outline, extraction }: Measu
   return subtractPoints(computeCentroid(outline), previousCentroid);
 }
 
+function translateSection(section: CrossSection, shiftM: Point): CrossSection {
+  const { outline, decayPolygons, tomogram } = section;
+  return {
+    ...section,
+    outline: translatePolygon(outline, shiftM),
+    decayPolygons: decayPolygons.map((polygon) => translatePolygon(polygon, shiftM)),
+    tomogram: tomogram && { ...tomogram, offsetM: addPoints(tomogram.offsetM, shiftM) },
+  };
+}
+
+/** A tomogram keeps the position in its file only while that lies inside the outline. */
+function centreTomogramIfOutside(section: CrossSection): CrossSection {
+  const { outline, tomogram } = section;
+  if (tomogram?.placement !== 'original' || findOutlineViolation(outline)) return section;
+  const isInside = isExtentInside(placePolygon(tomogram.extent, tomogram), outline);
+  return isInside ? section : centreTomogram(section);
+}
+
+/** Fits the decay of `section` to its outline and bark, which differ from those of `previous`. */
+function refitDecay(section: CrossSection, previous: CrossSection): CrossSection {
+  return updateReferenceChoice(updateTomogram(keepCavitiesOpen(section, previous)));
+}
+
 /** Gives `section` a newly measured outline. Its decay is kept and marked for the user to check. */
 export function replaceOutline(
   section: CrossSection,
   measuredOutline: MeasuredOutline,
 ): CrossSection {
-  const shiftM = computeDecayShift(section, measuredOutline);
-  const replacedSection = {
-    ...section,
+  const shiftedSection = translateSection(section, computeDecayShift(section, measuredOutline));
+  const replacedSection = centreTomogramIfOutside({
+    ...shiftedSection,
     extraction: null,
     isOutlineCarriedOver: false,
     ...measuredOutline,
-    decayPolygons: section.decayPolygons.map((polygon) => translatePolygon(polygon, shiftM)),
     isDecayPositionUnconfirmed: section.decayPolygons.length > 0,
-  };
-  return section.tomogram
-    ? updateTomogram(replacedSection, { offsetM: addPoints(section.tomogram.offsetM, shiftM) })
-    : replacedSection;
+  });
+  return refitDecay(replacedSection, shiftedSection);
 }
 
 /** Follows edges through an insertion or removal. Both halves of a split edge stay inferred. */
@@ -51,7 +74,7 @@ function remapEdgeIndices(edgeIndices: number[], previous: Polygon, edited: Poly
 /** Stores `outline`, which is the section's outline with vertices moved, inserted or removed. */
 export function editOutline(section: CrossSection, outline: Polygon): CrossSection {
   const { extraction } = section;
-  return updateTomogram({
+  const editedSection: CrossSection = {
     ...section,
     outline,
     outlineSource: extraction ? 'scan' : 'drawn',
@@ -65,7 +88,12 @@ export function editOutline(section: CrossSection, outline: Polygon): CrossSecti
         outline,
       ),
     },
-  });
+  };
+  return refitDecay(editedSection, section);
+}
+
+export function setBarkThickness(section: CrossSection, barkThicknessCm: number): CrossSection {
+  return refitDecay({ ...section, barkThicknessCm }, section);
 }
 
 /** Records that a carried-over outline was checked on site at `confirmedAt`. */

@@ -3,11 +3,16 @@ import {
   findSectionHeightViolation,
 } from '@/domain/assessment/findSectionViolations';
 import type { Assessment, CrossSection } from '@/domain/records';
+import { isDecayAtTomogramEdge, isTomogramOutsideOutline } from '@/domain/tomography/coverage';
+import { findSizeMismatch } from '@/domain/tomography/placement';
+
+import { doesCircleDifferFromDbh } from './outlineShape';
 
 export function doesOutlineNeedAttention(section: CrossSection, assessment: Assessment): boolean {
   return Boolean(
     section.isOutlineCarriedOver ||
     section.extraction?.needsReview ||
+    doesCircleDifferFromDbh(section, assessment.dbhCm) ||
     findSectionHeightViolation(section.heightM, assessment) ||
     findGeometryViolation({ ...section, decayPolygons: [] }),
   );
@@ -18,6 +23,9 @@ export function doesDecayNeedAttention(section: CrossSection): boolean {
     section.isDecayCarriedOver ||
     section.isDecayPositionUnconfirmed ||
     section.tomogram?.isReferenceChoicePending ||
-    findGeometryViolation(section),
+    findGeometryViolation(section) ||
+    findSizeMismatch(section) ||
+    isTomogramOutsideOutline(section) ||
+    isDecayAtTomogramEdge(section),
   );
 }

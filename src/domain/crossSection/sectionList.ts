@@ -6,11 +6,15 @@ export const MAX_SECTION_COUNT = 20;
 /** Sections closer than this are at the same height. It is half of 0.1 ft, the coarsest step. */
 const HEIGHT_TOLERANCE_M = 0.016;
 
+export function isSameHeight(firstHeightM: number, secondHeightM: number): boolean {
+  return Math.abs(firstHeightM - secondHeightM) < HEIGHT_TOLERANCE_M;
+}
+
 export function findSectionAtHeight(
   sections: CrossSection[],
   heightM: number,
 ): CrossSection | undefined {
-  return sections.find((section) => Math.abs(section.heightM - heightM) < HEIGHT_TOLERANCE_M);
+  return sections.find((section) => isSameHeight(section.heightM, heightM));
 }
 
 export function removeSection(sections: CrossSection[], sectionId: string): CrossSection[] {

@@ -5,7 +5,8 @@ import { computePerimeter } from '@/domain/geometry/polygon';
 import { simplifyPolygon } from '@/domain/geometry/simplifyPolygon';
 import type { Point, Polygon } from '@/domain/geometry/types';
 import type { CrossSection, Tomogram } from '@/domain/records';
-import { findDecayPolygon } from '@/domain/tomography/findDecayPolygon';
+import { computePointSpacingM } from '@/domain/tomography/coverage';
+import { findDecayPolygon, findSlowCellHull } from '@/domain/tomography/findDecayPolygon';
 import { computeCentringOffset, placePolygon } from '@/domain/tomography/placement';
 import type { TomographyFile } from '@/domain/tomography/readTomographyFile';
 import type { ReferenceVelocity } from '@/domain/tomography/referenceVelocity';
@@ -42,15 +43,27 @@ export function updateTomogram(
   };
 }
 
+/** Returns the file's decay in its own coordinates, or null when no point is slow. */
+export function findDecayHull(
+  { points, extent }: TomographyFile,
+  referenceVelocityMs: number,
+): Polygon | null {
+  const hull =
+    findDecayPolygon(points, referenceVelocityMs) ??
+    findSlowCellHull(points, referenceVelocityMs, computePointSpacingM(extent, points.length));
+  return hull && simplifyHull(hull);
+}
+
+/** Applies the reference that the user chose. */
 export function setTomogramReference(
   section: CrossSection,
   file: TomographyFile,
   reference: ReferenceVelocity,
 ): CrossSection {
-  const decayHull = findDecayPolygon(file.points, reference.referenceVelocityMs);
   return updateTomogram(section, {
     ...reference,
-    decayHull: decayHull && simplifyHull(decayHull),
+    decayHull: findDecayHull(file, reference.referenceVelocityMs),
+    percentile95DecayHull: null,
     isReferenceChoicePending: false,
   });
 }

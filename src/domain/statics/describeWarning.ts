@@ -29,6 +29,14 @@ const SECTIONS_WARNING_TEMPLATES: Record<SectionsWarning['code'], (heights: stri
     `Decay at ${heights} is widespread, so it is measured against the fastest wood instead of the median.`,
   tomogramSizeMismatch: (heights) =>
     `The tomogram at ${heights} does not match the size of its outline, so decay may be missing.`,
+  tomogramOutsideOutline: (heights) =>
+    `The tomogram at ${heights} overhangs its outline, so decay may be missing.`,
+  tomogramReadingGap: (heights) =>
+    `Part of the tomogram at ${heights} has no readings, so decay may be missing.`,
+  decayAtTomogramEdge: (heights) =>
+    `Decay at ${heights} reaches the edge of the tomogram, and the wood beyond counts as sound. If the cavity is open, the factor may be much too high.`,
+  circleDiffersFromDbh: (heights) =>
+    `The circle at ${heights} differs from the DBH. The factor uses the circle.`,
   decayPositionUnconfirmed: (heights) =>
     `The outline at ${heights} was changed after its decay was recorded. The position of the decay has not been checked.`,
   outlineInferred: (heights) =>

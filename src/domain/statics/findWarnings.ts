@@ -1,7 +1,9 @@
 import { groups } from 'd3-array';
 
+import { doesCircleDifferFromDbh } from '@/domain/crossSection/outlineShape';
 import { formatDate } from '@/domain/dates';
 import type { Measurement, SectionResult, SectionsWarning } from '@/domain/records';
+import { isDecayAtTomogramEdge, isTomogramOutsideOutline } from '@/domain/tomography/coverage';
 import { findSizeMismatch } from '@/domain/tomography/placement';
 import { CM_PER_METRE } from '@/domain/units';
 
@@ -12,7 +14,10 @@ export const MIN_WALL_RATIO = 0.3;
 const MAX_LEAN_DEG = 10;
 
 const DATA_CHECKS: [SectionsWarning['code'], (section: SectionInput) => unknown][] = [
+  ['decayAtTomogramEdge', isDecayAtTomogramEdge],
   ['tomogramSizeMismatch', (section) => findSizeMismatch(section)],
+  ['tomogramOutsideOutline', isTomogramOutsideOutline],
+  ['tomogramReadingGap', ({ tomogram }) => tomogram?.hasReadingGap],
   ['slowTomogram', ({ tomogram }) => tomogram?.isSlowThroughout],
   ['percentileReference', ({ tomogram }) => tomogram?.reference === 'percentile95'],
   ['decayPositionUnconfirmed', (section) => section.isDecayPositionUnconfirmed],
@@ -122,6 +127,9 @@ export function findWarnings(input: AssessmentInput, results: SectionResult[]): 
   return [
     ...findShapeWarnings(results, input.dbhCm),
     ...findDataWarnings(input.crossSections),
+    ...warnAboutSections('circleDiffersFromDbh', input.crossSections, (section) =>
+      doesCircleDifferFromDbh(section, input.dbhCm),
+    ),
     ...findStemWarnings(input.crossSections),
     ...findStrengthWarnings(input),
     ...findDisagreementWarnings(input.measurements ?? []),

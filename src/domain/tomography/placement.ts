@@ -34,19 +34,20 @@ export function computeCentringOffset(extent: Polygon, outline: Polygon): Point 
   return subtractPoints(computeCentroid(outline), computeCentroid(extent));
 }
 
+export function isExtentInside(extent: Polygon, outline: Polygon): boolean {
+  const paddedRings = offsetRegion([outline], INSIDE_TOLERANCE_M);
+  return extent.every((vertex) => paddedRings.some((ring) => polygonContains(ring, vertex)));
+}
+
 /** Centres `extent` on `outline`, unless it already lies inside. */
 export function findInitialPlacement(extent: Polygon, outline: Polygon): Placement {
-  const paddedRings = offsetRegion([outline], INSIDE_TOLERANCE_M);
-  const isInside = extent.every((vertex) =>
-    paddedRings.some((ring) => polygonContains(ring, vertex)),
-  );
-  return isInside
+  return isExtentInside(extent, outline)
     ? { placement: 'original', offsetM: [0, 0], rotationDeg: 0 }
     : { placement: 'centred', offsetM: computeCentringOffset(extent, outline), rotationDeg: 0 };
 }
 
 /** Returns the diameter that a tape round `polygon` reads. */
-function computeTapeDiameterCm(polygon: Polygon): number {
+export function computeTapeDiameterCm(polygon: Polygon): number {
   return (computePerimeter(polygonHull(polygon) ?? polygon) / Math.PI) * CM_PER_METRE;
 }
 

@@ -1,6 +1,7 @@
 import type { Bounds } from '@/domain/geometry/types';
 import { clampNumber } from '@/domain/numbers';
 
+import { hasEnclosedGap } from './readingGaps';
 import type { VelocityPoint } from './types';
 
 const MIN_CELL_COUNT = 16;
@@ -17,6 +18,8 @@ export interface VelocityGrid {
   originXM: number;
   originYM: number;
   velocitiesMs: number[];
+  /** True when a large area inside the trunk is interpolated because it has no points. */
+  hasReadingGap: boolean;
 }
 
 /** Returns NaN when no neighbour of the cell at `index` has a velocity. */
@@ -60,7 +63,8 @@ export function createVelocityGrid(points: VelocityPoint[], bounds: Bounds): Vel
 
   const sums = new Float64Array(size * size);
   const counts = new Uint32Array(size * size);
-  for (const { xM, yM, velocityMs } of points) {
+  for (let pointIndex = 0; pointIndex < points.length; pointIndex++) {
+    const { xM, yM, velocityMs } = points[pointIndex];
     const index =
       Math.floor((yM - originYM) / cellSizeM) * size + Math.floor((xM - originXM) / cellSizeM);
     sums[index] += velocityMs;
@@ -69,5 +73,6 @@ export function createVelocityGrid(points: VelocityPoint[], bounds: Bounds): Vel
 
   const velocitiesMs = Array.from(sums, (sum, index) => sum / counts[index]);
   fillEmptyCells(velocitiesMs, size);
-  return { size, cellSizeM, originXM, originYM, velocitiesMs };
+  const hasReadingGap = hasEnclosedGap(counts, size);
+  return { size, cellSizeM, originXM, originYM, velocitiesMs, hasReadingGap };
 }

@@ -3,7 +3,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { renderSectionScreen } from '@/components/crossSection/testing/renderSectionScreen';
 import { computeBounds } from '@/domain/geometry/polygon';
 import { enterText, pressButton, pressControl } from '@/testing/controls';
-import { createTestCrossSection } from '@/testing/records';
+import { createTestCircle, createTestCrossSection } from '@/testing/records';
 
 import { CrossSectionsScreen } from './CrossSectionsScreen';
 
@@ -21,6 +21,15 @@ async function performHandleAction(name: string, actionName: string) {
     nativeEvent: { actionName },
   });
 }
+
+it('resizes a circle at breast height to a DBH that differs from it', async () => {
+  const section = createTestCrossSection({ heightM: 1.3, outline: createTestCircle(0.325) });
+  const { getSections } = await renderSectionScreen(CrossSectionsScreen, [section]);
+
+  await pressButton('Use DBH');
+
+  expect(computeBounds(getSections()[0].outline).maxX).toBeCloseTo(0.3, 3);
+});
 
 describe('adding a section', () => {
   it('stores a girth in inches at a height in feet as metres', async () => {

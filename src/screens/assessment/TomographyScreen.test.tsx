@@ -4,6 +4,7 @@ import type { PickedDocument } from '@/adapters/documentPicker/documentPickerAda
 import { renderSectionScreen } from '@/components/crossSection/testing/renderSectionScreen';
 import { createSectionWithTomogram } from '@/domain/crossSection/testing/sections';
 import {
+  createHollowField,
   createTestTomographyFile,
   formatTomographyCsv,
   GRADUAL_FIELD,
@@ -46,6 +47,24 @@ describe('TomographyScreen', () => {
       reference: 'percentile95',
       isReferenceChoicePending: false,
     });
+  });
+
+  it('does not offer to keep gradual decay as a drawing before its extent is chosen', async () => {
+    const section = createSectionWithTomogram(createTestTomographyFile(GRADUAL_FIELD));
+    await renderSectionScreen(TomographyScreen, [section]);
+
+    await pressButton('Remove file');
+
+    await screen.findByText('Remove the file and its decay');
+    expect(screen.queryByText('Keep its decay as a drawn area')).toBeNull();
+  });
+
+  it('asks for the opening when decay reaches the edge of the tomogram', async () => {
+    const file = createTestTomographyFile(createHollowField(0.15, [0.15, 0]), { radiusM: 0.27 });
+
+    await renderSectionScreen(TomographyScreen, [createSectionWithTomogram(file)]);
+
+    expect(await screen.findByRole('button', { name: 'Draw the opening' })).toBeOnTheScreen();
   });
 
   it.each<[string, PickedDocument, RegExp]>([

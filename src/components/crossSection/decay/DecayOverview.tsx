@@ -2,10 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import { TomogramView } from '@/components/crossSection/TomogramView';
 import { useCanvasSize } from '@/components/crossSection/useCanvasSize';
-import { Banner } from '@/components/ui/Banner';
 import { Sheet } from '@/components/ui/Sheet';
 import type { CrossSection } from '@/domain/records';
-import { isMostlyDecayed } from '@/domain/tomography/referenceVelocity';
 import { useDraftSections } from '@/hooks/useDraftSections';
 import { useTomographyFile } from '@/hooks/useTomographyFile';
 import { useTomographyImport } from '@/hooks/useTomographyImport';
@@ -16,6 +14,7 @@ import { DecaySources } from './DecaySources';
 import { ImportStatus } from './ImportStatus';
 import { ReferenceForm } from './ReferenceForm';
 import { TomogramLegend } from './TomogramLegend';
+import { TomogramNotices } from './TomogramNotices';
 
 /** The header, height chips, legend, figures, file row and footer. */
 const RESERVED_HEIGHT = 480;
@@ -37,15 +36,12 @@ export function DecayOverview({ section }: { section: CrossSection }): ReactElem
 
   return (
     <>
-      <DecayNotices
-        section={section}
-        onChange={saveSection}
-        onChooseReference={openReferenceSheet}
-      />
-      {file && tomogram?.reference === 'percentile95' && isMostlyDecayed(file.statistics) && (
-        <Banner
-          message="Most of this section is decayed"
-          detail="Its median is decayed wood, so sound wood is taken from the 95th percentile."
+      <DecayNotices section={section} onChange={saveSection} />
+      {tomogram && (
+        <TomogramNotices
+          section={section}
+          tomogram={tomogram}
+          onChooseReference={openReferenceSheet}
         />
       )}
       <TomogramView section={section} height={canvasSize.height} />

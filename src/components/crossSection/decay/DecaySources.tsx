@@ -37,7 +37,8 @@ function TomogramSettings({
       onPress: () => onChange(removeTomogram(section)),
     },
   ];
-  if (tomogram.decayPolygonCount > 0) {
+  // Detaching during a pending choice would settle it on the smaller area.
+  if (tomogram.decayPolygonCount > 0 && !tomogram.isReferenceChoicePending) {
     removeActions.push({
       title: 'Keep its decay as a drawn area',
       subtitle: 'You can then edit it point by point.',

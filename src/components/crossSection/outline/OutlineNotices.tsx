@@ -9,6 +9,8 @@ import type { CrossSection } from '@/domain/records';
 import { useDraft } from '@/hooks/useDraft';
 import { useUnits } from '@/hooks/useUnits';
 
+import { DbhNotice } from './DbhNotice';
+
 interface OutlineNoticesProps {
   section: CrossSection;
   onChange: (section: CrossSection) => void;
@@ -30,6 +32,7 @@ export function OutlineNotices({
       {heightViolation && (
         <Banner tone="critical" message={describeInputProblem(heightViolation, units)} />
       )}
+      <DbhNotice section={section} onChange={onChange} />
       {section.isOutlineCarriedOver && (
         <Banner
           icon="history"

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { describeInputProblem } from '@/domain/assessment/describeInputProblem';
 import { findGeometryViolation } from '@/domain/assessment/findSectionViolations';
 import { formatSectionHeight } from '@/domain/crossSection/describeSection';
+import { setBarkThickness } from '@/domain/crossSection/outlineEdits';
 import type { CrossSection } from '@/domain/records';
 import { useDraft } from '@/hooks/useDraft';
 import { useDraftSections } from '@/hooks/useDraftSections';
@@ -96,7 +97,7 @@ export function SectionSettings({ section, onChange }: SectionSettingsProps): Re
         quantity="diameter"
         initialValue={section.barkThicknessCm}
         findError={findBarkError}
-        onSave={(barkThicknessCm) => onChange({ ...section, barkThicknessCm })}
+        onSave={(barkThicknessCm) => onChange(setBarkThickness(section, barkThicknessCm))}
       />
       <QuantitySheet
         title="Section height"

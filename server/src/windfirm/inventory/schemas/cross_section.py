@@ -33,6 +33,9 @@ class Tomogram(ApiModel):
     point_count: int
     extent: Polygon = Field(description="Convex hull of all points, in the file's coordinates.")
     decay_hull: Polygon | None = Field(description="Untrimmed, in the file's coordinates.")
+    percentile95_decay_hull: Polygon | None = Field(
+        description="The alternative to the median's decayHull. Null once the reference is settled."
+    )
     decay_polygon_count: int = Field(
         ge=0, description="The section's first decayPolygons are decayHull, placed and trimmed."
     )
@@ -43,6 +46,7 @@ class Tomogram(ApiModel):
     reference_velocity_ms: float
     is_reference_choice_pending: bool = Field(description="Blocks Finalise while true.")
     is_slow_throughout: bool
+    has_reading_gap: bool = Field(description="Its points enclose a large area that has none.")
 
 
 class CrossSection(ApiModel):
