@@ -16,7 +16,7 @@ const IMPORTABLE_SIZE_RATIO: Limits = { min: 0.2, max: 1.6 };
 
 const MAX_FILE_NAME_LENGTH = 200;
 
-export interface TomogramSource {
+interface TomogramSource {
   fileName: string;
   fileKey: string;
   measuredAt: string;

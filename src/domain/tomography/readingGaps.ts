@@ -1,6 +1,6 @@
 import { range } from 'd3-array';
 
-/** Scattered points leave single cells empty, so a gap is a square of this many cells each way. */
+/** Scattered points leave single cells empty, so a gap cell needs empty cells this far around it. */
 const GAP_RADIUS_CELLS = 2;
 /** Of all cells. It is reached by a central hole of a quarter to a half of the diameter. */
 const MIN_GAP_CELL_FRACTION = 0.01;

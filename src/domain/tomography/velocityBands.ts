@@ -13,7 +13,7 @@ const SIMPLIFY_TOLERANCE_CELLS = 0.04;
 const MAX_RING_COUNT_PER_BAND = 16;
 
 /** The area slower than one contour level. Rings are filled by the even-odd rule. */
-export interface VelocityBand {
+interface VelocityBand {
   /** The velocity halfway between this level and the next slower one. */
   velocityMs: number;
   rings: Polygon[];

@@ -25,11 +25,11 @@ export function DbhNotice({ section, onChange }: DbhNoticeProps): ReactElement |
   if (!dbhOutline || !doesCircleDifferFromDbh(section, assessment.dbhCm)) return null;
 
   const formatDiameter = (outline: Polygon): string =>
-    units.formatQuantity('diameter', computeMeanDiameterCm(outline));
+    units.formatQuantity('diameter', computeMeanDiameterCm(outline), 1);
   return (
     <Banner
       message="This circle differs from the DBH"
-      detail={`It is ${formatDiameter(section.outline)}, and the DBH is ${formatDiameter(dbhOutline.outline)}.`}
+      detail={`Circle ${formatDiameter(section.outline)} · DBH ${formatDiameter(dbhOutline.outline)}`}
       action={{ label: 'Use DBH', onPress: () => onChange(replaceOutline(section, dbhOutline)) }}
     />
   );
