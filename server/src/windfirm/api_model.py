@@ -27,6 +27,8 @@ class ApiModel(BaseModel):
         serialize_by_alias=True,
         allow_inf_nan=False,
         extra="forbid",
+        # A logged traceback must not hold a position or a password.
+        hide_input_in_errors=True,
     )
 
 

@@ -54,11 +54,14 @@ class RecordRow(Base):
     def get_column_names(cls) -> set[str]:
         return set(cls.__table__.columns.keys())
 
+    @classmethod
+    def get_column_values(cls, record: ApiModel, **overrides: Any) -> dict[str, Any]:
+        """Returns the attributes that store `record`, with `overrides` replacing or adding some."""
+        values = record.model_dump(by_alias=False, include=cls.get_column_names()) | overrides
+        return values | {"details": record.model_dump(mode="json", exclude=set(values))}
+
     def set_fields(self, record: ApiModel, **overrides: Any) -> None:
-        """Copies `record` into this row, with `overrides` replacing or adding attributes."""
-        values = record.model_dump(by_alias=False, include=self.get_column_names()) | overrides
-        self.details = record.model_dump(mode="json", exclude=set(values))
-        for name, value in values.items():
+        for name, value in self.get_column_values(record, **overrides).items():
             setattr(self, name, value)
 
     def get_fields(self, record_type: type[ApiModel]) -> dict[str, Any]:

@@ -2,8 +2,12 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from uuid import UUID
 
+import pytest
+from pydantic import ValidationError
+
 from tests.support.device import create_upsert
 from tests.support.records import create_draft, create_tree, edit_record
+from windfirm.inventory.models import TreeRow
 from windfirm.sync.transaction import open_account_transaction
 
 
@@ -73,3 +77,13 @@ def test_pulls_between_concurrent_pushes_miss_nothing(device, second_device):
             pulled_ids += [change["recordId"] for change in page["changes"]]
             cursor = page["nextSince"]
     assert sorted(pulled_ids) == sorted(tree["id"] for tree in trees)
+
+
+def test_an_invalid_stored_record_does_not_put_its_position_in_the_traceback(
+    resources, device, tree
+):
+    with open_account_transaction(resources, UUID(device.user["id"])) as transaction:
+        transaction.find_row(TreeRow, UUID(tree["id"])).lon = 181.6447
+    with pytest.raises(ValidationError) as failure:
+        device.request_pull()
+    assert "6447" not in str(failure.value)

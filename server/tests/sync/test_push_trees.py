@@ -137,3 +137,8 @@ def test_a_push_cannot_change_the_email(device):
 def test_a_push_cannot_delete_the_account(device):
     response = device.push_items(create_deletion(device.user))
     assert get_refusals(response) == {device.user["id"]: "invalidRecord"}
+
+
+def test_a_push_without_a_token_is_refused_before_its_body_is_parsed(client):
+    response = client.post("/sync/push", content="{", headers={"Content-Type": "application/json"})
+    assert get_error(response) == (401, "sessionEnded")

@@ -1,15 +1,34 @@
-from typing import Annotated
+from collections.abc import Callable, Coroutine
+from typing import Annotated, Any
 from uuid import UUID
 
-from fastapi import Depends, Request
+from fastapi import Depends, Request, Response
+from fastapi.routing import APIRoute
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from windfirm.accounts.models import AuthSessionRow
 from windfirm.accounts.rate_limits import RateLimit, count_attempt
-from windfirm.accounts.sessions import authenticate_token
-from windfirm.resources import ResourcesDep
+from windfirm.accounts.sessions import authenticate_token, decode_token
+from windfirm.resources import ResourcesDep, get_resources
 
-BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+BEARER_SCHEME = HTTPBearer(auto_error=False)
+
+BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(BEARER_SCHEME)]
+
+
+class TokenCheckingRoute(APIRoute):
+    """Checks the token's signature first: FastAPI parses a JSON body before any dependency runs."""
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        call_endpoint = super().get_route_handler()
+
+        async def handle_request(request: Request) -> Response:
+            resources = await get_resources(request)
+            bearer = await BEARER_SCHEME(request)
+            decode_token(resources.settings, bearer.credentials if bearer else "")
+            return await call_endpoint(request)
+
+        return handle_request
 
 
 def get_current_session(resources: ResourcesDep, bearer: BearerDep) -> AuthSessionRow:

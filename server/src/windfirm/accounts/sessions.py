@@ -1,6 +1,7 @@
 """Session tokens: signed, so that they outlive their account's rows, and revocable."""
 
 from datetime import UTC, datetime, timedelta
+from typing import Any
 from uuid import UUID, uuid4
 
 from jose import JWTError, jwt
@@ -25,13 +26,17 @@ def start_session(session: Session, settings: Settings, user: UserRow) -> AuthSe
     return AuthSession(token=token, user=user.to_record())
 
 
-def authenticate_token(resources: Resources, token: str) -> AuthSessionRow:
-    """Returns the session of `token`, or raises a 401 that says whether its account exists."""
-    secret_key = resources.settings.secret_key.get_secret_value()
+def decode_token(settings: Settings, token: str) -> dict[str, Any]:
+    """Returns the claims of `token`, or raises a 401. Does not check whether it was revoked."""
     try:
-        claims = jwt.decode(token, secret_key, [TOKEN_ALGORITHM])
+        return jwt.decode(token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM])
     except JWTError:
         raise ApiError(401, "sessionEnded", "the token is missing, invalid or expired") from None
+
+
+def authenticate_token(resources: Resources, token: str) -> AuthSessionRow:
+    """Returns the session of `token`, or raises a 401 that says whether its account exists."""
+    claims = decode_token(resources.settings, token)
     with resources.database() as session:
         if auth_session := session.get(AuthSessionRow, UUID(claims["jti"])):
             return auth_session

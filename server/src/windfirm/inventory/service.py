@@ -1,8 +1,10 @@
 """Stores trees and assessments, with the fields that the server derives."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
 
 from windfirm.files.references import add_file_references, list_assessment_file_keys
 from windfirm.inventory.models import AssessmentRow, CrossSectionRow, MeasurementRow, TreeRow
@@ -12,22 +14,39 @@ from windfirm.sync.transaction import AccountTransaction
 
 MIN_STABLE_SAFETY_FACTOR = 1.5
 MIN_MONITOR_SAFETY_FACTOR = 1.0
+UNASSESSED_TREE_FIELDS = {
+    "status": "unassessed",
+    "latest_safety_factor": None,
+    "last_assessed_at": None,
+}
 
 
 def normalise_tag(tag: str) -> str:
     return tag.strip().lower()
 
 
-def set_tree_fields(row: TreeRow, tree: Tree) -> None:
-    """Copies `tree` into `row`, except for the owner and what follows from its assessments."""
-    row.set_fields(
-        tree,
-        owner_id=row.owner_id,
-        normalised_tag=normalise_tag(tree.tag),
-        status=row.status,
-        latest_safety_factor=row.latest_safety_factor,
-        last_assessed_at=row.last_assessed_at,
+def store_trees(transaction: AccountTransaction, trees: Sequence[Tree]) -> None:
+    """Inserts or replaces `trees`, keeping the fields that follow from their assessments."""
+    if not trees:
+        return
+    rows = [
+        TreeRow.get_column_values(
+            tree,
+            owner_id=transaction.owner_id,
+            normalised_tag=normalise_tag(tree.tag),
+            **UNASSESSED_TREE_FIELDS,
+        )
+        for tree in trees
+    ]
+    key_names = ["owner_id", "id"]
+    updated_names = TreeRow.get_column_names() - {*key_names, *UNASSESSED_TREE_FIELDS}
+    statement = insert(TreeRow)
+    statement = statement.on_conflict_do_update(
+        index_elements=key_names, set_={name: statement.excluded[name] for name in updated_names}
     )
+    # The connection bypasses the ORM, whose bookkeeping costs more than the statement.
+    transaction.session.connection().execute(statement, rows)
+    transaction.log_upserts("trees", {tree.id: tree.updated_at for tree in trees})
 
 
 def store_assessment(transaction: AccountTransaction, assessment: Assessment) -> None:

@@ -1,6 +1,6 @@
 from fastapi import APIRouter, WebSocket
 
-from windfirm.accounts.dependencies import CurrentUserId
+from windfirm.accounts.dependencies import CurrentUserId, TokenCheckingRoute
 from windfirm.api_model import BoundedDatetime
 from windfirm.errors import describe_errors
 from windfirm.resources import ResourcesDep
@@ -9,7 +9,9 @@ from windfirm.sync.pull import read_change_page
 from windfirm.sync.push.batch import apply_batch
 from windfirm.sync.schemas import PullReply, PushReply, PushRequest
 
-router = APIRouter(prefix="/sync", tags=["sync"], responses=describe_errors(401))
+router = APIRouter(
+    prefix="/sync", tags=["sync"], route_class=TokenCheckingRoute, responses=describe_errors(401)
+)
 
 
 @router.post("/push", responses=describe_errors(409))

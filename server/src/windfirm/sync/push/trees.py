@@ -1,14 +1,13 @@
 """Applies pushed trees with a fixed number of statements, however many there are."""
 
 from collections.abc import Sequence
-from uuid import UUID
 
 from sqlalchemy import select
 
 from windfirm.database import is_any_of
 from windfirm.inventory.models import TreeRow
 from windfirm.inventory.schemas.tree import Tree
-from windfirm.inventory.service import normalise_tag, set_tree_fields
+from windfirm.inventory.service import normalise_tag, store_trees
 from windfirm.sync.push.deletion import delete_trees
 from windfirm.sync.push.report import PushReport
 from windfirm.sync.schemas import TreePushItem
@@ -39,47 +38,38 @@ def apply_tree_items(
 def _store_newer_trees(
     transaction: AccountTransaction, trees: list[Tree], report: PushReport
 ) -> None:
-    stored_rows = _load_rows(transaction, [tree.id for tree in trees])
+    statement = (
+        select(TreeRow.id, TreeRow.updated_at)
+        .filter_by(owner_id=transaction.owner_id)
+        .where(is_any_of(TreeRow.id, [tree.id for tree in trees]))
+    )
+    stored_updated_at = {row.id: row.updated_at for row in transaction.session.execute(statement)}
     newer_trees = [
         tree
         for tree in trees
-        if tree.id not in stored_rows or tree.updated_at > stored_rows[tree.id].updated_at
+        if tree.id not in stored_updated_at or tree.updated_at > stored_updated_at[tree.id]
     ]
-    retagged_rows = []
+    _refuse_duplicate_tags(transaction, newer_trees, report)
+    store_trees(transaction, newer_trees)
     for tree in newer_trees:
-        row = stored_rows.get(tree.id) or TreeRow(
-            owner_id=transaction.owner_id, status="unassessed"
-        )
-        if row.normalised_tag != normalise_tag(tree.tag):
-            retagged_rows.append(row)
-        set_tree_fields(row, tree)
-        transaction.session.add(row)
         report.outcomes[tree.id] = "applied"
-    transaction.log_upserts("trees", {tree.id: tree.updated_at for tree in newer_trees})
-    _refuse_duplicate_tags(transaction, retagged_rows, report)
-
-
-def _load_rows(transaction: AccountTransaction, tree_ids: list[UUID]) -> dict[UUID, TreeRow]:
-    statement = (
-        select(TreeRow)
-        .filter_by(owner_id=transaction.owner_id)
-        .where(is_any_of(TreeRow.id, tree_ids))
-    )
-    return {row.id: row for row in transaction.session.scalars(statement)}
 
 
 def _refuse_duplicate_tags(
-    transaction: AccountTransaction, retagged_rows: list[TreeRow], report: PushReport
+    transaction: AccountTransaction, trees: list[Tree], report: PushReport
 ) -> None:
-    """A tag stays with the tree that already had it, or else goes to the first that claims it."""
-    retagged_ids = {row.id for row in retagged_rows}
-    holders = transaction.session.execute(
+    """Call before storing `trees`. A stored tree keeps its tag; a free tag goes to the first."""
+    pushed_tags = {tree.id: normalise_tag(tree.tag) for tree in trees}
+    stored_tags = transaction.session.execute(
         select(TreeRow.id, TreeRow.normalised_tag)
         .filter_by(owner_id=transaction.owner_id)
-        .where(is_any_of(TreeRow.normalised_tag, [row.normalised_tag for row in retagged_rows]))
+        .where(is_any_of(TreeRow.normalised_tag, pushed_tags.values()))
     )
-    taken_tags = {tag for tree_id, tag in holders if tree_id not in retagged_ids}
-    for row in retagged_rows:
-        if row.normalised_tag in taken_tags:
-            report.refuse_record(row.id, "duplicateTag", f"tag {row.tag!r} belongs to another tree")
-        taken_tags.add(row.normalised_tag)
+    tree_ids_by_tag = {
+        tag: tree_id
+        for tree_id, tag in stored_tags
+        if tree_id not in pushed_tags or pushed_tags[tree_id] == tag
+    }
+    for tree_id, tag in pushed_tags.items():
+        if tree_ids_by_tag.setdefault(tag, tree_id) != tree_id:
+            report.refuse_record(tree_id, "duplicateTag", f"tag {tag!r} belongs to another tree")
