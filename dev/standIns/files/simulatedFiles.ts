@@ -30,7 +30,7 @@ export function createSimulatedFiles(disk: Disk, connectivity: ConnectivityAdapt
     getUri: async (path) => disk.createUri(await readBytes(path)),
     hasFile: async (path) => (await disk.listPaths()).includes(path),
     deleteFile: disk.remove,
-    // The stand-ins for picking and sharing make no copies.
+    // The simulated pickers make no copies.
     deleteCachedFiles: async () => undefined,
 
     async listFiles(directory) {

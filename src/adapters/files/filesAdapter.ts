@@ -33,7 +33,7 @@ export interface FilesAdapter {
   writeFile(path: string, content: Uint8Array | string): Promise<void>;
   /** Does nothing if the file does not exist. */
   deleteFile(path: string): Promise<void>;
-  /** Deletes the copies that picking and sharing files leave in the cache directory. */
+  /** Deletes what the pickers, the camera and the printer have left in the cache directory. */
   deleteCachedFiles(): Promise<void>;
   /** Sends the file as the body of a PUT. Rejects only if no reply arrives. */
   uploadFile(path: string, transfer: FileTransfer): Promise<UploadReply>;

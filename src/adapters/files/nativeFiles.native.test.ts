@@ -1,10 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 
-import { nativeSharing } from '@/adapters/sharing/nativeSharing';
-
 import { nativeFiles } from './nativeFiles';
-
-jest.mock('expo-crypto', () => ({ randomUUID: () => 'export' }));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -28,10 +24,11 @@ it('does not expose a download that was interrupted', async () => {
   expect(await nativeFiles.hasFile('downloaded/scan.ply')).toBe(false);
 });
 
-it('deletes a shared export from the cache directory', async () => {
-  nativeSharing.createFile('trees.zip', 'application/zip');
+it("deletes the document picker's cached copies", async () => {
+  const copy = new File(Paths.cache, 'DocumentPicker', 'survey.csv');
+  copy.create({ intermediates: true });
 
   await nativeFiles.deleteCachedFiles();
 
-  expect(Paths.cache.list()).toEqual([]);
+  expect(copy.exists).toBe(false);
 });

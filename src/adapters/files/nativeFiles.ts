@@ -2,14 +2,13 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FilesAdapter } from './filesAdapter';
 
-/** `nativeSharing` uses the last; the Expo modules use the others, on both platforms. */
+/** The Expo modules use these names on both platforms. */
 const CACHE_DIRECTORY_NAMES = [
   'Camera',
   'DocumentPicker',
   'ImageManipulator',
   'ImagePicker',
   'Print',
-  'outgoing',
 ];
 
 function getFile(path: string): File {

@@ -128,7 +128,7 @@ describe('deleteAccount', () => {
     expect(await environment.files.listFiles(user.id)).toEqual([]);
   });
 
-  it('deletes the cached copies of picked and shared files', async () => {
+  it('deletes the cached copies of picked files', async () => {
     const { auth, environment } = await signInAndAddTree();
     const deleteCachedFiles = jest.spyOn(environment.files, 'deleteCachedFiles');
 

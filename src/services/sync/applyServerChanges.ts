@@ -29,13 +29,18 @@ function groupChanges(changes: readonly Change[]): GroupedChanges {
   return groups;
 }
 
-/** Rescues those of `assessmentIds` that have unsynced changes or are open in the wizard. */
+/** Rescues those of `assessmentIds` that have unsynced edits or scans, or are open in the wizard. */
 export async function rescueAssessmentsInUse(
   database: Database,
   assessmentIds: readonly string[],
 ): Promise<void> {
-  const { assessments, queue } = database;
-  const idsInUse = assessmentIds.filter((id) => queue.has(id) || assessments.isOpen(id));
+  if (assessmentIds.length === 0) return;
+  const { assessments, scans, queue } = database;
+  const unsyncedScans = scans.list().filter((scan) => queue.has(scan.id));
+  const scannedIds = new Set(unsyncedScans.map((scan) => scan.assessmentId));
+  const idsInUse = assessmentIds.filter(
+    (id) => queue.has(id) || scannedIds.has(id) || assessments.isOpen(id),
+  );
   for (const assessment of await assessments.read(idsInUse)) {
     const tree = database.trees.get(assessment.treeId);
     if (tree) await rescueAssessment(database, assessment, tree);

@@ -3,7 +3,7 @@ import type { Database } from '@/services/storage/database';
 import { rescueAssessment } from '@/services/storage/deletion';
 import type { RecordRef, Upload } from '@/services/storage/types';
 
-import { applyServerChanges } from './applyServerChanges';
+import { applyServerChanges, rescueAssessmentsInUse } from './applyServerChanges';
 import { findConflict, isDraftReplaced } from './conflicts';
 import type { PushExchange } from './types';
 
@@ -54,6 +54,15 @@ async function rescueIfRejected(database: Database, exchange: PushExchange): Pro
   else if (isDraftReplaced(exchange)) await rescueAssessment(database, item.record, tree, item.id);
 }
 
+/** A photo set does not edit its assessment, which may therefore have no queue item. */
+function listParentsOfDeletedScans(exchanges: readonly PushExchange[]): string[] {
+  return exchanges.flatMap(({ item, result }) =>
+    item.table === 'scans' && item.record && !result.serverRecord.record
+      ? [item.record.assessmentId]
+      : [],
+  );
+}
+
 /**
  * Stores the results of one batch. A record that was edited since it was sent keeps its local
  * version and its item. Items are removed last, so an interrupted call is repeated. Hold the mutex.
@@ -73,6 +82,7 @@ export async function storePushResults(
 
   const completed = exchanges.filter(({ item }) => queue.isUnchangedSinceSent(item.recordId));
   for (const exchange of completed) await rescueIfRejected(database, exchange);
+  await rescueAssessmentsInUse(database, listParentsOfDeletedScans(completed));
   const serverRecords = completed.map(({ result }) => result.serverRecord);
   await applyServerChanges(database, serverRecords);
 

@@ -56,6 +56,20 @@ it('rescues a photo set that is not in scanIds yet', async () => {
   expect(database.rescued.list()[0].scans).toMatchObject([{ id: scan.id }, { method: 'photo' }]);
 });
 
+it('rescues a synced draft that has an unsynced photo set', async () => {
+  const draft = createTestAssessment();
+  const photoSet = createTestScan({ assessmentId: draft.id, method: 'photo' });
+  const { store, database, server, sync } = await connectToStubServer({ assessments: [draft] });
+  server.answerPush.mockResolvedValue([
+    createResult(createTombstone('scans', photoSet.id), { outcome: 'rejectedStale' }),
+  ]);
+  await store.saveScan(photoSet);
+
+  await sync.synchronise();
+
+  expect(database.rescued.list()).toMatchObject([{ scans: [{ id: photoSet.id }] }]);
+});
+
 it('does not rescue an assessment that had synced', async () => {
   const { database, server, sync } = await connectToStubServer({ assessments: [final] });
   server.addPullPage([createTombstone('trees', tree.id)]);

@@ -1,4 +1,4 @@
-import { AxiosError } from 'axios';
+import { AxiosError, type AxiosProgressEvent } from 'axios';
 
 import { getSyncStatus } from './syncStatus';
 import { createTestScan, createUpsert } from './testing/records';
@@ -37,6 +37,19 @@ it('sends the size and the MD5 of the file (RFC 1321 test vector)', async () => 
   expect(server.answerRequest.mock.calls[0][0].url).toBe(
     `https://api.test/scans/${scan.id}/file?sizeBytes=3&md5=900150983cd24fb0d6963f7d28e17f72`,
   );
+});
+
+it('reports the progress of the current upload', async () => {
+  const { server, sync } = await saveScanWithFile();
+  const listener = jest.fn();
+  sync.uploader.activeUpload.subscribe((upload) => listener(upload));
+  server.answerRequest.mockImplementation(async ({ onUploadProgress }) =>
+    onUploadProgress?.({ progress: 0.4 } as AxiosProgressEvent),
+  );
+
+  await sync.synchronise();
+
+  expect(listener).toHaveBeenCalledWith({ fileKey: scan.fileKey, progress: 0.4 });
 });
 
 it('is synced once the file is on the server', async () => {
