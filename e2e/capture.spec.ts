@@ -50,6 +50,7 @@ test('check 9: with the camera denied, the Geometry scan step offers manual meas
 });
 
 test('a LiDAR walk gives the safety factor of the exact outlines within 3%', async ({ page }) => {
+  test.slow();
   const sectionFactors = [0.3, 1, 1.3].map((heightM) => {
     const outline = getTrunkOutline(SCANNED_TRUNK, heightM);
     const { sectionModulusM3 } = analyseSection({ outline, decayPolygons: [] });

@@ -44,10 +44,10 @@ export function useScanImport({ id, method, readCloud }: ScanSource): ScanImport
   const fileQuery = useTaskQuery({
     queryKey: ['scanImports', id],
     async run(options) {
-      const cloud = await readCloud(options);
+      const { cloud, isInFeet } = await readCloud(options);
       return {
         cloud,
-        orientation: method === 'import' ? guessOrientation(cloud) : CAPTURE_ORIENTATION,
+        orientation: method === 'import' ? guessOrientation(cloud, isInFeet) : CAPTURE_ORIENTATION,
       };
     },
   });

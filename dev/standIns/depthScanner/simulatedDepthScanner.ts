@@ -11,9 +11,9 @@ import { SCANNED_TRUNK } from './scannedTrunk';
 import { TrunkCloseUp } from './TrunkCloseUp';
 
 export const WALKS = {
-  'Steady walk': { stepDeg: 10, barkDistanceM: 1.6 },
+  'Steady walk': { stepDeg: 15, barkDistanceM: 1.6 },
   'Stand still': { stepDeg: 0, barkDistanceM: 1.6 },
-  'Too fast': { stepDeg: 20, barkDistanceM: 1.6 },
+  'Too fast': { stepDeg: 30, barkDistanceM: 1.6 },
   'Too far': { stepDeg: 0, barkDistanceM: 3.2 },
 };
 
@@ -36,10 +36,10 @@ const DEFAULT_CONDITIONS: ScannerConditions = {
   isTrackingLost: false,
 };
 
-/** The walk is played faster than its timestamps, so that a ring takes seven seconds. */
-const TIMER_INTERVAL_MS = 200;
-const FRAME_INTERVAL_S = 0.5;
-const SWEEP = { meanHeightM: 0.9, amplitudeM: 0.35, periodS: 2.5 };
+/** The walk is played faster than its timestamps, so that a ring takes about ten seconds. */
+const TIMER_INTERVAL_MS = 300;
+const FRAME_INTERVAL_S = 1;
+const SWEEP = { meanHeightM: 0.9, amplitudeM: 0.35, periodS: 3 };
 const WORLD_MAP = Uint8Array.of(1);
 
 /** Simulates a person who walks round a generated trunk, sweeping the phone up and down. */
@@ -63,8 +63,13 @@ export function createSimulatedDepthScanner(
   }
 
   function startSession(options: DepthSessionOptions): DepthSession {
-    const timer = setInterval(() => emitFrame(options), TIMER_INTERVAL_MS);
-    return { exportWorldMap: async () => WORLD_MAP, stop: () => clearInterval(timer) };
+    // Each delay starts after the frame is rendered, so a slow machine still has time for input.
+    let timer = setTimeout(emitAndReschedule, TIMER_INTERVAL_MS);
+    function emitAndReschedule(): void {
+      emitFrame(options);
+      timer = setTimeout(emitAndReschedule, TIMER_INTERVAL_MS);
+    }
+    return { exportWorldMap: async () => WORLD_MAP, stop: () => clearTimeout(timer) };
   }
 
   return {

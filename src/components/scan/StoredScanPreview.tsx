@@ -17,8 +17,7 @@ const FAILURE_STATES = {
     icon: 'cloud-off-outline',
     tone: 'monitor',
     title: 'The scan is not on this phone',
-    message:
-      'It downloads once it has been uploaded and you have signal. Its outlines and measurements are already here.',
+    message: 'It downloads when you have signal.',
   },
   unreadable: {
     icon: 'file-alert-outline',

@@ -45,7 +45,7 @@ export function useScanMethods(): SheetAction[] {
   }
   methods.push({
     title: 'Import a scan file',
-    subtitle: 'PLY, LAS, LAZ, XYZ, TXT, CSV or ASC',
+    subtitle: 'PLY, LAS, LAZ or plain text',
     icon: 'file-import-outline',
     async onPress() {
       if (await pickFile()) navigation.navigate('ScanImport');

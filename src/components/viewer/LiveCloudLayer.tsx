@@ -10,7 +10,7 @@ interface LiveCloudLayerProps {
   grid: VoxelGrid;
   /** The grid is mutable, so it is a change of this count that redraws it. */
   voxelCount: number;
-  /** The share of the voxels that is drawn. */
+  /** The share of the voxels that is drawn above the ground. */
   density: number;
 }
 
@@ -39,9 +39,9 @@ const VERTEX_SHADER = /* glsl */ `
     float lighting = max(dot(viewNormal, LIGHT_DIRECTION), 0.0);
     float farSideFactor = mix(0.35, 1.0, smoothstep(-0.3, 0.1, viewNormal.z));
     float trunkWeight = smoothstep(0.0, 0.25, scenePosition.z);
-    float random = getRandomFraction() / density;
+    float random = getRandomFraction() / (density * mix(0.4, 1.0, trunkWeight));
     pointColor = mix(SHADOW_COLOR, LIGHT_COLOR, lighting * lighting * trunkWeight)
-      * farSideFactor * mix(0.6, 1.0, trunkWeight) * mix(1.0, 0.8, random);
+      * farSideFactor * mix(0.7, 1.0, trunkWeight) * mix(1.0, 0.8, random);
 
     gl_PointSize = pointSizePx;
     // A position outside the clip volume hides the point.

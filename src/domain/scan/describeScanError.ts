@@ -24,7 +24,8 @@ export const SCAN_ERROR_TEXTS: Record<ScanErrorCode, ScanErrorText> = {
   },
   unknownFormat: {
     title: 'This is not a scan file',
-    message: 'Choose a PLY, LAS or LAZ file, or a plain text file with x, y and z on each line.',
+    message:
+      'Choose a PLY, LAS or LAZ file, or a plain text file with x, y and z on each line and no thousands separators.',
   },
   compressedLas: {
     title: 'This is a compressed LAZ file',

@@ -1,7 +1,7 @@
 import type { PickedDocument } from '@/adapters/documentPicker/documentPickerAdapter';
 import { checkFileSize } from '@/domain/pointCloud/formats/limits';
 import { parseScanFile } from '@/domain/pointCloud/formats/parseScanFile';
-import type { PointCloud } from '@/domain/pointCloud/types';
+import type { ParsedScan } from '@/domain/pointCloud/types';
 import type { Scan } from '@/domain/records';
 import { runTask, type TaskOptions } from '@/domain/task';
 import type { LidarCheckpoint } from '@/services/capture/lidarCheckpoint';
@@ -13,7 +13,7 @@ export interface ScanSource extends Pick<Scan, 'method' | 'sourceFileName' | 'ca
   /** New for each source, since a corrected file has the same name. */
   id: string;
   /** Returns the points in the source's own unit and axes. */
-  readCloud(options: TaskOptions): Promise<PointCloud>;
+  readCloud(options: TaskOptions): Promise<Omit<ParsedScan, 'offset'>>;
   /** Deletes the app's own copy of the source, once the accepted scan is stored. */
   deleteInputs?(): Promise<void>;
 }
@@ -22,10 +22,6 @@ const MAX_FILE_NAME_LENGTH = 200;
 
 export function getSourceFileName(document: PickedDocument): string {
   return document.name.slice(-MAX_FILE_NAME_LENGTH);
-}
-
-async function parseCloud(bytes: Uint8Array, options: TaskOptions): Promise<PointCloud> {
-  return (await runTask(parseScanFile(bytes), options)).cloud;
 }
 
 /** `readCloud` rejects with a `ScanError`, before reading anything if the file is too large. */
@@ -37,7 +33,7 @@ export function createDocumentSource(document: PickedDocument): ScanSource {
     capturedAt: new Date().toISOString(),
     async readCloud(options) {
       checkFileSize(document.sizeBytes);
-      return parseCloud(await document.readBytes(), options);
+      return runTask(parseScanFile(await document.readBytes()), options);
     },
   };
 }
@@ -50,7 +46,8 @@ export function createJobSource({ store, files }: Session, scan: Scan): ScanSour
     method,
     sourceFileName,
     capturedAt,
-    readCloud: async (options) => parseCloud(await files.readBytes(scan.fileKey, options), options),
+    readCloud: async (options) =>
+      runTask(parseScanFile(await files.readBytes(scan.fileKey, options)), options),
     deleteInputs: () => store.deleteScan(scan.id),
   };
 }
@@ -61,7 +58,7 @@ export function createLidarSource(checkpoint: LidarCheckpoint, capturedAt: strin
     method: 'lidar',
     sourceFileName: null,
     capturedAt,
-    readCloud: (options) => checkpoint.readCloud(options),
+    readCloud: async (options) => ({ cloud: await checkpoint.readCloud(options) }),
     deleteInputs: () => checkpoint.deleteFiles(),
   };
 }
