@@ -30,7 +30,7 @@ import { useOpenRingRefusal } from './useOpenRingRefusal';
 import { Viewfinder } from './Viewfinder';
 
 const SCALE_NOTE =
-  'No girth tape? Take a level laser shot to the bark from beside the phone, at the first photo.';
+  'No girth tape? At the first photo, take a level laser shot from the phone to the bark.';
 
 export function PhotoCapture({ scanId }: { scanId: string }): ReactElement {
   const navigation = useNavigation();
@@ -77,7 +77,7 @@ export function PhotoCapture({ scanId }: { scanId: string }): ReactElement {
   return (
     <ViewerFrame
       title="Photo set"
-      subtitle={`${countText} saved · ${MIN_PHOTO_COUNT} to ${TARGET_PHOTO_COUNT} needed`}
+      subtitle={`${photoCount} saved · ${MIN_PHOTO_COUNT} to ${TARGET_PHOTO_COUNT} needed`}
       action={guideAction}
     >
       <Viewfinder>

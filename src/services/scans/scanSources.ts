@@ -1,5 +1,6 @@
 import type { PickedDocument } from '@/adapters/documentPicker/documentPickerAdapter';
 import { checkFileSize } from '@/domain/pointCloud/formats/limits';
+import { isLasInFeet } from '@/domain/pointCloud/formats/parseLas';
 import { parseScanFile } from '@/domain/pointCloud/formats/parseScanFile';
 import type { ParsedScan } from '@/domain/pointCloud/types';
 import type { Scan } from '@/domain/records';
@@ -40,14 +41,19 @@ export function createDocumentSource(document: PickedDocument): ScanSource {
 
 /** `readCloud` downloads the model that the server built from `scan`. */
 export function createJobSource({ store, files }: Session, scan: Scan): ScanSource {
-  const { method, sourceFileName, capturedAt } = scan;
+  const { method, sourceFileName, sourceFileKey, capturedAt } = scan;
   return {
     id: createId(),
     method,
     sourceFileName,
     capturedAt,
-    readCloud: async (options) =>
-      runTask(parseScanFile(await files.readBytes(scan.fileKey, options)), options),
+    async readCloud(options) {
+      const bytes = await files.readBytes(scan.fileKey, options);
+      const { cloud } = await runTask(parseScanFile(bytes), options);
+      if (!sourceFileKey) return { cloud };
+      // The conversion keeps the LAZ file's unit, but not the header that declares it.
+      return { cloud, isInFeet: isLasInFeet(await files.readBytes(sourceFileKey, options)) };
+    },
     deleteInputs: () => store.deleteScan(scan.id),
   };
 }
