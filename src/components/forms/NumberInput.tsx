@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { colors, fonts } from '@/constants/theme';
 import { parseDecimal } from '@/domain/numbers';
@@ -59,13 +59,19 @@ export function NumberInput({
       returnKeyType="done"
       selectTextOnFocus
       maxLength={14}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       value={text}
       onChangeText={changeText}
       hasError={hasError || isMalformed}
       style={[styles.input, { textAlign: align }]}
       trailing={
         <>
-          <AppText variant="caption" color={colors.textMuted} style={styles.unit}>
+          <AppText
+            variant="caption"
+            color={colors.textMuted}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.unit}
+          >
             {unitSymbol}
           </AppText>
           {isSigned && (

@@ -3,13 +3,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FieldError } from '@/components/forms/FieldError';
 import { QuantityInput } from '@/components/forms/QuantityInput';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, sizes } from '@/constants/theme';
 import { type FieldName, MEASURANDS } from '@/domain/measurements/fields';
 import { getPendingMeasurement, getSelectedMeasurement } from '@/domain/measurements/selectors';
+import { clampNumber } from '@/domain/numbers';
 import type { Assessment } from '@/domain/records';
 import { useMeasurementActions } from '@/hooks/useMeasurementActions';
 import { useUnits } from '@/hooks/useUnits';
@@ -20,6 +21,7 @@ import { getSourceTagText, SourceTag } from './SourceTag';
 const EMPTY_TAG = 'Not measured';
 /** Below this window width the longest labels fit only in smaller type, beside a narrower input. */
 const MIN_REGULAR_WINDOW_WIDTH = 385;
+const INPUT_WIDTHS = { regular: 104, compact: 90 };
 const DBH_METHODS = [
   { value: 'direct', label: 'Diameter' },
   { value: 'girth', label: 'Girth' },
@@ -48,7 +50,9 @@ export function MeasurementRow({
 
   const { label, quantity } = MEASURANDS[fieldName];
   const value = assessment[fieldName] ?? pending?.value ?? null;
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const isCompact = windowWidth < MIN_REGULAR_WINDOW_WIDTH;
+  const inputWidth = INPUT_WIDTHS[isCompact && quantity === 'length' ? 'compact' : 'regular'];
   const tagVariant = isCompact ? 'small' : 'caption';
   const isGirth = method === 'girth';
   const inputFactor = isGirth ? Math.PI : 1;
@@ -83,7 +87,7 @@ export function MeasurementRow({
           maxDecimalCount={shown?.source === 'manual' && quantity === 'length' ? 2 : 1}
           hasError={Boolean(error)}
           align="right"
-          boxStyle={isCompact && quantity === 'length' ? styles.compactInput : styles.input}
+          boxStyle={{ width: inputWidth * clampNumber(fontScale, 1, MAX_COMPACT_FONT_SCALE) }}
         />
         <IconButton icon="target" label={`Measure ${label}`} variant="tinted" onPress={onMeasure} />
       </View>
@@ -107,6 +111,4 @@ const styles = StyleSheet.create({
   container: { gap: 8, paddingVertical: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   texts: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
-  input: { width: 104 },
-  compactInput: { width: 90 },
 });

@@ -4,7 +4,7 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 import { colors, textStyles } from '@/constants/theme';
 
 export const MAX_FONT_SCALE = 1.6;
-/** For text in narrow columns, where a larger size would break inside a word. */
+/** For text in narrow columns, where a larger size would break a word or hide digits. */
 export const MAX_COMPACT_FONT_SCALE = 1.15;
 
 interface AppTextProps extends TextProps {

@@ -44,7 +44,8 @@ export function SegmentedControl<Value>({
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
                 variant="control"
-                align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                align="center"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 color={isSelected ? colors.primary : unselectedColor}
               >
                 {option.label}
@@ -66,6 +67,6 @@ const styles = StyleSheet.create({
   },
   darkTrack: { backgroundColor: colors.decorationOnDark },
   touchTarget: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: 4 },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 10, borderRadius: 11 },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 8, borderRadius: 11 },
   selected: { backgroundColor: colors.surface, boxShadow: shadows.raised },
 });

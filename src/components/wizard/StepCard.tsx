@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '@/components/ui/AppText';
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -40,7 +40,9 @@ export function StepCard({ step, progress, onPress }: StepCardProps): ReactEleme
       <Card style={styles.card}>
         <IconTile icon={icon} />
         <View style={styles.texts}>
-          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {title}
+          </AppText>
           <AppText variant="caption" color={colors.textMuted} numberOfLines={3}>
             {progress.summary}
           </AppText>

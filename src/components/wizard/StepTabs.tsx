@@ -2,16 +2,13 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, sizes } from '@/constants/theme';
 import { WIZARD_STEPS, type WizardStep } from '@/domain/assessment/wizardProgress';
 import { useWizardProgress } from '@/hooks/useWizardProgress';
 
 import { STEP_APPEARANCES } from './stepAppearance';
-
-/** Six labels share the screen's width, so they cannot follow the system's largest text sizes. */
-const MAX_LABEL_SCALE = 1.15;
 
 export function StepTabs({ currentStep }: { currentStep: WizardStep }): ReactElement {
   const navigation = useNavigation();
@@ -43,7 +40,7 @@ export function StepTabs({ currentStep }: { currentStep: WizardStep }): ReactEle
               variant={isCurrent ? 'badge' : 'small'}
               color={isCurrent ? colors.textOnPrimary : colors.textMutedOnPrimary}
               align="center"
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {tabLabel}
             </AppText>
