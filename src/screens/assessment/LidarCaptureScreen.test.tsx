@@ -24,7 +24,10 @@ async function renderHalfRing() {
   const checkpoint = new LidarCheckpoint(session, draft.id);
   await checkpoint.writeFusion(new DepthFusion(createSightings(range(0, 140, 10))));
   await checkpoint.writeWorldMap(Uint8Array.of(1));
-  const depthScanner = createSimulatedDepthScanner({ isTrackingLost: true });
+  const depthScanner = {
+    ...createSimulatedDepthScanner(),
+    startSession: () => ({ exportWorldMap: async () => null, stop: jest.fn() }),
+  };
   const rendered = await renderWithSession(<LidarCaptureScreen />, {
     session,
     adapters: { depthScanner },
