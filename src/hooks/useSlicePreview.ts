@@ -11,6 +11,8 @@ import { useUnits } from './useUnits';
 export interface SlicePreview {
   /** Null while no preview is open. */
   section: CrossSection | null;
+  /** The latest height. `section` lags behind it while that height is being extracted. */
+  heightM: number | null;
   stemIndex: number;
   /** Opens or moves the preview, and returns the height that it snapped to. */
   moveTo(heightM: number): number;
@@ -29,6 +31,7 @@ export function useSlicePreview(scan: LoadedScan | undefined, assessmentId: stri
       scan && extracted
         ? createPreviewSection(extracted, stemIndex, scan.record, assessmentId)
         : null,
+    heightM,
     stemIndex,
     moveTo(requestedHeightM) {
       const snappedHeightM = snapPreviewHeight(

@@ -38,7 +38,9 @@ export function PreviewControls({
   const { showToast } = useFeedback();
   const addition = useAddPreviewSection(assessment);
   const stepM = PREVIEW_STEPS_M[units.system];
-  const heightText = formatSectionHeight(section.heightM, units);
+  const heightM = preview.heightM ?? section.heightM;
+  const isExtracting = heightM !== section.heightM;
+  const heightText = formatSectionHeight(heightM, units);
   const stemCount = section.extraction?.stemCount ?? 0;
   const refusal = describeAddRefusal(section, assessment, units);
 
@@ -75,13 +77,13 @@ export function PreviewControls({
           icon="arrow-down"
           label="Lower the slice"
           variant="onDark"
-          onPress={() => onMove(section.heightM - stepM)}
+          onPress={() => onMove(heightM - stepM)}
         />
         <IconButton
           icon="arrow-up"
           label="Raise the slice"
           variant="onDark"
-          onPress={() => onMove(section.heightM + stepM)}
+          onPress={() => onMove(heightM + stepM)}
         />
         {refusal && !addition.isPending ? (
           <AppText variant="caption" color={colors.textMutedOnPrimary} style={styles.main}>
@@ -91,7 +93,7 @@ export function PreviewControls({
           <Button
             label="Add as section"
             variant="accent"
-            isLoading={addition.isPending}
+            isLoading={isExtracting || addition.isPending}
             onPress={addSection}
             style={styles.main}
           />
