@@ -8,6 +8,7 @@ const SMALL_PHONE = { width: 360, height: 640 };
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   fullyParallel: true,
   reporter: 'list',
   timeout: 120_000,

@@ -1,7 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, type NavigationAction } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { renderAsync } from '@testing-library/react-native';
+import { configure, renderAsync } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import type { Adapters } from '@/adapters/adapters';
@@ -20,6 +20,9 @@ interface RenderOptions<Overrides> extends TestData {
 
 const Stack = createNativeStackNavigator();
 const renderedSessions: Session[] = [];
+
+// A first render compiles React Native's lazy modules, which can exceed the default of 1 s.
+configure({ asyncUtilTimeout: 20_000 });
 
 // A cached query's expiry timer would keep Jest from exiting.
 afterAll(() => renderedSessions.forEach((session) => session.queryClient.clear()));
