@@ -1,7 +1,8 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
-import { extractSection } from '@/domain/pointCloud/extractSection';
+import { cutSection } from '@/domain/pointCloud/extractSection';
 import type { ExtractedSection } from '@/domain/pointCloud/types';
+import { runTask } from '@/domain/task';
 
 import { useScanModel } from './useScanModel';
 
@@ -21,7 +22,10 @@ export function useExtractedSection(
   const model = modelQuery.data;
   const sectionQuery = useQuery({
     queryKey: ['extractedSections', scanId, heightM],
-    queryFn: model && heightM !== null ? () => extractSection(model, heightM) : skipToken,
+    queryFn:
+      model && heightM !== null
+        ? ({ signal }) => runTask(cutSection(model, heightM), { signal })
+        : skipToken,
     staleTime: Infinity,
     // A cached query would keep the whole model in memory through its `queryFn`.
     gcTime: 0,

@@ -1,8 +1,10 @@
-import { useDeferredValue, useState } from 'react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 
-import { extractSection } from '@/domain/pointCloud/extractSection';
-import type { ExtractedSection, ScanModel } from '@/domain/pointCloud/types';
+import { cutSection } from '@/domain/pointCloud/extractSection';
+import type { ExtractedSection } from '@/domain/pointCloud/types';
 import type { CrossSection } from '@/domain/records';
+import { runTask } from '@/domain/task';
 import { createPreviewSection, snapPreviewHeight } from '@/domain/viewer/slicePreview';
 
 import type { LoadedScan } from './useScanScene';
@@ -25,7 +27,7 @@ export function useSlicePreview(scan: LoadedScan | undefined, assessmentId: stri
   const { system } = useUnits();
   const [heightM, setHeightM] = useState<number | null>(null);
   const [stemIndex, setStemIndex] = useState(0);
-  const extracted = useExtractedSection(scan?.model, heightM);
+  const extracted = useLatestSection(scan, heightM);
   return {
     section:
       scan && extracted
@@ -49,10 +51,20 @@ export function useSlicePreview(scan: LoadedScan | undefined, assessmentId: stri
 }
 
 /** Extraction is slower than a drag, so heights that the finger has already left are skipped. */
-function useExtractedSection(
-  model: ScanModel | undefined,
+function useLatestSection(
+  scan: LoadedScan | undefined,
   heightM: number | null,
 ): ExtractedSection | null {
-  const deferredHeightM = useDeferredValue(heightM);
-  return model && deferredHeightM !== null ? extractSection(model, deferredHeightM) : null;
+  const [cutHeightM, setCutHeightM] = useState(heightM);
+  const { data, isFetching } = useQuery({
+    queryKey: ['slicePreviews', scan?.record.id, cutHeightM],
+    queryFn: ({ signal }): Promise<ExtractedSection> | null =>
+      scan && cutHeightM !== null ? runTask(cutSection(scan.model, cutHeightM), { signal }) : null,
+    initialData: cutHeightM === null ? null : undefined,
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  if (!isFetching && cutHeightM !== heightM) setCutHeightM(heightM);
+  return heightM === null ? null : (data ?? null);
 }

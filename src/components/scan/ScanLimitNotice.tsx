@@ -31,5 +31,13 @@ export function ScanLimitNotice({ findings }: { findings: ScanFindings }): React
       />
     );
   }
+  if (crown.crownWidthYM === null) {
+    return (
+      <Banner
+        message="The scan cuts off one side of the crown"
+        detail="Enter the second crown width in Measurements."
+      />
+    );
+  }
   return null;
 }

@@ -4,14 +4,13 @@ import { createPlaneFrame } from '@/domain/planeFrame';
 import { scaleProgress, type Task } from '@/domain/task';
 
 import { cutSlice } from './cutSlice';
-import { findGround } from './findGround';
 import { createStemNode, findStems } from './findStems';
 import { indexByHeight } from './heightIndex';
 import { findStemDirection } from './followRing';
-import { STEM_AXIS, STEM_SEARCH } from './parameters';
+import { STEM_AXIS, STEM_FOOT, STEM_SEARCH } from './parameters';
 import { computePlanDistance } from './planGrid';
 import { UP } from './stemAxis';
-import { traceStemAxis } from './traceStemAxis';
+import { traceStemToGround } from './traceStemToGround';
 import type { ExtractedStem, IndexedCloud, PointCloud, ScanModel, StemNode } from './types';
 
 function computeBarkDistance({ centerM, radiusM }: StemNode): number {
@@ -38,7 +37,11 @@ export function* buildScanModel(cloud: PointCloud): Task<ScanModel> {
   const scan = yield* scaleProgress(indexByHeight(cloud), 0, 0.3);
   const seed = yield* scaleProgress(findSeedNode(scan), 0.3, 0.4);
   if (!seed) return { ...scan, stemAxis: [] };
-  const { groundPlane } = yield* scaleProgress(findGround(scan, seed), 0.4, 0.5);
-  const stemAxis = yield* scaleProgress(traceStemAxis({ ...scan, groundPlane }, seed), 0.5, 1);
-  return { ...scan, groundPlane, stemAxis };
+  const { groundPlane, stemAxis, footLevelM } = yield* scaleProgress(
+    traceStemToGround(scan, seed),
+    0.4,
+    1,
+  );
+  const isBaseUncertain = footLevelM !== null && footLevelM > STEM_FOOT.maxHeightM;
+  return { ...scan, groundPlane, stemAxis, isBaseUncertain };
 }

@@ -2,7 +2,9 @@ import { computeArea } from '@/domain/geometry/polygon';
 
 import { extractSection } from './extractSection';
 import {
+  createCloud,
   createTrunkCloud,
+  listPositions,
   measureModulusErrors,
   mergeClouds,
   moveCloud,
@@ -52,6 +54,26 @@ it('marks a ring that dips into a slope for review', () => {
   );
 
   expect(extractSection(model, 0.25).stems[0].needsReview).toBe(true);
+});
+
+it.each([
+  [0.005, false],
+  [0.015, true],
+])('with %d m of noise on a 50 cm stem, sets needsReview to %s', (noiseM, expected) => {
+  const { model } = prepareCloud(createTrunkCloud({ radiusM: 0.25 }, { noiseM }));
+
+  expect(extractSection(model, 1).stems[0].needsReview).toBe(expected);
+});
+
+it('marks outlines for review when most of the stem ends 30 cm above its lowest point', () => {
+  const positions = listPositions(createTrunkCloud({}, { groundPointCount: 0 }));
+  const raggedPositions = positions.filter(
+    ([x, y, z]) => z > 0.3 * (1 + Math.sin(3 * Math.atan2(y, x))),
+  );
+
+  const { model } = prepareCloud(createCloud(raggedPositions));
+
+  expect(extractSection(model, 1).stems[0].needsReview).toBe(true);
 });
 
 it('gives a second stem its own outline, cut square to its own lean', () => {

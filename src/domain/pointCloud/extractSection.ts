@@ -10,6 +10,7 @@ import { cutSlice } from './cutSlice';
 import { isRingBuried } from './findGround';
 import { findSiblingStems } from './findSiblingStems';
 import { createStemNode, findStems } from './findStems';
+import { isBlurred } from './outline/isBlurred';
 import { chooseNodeSpacing, traceStems } from './outline/traceStems';
 import { SIBLINGS } from './parameters';
 import { sampleItems } from './samplePositions';
@@ -42,8 +43,14 @@ function* traceSlice(model: ScanModel, frame: PlaneFrame): Task<SliceContent> {
   );
   if (!mainStem) return yield* suggestStems(slicePoints);
 
+  yield 0;
   const isPartlyBuried = mainStem.coverage < 1 && isRingBuried(model, frame, radiusM);
-  const needsReview = mainStem.needsReview || isPartlyBuried;
+  const needsReview =
+    mainStem.needsReview ||
+    isPartlyBuried ||
+    model.isBaseUncertain ||
+    isBlurred(mainStem.outline, points);
+  yield 0;
   const siblings = yield* findSiblingStems(model, frame, slicePoints, mainStem);
   return { slicePoints, stems: [{ ...mainStem, needsReview }, ...siblings] };
 }
@@ -65,7 +72,7 @@ export function* cutSection(model: ScanModel, heightM: number): Task<ExtractedSe
   };
 }
 
-/** Runs `cutSection` without yielding, which takes some tens of milliseconds. */
+/** Runs `cutSection` without yielding. On a buttressed stem that is too long for the UI thread. */
 export function extractSection(model: ScanModel, heightM: number): ExtractedSection {
   return runTaskSync(cutSection(model, heightM));
 }

@@ -1,46 +1,24 @@
-import { least, median, min } from 'd3-array';
+import { least, min } from 'd3-array';
 
 import type { Point } from '@/domain/geometry/types';
 import { convertToScenePosition, type PlaneFrame } from '@/domain/planeFrame';
 import type { Task } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
 
-import { fitPlane, getPlaneZ, type Plane } from './fitPlane';
+import { getPlaneZ, type Plane } from './fitPlane';
+import { fitTrimmedPlane } from './fitTrimmedPlane';
 import { getPointIndicesBetween } from './heightIndex';
 import { GROUND } from './parameters';
-import { computePlanDistance, groupByCell } from './planGrid';
+import { computePlanDistance, getSectorIndex, groupByCell } from './planGrid';
 import { getPosition, sampleIndices } from './samplePositions';
 import type { IndexedCloud, StemNode } from './types';
 
 const SAMPLE_COUNT = 12_000;
-const SECTOR_COUNT = 24;
-const TRIMMING_ROUND_COUNT = 6;
-/** Residuals up to this multiple of their median are kept for the next fit. */
-const TRIMMING_FACTOR = 1.5;
-
-/** Fits a plane to the soil, dropping the cells of shrubs, roots and reflections round by round. */
-function fitSoil(floors: Vector3[]): { plane: Plane; inliers: Vector3[] } | null {
-  let plane = fitPlane(floors);
-  for (let round = 0; plane && round < TRIMMING_ROUND_COUNT; round += 1) {
-    const residualsM = computeResiduals(plane, floors);
-    const limitM = Math.max(GROUND.toleranceM, TRIMMING_FACTOR * (median(residualsM) ?? 0));
-    plane = fitPlane(floors.filter((_, index) => residualsM[index] <= limitM));
-  }
-  if (!plane) return null;
-  const residualsM = computeResiduals(plane, floors);
-  return { plane, inliers: floors.filter((_, index) => residualsM[index] <= GROUND.toleranceM) };
-}
-
-function computeResiduals(plane: Plane, positions: Vector3[]): number[] {
-  return positions.map((position) => Math.abs(position[2] - getPlaneZ(plane, position)));
-}
 
 /** Returns the share of the directions from `center` in which there is one of `positions`. */
 function computeSurroundFraction(positions: Vector3[], center: Vector3): number {
-  const sectors = positions.map(([x, y]) =>
-    Math.floor((Math.atan2(y - center[1], x - center[0]) / (2 * Math.PI)) * SECTOR_COUNT),
-  );
-  return new Set(sectors).size / SECTOR_COUNT;
+  const sectors = positions.map((position) => getSectorIndex(position, center, GROUND.sectorCount));
+  return new Set(sectors).size / GROUND.sectorCount;
 }
 
 /** `clearFloors` are those that cannot be the cut-off foot of a buttress. */
@@ -55,7 +33,7 @@ function findGroundPlane(
       const distanceM = computePlanDistance(floor, centerM);
       return distanceM >= innerRadiusM && distanceM <= innerRadiusM + ringWidthM;
     });
-    const soil = fitSoil(ring);
+    const soil = fitTrimmedPlane(ring, GROUND.toleranceM);
     const evidence = soil?.inliers.filter((floor) => clearFloors.has(floor)) ?? [];
     if (soil && computeSurroundFraction(evidence, centerM) >= GROUND.minSurroundFraction) {
       return soil.plane;

@@ -4,6 +4,7 @@ import { BREAST_HEIGHT_M } from '@/domain/statics/inputLimits';
 import { scaleProgress, type Task } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
 
+import { findSideCrop } from './findSideCrop';
 import { getPointIndicesBetween } from './heightIndex';
 import { isolateTree } from './isolateTree';
 import { measureCrownWidths } from './measureCrownWidths';
@@ -17,7 +18,7 @@ export interface CrownDimensions {
   crownBaseM: number;
   /** The greatest width. Both widths are null when the scan cuts off the crown's sides. */
   crownWidthXM: number | null;
-  /** The width at right angles to the greatest. */
+  /** The width at right angles to the greatest. It is null after even a shallow crop. */
   crownWidthYM: number | null;
 }
 
@@ -67,9 +68,17 @@ export function* measureCrown(model: ScanModel): Task<CrownDimensions | null> {
   const { greatestM, acrossM, isCropped } = yield* scaleProgress(
     measureCrownWidths(crownPositions, heightM - crownBaseM),
     0.9,
-    1,
+    0.95,
   );
   if (acrossM < CROWN.minWidthPerDiameter * stemDiameterM) return null;
   if (isCropped) return { heightM, crownBaseM, crownWidthXM: null, crownWidthYM: null };
-  return { heightM, crownBaseM, crownWidthXM: greatestM, crownWidthYM: acrossM };
+  yield 0.95;
+  const stemM = getNearestNode(model.stemAxis, crownBaseM).centerM;
+  const sideCrop = yield* scaleProgress(findSideCrop(crownPositions, greatestM, stemM), 0.95, 1);
+  return {
+    heightM,
+    crownBaseM,
+    crownWidthXM: sideCrop === 'deep' ? null : greatestM,
+    crownWidthYM: sideCrop === 'none' ? acrossM : null,
+  };
 }

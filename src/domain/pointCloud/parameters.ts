@@ -7,11 +7,19 @@ export const ORIENTATION = {
   trunkHeightFraction: 0.2,
   /** Z-up is the more common, so a scan must be this much narrower along Y to be Y-up. */
   maxWaistRatioForYUp: 0.8,
+  /** A stretch that is narrower than this share of the median one may as well be a twig. */
+  minRelativeWaistRadius: 0.15,
   /** Above the tallest tree, the unit cannot be metres. */
   maxHeightM: 130,
   /** Few trees are taller or thicker, so greater sizes in centimetres are really millimetres. */
   maxLikelyHeightM: 45,
   maxLikelyTrunkRadiusM: 1.3,
+  /** The same holds for a longer trunk in a scan without a crown, */
+  maxLikelyTrunkHeightM: 13,
+  /** which is at least this many times wider than the trunk. */
+  minCrownRadiusRatio: 3,
+  /** A tree of more than 60 feet is common, and one of more than 60 m is very rare. */
+  minHeightForFeet: 60,
 };
 
 export const SLICE = {
@@ -120,6 +128,15 @@ export const OUTLINE = {
   maxVertexCount: 128,
 };
 
+export const SCATTER = {
+  /** Points farther than this from an outline cannot have moved it. */
+  maxDistanceM: 0.12,
+  /** The scatter is the distance from the outline within which this share of the others lie. */
+  quantile: 0.95,
+  /** With more scatter than this share of the radius, modulus errors of 5% and more appear. */
+  maxPerRadius: 0.08,
+};
+
 export const STEM_AXIS = {
   /** Breast height first: it is above most buttresses and undergrowth, and below most forks. */
   seedHeightsM: [BREAST_HEIGHT_M, 0.7, 2, 0.3],
@@ -201,6 +218,19 @@ export const GROUND = {
   toleranceM: 0.1,
   /** Ground surrounds a stem, even in a one-sided scan. Cut-off buttresses cover less. */
   minSurroundFraction: 0.55,
+  /** That share is counted in sectors of 15°. */
+  sectorCount: 24,
+};
+
+export const STEM_FOOT = {
+  /** Bark meets soil this close to a plane, */
+  toleranceM: 0.04,
+  /** in this share of the scanned sectors. An edge left by shadows or by editing is ragged. */
+  minInlierFraction: 0.8,
+  /** A shorter arc than 150° does not fix the slope across it. */
+  minSectorCount: 10,
+  /** A base farther than this below the foot puts the sections too deep into the root flare. */
+  maxHeightM: 0.1,
 };
 
 export const THINNING = {
@@ -218,6 +248,19 @@ export const THINNING = {
   minCrownVoxelSizeM: 0.04,
   /** No crown reaches farther from its trunk. */
   maxDistanceM: 30,
+};
+
+export const CROP_EDGE = {
+  /** A side of the crown's hull is checked in steps of this share of the crown's width, */
+  stepPerWidth: 0.02,
+  /** for points within this share of it. */
+  tolerancePerWidth: 0.015,
+  /** Whole crowns line a side for up to about a quarter of their width. */
+  minLengthPerWidth: 0.29,
+  /** Hull edges that differ by more than this in direction belong to separate cuts. */
+  maxSameSideAngleDeg: 20,
+  /** A cut at this share of the opposite side's reach takes a tenth off a symmetric crown. */
+  minShallowReach: 0.8,
 };
 
 export const CROWN = {

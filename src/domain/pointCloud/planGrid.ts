@@ -32,6 +32,16 @@ export function computeOuterRadius(positions: PlanPosition[], center: PlanPositi
   return max(positions, (position) => computePlanDistance(position, center)) ?? 0;
 }
 
+/** Returns in which of `sectorCount` equal sectors round `center` a position lies. */
+export function getSectorIndex(
+  position: PlanPosition,
+  center: PlanPosition,
+  sectorCount: number,
+): number {
+  const angleRad = Math.atan2(position[1] - center[1], position[0] - center[0]);
+  return Math.floor((angleRad / (2 * Math.PI)) * sectorCount);
+}
+
 function getCellKey(position: PlanPosition, cellSize: number): number {
   return Math.floor(position[0] / cellSize) * KEYS_PER_COLUMN + Math.floor(position[1] / cellSize);
 }

@@ -13,6 +13,7 @@ import {
   mergeClouds,
   moveCloud,
   prepareCloud,
+  scaleCloud,
   surveyCloud,
 } from './testing/clouds';
 
@@ -28,9 +29,22 @@ describe('orientation', () => {
     ['cm', 100],
     ['mm', 1000],
   ])('recognises a trunk scan in %s', (unit, scale) => {
-    const cloud = mapPositions(TRUNK_CLOUD, ([x, y, z]) => [x * scale, y * scale, z * scale]);
+    const cloud = scaleCloud(TRUNK_CLOUD, scale);
 
     expect(guessOrientation(cloud)).toEqual({ upAxis: 'z', unit });
+  });
+
+  it('recognises a thin trunk in mm, which in cm would be a large tree without a crown', () => {
+    const cloud = scaleCloud(createTrunkCloud({ radiusM: 0.08 }), 1000);
+
+    expect(guessOrientation(cloud).unit).toBe('mm');
+  });
+
+  it('does not take a root for the trunk of a Y-up scan', () => {
+    const root = range(0.3, 0.9, 0.002).map((y): Vector3 => [0, y, 0]);
+    const cloud = mergeClouds(createTrunkCloud({}, { groundPointCount: 0 }), createCloud(root));
+
+    expect(guessOrientation(cloud).upAxis).toBe('z');
   });
 
   it('stands a Y-up scan upright without mirroring it', () => {
@@ -47,6 +61,15 @@ describe('the trunk base', () => {
     const cloud = moveCloud(createTrunkCloud({ leanDeg: 15, groundSlopeDeg: 20 }), [40, -7, 12]);
 
     expect(prepareCloud(cloud).baseM).toEqual(matchPosition(40, -7, 12));
+  });
+
+  it('is on the slope when the scan shows only 15 cm of ground', () => {
+    const cloud = createTrunkCloud(
+      { radiusM: 0.55, leanDeg: 9, groundSlopeDeg: 28 },
+      { groundRadiusM: 0.7 },
+    );
+
+    expect(prepareCloud(cloud).baseM).toEqual(matchPosition(0, 0, 0));
   });
 
   it('is the lowest point of a scan without ground', () => {
@@ -119,8 +142,20 @@ describe('a whole tree', () => {
     expect(crown?.heightM).toBeCloseTo(18, 0);
   });
 
-  it('gives no crown width when the scan is cropped to a narrower cylinder', () => {
-    const positions = listPositions(cloud).filter(([x, y]) => Math.hypot(x, y) < 3);
+  it('is recognised in cm', () => {
+    expect(guessOrientation(scaleCloud(cloud, 100)).unit).toBe('cm');
+  });
+
+  it('is taken to be in feet when it is 72 units tall', () => {
+    expect(guessOrientation(scaleCloud(cloud, 4)).unit).toBe('ft');
+  });
+
+  it.each([
+    ['to a narrower cylinder', ([x, y]: Vector3) => Math.hypot(x, y) < 3],
+    ['on one side', ([x]: Vector3) => x < 2.5],
+    ['on opposite sides', ([x]: Vector3) => Math.abs(x) < 3],
+  ])('gives no crown width when the scan is cropped %s', (_, isKept) => {
+    const positions = listPositions(cloud).filter(isKept);
 
     expect(prepareCloud(createCloud(positions)).findings.crown).toMatchObject({
       crownWidthXM: null,

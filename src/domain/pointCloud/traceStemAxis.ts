@@ -37,7 +37,7 @@ function* findNextNode(
 export function* traceStemAxis(
   scan: IndexedCloud,
   seed: StemNode,
-  stepFactor = 1,
+  stepFactor: number,
 ): Task<StemNode[]> {
   const nodes = [seed];
   for (const direction of [1, -1]) {

@@ -15,7 +15,7 @@ export interface ParsedScan {
   cloud: PointCloud;
   /** Subtracted from the file's coordinates, so that map coordinates keep their millimetres. */
   offset: Vector3;
-  /** True when the file's coordinate system says so. Feet cannot be told from metres by size. */
+  /** True when the file's coordinate system or header says so. Size seldom tells feet from metres. */
   isInFeet?: boolean;
 }
 
@@ -45,6 +45,8 @@ export interface StemNode {
 export interface ScanModel extends IndexedCloud {
   /** From the base upward. Empty when the scan is too sparse to show a stem. */
   stemAxis: StemNode[];
+  /** True when the scan shows no ground and most of the stem ends well above the origin. */
+  isBaseUncertain?: boolean;
 }
 
 export interface ExtractedStem {

@@ -15,6 +15,8 @@ const POSITION_NAMES = [
   /^(z|h|height|elev|elevation|alt|altitude)$/,
 ];
 const COLOR_NAMES = [/^(r|red)$/, /^(g|green)$/, /^(b|blue)$/];
+/** Matches `Z (ft)`, `z_ft` and `Elevation [US survey feet]`. */
+const FEET_PATTERN = /(\b|_)(ft|ftus|feet|foot)\b/i;
 
 interface SampleRow {
   lineIndex: number;
@@ -76,7 +78,7 @@ function isColorColumn(pointRows: SampleRow[], column: number): boolean {
 }
 
 /** Finds the delimiter, the first point and the columns of an XYZ, TXT, CSV or ASC file. */
-export function detectTextLayout(bytes: Uint8Array): TextLayout {
+export function detectTextLayout(bytes: Uint8Array): TextLayout & { isInFeet: boolean } {
   const samples = DELIMITERS.map((delimiter) => readSample(bytes, delimiter));
   const sample = greatest(samples, ({ pointRows }) => pointRows.length);
   const isBinary = bytes.subarray(0, SAMPLE_SIZE_BYTES).includes(0);
@@ -109,5 +111,6 @@ export function detectTextLayout(bytes: Uint8Array): TextLayout {
     positionColumns: hasHeader ? namedPositions : dataColumns.slice(0, 3),
     colorColumns: colorColumns.length === 3 ? colorColumns : [],
     colorScale: 1,
+    isInFeet: hasHeader && FEET_PATTERN.test(rows[headerIndex].text),
   };
 }

@@ -19,5 +19,7 @@ export function* parseScanFile(bytes: Uint8Array): Task<ParsedScan> {
   const signature = decodeAscii(bytes.subarray(0, SIGNATURE_SIZE_BYTES));
   if (LAS_SIGNATURE.test(signature)) return yield* parseLas(bytes);
   if (PLY_SIGNATURE.test(signature)) return yield* parsePly(bytes);
-  return yield* readTextRecords(bytes, detectTextLayout(bytes));
+  const { isInFeet, ...layout } = detectTextLayout(bytes);
+  const scan = yield* readTextRecords(bytes, layout);
+  return { ...scan, isInFeet };
 }

@@ -28,6 +28,14 @@ it('keeps the millimetres of map coordinates', () => {
   ]);
 });
 
+it.each([
+  ['X (ft),Y (ft),Z (ft)', true],
+  ['x_ft,y_ft,z_ft', true],
+  ['X (m),Y (m),Z (m)', false],
+])('for the header %s, sets isInFeet to %s', (header, expected) => {
+  expect(readScanFile(`${header}\n1.5,2,3\n`).isInFeet).toBe(expected);
+});
+
 it('reads the colour that follows an intensity column', () => {
   expect(readScanFile('1.5 2 3 -1200 10 20 30\n').colors).toEqual([10, 20, 30]);
 });

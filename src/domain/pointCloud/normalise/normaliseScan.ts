@@ -1,9 +1,8 @@
-import { findGround, type Ground } from '@/domain/pointCloud/findGround';
 import { getPlaneZ } from '@/domain/pointCloud/fitPlane';
 import { STEM_AXIS } from '@/domain/pointCloud/parameters';
 import { getAxisFrame } from '@/domain/pointCloud/stemAxis';
-import { traceStemAxis } from '@/domain/pointCloud/traceStemAxis';
-import type { PointCloud, StemNode } from '@/domain/pointCloud/types';
+import { traceStemToGround, type GroundedStem } from '@/domain/pointCloud/traceStemToGround';
+import type { PointCloud } from '@/domain/pointCloud/types';
 import { scaleProgress, type Task } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
 
@@ -30,7 +29,7 @@ interface NormalisedScan {
 const INTERSECTION_ROUND_COUNT = 4;
 
 /** Returns the level at which the stem's axis meets the ground or, without ground, the lowest. */
-function findGroundLevel(stemAxis: StemNode[], { groundPlane, lowestZM }: Ground): number {
+function findGroundLevel({ stemAxis, groundPlane, lowestZM }: GroundedStem): number {
   let zM = lowestZM;
   for (let round = 0; groundPlane && round < INTERSECTION_ROUND_COUNT; round += 1) {
     zM = getPlaneZ(groundPlane, getAxisFrame(stemAxis, zM).origin);
@@ -40,17 +39,12 @@ function findGroundLevel(stemAxis: StemNode[], { groundPlane, lowestZM }: Ground
 
 export function* normaliseScan(survey: ScanSurvey, choice: BaseChoice): Task<NormalisedScan> {
   const trunk = survey.trunks[choice.trunkIndex];
-  const ground = yield* scaleProgress(findGround(survey, trunk), 0, 0.05);
-  const scan = { ...survey, groundPlane: ground.groundPlane };
-  const stemAxis = yield* scaleProgress(
-    traceStemAxis(scan, trunk, STEM_AXIS.quickStepFactor),
-    0.05,
+  const stem = yield* scaleProgress(
+    traceStemToGround(survey, trunk, STEM_AXIS.quickStepFactor),
+    0,
     0.3,
   );
-  const baseM = getAxisFrame(
-    stemAxis,
-    findGroundLevel(stemAxis, ground) + choice.groundOffsetM,
-  ).origin;
-  const cloud = yield* scaleProgress(thinCloud(survey.cloud, stemAxis, baseM), 0.3, 1);
+  const baseM = getAxisFrame(stem.stemAxis, findGroundLevel(stem) + choice.groundOffsetM).origin;
+  const cloud = yield* scaleProgress(thinCloud(survey.cloud, stem.stemAxis, baseM), 0.3, 1);
   return { cloud, baseM };
 }

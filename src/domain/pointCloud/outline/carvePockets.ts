@@ -4,6 +4,7 @@ import { findSelfIntersection } from '@/domain/geometry/findSelfIntersection';
 import type { Point, Polygon } from '@/domain/geometry/types';
 import { CLUTTER, OUTLINE } from '@/domain/pointCloud/parameters';
 import { clusterPositions, computePlanDistance } from '@/domain/pointCloud/planGrid';
+import { runTaskSync } from '@/domain/task';
 
 import { findShortestTour } from './findShortestTour';
 import { computeEdgeLengths } from './tourEdges';
@@ -14,7 +15,7 @@ function rotateRing(ring: Polygon, startIndex: number): Polygon {
 
 /** Orders `nodes` into an open path: their shortest tour without its longest edge. */
 function orderIntoChain(nodes: Point[]): Point[] {
-  const ring = findShortestTour(nodes);
+  const ring = runTaskSync(findShortestTour(nodes));
   return rotateRing(ring, maxIndex(computeEdgeLengths(ring)) + 1);
 }
 

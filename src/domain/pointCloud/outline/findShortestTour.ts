@@ -1,5 +1,6 @@
 import type { Point, Polygon } from '@/domain/geometry/types';
 import { computePlanDistance } from '@/domain/pointCloud/planGrid';
+import type { Task } from '@/domain/task';
 
 import { buildGreedyTour } from './buildGreedyTour';
 import { computeDetour, findCloseEdgePairs, type EdgePair } from './tourEdges';
@@ -36,14 +37,17 @@ function relocateNode(tour: Polygon, index: number, edgeIndex: number): boolean 
 }
 
 /** Applies local moves until none shortens the tour. Such a tour never crosses itself. */
-export function shortenTour(initialTour: Polygon): Polygon {
+export function* shortenTour(initialTour: Polygon): Task<Polygon> {
   const tour = [...initialTour];
   const applyMove = (pair: EdgePair): boolean =>
     reverseSegment(tour, pair) ||
     relocateNode(tour, pair.first, pair.second) ||
     relocateNode(tour, pair.second, pair.first);
   let moveCount = Infinity;
-  while (moveCount > 0) moveCount = findCloseEdgePairs(tour).filter(applyMove).length;
+  while (moveCount > 0) {
+    yield 0;
+    moveCount = findCloseEdgePairs(tour).filter(applyMove).length;
+  }
   return tour;
 }
 
@@ -51,6 +55,6 @@ export function shortenTour(initialTour: Polygon): Polygon {
  * Orders the nodes into a short closed path. The shortest tour through close samples of a closed
  * curve is that curve, however concave it is.
  */
-export function findShortestTour(nodes: Point[]): Polygon {
+export function findShortestTour(nodes: Point[]): Task<Polygon> {
   return shortenTour(buildGreedyTour(nodes));
 }

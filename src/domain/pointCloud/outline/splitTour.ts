@@ -3,6 +3,7 @@ import { greatest } from 'd3-array';
 import type { Polygon } from '@/domain/geometry/types';
 import { CLUTTER, OUTLINE } from '@/domain/pointCloud/parameters';
 import { computePlanDistance } from '@/domain/pointCloud/planGrid';
+import type { Task } from '@/domain/task';
 
 import { findRoundCenter } from './findRoundCenter';
 import { findCloseEdgePairs, type EdgePair } from './tourEdges';
@@ -71,8 +72,9 @@ function listAdjacentEdgePairs(tour: Polygon): EdgePair[] {
  * and a twig. Parts nearer than `minClearanceM` stay joined.
  * Returns the loops that have enough nodes to be a stem.
  */
-export function splitTour(tour: Polygon, spacingM: number, minClearanceM = 0): Polygon[] {
+export function* splitTour(tour: Polygon, spacingM: number, minClearanceM = 0): Task<Polygon[]> {
   if (tour.length < OUTLINE.minNodeCount) return [];
+  yield 0;
   const splits = [...findCloseEdgePairs(tour), ...listAdjacentEdgePairs(tour)]
     .map((pair) => measureSplit(tour, pair))
     .filter(
@@ -80,7 +82,10 @@ export function splitTour(tour: Polygon, spacingM: number, minClearanceM = 0): P
         candidate.clearanceM >= minClearanceM && separatesObjects(tour, candidate, spacingM),
     );
   const split = greatest(splits, ({ savingM }) => savingM);
-  return split
-    ? cutLoops(tour, split).flatMap((loop) => splitTour(loop, spacingM, minClearanceM))
-    : [tour];
+  if (!split) return [tour];
+  const loops: Polygon[] = [];
+  for (const loop of cutLoops(tour, split)) {
+    loops.push(...(yield* splitTour(loop, spacingM, minClearanceM)));
+  }
+  return loops;
 }

@@ -28,20 +28,18 @@ export function* traceLoops({ strongNodes, weakNodes, spacingM }: BarkNodes): Ta
   const greedyTour = removeWalls(buildGreedyTour(strongNodes), spacingM, minGapM);
   if (greedyTour.length < OUTLINE.minNodeCount || isFoliage(greedyTour)) return [];
 
+  const strongTour = yield* shortenTour(greedyTour);
   yield 0;
-  const strongTour = shortenTour(greedyTour);
   const filledTour = fillGaps(strongTour, weakNodes, minGapM);
-  const tour = filledTour.length > strongTour.length ? shortenTour(filledTour) : strongTour;
-  yield 0;
-  let rings = splitTour(tour, spacingM);
+  const tour = filledTour.length > strongTour.length ? yield* shortenTour(filledTour) : strongTour;
+  let rings = yield* splitTour(tour, spacingM);
   if (rings.some((ring) => hasShadedPlanks(ring, spacingM))) {
     yield 0;
     // Planks are as thin as twigs and shade each other, so every node near such a stem counts.
-    rings = splitTour(
-      findShortestTour([...strongNodes, ...weakNodes]),
-      spacingM,
-      PLANKS.maxShadowM,
-    ).map(carveGaps);
+    const fullTour = yield* findShortestTour([...strongNodes, ...weakNodes]);
+    const plankRings = yield* splitTour(fullTour, spacingM, PLANKS.maxShadowM);
+    yield 0;
+    rings = plankRings.map(carveGaps);
   }
   yield 0;
   const loops = rings

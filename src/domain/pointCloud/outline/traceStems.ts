@@ -42,6 +42,7 @@ function* traceStemsOnce(
   const nodes = findBarkNodes(points, spacingM, minRelativeDensity);
   yield 0;
   const loops = yield* traceLoops(nodes);
+  yield 0;
   return loops.flatMap((loop) => {
     const stem = createStem(loop, spacingM);
     if (!stem) return [];

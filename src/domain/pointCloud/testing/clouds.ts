@@ -7,7 +7,7 @@ import { getPosition } from '@/domain/pointCloud/samplePositions';
 import type { PointCloud } from '@/domain/pointCloud/types';
 import { analyseSection } from '@/domain/statics/analyseSection';
 import { runTaskSync } from '@/domain/task';
-import { addVectors, type Vector3 } from '@/domain/vector3';
+import { addVectors, scaleVector, type Vector3 } from '@/domain/vector3';
 import { sampleTrunk, type TrunkSamplingOptions } from '@dev/generators/sampleTrunk';
 import { createTrunkShape, getTrunkOutline, type TrunkOptions } from '@dev/generators/trunkShape';
 
@@ -27,6 +27,10 @@ export function mapPositions(cloud: PointCloud, mapPosition: (position: Vector3)
 
 export function moveCloud(cloud: PointCloud, offset: Vector3) {
   return mapPositions(cloud, (position) => addVectors(position, offset));
+}
+
+export function scaleCloud(cloud: PointCloud, scale: number) {
+  return mapPositions(cloud, (position) => scaleVector(position, scale));
 }
 
 export function mergeClouds(...clouds: PointCloud[]) {

@@ -9,11 +9,11 @@ import { listPositions } from './clouds';
 /** Parses `content` and returns its points in the file's coordinates, to 0.1 mm. */
 export function readScanFile(content: Uint8Array | string) {
   const bytes = typeof content === 'string' ? encodeAscii(content) : content;
-  const { cloud, offset } = runTaskSync(parseScanFile(bytes));
+  const { cloud, offset, isInFeet } = runTaskSync(parseScanFile(bytes));
   const points = listPositions(cloud).map((position) =>
     addVectors(position, offset).map((value) => Number(value.toFixed(4))),
   );
-  return { points, colors: cloud.colors && Array.from(cloud.colors) };
+  return { points, colors: cloud.colors && Array.from(cloud.colors), isInFeet };
 }
 
 export function createPlyHeader(encoding: string, lines: string[]) {
