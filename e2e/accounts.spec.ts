@@ -1,33 +1,13 @@
-import type { Page } from '@playwright/test';
-
 import { waitForResetCode } from '@dev/backend/mail';
 
-import { enterCredentials, signIn, signOut, submitSignIn } from './steps/accounts';
-import {
-  answerDialog,
-  getButton,
-  getField,
-  getVisibleText,
-  navigateBack,
-  openTab,
-} from './steps/controls';
+import { deleteAccount, registerAccount, signIn, signOut, submitSignIn } from './steps/accounts';
+import { getButton, getField, getVisibleText, navigateBack, openTab } from './steps/controls';
 import { addTree } from './steps/trees';
 import { createCredentials, expect, test } from './support/fixtures';
 import { getServices } from './support/services';
 
-async function deleteAccount(page: Page) {
-  await openTab(page, 'Settings');
-  await getButton(page, 'Delete my account and data').click();
-  await expect(getVisibleText(page, 'What will be deleted')).toBeVisible();
-  await getButton(page, 'Delete my account and data').click();
-  await answerDialog(page, 'Delete everything');
-  await expect(getButton(page, 'Sign in')).toBeVisible();
-}
-
 test('check 1: a new account shows "No trees yet"', async ({ page }) => {
-  await getButton(page, 'Create account').click();
-  await enterCredentials(page, createCredentials());
-  await getButton(page, 'Create account').click();
+  await registerAccount(page, createCredentials());
 
   await expect(getVisibleText(page, 'No trees yet')).toBeVisible();
 });
@@ -49,6 +29,16 @@ test('deleting the account wipes local storage', async ({ page, account }) => {
   await deleteAccount(page);
 
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(account.user.id);
+});
+
+test('the deletion screen leads to the Export tab', async ({ page, account }) => {
+  await signIn(page, account);
+  await openTab(page, 'Settings');
+  await getButton(page, 'Delete my account and data').click();
+
+  await getButton(page, 'Export').click();
+
+  await expect(getVisibleText(page, 'Nothing to export yet')).toBeVisible();
 });
 
 test('signing out revokes the session token', async ({ page, account, request }) => {

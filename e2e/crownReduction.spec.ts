@@ -9,7 +9,7 @@ import { expect, test } from './support/fixtures';
 test.beforeEach(async ({ page, account }) => {
   await openDraft(page, account, createTestComputedAssessment({ safetyFactor: 1.2 }));
   await openStep(page, 'Result');
-  await getButton(page, /^About 1.5 after a 1.3 m reduction/).click();
+  await getButton(page, /^About 1.5 if reduced by 1.3 m/).click();
 });
 
 test('the factor follows the slider while it is dragged', async ({ page }) => {

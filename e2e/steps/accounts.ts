@@ -2,11 +2,17 @@ import { expect, type Page } from '@playwright/test';
 
 import type { Credentials } from '@/domain/records';
 
-import { answerDialog, getButton, getField, openTab } from './controls';
+import { answerDialog, getButton, getField, getVisibleText, openTab } from './controls';
 
-export async function enterCredentials(page: Page, { email, password }: Credentials) {
+async function enterCredentials(page: Page, { email, password }: Credentials) {
   await getField(page, 'E-mail').fill(email);
   await getField(page, 'Password').fill(password);
+}
+
+export async function registerAccount(page: Page, credentials: Credentials) {
+  await getButton(page, 'Create account').click();
+  await enterCredentials(page, credentials);
+  await getButton(page, 'Create account').click();
 }
 
 export async function submitSignIn(page: Page, credentials: Credentials) {
@@ -23,4 +29,13 @@ export async function signOut(page: Page) {
   await openTab(page, 'Settings');
   await getButton(page, 'Sign out').click();
   await answerDialog(page, 'Sign out');
+}
+
+export async function deleteAccount(page: Page) {
+  await openTab(page, 'Settings');
+  await getButton(page, 'Delete my account and data').click();
+  await expect(getVisibleText(page, 'What will be deleted')).toBeVisible();
+  await getButton(page, 'Delete my account and data').click();
+  await answerDialog(page, 'Delete everything');
+  await expect(getButton(page, 'Sign in')).toBeVisible();
 }

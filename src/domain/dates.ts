@@ -5,9 +5,9 @@ export function formatDate(isoDate: string): string {
   return dayjs(isoDate).format('D MMM YYYY');
 }
 
-/** Formats an ISO 8601 date or timestamp in local time, such as "Jan 2027". */
+/** Formats an ISO 8601 date or timestamp in local time, such as "Jan 2027", which never wraps. */
 export function formatMonth(isoDate: string): string {
-  return dayjs(isoDate).format('MMM YYYY');
+  return dayjs(isoDate).format('MMM\u00A0YYYY');
 }
 
 /** Formats an ISO 8601 timestamp in local time, such as "9 Jan 2027, 14:05". */

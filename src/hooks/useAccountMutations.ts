@@ -18,6 +18,7 @@ import {
 import type { ApiClient } from '@/services/api/apiClient';
 
 import { useAuthService } from './useAuth';
+import { useFeedback } from './useFeedback';
 import { useSession } from './useSession';
 
 /** Fails with an `ApiError` if the server refuses or does not reply. */
@@ -64,7 +65,11 @@ export function useSignOut(): AccountMutation {
 
 export function useDeleteAccount(): AccountMutation {
   const authService = useAuthService();
-  return useMutation({ mutationFn: () => authService.deleteAccount() });
+  const { showToast } = useFeedback();
+  return useMutation({
+    mutationFn: () => authService.deleteAccount(),
+    onSuccess: () => showToast('Your account and data have been deleted', 'success'),
+  });
 }
 
 /** Wipes the data of an account that no longer exists from this device. */

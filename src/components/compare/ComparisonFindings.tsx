@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { joinUnitsToNumbers } from '@/components/result/joinUnitsToNumbers';
 import { Banner } from '@/components/ui/Banner';
 import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
 import { compareMetrics } from '@/domain/history/compareMetrics';
@@ -12,6 +13,7 @@ import {
 } from '@/domain/history/methodChanges';
 import { useUnits } from '@/hooks/useUnits';
 
+import { MethodChanges } from './MethodChanges';
 import { MetricTable } from './MetricTable';
 
 const DIRECTION_APPEARANCES = {
@@ -37,16 +39,9 @@ export function ComparisonFindings({ earlier, later }: ComparisonFindingsProps):
     <>
       <Banner
         {...DIRECTION_APPEARANCES[mainCause?.direction ?? 'none']}
-        message={describeMainCause(mainCause, units)}
+        message={joinUnitsToNumbers(describeMainCause(mainCause, units))}
       />
-      {methodChanges.length > 0 && (
-        <Banner
-          tone="unassessed"
-          icon="ruler"
-          message="Measured differently, so a change may not be growth"
-          detail={methodChanges.join('\n')}
-        />
-      )}
+      {methodChanges.length > 0 && <MethodChanges sentences={methodChanges} />}
       {compareMetrics(earlier, later, units).map((group) => (
         <MetricTable key={group.title} {...group} />
       ))}

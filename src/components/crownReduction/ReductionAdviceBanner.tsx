@@ -45,7 +45,7 @@ export function ReductionAdviceBanner({
       <Banner
         tone="stable"
         message={`${formatPercent(advice.reduction.fraction)} is the smallest reduction that reaches ${MIN_STABLE_SAFETY_FACTOR}`}
-        detail={describeReduction(advice.reduction, units)}
+        detail={`It takes ${describeReduction(advice.reduction, units)}.`}
       />
     );
   }

@@ -73,7 +73,7 @@ export function ConditionCard(): ReactElement {
       {unprioritisedDefects.length > 0 && (
         <Banner
           message="How pressing is this? Set a priority."
-          detail={`The safety factor does not cover: ${describeDefects(unprioritisedDefects).toLowerCase()}.`}
+          detail={`Not covered by the safety factor: ${describeDefects(unprioritisedDefects).toLowerCase()}.`}
         />
       )}
       <FieldFrame label="Priority" hint="Urgent is shown beside the tree's status.">

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { type Option, SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
+import { spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/numbers';
 import type { Priority } from '@/domain/records';
 import { useTreeListOptions } from '@/hooks/useTreeListOptions';
@@ -61,10 +62,19 @@ export function FilterSheet({
         />
       </FieldFrame>
       <SiteFilter />
-      <ButtonRow>
-        <Button label="Clear all" variant="outline" onPress={clearFilter} />
-        <Button label={`Show ${formatCount(matchCount, 'tree')}`} onPress={sheetProps.onClose} />
-      </ButtonRow>
+      <View style={styles.actions}>
+        <Button label="Clear all" variant="outline" onPress={clearFilter} style={styles.action} />
+        <Button
+          label={`Show ${formatCount(matchCount, 'tree')}`}
+          onPress={sheetProps.onClose}
+          style={styles.action}
+        />
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: spacing.betweenCards },
+  action: { flexGrow: 1, flexShrink: 1 },
+});

@@ -36,7 +36,8 @@ export function TreeCard({ tree, today, distanceText, onPress }: TreeCardProps):
   ];
   const hasBadgeRow = isUrgent || badges.length > 0;
   const locationText = distanceText ? `${distanceText} away` : tree.siteName;
-  const dateText = lastAssessedAt && formatDate(lastAssessedAt);
+  const addedText = locationText ? '' : `Added ${formatDate(tree.createdAt)}`;
+  const dateText = lastAssessedAt ? formatDate(lastAssessedAt) : addedText;
   const spokenParts = [
     describeTree(tree),
     locationText,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { HeaderPanel } from '@/components/ui/HeaderPanel';
-import { colors, radii } from '@/constants/theme';
+import { colors, radii, tones } from '@/constants/theme';
 import { WIZARD_STEPS, type WizardProgress } from '@/domain/assessment/wizardProgress';
 import { formatCount } from '@/domain/numbers';
 import { SAVE_STATE_LABELS } from '@/hooks/useDraftSubtitle';
@@ -37,7 +37,11 @@ export function WizardOverview({ progress, saveState }: WizardOverviewProps): Re
         {WIZARD_STEPS.map((step) => (
           <View
             key={step}
-            style={[styles.bar, progress.steps[step].state === 'done' && styles.doneBar]}
+            style={[
+              styles.bar,
+              progress.steps[step].state === 'done' && styles.doneBar,
+              progress.steps[step].state === 'carriedOver' && styles.carriedOverBar,
+            ]}
           />
         ))}
       </View>
@@ -58,4 +62,5 @@ const styles = StyleSheet.create({
   bars: { flexDirection: 'row', gap: 3 },
   bar: { flex: 1, height: 8, backgroundColor: colors.highlightOnDark, borderRadius: radii.pill },
   doneBar: { backgroundColor: colors.accent },
+  carriedOverBar: { backgroundColor: tones.monitor.fill },
 });

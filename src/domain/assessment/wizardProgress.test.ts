@@ -32,7 +32,7 @@ it('dates carried-over decay by its oldest section', () => {
 
   expect(getProgress({ crossSections }).steps.Tomography).toEqual({
     state: 'carriedOver',
-    summary: 'Decay from Mar 2025',
+    summary: 'Decay from Mar\u00A02025',
   });
 });
 

@@ -36,7 +36,7 @@ it('prompts for a priority when root decay is recorded', async () => {
 
   await pressControl('checkbox', 'Root decay');
 
-  expect(screen.getByText('The safety factor does not cover: root decay.')).toBeVisible();
+  expect(screen.getByText('Not covered by the safety factor: root decay.')).toBeVisible();
 });
 
 it('clears the carried-over date when the observations are confirmed', async () => {

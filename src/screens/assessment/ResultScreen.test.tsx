@@ -64,7 +64,7 @@ describe('before Compute', () => {
 it('suggests a crown reduction in metres', async () => {
   await renderResult(createMonitorAssessment());
 
-  expect(screen.getByText('About 1.5 after a 1.3 m reduction')).toBeOnTheScreen();
+  expect(screen.getByText('About 1.5 if reduced by 1.3 m')).toBeOnTheScreen();
 });
 
 it('suggests no crown reduction for a tree marked urgent', async () => {

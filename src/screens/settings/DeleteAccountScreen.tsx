@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
@@ -15,10 +16,15 @@ import { useTrees } from '@/hooks/useTrees';
 import { describeAccountError } from '@/services/accounts/accountMessages';
 
 export function DeleteAccountScreen(): ReactElement {
+  const navigation = useNavigation();
   const { email } = useProfile();
   const { data: trees } = useTrees();
   const { requestConfirmation } = useFeedback();
   const deletion = useDeleteAccount();
+
+  function openExportTab(): void {
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Export' }));
+  }
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -67,7 +73,8 @@ export function DeleteAccountScreen(): ReactElement {
       <Banner
         icon="file-export-outline"
         message="Need to keep your records?"
-        detail="Save a copy from the Export tab first. Files that you have already shared are not affected."
+        detail="Save a copy first. Files that you have already shared are not affected."
+        action={{ label: 'Export', onPress: openExportTab }}
       />
     </Screen>
   );

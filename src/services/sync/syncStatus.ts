@@ -65,7 +65,7 @@ function getHeadline(database: Database, state: SyncState): SyncHeadline {
     const description = backlog ? `Sending ${backlog}` : 'Checking for changes';
     return { kind: 'syncing', label: 'Syncing', description };
   }
-  const description = `Up to date at ${formatDateTime(state.lastSyncedAt)}`;
+  const description = `Last synced ${formatDateTime(state.lastSyncedAt)}`;
   return { kind: 'synced', label: 'Synced', description };
 }
 

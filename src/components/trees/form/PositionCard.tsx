@@ -50,7 +50,9 @@ export function PositionCard({ form }: { form: TreeFormMethods }): ReactElement 
             )}
           </View>
           <AppText variant="caption" color={colors.textMuted}>
-            {MapView ? 'Tap the map, or hold and drag the pin.' : 'This build has no map.'}
+            {MapView
+              ? 'Tap the map, or hold and drag the pin.'
+              : 'Use your location, or type it in.'}
           </AppText>
         </View>
         {problem && <LocationBanner problem={problem} detail={manualAdvice} />}

@@ -51,7 +51,7 @@ export function ImportReview({
     );
   }
 
-  const missingLabels = listMissingFields(mapping).map((field) => IMPORT_FIELD_LABELS[field]);
+  const missingField = listMissingFields(mapping).at(0);
   return (
     <Screen
       header={
@@ -60,13 +60,17 @@ export function ImportReview({
       footer={<ImportButton trees={preview?.acceptedTrees ?? []} onDuplicateTag={refreshPreview} />}
     >
       {preview && <PreviewRows {...preview} />}
-      {!preview && missingLabels.length === 0 && (
+      {!preview && !missingField && (
         <ImportProgress label="Checking the rows…" progress={progress} onCancel={onCancel} />
       )}
-      {missingLabels.length > 0 && (
+      {missingField && (
         <Banner
-          message={`Choose a column for: ${missingLabels.join(', ')}`}
-          detail="Each tree needs a tag and a position in degrees. Convert eastings and northings first."
+          message={`Choose the column that holds the ${IMPORT_FIELD_LABELS[missingField].toLowerCase()}`}
+          detail={
+            missingField === 'tag'
+              ? 'Each tree needs a tag of its own.'
+              : 'Positions must be in degrees. Convert eastings and northings first.'
+          }
         />
       )}
       <ColumnMatches table={table} mapping={mapping} onChange={setMapping} />
