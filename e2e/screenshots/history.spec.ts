@@ -1,9 +1,18 @@
 import type { Page } from '@playwright/test';
 
 import { createTestFinalAssessment } from '@/domain/assessment/testing/assessments';
+import { createFlutedOutline } from '@/domain/geometry/testing/shapes';
+import { createTestCircle, createTestCrossSection, TEST_TIMESTAMP } from '@/testing/records';
 import { buildFeaturedTree } from '@dev/demo/buildDemoRecords';
 
-import { getButton, getField, getVisibleText, pickFile, pressDevControls } from '../steps/controls';
+import {
+  getButton,
+  getField,
+  getVisibleText,
+  navigateBack,
+  pickFile,
+  pressDevControls,
+} from '../steps/controls';
 import { signInWithRecords } from '../steps/demo';
 import { openTreeWithHistory } from '../steps/history';
 import { openTree } from '../steps/trees';
@@ -34,6 +43,23 @@ test('tree detail and compare', async ({ page, account }) => {
   await captureScreen(page, 'compare-choose');
 });
 
+test('compare with changed methods', async ({ page, account }) => {
+  const drawnSection = createTestCrossSection({
+    outline: createFlutedOutline(0.31, 5, 0.06),
+    outlineSource: 'drawn',
+    decayPolygons: [createTestCircle(0.2)],
+    decayMeasuredAt: TEST_TIMESTAMP,
+    barkThicknessCm: 2,
+  });
+  await openTreeWithHistory(page, account, [
+    createTestFinalAssessment({ finalisedAt: '2021-05-04T12:00:00.000Z' }),
+    createTestFinalAssessment({ sequence: 2, crossSections: [drawnSection] }),
+  ]);
+  await getButton(page, 'Compare').click();
+  await getVisibleText(page, /The bark deducted/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'compare-changed-methods');
+});
+
 test('wizard overview and health', async ({ page, account }) => {
   await page.waitForLoadState('networkidle');
   const buffer = await page.getByAltText('A laser scan of a tree').screenshot({ type: 'jpeg' });
@@ -61,6 +87,9 @@ test('a tree without assessments', async ({ page, account }) => {
   });
   await expect(getVisibleText(page, 'No result yet')).toBeVisible();
   await captureScreen(page, 'tree-detail-empty');
+  await getButton(page, 'Edit').click();
+  await captureScreen(page, 'tree-form-edit');
+  await navigateBack(page);
   await getButton(page, 'More').click();
   await getButton(page, 'Delete tree').click();
   await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);

@@ -12,16 +12,18 @@ import { translatePolygon } from '@/domain/geometry/transforms';
 import { createMeasurement } from '@/domain/measurements/createMeasurement';
 import { FIELD_NAMES } from '@/domain/measurements/fields';
 import { recordMeasurement } from '@/domain/measurements/recordMeasurement';
+import { GRADUAL_FIELD, sampleField } from '@/domain/tomography/testing/tomograms';
 import { createTestAssessment, createTestCrossSection, TEST_TIMESTAMP } from '@/testing/records';
 import { buildFeaturedTree } from '@dev/demo/buildDemoRecords';
 
 import { getButton, getField, getVisibleText, navigateBack, openTab } from '../steps/controls';
+import { importTomographyFile } from '../steps/crossSections';
 import { signInWithRecords } from '../steps/demo';
 import { openTreeWithHistory } from '../steps/history';
-import { openDraft } from '../steps/result';
+import { computeResult, openDraft } from '../steps/result';
 import { openTree } from '../steps/trees';
 import { openStep } from '../steps/wizard';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
 const LIME_SIZE = {
@@ -81,6 +83,7 @@ test('site and wind', async ({ page, account }) => {
   await captureAt(page, 'Wood and crown', 'site-and-wind-override');
   await getButton(page, 'Reset the wood strength').click();
   await getField(page, 'Drag coefficient').fill('25');
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
   await captureScreen(page, 'site-and-wind-error');
 });
 
@@ -110,6 +113,20 @@ test('result with missing inputs', async ({ page, account }) => {
   );
   await openStep(page, 'Result');
   await captureScreen(page, 'result-missing-inputs');
+});
+
+test('result that cannot be finalised yet', async ({ page, account }) => {
+  await openDraft(page, account, createTestAssessment({ woodStrengthBasis: 'species' }));
+  await openStep(page, 'Tomography');
+  await importTomographyFile(page, sampleField(GRADUAL_FIELD));
+  await expect(getButton(page, 'Choose')).toBeVisible();
+  await computeResult(page);
+  await expect(getButton(page, 'Finalise')).toBeDisabled();
+  await captureScreen(page, 'result-outdated-strength');
+  await getButton(page, 'Update the wood strength').click();
+  await getButton(page, 'Compute').click();
+  await expect(getButton(page, 'Finalise')).toBeDisabled();
+  await captureScreen(page, 'result-pending-reference');
 });
 
 test('critical result with root decay', async ({ page, account }) => {
