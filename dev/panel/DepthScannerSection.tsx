@@ -14,6 +14,7 @@ const WALK_NAMES = Object.keys(WALKS) as (keyof typeof WALKS)[];
 const FLAGS = [
   { name: 'isHalfRing', label: 'Stop halfway' },
   { name: 'isTrackingLost', label: 'Tracking lost' },
+  { name: 'hasSessionFailed', label: 'Scanner failure' },
   { name: 'isSensorMissing', label: 'No depth sensor' },
 ] as const;
 

@@ -1,6 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { createJobFields, createPhotoScan } from '@/domain/capture/testing/jobScans';
+import {
+  createJobFields,
+  createPhotoScan,
+  createPhotoSet,
+} from '@/domain/capture/testing/jobScans';
 import { createTrunkCloud } from '@/domain/pointCloud/testing/clouds';
 import { createTestAssessment } from '@/testing/records';
 import { createUpsert, TestClient } from '@dev/backend/testClient';
@@ -30,12 +34,19 @@ import { getServices } from '../support/services';
 const DRAFT = createTestAssessment({ crossSections: [] });
 
 const JOB_STATES = [
+  { name: 'unfinished', text: 'Unfinished', fields: { photoSet: createPhotoSet(12, null) } },
+  { name: 'upload-failed', text: 'Upload failed', fields: { uploadState: 'failed' } },
   { name: 'queued', text: 'Queued', fields: createJobFields('queued') },
   { name: 'building', text: 'Building', fields: createJobFields('building', { progress: 0.45 }) },
   {
     name: 'half-ring',
-    text: 'Take the photos again',
+    text: 'Continue the photo set',
     fields: createJobFields('failed', { failureReason: 'incompleteRing' }),
+  },
+  {
+    name: 'unrelated-photos',
+    text: 'Take the photos again',
+    fields: createJobFields('failed', { failureReason: 'photosDoNotMatch' }),
   },
   {
     name: 'wrong-scale',
@@ -83,6 +94,13 @@ test('LiDAR scan', async ({ page }) => {
   await captureScreen(page, 'capture-lidar-complete');
   await getButton(page, 'Finish scan').click();
   await captureWithText(page, 'Use this scan', 'lidar-review');
+});
+
+test('scanner failure', async ({ page }) => {
+  await openStep(page, 'GeometryScan');
+  await pressDevControls(page, 'Scanner failure');
+  await getButton(page, /^Scan with LiDAR/).click();
+  await captureWithText(page, 'Device settings', 'lidar-stopped');
 });
 
 test('photo set', async ({ page }) => {
@@ -135,7 +153,12 @@ test('job states', async ({ page, account }) => {
     await captureWithText(page, text, `job-${name}`);
   }
   await getButton(page, 'Check the model').click();
-  await captureWithText(page, 'The model is not on this phone', 'job-not-downloaded');
+  await captureWithText(page, 'Can’t download the model', 'job-not-downloaded');
+
+  await getButton(page, 'Go back').click();
+  await page.route('**/scans/*/file', (route) => route.fulfill({ body: 'ply\n' }));
+  await getButton(page, 'Check the model').click();
+  await captureWithText(page, 'Can’t open this scan', 'job-unreadable');
 });
 
 test('LAZ file', async ({ page }) => {

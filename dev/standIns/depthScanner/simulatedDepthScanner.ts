@@ -23,6 +23,7 @@ interface ScannerConditions {
   isHalfRing: boolean;
   isSensorMissing: boolean;
   isTrackingLost: boolean;
+  hasSessionFailed: boolean;
 }
 
 export interface SimulatedDepthScanner extends DepthScannerAdapter {
@@ -34,6 +35,7 @@ const DEFAULT_CONDITIONS: ScannerConditions = {
   isHalfRing: false,
   isSensorMissing: false,
   isTrackingLost: false,
+  hasSessionFailed: false,
 };
 
 /** The walk is played faster than its timestamps, so that a ring takes about ten seconds. */
@@ -51,9 +53,10 @@ export function createSimulatedDepthScanner(
   let timeS = 0;
 
   function emitFrame({ onFrame, onTrackingChange }: DepthSessionOptions): void {
-    const { walkName, isHalfRing, isTrackingLost } = conditions.getState();
-    onTrackingChange(isTrackingLost ? 'lost' : 'normal');
-    if (isTrackingLost) return;
+    const { walkName, isHalfRing, isTrackingLost, hasSessionFailed } = conditions.getState();
+    if (hasSessionFailed) return onTrackingChange('failed');
+    if (isTrackingLost) return onTrackingChange('lost');
+    onTrackingChange('normal');
     const { stepDeg, barkDistanceM } = WALKS[walkName];
     timeS += FRAME_INTERVAL_S;
     if (!isHalfRing || angleDeg % 360 < 180) angleDeg += stepDeg;

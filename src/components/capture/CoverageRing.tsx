@@ -55,7 +55,7 @@ export function CoverageRing({ coverage, value, label }: CoverageRingProps): Rea
           );
         })}
       </Svg>
-      <AppText variant="figure" color={colors.textOnPrimary} maxFontSizeMultiplier={1}>
+      <AppText variant="heading" color={colors.textOnPrimary} maxFontSizeMultiplier={1}>
         {value}
       </AppText>
     </View>

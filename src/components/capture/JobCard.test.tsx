@@ -13,6 +13,7 @@ import { createTestAssessment } from '@/testing/records';
 import { renderWithSession } from '@/testing/renderWithSession';
 
 const DRAFT = createTestAssessment();
+const INCOMPLETE_RING = createJobFields('failed', { failureReason: 'incompleteRing' });
 
 async function renderJob(overrides: Partial<Scan>, { isOnline = true } = {}) {
   const scan = createPhotoScan(DRAFT.id, overrides);
@@ -33,10 +34,7 @@ it.each([
   ['Queued', createJobFields('queued')],
   ['Model 45%', createJobFields('building', { progress: 0.45 })],
   ['The model is ready', createJobFields('ready')],
-  [
-    'The photos do not go right round',
-    createJobFields('failed', { failureReason: 'incompleteRing' }),
-  ],
+  ['The photos do not go right round', INCOMPLETE_RING],
   ['The photos do not join up', createJobFields('failed', { failureReason: 'photosDoNotMatch' })],
 ])('shows "%s" for its job state', async (expectedText, jobFields) => {
   await renderJob(jobFields);
@@ -89,6 +87,20 @@ it('continues an unfinished photo set', async () => {
   await pressButton('Continue the photo set');
 
   expect(onNavigate).toHaveBeenCalledWith('PhotoCapture', { scanId: scan.id });
+});
+
+it('keeps the photos of an incomplete ring, to be continued', async () => {
+  const { onNavigate, scan } = await renderJob(INCOMPLETE_RING);
+
+  await pressButton('Continue the photo set');
+
+  expect(onNavigate).toHaveBeenCalledWith('PhotoCapture', { scanId: scan.id });
+});
+
+it('offers a new set when an incomplete ring has the maximum photo count', async () => {
+  await renderJob({ ...INCOMPLETE_RING, photoSet: createPhotoSet(48) });
+
+  expect(await screen.findByRole('button', { name: 'Take the photos again' })).toBeVisible();
 });
 
 it('deletes a photo set that is discarded', async () => {

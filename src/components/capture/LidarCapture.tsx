@@ -4,8 +4,6 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { useGuideAction } from '@/components/guides/useGuideAction';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { LiveScene } from '@/components/viewer/LiveScene';
 import { ViewerFrame } from '@/components/viewer/ViewerFrame';
 import { ViewerPanel } from '@/components/viewer/ViewerPanel';
@@ -22,6 +20,7 @@ import type { LidarRecorder } from '@/services/capture/lidarRecorder';
 import { CaptureNote } from './CaptureNote';
 import { describeLidarRing } from './describeLidarRing';
 import { GuidanceRow } from './GuidanceRow';
+import { LidarButtons } from './LidarButtons';
 import { useOpenRingRefusal } from './useOpenRingRefusal';
 import { Viewfinder } from './Viewfinder';
 
@@ -79,28 +78,12 @@ export function LidarCapture({ recorder }: { recorder: LidarRecorder }): ReactEl
           />
         )}
         <GuidanceRow ring={describeLidarRing(coverage)} guidance={getLidarGuidance(state, units)} />
-        {phase === 'ready' ? (
-          <Button label="Start scan" icon="cube-scan" variant="accent" onPress={resumeScan} />
-        ) : (
-          <ButtonRow>
-            {phase === 'paused' ? (
-              <Button label="Resume" icon="play" variant="onDark" onPress={resumeScan} />
-            ) : (
-              <Button
-                label="Pause"
-                icon="pause"
-                variant="onDark"
-                onPress={() => recorder.pauseScan()}
-              />
-            )}
-            <Button
-              label="Finish scan"
-              icon="check"
-              variant="accent"
-              onPress={() => void finishScan()}
-            />
-          </ButtonRow>
-        )}
+        <LidarButtons
+          status={state}
+          onResume={resumeScan}
+          onPause={() => void recorder.pauseScan()}
+          onFinish={() => void finishScan()}
+        />
       </ViewerPanel>
     </ViewerFrame>
   );

@@ -40,23 +40,24 @@ export function PhotoCapture({ scanId }: { scanId: string }): ReactElement {
   const units = useUnits();
   const guideAction = useGuideAction('scan');
   const attitude = usePhoneAttitude();
-  const photos = useScan(scanId).data?.photoSet?.photos ?? [];
+  const photoSet = useScan(scanId).data?.photoSet;
   const photoMutation = useTakePhoto(scanId);
   const cameraRef = useRef<CameraHandle>(null);
   const [isCameraReady, setIsCameraReady] = useState(false);
   const [retakeIndex, setRetakeIndex] = useState<number | null>(null);
-  const [distanceM, setDistanceM] = useState<number>();
+  const [scale, setScale] = useState(photoSet?.scale);
 
+  const photos = photoSet?.photos ?? [];
   const photoCount = photos.length;
   const nextPhotoIndex = retakeIndex ?? photoCount;
   const canTakePhoto = isCameraReady && attitude?.isUpright && nextPhotoIndex < MAX_PHOTO_COUNT;
-  useScaleDistance(photoCount <= 1 ? setDistanceM : null);
+  useScaleDistance(photoCount <= 1 ? (lengthM) => setScale({ kind: 'distance', lengthM }) : null);
   useEffect(() => navigation.addListener('blur', () => setIsCameraReady(false)), [navigation]);
 
   function takePhoto(): void {
     if (!cameraRef.current || !attitude) return;
     // The distance belongs to the position of the first photo.
-    if (retakeIndex === 0) setDistanceM(undefined);
+    if (retakeIndex === 0 && scale?.kind === 'distance') setScale(null);
     photoMutation.mutate(
       { camera: cameraRef.current, photoIndex: nextPhotoIndex, gravity: attitude.gravity },
       { onSuccess: () => setRetakeIndex(null) },
@@ -65,7 +66,7 @@ export function PhotoCapture({ scanId }: { scanId: string }): ReactElement {
 
   function finishSet(): void {
     if (photoCount >= MIN_PHOTO_COUNT) {
-      navigation.navigate('PhotoScale', { scanId, distanceM });
+      navigation.navigate('PhotoScale', { scanId, scale });
       return;
     }
     void refuseOpenRing(

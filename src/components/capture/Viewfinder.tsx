@@ -36,7 +36,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     marginHorizontal: spacing.screenEdge,
-    marginVertical: 8,
+    marginTop: 14,
+    marginBottom: 8,
   },
   picture: {
     position: 'absolute',

@@ -2,6 +2,7 @@ import type { Scan, ScanJob } from '@/domain/records';
 import { SCAN_ERROR_TEXTS } from '@/domain/scan/describeScanError';
 
 import type { JobStatus } from './jobStatus';
+import { MAX_PHOTO_COUNT } from './photoSet';
 
 export type JobAction =
   'continuePhotos' | 'takeNewPhotos' | 'correctScale' | 'retryUpload' | 'retryJob' | 'review';
@@ -54,8 +55,8 @@ const FAILURE_DESCRIPTIONS: Record<FailureReason, JobDescription> = {
   incompleteRing: {
     title: 'The photos do not go right round',
     message:
-      'The unseen side could hide a cavity, so there is no outline. Keep going until you are back where you started.',
-    action: 'takeNewPhotos',
+      'The unseen side could hide a cavity, so there is no outline. Carry on from the last photo until you are back at the first.',
+    action: 'continuePhotos',
   },
   trunkNotFound: {
     title: 'No trunk was found',
@@ -90,6 +91,13 @@ const FAILURE_DESCRIPTIONS: Record<FailureReason, JobDescription> = {
   },
 };
 
+const FULL_INCOMPLETE_RING: JobDescription = {
+  title: FAILURE_DESCRIPTIONS.incompleteRing.title,
+  message:
+    'The set is full, so take it again in longer steps, until you are back at the first photo.',
+  action: 'takeNewPhotos',
+};
+
 const LAZ_FAILURE_DESCRIPTIONS: Record<FailureReason, JobDescription> = {
   ...FAILURE_DESCRIPTIONS,
   unreadableFile: {
@@ -101,6 +109,9 @@ const LAZ_FAILURE_DESCRIPTIONS: Record<FailureReason, JobDescription> = {
 
 export function describeJob({ photoSet, job }: Scan, status: JobStatus): JobDescription {
   if (status !== 'failed') return STATUS_DESCRIPTIONS[status];
-  const descriptions = photoSet ? FAILURE_DESCRIPTIONS : LAZ_FAILURE_DESCRIPTIONS;
-  return descriptions[job?.failureReason ?? 'internalError'];
+  const reason = job?.failureReason ?? 'internalError';
+  if (!photoSet) return LAZ_FAILURE_DESCRIPTIONS[reason];
+  const isSetFull = photoSet.photos.length === MAX_PHOTO_COUNT;
+  if (reason === 'incompleteRing' && isSetFull) return FULL_INCOMPLETE_RING;
+  return FAILURE_DESCRIPTIONS[reason];
 }

@@ -44,8 +44,9 @@ const TRACKING_GUIDANCE: Record<Exclude<TrackingState, 'normal'>, Guidance> = {
     isWarning: true,
   },
   failed: {
-    title: 'The scanner stopped',
-    message: 'Your points are kept. Check that location is on, then open the scan again.',
+    title: 'Scanner stopped',
+    message:
+      'Your points are kept. Allow location in the device settings, then open the scan again.',
     isWarning: true,
   },
 };

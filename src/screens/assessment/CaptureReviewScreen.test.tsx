@@ -80,5 +80,5 @@ it('waits for signal to download the model', async () => {
     draft: createTestAssessment(),
   });
 
-  expect(await screen.findByText('The model is not on this phone')).toBeVisible();
+  expect(await screen.findByText('Can’t download the model')).toBeVisible();
 });

@@ -13,14 +13,14 @@ type CaptureReviewScreenProps = StaticScreenProps<{ jobScan: Scan } | { lidarCap
 const UNAVAILABLE = {
   icon: 'cloud-off-outline',
   tone: 'monitor',
-  title: 'The model is not on this phone',
-  message: 'It downloads as soon as you have signal. The other steps do not have to wait for it.',
+  title: 'Can’t download the model',
+  message: 'Open it again when you have signal. The other steps do not have to wait for it.',
 } as const;
 
 const UNUSABLE = {
   icon: 'cube-off-outline',
   tone: 'critical',
-  title: 'This scan could not be opened',
+  title: 'Can’t open this scan',
   message: 'It has too few points, or is damaged. Discard it and capture the trunk again.',
 } as const;
 

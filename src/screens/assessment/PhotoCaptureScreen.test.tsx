@@ -3,17 +3,20 @@ import { randomUUID } from 'node:crypto';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { MeasuredView } from '@/components/ui/MeasuredView';
+import { createJobFields, createPhotoScan } from '@/domain/capture/testing/jobScans';
 import type { GravityVector } from '@/domain/instruments/clinometer';
+import type { Scan } from '@/domain/records';
 import { pressButton } from '@/testing/controls';
 import { createTestAssessment } from '@/testing/records';
 import { renderWithSession } from '@/testing/renderWithSession';
 
 import { PhotoCaptureScreen } from './PhotoCaptureScreen';
 
+const DRAFT = createTestAssessment();
 const SCAN_ID = randomUUID();
 const AIMED_DOWN_30_DEG = { x: 0, y: -8.487, z: -4.9 };
 
-async function renderCamera(gravity: GravityVector) {
+async function renderCamera(gravity: GravityVector, scans: Scan[] = []) {
   const motion = {
     isAvailable: async () => true,
     watchGravity(listener: (gravity: GravityVector) => void) {
@@ -24,7 +27,8 @@ async function renderCamera(gravity: GravityVector) {
   const rendered = await renderWithSession(
     <PhotoCaptureScreen route={{ params: { scanId: SCAN_ID } }} />,
     {
-      draft: createTestAssessment(),
+      draft: DRAFT,
+      scans,
       adapters: { motion },
     },
   );
@@ -58,4 +62,35 @@ it('refuses to finish with fewer than 30 photos', async () => {
   await pressButton('Finish set');
 
   expect(await screen.findByText(/needs at least 30 photos/)).toBeOnTheScreen();
+});
+
+describe('a photo added to a set whose ring was incomplete', () => {
+  const failedScan = createPhotoScan(DRAFT.id, {
+    id: SCAN_ID,
+    ...createJobFields('failed', { failureReason: 'incompleteRing' }),
+  });
+
+  async function addPhoto() {
+    const rendered = await renderCamera(AIMED_DOWN_30_DEG, [failedScan]);
+    await pressButton('Take photo');
+    await screen.findByLabelText('31 photos taken');
+    return rendered;
+  }
+
+  it('clears the failed job', async () => {
+    const { session } = await addPhoto();
+
+    expect(session.store.getScan(SCAN_ID)?.job).toBeNull();
+  });
+
+  it('keeps the scale for the user to confirm', async () => {
+    const { onNavigate } = await addPhoto();
+
+    await pressButton('Finish set');
+
+    expect(onNavigate).toHaveBeenCalledWith('PhotoScale', {
+      scanId: SCAN_ID,
+      scale: failedScan.photoSet?.scale,
+    });
+  });
 });

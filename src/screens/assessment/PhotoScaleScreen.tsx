@@ -19,8 +19,8 @@ import { useScan } from '@/hooks/useScan';
 import { useUnits } from '@/hooks/useUnits';
 import { useUnsavedEditGuard } from '@/hooks/useUnsavedEditGuard';
 
-/** `distanceM` is a range finder's reading from the position of the first photo. */
-type PhotoScaleScreenProps = StaticScreenProps<{ scanId: string; distanceM?: number }>;
+/** `scale` is a reading taken with the first photo, or the scale of a set that was reopened. */
+type PhotoScaleScreenProps = StaticScreenProps<{ scanId: string; scale?: PhotoSetScale | null }>;
 
 const KIND_OPTIONS: Option<ScaleKind>[] = [
   { value: 'girth', label: 'Taped girth' },
@@ -30,18 +30,16 @@ const KIND_OPTIONS: Option<ScaleKind>[] = [
 const HINTS: Record<ScaleKind, string> = {
   girth: 'The length round the trunk, with the tape pulled tight. This is the more accurate way.',
   distance:
-    'A level shot from where the phone was for the first photo. Type it, or fire the laser.',
+    'Type or fire a level shot from exactly where you took photo 1. If unsure, retake that photo first.',
 };
 
 export function PhotoScaleScreen({ route }: PhotoScaleScreenProps): ReactElement {
-  const { scanId, distanceM } = route.params;
+  const { scanId, scale } = route.params;
   const navigation = useNavigation();
   const units = useUnits();
   const saveScale = useSavePhotoScale(scanId);
   const storedScale = useScan(scanId).data?.photoSet?.scale;
-  const initialScale: PhotoSetScale | null | undefined = distanceM
-    ? { kind: 'distance', lengthM: distanceM }
-    : storedScale;
+  const initialScale = scale ?? storedScale;
 
   const [kind, setKind] = useState(initialScale?.kind ?? 'girth');
   const [lengthsM, setLengthsM] = useState<Partial<Record<ScaleKind, number | null>>>(

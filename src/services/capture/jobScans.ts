@@ -31,7 +31,7 @@ export function listJobScans({ database }: LocalStore, treeId: string): Scan[] {
   return sort(scans, ({ capturedAt }) => -Date.parse(capturedAt));
 }
 
-/** Stores one photo. The first one creates the scan. */
+/** Stores one photo. The first one creates the scan, and one added to a failed set reopens it. */
 export async function savePhoto(
   { store, files }: Session,
   identity: Pick<Scan, 'id' | 'assessmentId'>,
@@ -44,7 +44,12 @@ export async function savePhoto(
     createScan({ ...identity, method: 'photo', capturedAt: new Date().toISOString() });
   const photos = [...(scan.photoSet?.photos ?? [])];
   photos[photoIndex] = { fileKey, gravity };
-  await store.saveScan({ ...scan, photoSet: { photos, scale: null } });
+  await store.saveScan({
+    ...scan,
+    photoSet: { photos, scale: null },
+    job: null,
+    uploadState: 'local',
+  });
 }
 
 /**
