@@ -1,29 +1,18 @@
-import type { PointCloud } from '@/domain/pointCloud/types';
 import { createTestCircle, createTestCrossSection, TEST_TIMESTAMP } from '@/testing/records';
 import { sampleTrunk } from '@dev/generators/sampleTrunk';
 import { createTrunkShape } from '@dev/generators/trunkShape';
 
 import { getButton, getField, getVisibleText } from '../steps/controls';
 import { getOption, openSectionForm, tapCanvas } from '../steps/crossSections';
-import { createDraftRecords, createScannedDraftRecords, openDraft } from '../steps/sectionDrafts';
+import {
+  createDraftRecords,
+  createScannedDraftRecords,
+  createTwinStemCloud,
+  openDraft,
+} from '../steps/sectionDrafts';
 import { openStep } from '../steps/wizard';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
-
-/** A stem scanned three quarters round, with a second stem 0.75 m to its west. */
-function createTwinStemCloud(): PointCloud {
-  const mainStem = sampleTrunk(createTrunkShape({ radiusM: 0.3, lobeDepth: 0.05 }), {
-    scannedArcDeg: 270,
-  });
-  const secondStem = sampleTrunk(createTrunkShape({ seed: 2, radiusM: 0.2 }));
-  const shiftedPositions = secondStem.positions.map((value, index) =>
-    index % 3 === 0 ? value - 0.75 : value,
-  );
-  return {
-    positions: Float32Array.from([...mainStem.positions, ...shiftedPositions]),
-    colors: null,
-  };
-}
 
 test('typed and drawn outlines', async ({ page, account }) => {
   await openDraft(page, account, createDraftRecords([]));

@@ -26,7 +26,7 @@ test('instruments', async ({ page, account }) => {
   await openNewMeasurements(page, account);
   await pressDevControls(page, 'Bluetooth denied');
   await getButton(page, 'Connect').click();
-  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await expect(getButton(page, 'Open device settings')).toBeVisible();
   await captureScreen(page, 'instruments-denied');
   await pressDevControls(page, 'No Bluetooth');
   await captureScreen(page, 'instruments-unsupported');

@@ -107,6 +107,18 @@ test('range finder', async ({ page, account }) => {
   await captureScreen(page, 'measurements-details');
 });
 
+test('a repeated shot at another target', async ({ page, account }) => {
+  await openNewMeasurements(page, account);
+  await connectInstrument(page, 'TruPulse 360i');
+  await getButton(page, 'Measure Crown base').click();
+  await pressDevControls(page, 'Base', 'Crown base', 'Top');
+  await getVisibleText(page, /are far apart$/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'guided-scattered-readings');
+  await getButton(page, /^Use /).click();
+  await expect(getButton(page, 'Use it')).toBeVisible();
+  await captureScreen(page, 'guided-scattered-question');
+});
+
 test('distance-only laser', async ({ page, account }) => {
   await openNewMeasurements(page, account);
   await connectInstrument(page, 'Bosch GLM');

@@ -9,8 +9,9 @@ import { createTestCircle, createTestCrossSection } from '@/testing/records';
 import { createTrunkShape, getTrunkOutline } from '@dev/generators/trunkShape';
 
 import { getButton, getField, getVisibleText } from '../steps/controls';
-import { getOption, importTomographyFile, tapCanvas } from '../steps/crossSections';
+import { getCanvas, getOption, importTomographyFile, tapCanvas } from '../steps/crossSections';
 import { createDraftRecords, openDraft } from '../steps/sectionDrafts';
+import { dragPointer } from '../steps/viewer';
 import { openStep } from '../steps/wizard';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
@@ -81,6 +82,25 @@ test.describe('with sections', () => {
     await getButton(page, 'Done').click();
     await getButton(page, 'Remove file').click();
     await captureScreen(page, 'tomography-remove-file');
+  });
+
+  test('a tomogram dragged over the outline', async ({ page }) => {
+    await importTomographyFile(page, sampleField(getCavityVelocityMs, { radiusM: 0.31 }));
+    await getButton(page, 'Align').click();
+    await expect(getButton(page, 'Done')).toBeVisible();
+    const { x, y, width, height } = (await getCanvas(page).boundingBox())!;
+    const [centerX, centerY] = [x + width / 2, y + height / 2];
+    await dragPointer(page, [centerX, centerY], [centerX + height / 4, centerY]);
+    await getButton(page, 'Done').click();
+    await getButton(page, 'Adjust the tomogram').scrollIntoViewIfNeeded();
+    await captureScreen(page, 'tomography-overhang');
+  });
+
+  test('a tomogram without readings at its centre', async ({ page }) => {
+    const points = sampleField(() => 1500).filter(({ xM, yM }) => Math.hypot(xM, yM) > 0.1);
+    await importTomographyFile(page, points);
+    await expect(getVisibleText(page, 'Readings missing')).toBeVisible();
+    await captureScreen(page, 'tomography-reading-gap');
   });
 
   test('reference velocities', async ({ page }) => {

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildFeaturedTree } from '@dev/demo/buildDemoRecords';
 
 import { getButton, getVisibleText, navigateBack, pressDevControls } from '../steps/controls';
+import { createScannedDraftRecords, createTwinStemCloud } from '../steps/sectionDrafts';
 import {
   dragPointer,
   getModel,
@@ -52,6 +53,16 @@ test('slicing a draft', async ({ page, account }) => {
   await captureScreen(page, 'viewer-slice-refused');
 });
 
+test('a slice through two stems', async ({ page, account }) => {
+  await openFeaturedTree(page, account, createScannedDraftRecords(createTwinStemCloud()));
+  await openViewerFromWizard(page);
+  await getButton(page, 'Slice the trunk').click();
+  const secondStem = page.getByRole('radio', { name: 'Stem 2' });
+  await secondStem.click();
+  await expect(secondStem).toBeChecked();
+  await captureScreen(page, 'viewer-pick-stem');
+});
+
 test('a scan that is not on the phone', async ({ page, account }) => {
   await openFeaturedTree(page, account, buildFeaturedTree(account.user.id));
   await page.route('**/scans/*/file', () => undefined);
@@ -77,14 +88,14 @@ test('a truncated scan file, then no GL context', async ({ page, account }) => {
   await openFeaturedTree(page, account, buildFeaturedTree(account.user.id));
   await page.route('**/scans/*/file', (route) => route.fulfill({ body: 'ply\n' }));
   await getButton(page, 'Open the 3D view').click();
-  await expect(getVisibleText(page, "Can't open this scan")).toBeVisible();
+  await expect(getVisibleText(page, 'Can’t open this scan')).toBeVisible();
   await captureScreen(page, 'viewer-unreadable');
 
   await page.evaluate(() => {
     HTMLCanvasElement.prototype.getContext = () => null;
   });
   await getButton(page, 'Show without the scan').click();
-  await expect(getVisibleText(page, "Can't draw the 3D view")).toBeVisible();
+  await expect(getVisibleText(page, 'Can’t draw the 3D view')).toBeVisible();
   await captureScreen(page, 'viewer-no-gl-context');
 });
 

@@ -13,6 +13,8 @@ import { runTaskSync } from '@/domain/task';
 import { createTestScan } from '@/services/sync/testing/records';
 import { createTestAssessment, createTestTree } from '@/testing/records';
 import type { DemoRecords } from '@dev/demo/types';
+import { sampleTrunk } from '@dev/generators/sampleTrunk';
+import { createTrunkShape } from '@dev/generators/trunkShape';
 
 import type { Account } from '../support/fixtures';
 import { signInWithRecords } from './demo';
@@ -24,6 +26,21 @@ export function createDraftRecords(crossSections: CrossSection[]): DemoRecords {
   const tree = createTestTree({ tag: 'T-014' });
   const draft = createTestAssessment({ treeId: tree.id, crossSections });
   return { trees: [tree], assessments: [draft], scans: [], files: new Map() };
+}
+
+/** A stem scanned three quarters round, with a second stem 0.75 m to its west. */
+export function createTwinStemCloud(): PointCloud {
+  const mainStem = sampleTrunk(createTrunkShape({ radiusM: 0.3, lobeDepth: 0.05 }), {
+    scannedArcDeg: 270,
+  });
+  const secondStem = sampleTrunk(createTrunkShape({ seed: 2, radiusM: 0.2 }));
+  const shiftedPositions = secondStem.positions.map((value, index) =>
+    index % 3 === 0 ? value - 0.75 : value,
+  );
+  return {
+    positions: Float32Array.from([...mainStem.positions, ...shiftedPositions]),
+    colors: null,
+  };
 }
 
 /** Returns a tree whose draft has `cloud` as its scan, cut at the default heights. */

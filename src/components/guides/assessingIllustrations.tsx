@@ -55,7 +55,7 @@ export function ScanWalkIllustration({ size }: IllustrationProps): ReactElement 
         strokeDasharray="5 6"
       />
       <Path
-        d={`M${x - 6} ${y - radius - 7}l14 7l-14 7ZM${x + 6} ${y + radius - 7}l-14 7l14 7Z`}
+        d={`M${x - 6} ${y + radius - 7}l14 7l-14 7ZM${x + 6} ${y - radius - 7}l-14 7l14 7Z`}
         fill={colors.primary}
       />
       <Rect x={x - radius - 4} y={y - 14} width={8} height={28} rx={3} fill={colors.primary} />

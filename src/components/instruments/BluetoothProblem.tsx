@@ -39,7 +39,7 @@ export function BluetoothProblem({
       ) : (
         <EmptyState {...PROBLEMS[state]} tone="monitor">
           {state === 'denied' && (
-            <Button label="Open Settings" onPress={deviceSettings.openSettings} />
+            <Button label="Open device settings" onPress={deviceSettings.openSettings} />
           )}
         </EmptyState>
       )}

@@ -81,7 +81,7 @@ export function RememberedInstrumentCard({
       {!isConnected && state.bluetoothState === 'on' && (
         <Banner
           icon="sync"
-          message="Wake the instrument and keep it close."
+          message="Wake the instrument and keep it close"
           detail="Most switch off when idle. Windfirm reconnects by itself."
         />
       )}

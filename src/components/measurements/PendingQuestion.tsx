@@ -19,7 +19,7 @@ import { useUnits } from '@/hooks/useUnits';
 
 import { getSourceTagText } from './SourceTag';
 
-const DISAGREEMENT_QUESTION = 'Two sources disagree. Which one should count?';
+const DISAGREEMENT_QUESTION = 'Two sources disagree. Which counts?';
 const IMPLAUSIBILITY_QUESTIONS: Record<Implausibility['code'], string> = {
   feetAsMetres: 'That is unusually large. Were feet and metres mixed up?',
   metresAsFeet: 'That is unusually small. Were feet and metres mixed up?',

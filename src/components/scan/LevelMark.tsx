@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { G, Line, Text } from 'react-native-svg';
+import { G, Line, Text, type TextProps } from 'react-native-svg';
 
 import { colors, fonts, tones } from '@/constants/theme';
 
 import type { SketchView } from './SketchPane';
 
 const INSET = 10;
+/** A dark stroke under the label keeps it legible over the points. */
+const HALO_WIDTH = 4;
 
 interface LevelMarkProps {
   view: SketchView;
@@ -23,6 +25,13 @@ export function LevelMark({
 }: LevelMarkProps): ReactElement {
   const [, y] = view.project([0, heightM]);
   const color = isGround ? tones.monitor.fill : colors.textMutedOnPrimary;
+  const textProps: TextProps = {
+    x: view.width - INSET,
+    y: isGround ? y + 15 : y - 4,
+    textAnchor: 'end',
+    fontFamily: fonts.semiBold,
+    fontSize: 12,
+  };
   return (
     <G>
       <Line
@@ -35,13 +44,14 @@ export function LevelMark({
         strokeDasharray={isGround ? undefined : '3 4'}
       />
       <Text
-        x={view.width - INSET}
-        y={isGround ? y + 15 : y - 4}
-        textAnchor="end"
-        fontFamily={fonts.semiBold}
-        fontSize={12}
-        fill={color}
+        {...textProps}
+        stroke={colors.backgroundDark}
+        strokeWidth={HALO_WIDTH}
+        strokeLinejoin="round"
       >
+        {label}
+      </Text>
+      <Text {...textProps} fill={color}>
         {label}
       </Text>
     </G>

@@ -1,5 +1,6 @@
 import { range } from 'd3-array';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Ellipse } from 'react-native-svg';
 
 import { colors } from '@/constants/theme';
@@ -71,8 +72,12 @@ function renderSectionPlanes({ project, pointsPerMetre }: SketchView): ReactElem
 
 export function ScanIllustration(): ReactElement {
   return (
-    <PictureFrame aria-hidden>
+    <PictureFrame aria-hidden style={styles.frame}>
       <SketchPane sketch={sketchFlutedTrunk()} renderMarks={renderSectionPlanes} />
     </PictureFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { height: 228 },
+});

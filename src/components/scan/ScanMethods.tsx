@@ -25,10 +25,10 @@ function Introduction(): ReactElement {
       {window.height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <ScanIllustration />}
       <View style={styles.introduction}>
         <AppText role="heading" variant="subtitle" align="center">
-          Capture the trunk’s true shape
+          Capture its true shape
         </AppText>
         <AppText color={colors.textMuted} align="center">
-          A scan follows the flutes that a tape bridges.
+          A scan follows flutes that a tape misses.
         </AppText>
       </View>
     </>

@@ -48,7 +48,7 @@ export function ScanOutlines({ sections }: { sections: ExtractedSection[] }): Re
               spanM={spanM}
             />
           ) : (
-            <Icon name="dots-circle" size={44} color={colors.iconMuted} />
+            <Icon name="circle-off-outline" size={44} color={colors.iconMuted} />
           )}
         </View>
         <AppText variant="bodyStrong">{height}</AppText>

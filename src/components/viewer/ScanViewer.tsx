@@ -20,7 +20,7 @@ const PROBLEMS: Record<ScanProblem, ComponentProps<typeof EmptyState>> = {
   unavailable: {
     icon: 'cloud-off-outline',
     tone: 'monitor',
-    title: "This scan isn't on this phone",
+    title: 'This scan isn’t on this phone',
     message: 'It needs a connection to download, and the phone that made it must have synced.',
   },
   building: {
@@ -32,13 +32,13 @@ const PROBLEMS: Record<ScanProblem, ComponentProps<typeof EmptyState>> = {
   buildFailed: {
     icon: 'cube-off-outline',
     tone: 'critical',
-    title: "The scan couldn't be built",
+    title: 'The scan couldn’t be built',
     message: 'The Geometry scan step says why. Your measurements are not affected.',
   },
   unreadable: {
     icon: 'file-alert-outline',
     tone: 'critical',
-    title: "Can't open this scan",
+    title: 'Can’t open this scan',
     message: 'Its file could not be read. Your sections and results are not affected.',
   },
 };

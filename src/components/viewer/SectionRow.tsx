@@ -23,7 +23,7 @@ export function SectionRow({ section, title, caption, children }: SectionRowProp
         {section && section.outline.length > 0 ? (
           <SectionDrawing section={section} size={DRAWING_SIZE} />
         ) : (
-          <Icon name="dots-circle" size={44} color={colors.textMutedOnPrimary} />
+          <Icon name="circle-off-outline" size={44} color={colors.textMutedOnPrimary} />
         )}
       </View>
       <View aria-live="polite" style={styles.texts}>

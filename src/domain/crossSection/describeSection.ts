@@ -12,7 +12,8 @@ export function formatSectionHeight(heightM: number, units: UnitFormatter): stri
 /** Says why a section has no decay area. */
 export function describeAbsentDecay({ tomogram }: CrossSection): string {
   if (!tomogram) return 'Assumed solid';
-  return tomogram.isSlowThroughout ? 'Slow throughout' : 'No decay found';
+  if (tomogram.isSlowThroughout) return 'Slow throughout';
+  return tomogram.hasReadingGap ? 'Readings missing' : 'No decay found';
 }
 
 /** Returns the spoken summary of a drawing of the section's decay. */

@@ -113,7 +113,7 @@ describe('with a scan', () => {
 
   it('says that a scan whose file cannot be downloaded is not on the phone', async () => {
     await renderViewer(createTestAssessment(scannedFields), { scans: [scan] });
-    expect(await findText("This scan isn't on this phone")).toBeOnTheScreen();
+    expect(await findText('This scan isn’t on this phone')).toBeOnTheScreen();
   });
 
   it('says that a photo set without a finished job is still being built', async () => {

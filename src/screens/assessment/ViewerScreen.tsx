@@ -80,7 +80,7 @@ function DrawingFailure({
       <EmptyState
         icon="cube-off-outline"
         tone="critical"
-        title="Can't draw the 3D view"
+        title="Can’t draw the 3D view"
         message="Close other apps to free some memory. Your assessment is not affected."
         isOnDark
       >

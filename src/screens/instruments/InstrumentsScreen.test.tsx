@@ -17,7 +17,7 @@ it('shows a test shot from a newly connected instrument', async () => {
 it('opens the device settings when the permission is denied', async () => {
   const { adapters } = await renderInField(<InstrumentsScreen />, { bluetoothState: 'denied' });
 
-  await pressButton('Open Settings');
+  await pressButton('Open device settings');
 
   expect(adapters.deviceSettings.openSettings).toHaveBeenCalled();
 });

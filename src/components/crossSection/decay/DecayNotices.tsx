@@ -30,7 +30,11 @@ export function DecayNotices({ section, onChange }: DecayNoticesProps): ReactEle
         <Banner
           message="The outline has changed"
           detail="Its decay was kept. Check that it sits in the right place."
-          action={{ label: 'Checked', onPress: () => onChange(confirmDecayPosition(section)) }}
+          action={{
+            label: 'Confirm',
+            accessibilityLabel: 'Confirm the position of the decay',
+            onPress: () => onChange(confirmDecayPosition(section)),
+          }}
         />
       )}
     </>

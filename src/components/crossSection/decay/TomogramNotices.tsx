@@ -27,6 +27,7 @@ export function TomogramNotices({
   const { data: file } = useTomographyFile(section.tomographyFileKey);
   const sectionId = section.id;
   const sizeMismatch = findSizeMismatch(section);
+  const openDecayEditor = (): void => navigation.navigate('DecayEditor', { sectionId });
   return (
     <>
       {sizeMismatch && (
@@ -37,8 +38,8 @@ export function TomogramNotices({
       )}
       {isTomogramOutsideOutline(section) && (
         <Banner
-          message="The tomogram overhangs the outline"
-          detail="Decay outside the outline is not counted."
+          message="The tomogram is misaligned"
+          detail="Any decay that overhangs the outline is not counted."
           action={{
             label: 'Adjust',
             accessibilityLabel: 'Adjust the tomogram',
@@ -53,7 +54,7 @@ export function TomogramNotices({
           action={{
             label: 'Draw',
             accessibilityLabel: 'Draw the opening',
-            onPress: () => navigation.navigate('DecayEditor', { sectionId }),
+            onPress: openDecayEditor,
           }}
         />
       )}
@@ -73,8 +74,13 @@ export function TomogramNotices({
       )}
       {tomogram.hasReadingGap && (
         <Banner
-          message="Part of this tomogram has no readings"
-          detail="The heat map fills the gap from the wood around it. If it is a cavity, draw it."
+          message="The readings have a gap"
+          detail="It is filled in from the wood around it. If it is a cavity, draw it as decay."
+          action={{
+            label: 'Draw',
+            accessibilityLabel: 'Draw the cavity',
+            onPress: openDecayEditor,
+          }}
         />
       )}
       {file && tomogram.reference === 'percentile95' && isMostlyDecayed(file.statistics) && (

@@ -48,7 +48,11 @@ export function OutlineNotices({
         <Banner
           message="The scan is unclear here"
           detail="Compare it with the trunk."
-          action={{ label: 'Checked', onPress: () => onChange(markOutlineReviewed(section)) }}
+          action={{
+            label: 'Confirm',
+            accessibilityLabel: 'Confirm the scanned shape',
+            onPress: () => onChange(markOutlineReviewed(section)),
+          }}
         />
       )}
       {extraction && extraction.stemCount > 1 && (

@@ -35,7 +35,7 @@ export function PressureSampler({ isPhoneSensor, onReading }: PressureSamplerPro
           title="The barometer isn’t allowed"
           message="Allow Motion & Fitness for Windfirm in Settings."
         >
-          <Button label="Open Settings" onPress={deviceSettings.openSettings} />
+          <Button label="Open device settings" onPress={deviceSettings.openSettings} />
           <Button label="Try again" variant="outline" onPress={restartSampling} />
         </EmptyState>
       );

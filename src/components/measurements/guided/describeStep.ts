@@ -45,7 +45,7 @@ export function describeStepReadings(step: Step, units: UnitFormatter): string {
   } else if (step.readingKind === 'vector') {
     const riseM = computeRise(observation).value;
     parts.push(
-      `${units.formatQuantity('length', Math.abs(riseM))} ${riseM < 0 ? 'below' : 'above'} eye`,
+      `${units.formatQuantity('length', Math.abs(riseM))} ${riseM < 0 ? 'below' : 'above'}\u00A0eye`,
     );
   }
   return parts.join(' · ');
