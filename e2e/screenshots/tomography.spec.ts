@@ -1,3 +1,5 @@
+import { polygonContains } from 'd3-polygon';
+
 import { createSectionWithTomogram } from '@/domain/crossSection/testing/sections';
 import {
   createHollowField,
@@ -26,6 +28,10 @@ function getCavityVelocityMs(xM: number, yM: number) {
   const distanceM = Math.hypot(xM - 0.02, 1.15 * (yM - 0.02) - 0.25 * xM);
   return 400 + 600 * distanceM + 1000 / (1 + Math.exp((0.155 - distanceM) / 0.022));
 }
+
+const CAVITY_POINTS = sampleField(getCavityVelocityMs, { radiusM: 0.36 }).filter(({ xM, yM }) =>
+  polygonContains(SECTIONS[0].outline, [xM, yM]),
+);
 
 test('without a section', async ({ page, account }) => {
   await openDraft(page, account, createDraftRecords([]));
@@ -72,7 +78,7 @@ test.describe('with sections', () => {
     await expect(page.getByRole('alert')).toBeVisible();
     await captureScreen(page, 'tomography-not-recognised');
 
-    await importTomographyFile(page, sampleField(getCavityVelocityMs, { radiusM: 0.31 }));
+    await importTomographyFile(page, CAVITY_POINTS);
     await expect(getButton(page, 'Align')).toBeVisible();
     await captureScreen(page, 'tomography-heat-map');
 
@@ -85,7 +91,7 @@ test.describe('with sections', () => {
   });
 
   test('a tomogram dragged over the outline', async ({ page }) => {
-    await importTomographyFile(page, sampleField(getCavityVelocityMs, { radiusM: 0.31 }));
+    await importTomographyFile(page, CAVITY_POINTS);
     await getButton(page, 'Align').click();
     await expect(getButton(page, 'Done')).toBeVisible();
     const { x, y, width, height } = (await getCanvas(page).boundingBox())!;

@@ -38,8 +38,8 @@ export function TomogramNotices({
       )}
       {isTomogramOutsideOutline(section) && (
         <Banner
-          message="The tomogram is misaligned"
-          detail="Any decay that overhangs the outline is not counted."
+          message="The tomogram overhangs"
+          detail="Any decay that lies outside the outline is not counted."
           action={{
             label: 'Adjust',
             accessibilityLabel: 'Adjust the tomogram',

@@ -16,7 +16,7 @@ const SIGHT_LINE_STYLES = {
 /** Later states cover earlier ones where two steps share a target. */
 const DRAWING_ORDER: TargetState[] = ['waiting', 'done', 'active'];
 const MIN_LABELLED_LINE_WIDTH = 160;
-const LABEL_CLEARANCE = { x: 21, y: 30 };
+const LABEL_CLEARANCE = 30;
 
 /** Puts the label on its sight line if there is room, or else beside the line or the target. */
 function TargetLabel({
@@ -29,11 +29,9 @@ function TargetLabel({
   target: Point;
 }): ReactElement {
   if (!eye)
-    return (
-      <DiagramLabel text={text} x={target[0] - LABEL_CLEARANCE.x} y={target[1]} anchor="end" />
-    );
+    return <DiagramLabel text={text} x={target[0] - LABEL_CLEARANCE} y={target[1]} anchor="end" />;
   const hasRoom = Math.abs(target[0] - eye[0]) >= MIN_LABELLED_LINE_WIDTH;
-  const y = (eye[1] + target[1]) / 2 + (hasRoom ? 0 : LABEL_CLEARANCE.y);
+  const y = (eye[1] + target[1]) / 2 + (hasRoom ? 0 : LABEL_CLEARANCE);
   return <DiagramLabel text={text} x={(eye[0] + target[0]) / 2} y={y} />;
 }
 
