@@ -1,9 +1,8 @@
-import { formatSectionHeight } from '@/domain/crossSection/describeSection';
+import { describeAbsentDecay, formatSectionHeight } from '@/domain/crossSection/describeSection';
 import { formatPercent } from '@/domain/numbers';
 import type { CrossSection, SectionResult } from '@/domain/records';
 import type { UnitFormatter } from '@/domain/units';
 
-import { isAssumedSolid } from './describeInputs';
 import type { AssessmentWithResult } from './hasResult';
 
 export interface ComputedSection {
@@ -47,8 +46,7 @@ export function formatSectionTitle(
 }
 
 export function summariseDecay({ section, result }: ComputedSection): string {
-  if (isAssumedSolid(section)) return 'Assumed solid';
   return section.decayPolygons.length === 0
-    ? 'No decay found'
+    ? describeAbsentDecay(section)
     : `${formatPercent(result.decayFraction)} decay`;
 }

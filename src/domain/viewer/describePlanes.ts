@@ -1,6 +1,5 @@
-import { isAssumedSolid } from '@/domain/assessment/describeInputs';
 import { findGeometryViolation } from '@/domain/assessment/findSectionViolations';
-import { formatSectionHeight } from '@/domain/crossSection/describeSection';
+import { describeAbsentDecay, formatSectionHeight } from '@/domain/crossSection/describeSection';
 import { computeMeanDiameterCm } from '@/domain/crossSection/outlineShape';
 import { formatPercent } from '@/domain/numbers';
 import type { Assessment, CrossSection } from '@/domain/records';
@@ -10,8 +9,7 @@ import type { UnitFormatter } from '@/domain/units';
 
 /** A stored result takes precedence, since a final assessment is never recomputed. */
 function describeDecay(section: CrossSection, { result }: Assessment): string {
-  if (isAssumedSolid(section)) return 'Assumed solid';
-  if (section.decayPolygons.length === 0) return 'No decay found';
+  if (section.decayPolygons.length === 0) return describeAbsentDecay(section);
   const storedResult = result?.sections.find(({ id }) => id === section.id);
   if (!storedResult && findGeometryViolation(section)) return 'Needs correcting';
   return `${formatPercent((storedResult ?? analyseSection(section)).decayFraction)}\u00A0decay`;
