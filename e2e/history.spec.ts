@@ -67,6 +67,15 @@ test('Compare takes any two assessments', async ({ page, account }) => {
   await expect(page.getByLabel('Safety factor: from 3.00 to 1.50, −1.50')).toBeVisible();
 });
 
+test('Compare shares the report of the later assessment', async ({ page, account }) => {
+  await openTreeWithHistory(page, account, [createHollowFinal(1, 0.15), createHollowFinal(2, 0.2)]);
+  await getButton(page, 'Compare').click();
+
+  await getButton(page, 'Share assessment 2 as PDF').click();
+
+  await expect(getVisibleText(page, /^T-001-assessment-2\./)).toBeVisible();
+});
+
 test('a discarded draft leaves the history', async ({ page, account }) => {
   await openTreeWithHistory(page, account, [createTestFinalAssessment()]);
   await startAssessment(page);

@@ -62,12 +62,15 @@ test.describe('a first assessment', () => {
   });
 });
 
+const SCAN_FILE_ROUTE = '**/scans/*/file';
+
 test('a carried-over scan that must be downloaded', async ({ page, account }) => {
   await signInWithRecords(page, account, buildFeaturedTree(account.user.id));
   await openTree(page, 'T-014');
   await startAssessment(page);
+  await page.route(SCAN_FILE_ROUTE, (route) => route.abort());
   await page.route(
-    '**/scans/*/file',
+    SCAN_FILE_ROUTE,
     async (route) => {
       await captureScreen(page, 'scan-downloading');
       await route.abort();
@@ -78,6 +81,7 @@ test('a carried-over scan that must be downloaded', async ({ page, account }) =>
   await expect(getVisibleText(page, 'The scan is not on this phone')).toBeVisible();
   await captureScreen(page, 'scan-unavailable');
 
+  await page.unroute(SCAN_FILE_ROUTE);
   await getButton(page, 'Try again').click();
   await expect(page.getByRole('img', { name: /^Side view of the scan/ })).toBeVisible();
   await captureScreen(page, 'scan-carried-over');

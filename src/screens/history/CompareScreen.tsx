@@ -6,6 +6,7 @@ import type { ComparisonSide } from '@/components/compare/ComparedSection';
 import { ComparisonFindings } from '@/components/compare/ComparisonFindings';
 import { SectionComparison } from '@/components/compare/SectionComparison';
 import { AssessmentRow } from '@/components/history/AssessmentRow';
+import { ReportSheet } from '@/components/report/ReportSheet';
 import { RecordFallbackScreen } from '@/components/ui/RecordFallbackScreen';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -21,6 +22,7 @@ export function CompareScreen({ route }: StaticScreenProps<{ treeId: string }>):
   const assessmentsQuery = useTreeAssessments(route.params.treeId);
   const [chosenIds, setChosenIds] = useState<string[]>([]);
   const [sideToReplace, setSideToReplace] = useState<ComparisonSide | null>(null);
+  const [isReportOpen, setIsReportOpen] = useState(false);
 
   const candidates = assessmentsQuery.data?.filter(hasResult) ?? [];
   if (!tree || candidates.length < 2) {
@@ -34,7 +36,19 @@ export function CompareScreen({ route }: StaticScreenProps<{ treeId: string }>):
   const interval = describeInterval(getAssessmentDate(earlier), getAssessmentDate(later));
 
   return (
-    <Screen header={<ScreenHeader title="Compare" subtitle={`${tree.tag} · ${interval}`} />}>
+    <Screen
+      header={
+        <ScreenHeader
+          title="Compare"
+          subtitle={`${tree.tag} · ${interval}`}
+          action={{
+            icon: 'share-variant-outline',
+            label: `Share assessment ${later.sequence} as PDF`,
+            onPress: () => setIsReportOpen(true),
+          }}
+        />
+      }
+    >
       <SectionComparison earlier={earlier} later={later} onChoose={setSideToReplace} />
       <ComparisonFindings earlier={earlier} later={later} />
       <Sheet
@@ -58,6 +72,12 @@ export function CompareScreen({ route }: StaticScreenProps<{ treeId: string }>):
             ))}
         </View>
       </Sheet>
+      <ReportSheet
+        tree={tree}
+        assessment={later}
+        isOpen={isReportOpen}
+        onClose={() => setIsReportOpen(false)}
+      />
     </Screen>
   );
 }
