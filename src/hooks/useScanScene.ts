@@ -15,7 +15,7 @@ export interface LoadedScan {
   model: ScanModel;
 }
 
-export type ScanProblem = 'unavailable' | 'building' | 'buildFailed' | 'unreadable';
+export type ScanProblem = 'unavailable' | 'unreadable';
 
 type ScanSceneState =
   | { status: 'ready'; scene: ViewerScene; scan: LoadedScan }
@@ -24,30 +24,22 @@ type ScanSceneState =
 
 const MODEL_PROGRESS_SHARE = 0.85;
 
-function findRecordProblem(scan: Scan | null): ScanProblem | null {
-  if (!scan) return 'unavailable';
-  const needsJob = scan.photoSet !== null || scan.sourceFileKey !== null;
-  if (!needsJob || scan.job?.state === 'ready') return null;
-  return scan.job?.state === 'failed' ? 'buildFailed' : 'building';
-}
-
 /** Loads a scan and prepares it for display. The scene is released on unmount. */
 export function useScanScene(scanId: string): ScanSceneState {
   const { files } = useSession();
   const { data: record } = useScan(scanId);
-  const recordProblem = findRecordProblem(record);
   const { data: wasFileLocal } = useTaskQuery({
     queryKey: ['localScanFiles', scanId],
-    run: recordProblem ? undefined : () => files.hasLocalFile(getScanFileKey(scanId)),
+    run: record ? () => files.hasLocalFile(getScanFileKey(scanId)) : undefined,
   });
-  const modelQuery = useScanModel(recordProblem ? undefined : scanId);
+  const modelQuery = useScanModel(record?.id);
   const model = modelQuery.data;
   const sceneQuery = useTaskQuery({
     queryKey: ['viewerScenes', scanId],
     run: model && ((options) => runTask(prepareScene(model), options)),
   });
 
-  if (recordProblem) return { status: 'blocked', problem: recordProblem };
+  if (!record) return { status: 'blocked', problem: 'unavailable' };
   const failedQuery = [modelQuery, sceneQuery].find(({ isError }) => isError);
   if (failedQuery) {
     const problem =

@@ -23,18 +23,6 @@ const PROBLEMS: Record<ScanProblem, ComponentProps<typeof EmptyState>> = {
     title: 'This scan isn’t on this phone',
     message: 'It needs a connection to download, and the phone that made it must have synced.',
   },
-  building: {
-    icon: 'progress-clock',
-    tone: 'primary',
-    title: 'The scan is still being built',
-    message: 'It appears here when the server has finished. You can carry on meanwhile.',
-  },
-  buildFailed: {
-    icon: 'cube-off-outline',
-    tone: 'critical',
-    title: 'The scan couldn’t be built',
-    message: 'The Geometry scan step says why. Your measurements are not affected.',
-  },
   unreadable: {
     icon: 'file-alert-outline',
     tone: 'critical',

@@ -115,10 +115,4 @@ describe('with a scan', () => {
     await renderViewer(createTestAssessment(scannedFields), { scans: [scan] });
     expect(await findText('This scan isn’t on this phone')).toBeOnTheScreen();
   });
-
-  it('says that a photo set without a finished job is still being built', async () => {
-    const scans = [{ ...scan, photoSet: { photos: [], scale: null } }];
-    await renderViewer(createTestAssessment(scannedFields), { scans });
-    expect(await findText('The scan is still being built')).toBeOnTheScreen();
-  });
 });

@@ -44,7 +44,7 @@ export async function rescueAssessment(
   tree: Tree,
   id = assessment.id,
 ): Promise<void> {
-  // A photo set or LAZ file joins `scanIds` only once its job has built the scan.
+  // A photo set or LAZ file belongs to its assessment without being in `scanIds`.
   const storedScans = database.scans
     .list()
     .filter((scan) => scan.assessmentId === assessment.id || assessment.scanIds.includes(scan.id));
