@@ -7,7 +7,10 @@ import { getTestDatabaseUrl, REDIS_URL } from './serviceUrls';
 import { type Backend, startBackend } from './startBackend';
 
 /** Starts a backend on free ports, with an empty database whose name ends in `databaseSuffix`. */
-export async function startTestBackend(databaseSuffix: string, apiProcessCount = 1): Promise<Backend> {
+export async function startTestBackend(
+  databaseSuffix: string,
+  apiProcessCount = 1,
+): Promise<Backend> {
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'windfirm-'));
   const backend = await startBackend({
     databaseUrl: getTestDatabaseUrl(databaseSuffix),

@@ -34,7 +34,9 @@ export function AssessmentColumn({
         style={styles.chooser}
       >
         <View style={styles.row}>
-          <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>Assessment {sequence}</AppText>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            Assessment {sequence}
+          </AppText>
           <Icon name="menu-down" size={18} color={colors.text} />
         </View>
         <AppText variant="caption" color={colors.textMuted}>

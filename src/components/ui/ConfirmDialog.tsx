@@ -43,9 +43,9 @@ export function ConfirmDialog({
           {title}
         </AppText>
         <ScrollView alwaysBounceVertical={false} style={styles.message}>
-        <AppText color={colors.textMutedOnPrimary} align="center">
-          {message}
-        </AppText>
+          <AppText color={colors.textMutedOnPrimary} align="center">
+            {message}
+          </AppText>
         </ScrollView>
         <View style={styles.buttons}>
           <Button
