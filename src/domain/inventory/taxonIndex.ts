@@ -22,7 +22,7 @@ export interface TaxonIndex {
 }
 
 /** Drops the hybrid sign and "sp.", which people write in several ways or leave out. */
-export function normaliseTaxonName(name: string): string {
+function normaliseTaxonName(name: string): string {
   return normaliseSearchText(name)
     .replace(/(^| )x /, '$1')
     .replace(/ spp?$/, '');

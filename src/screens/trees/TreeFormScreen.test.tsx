@@ -2,6 +2,7 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 
 import type { LocationFix } from '@/adapters/location/locationAdapter';
+import { pressButton } from '@/testing/controls';
 import { createTestTree } from '@/testing/records';
 import { renderWithSession } from '@/testing/renderWithSession';
 import { createSimulatedLocation, SIMULATED_FIX } from '@dev/standIns/location/simulatedLocation';
@@ -19,10 +20,6 @@ function renderForm(
 
 function enterText(label: string, text: string) {
   return fireEventAsync.changeText(screen.getByLabelText(label), text);
-}
-
-function pressButton(name: string) {
-  return fireEventAsync.press(screen.getByRole('button', { name }));
 }
 
 async function saveWithTag(tag = 'T-9') {

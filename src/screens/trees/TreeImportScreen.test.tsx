@@ -1,6 +1,7 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { PickedDocument } from '@/adapters/documentPicker/documentPickerAdapter';
+import { pressButton } from '@/testing/controls';
 import { createTestTree } from '@/testing/records';
 import { renderWithSession } from '@/testing/renderWithSession';
 import { createTestDocument } from '@/testing/testAdapters';
@@ -11,10 +12,6 @@ const SURVEY = createTestDocument(
   'survey.csv',
   'Tag,Lat,Lon\nA1,52.6,-1.1\nA2,52.7,-1.2\nA3,,-1.3',
 );
-
-async function pressButton(name: string) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
 
 async function chooseDocument(document: PickedDocument) {
   const rendered = await renderWithSession(<TreeImportScreen />);
