@@ -87,7 +87,7 @@ test('a plane dragged up a scanned trunk is added to the draft', async ({ page, 
   await openDraftViewer(page, account);
   const startY = await getPlaneY(page, '1.3 m');
   await dragPointer(page, [TRUNK_X, startY], [TRUNK_X, startY - 100]);
-  const title = await getVisibleText(page, /^Slice at 1\.[6-9] m$/).innerText();
+  const title = await getVisibleText(page, /^Slice at 1\.[6-9]\sm$/).innerText();
   const heightText = title.replace('Slice at ', '');
   await getButton(page, 'Add as section').click();
   await expect(getPlaneLabel(page, heightText)).toBeChecked();

@@ -89,7 +89,7 @@ export const radii = {
 
 export const spacing = { screenEdge: 16, betweenCards: 10, insideCard: 14 };
 
-export const sizes = { touchTarget: 48, button: 52, maxContentWidth: 640 };
+export const sizes = { touchTarget: 48, button: 52, tabBar: 60, maxContentWidth: 640 };
 
 export const shadows = {
   card: '0 2px 8px rgba(15, 74, 47, 0.06)',

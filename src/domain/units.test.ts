@@ -1,4 +1,4 @@
-import { UNIT_FORMATTERS } from './units';
+import { joinUnitsToNumbers, UNIT_FORMATTERS } from './units';
 
 const { metric, imperial } = UNIT_FORMATTERS;
 
@@ -30,4 +30,16 @@ it('adds decimals to a value that would otherwise read as zero', () => {
 
 it('formats zero with the decimal count of the unit', () => {
   expect(metric.formatQuantity('length', 0)).toBe('0.0 m');
+});
+
+describe('joinUnitsToNumbers', () => {
+  it('joins every number to its unit symbol', () => {
+    expect(joinUnitsToNumbers('Height (19.8 m) at 56 mph')).toBe(
+      'Height (19.8\u00A0m) at 56\u00A0mph',
+    );
+  });
+
+  it('keeps the space before a word that starts like a unit symbol', () => {
+    expect(joinUnitsToNumbers('3 measurements')).toBe('3 measurements');
+  });
 });

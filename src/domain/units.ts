@@ -120,3 +120,14 @@ export const UNIT_FORMATTERS: Record<UnitSystem, UnitFormatter> = {
   metric: createUnitFormatter('metric'),
   imperial: createUnitFormatter('imperial'),
 };
+
+const UNIT_SYMBOLS = new Set([
+  ...Object.values(UNITS).flatMap(({ metric, imperial }) => [metric.symbol, imperial.symbol]),
+  ...['mm', 'kg', 'N', 'Pa', 'hPa', '°C', '°F', 's', 'min', 'kB', 'MB', 'GB'],
+]);
+const SPACE_BEFORE_UNIT = new RegExp(`(\\d) (?=(?:${[...UNIT_SYMBOLS].join('|')})(?!\\w))`, 'g');
+
+/** Puts a no-break space between each number in `text` and its unit symbol. For display only. */
+export function joinUnitsToNumbers(text: string): string {
+  return text.replace(SPACE_BEFORE_UNIT, '$1\u00A0');
+}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, contentColumn, shadows } from '@/constants/theme';
+import { colors, contentColumn, shadows, sizes } from '@/constants/theme';
 import { useAdapters } from '@/hooks/useAdapters';
 
 const TAB_ICONS: Record<string, { selected: IconName; unselected: IconName }> = {
@@ -51,5 +51,5 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.surface, boxShadow: shadows.bottomBar },
   tabs: { ...contentColumn, flexDirection: 'row' },
-  tab: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 1 },
+  tab: { flex: 1, minHeight: sizes.tabBar, alignItems: 'center', justifyContent: 'center', gap: 1 },
 });

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { joinUnitsToNumbers } from '@/components/result/joinUnitsToNumbers';
 import { Banner } from '@/components/ui/Banner';
 import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
 import { compareMetrics } from '@/domain/history/compareMetrics';
@@ -39,7 +38,7 @@ export function ComparisonFindings({ earlier, later }: ComparisonFindingsProps):
     <>
       <Banner
         {...DIRECTION_APPEARANCES[mainCause?.direction ?? 'none']}
-        message={joinUnitsToNumbers(describeMainCause(mainCause, units))}
+        message={describeMainCause(mainCause, units)}
       />
       {methodChanges.length > 0 && <MethodChanges sentences={methodChanges} />}
       {compareMetrics(earlier, later, units).map((group) => (

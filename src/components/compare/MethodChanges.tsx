@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { joinUnitsToNumbers } from '@/components/result/joinUnitsToNumbers';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -17,7 +16,7 @@ export function MethodChanges({ sentences }: { sentences: string[] }): ReactElem
       />
       {sentences.map((sentence) => (
         <AppText key={sentence} variant="caption" style={styles.sentence}>
-          {joinUnitsToNumbers(sentence)}
+          {sentence}
         </AppText>
       ))}
     </ListCard>

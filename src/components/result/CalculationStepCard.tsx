@@ -6,8 +6,6 @@ import { Card } from '@/components/ui/Card';
 import { colors, radii, tones } from '@/constants/theme';
 import type { CalculationStep } from '@/domain/assessment/calculationSteps';
 
-import { joinUnitsToNumbers } from './joinUnitsToNumbers';
-
 interface CalculationStepCardProps {
   stepNumber: number;
   step: CalculationStep;
@@ -33,7 +31,7 @@ export function CalculationStepCard({ stepNumber, step }: CalculationStepCardPro
         <AppText variant="small" color={colors.textMuted}>
           {step.formula}
         </AppText>
-        <AppText variant="control">{joinUnitsToNumbers(step.substitution)}</AppText>
+        <AppText variant="control">{step.substitution}</AppText>
       </View>
     </Card>
   );

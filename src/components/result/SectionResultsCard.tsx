@@ -13,8 +13,6 @@ import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
 import { formatSafetyFactor, getTreeStatus, TREE_STATUS_LABELS } from '@/domain/treeStatus';
 import { useUnits } from '@/hooks/useUnits';
 
-import { joinUnitsToNumbers } from './joinUnitsToNumbers';
-
 const THUMBNAIL_SIZE = 48;
 
 interface SectionResultsCardProps {
@@ -40,7 +38,7 @@ export function SectionResultsCard({
             key={section.id}
             leading={<SectionDrawing section={section} size={THUMBNAIL_SIZE} />}
             title={title}
-            subtitle={`${decay} · ${joinUnitsToNumbers(modulus)}`}
+            subtitle={`${decay} · ${modulus}`}
             trailing={<SafetyFactorSummary safetyFactor={result.safetyFactor} />}
             accessibilityLabel={`Section at ${title}, ${decay}, factor ${formatSafetyFactor(result.safetyFactor)}, ${status}`}
             onPress={onSelect && (() => onSelect(section.id))}

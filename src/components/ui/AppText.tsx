@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { colors, textStyles } from '@/constants/theme';
+import { joinUnitsToNumbers } from '@/domain/units';
 
 export const MAX_FONT_SCALE = 1.6;
 /** For text in narrow columns, where a larger size would break a word or hide digits. */
@@ -13,11 +14,13 @@ interface AppTextProps extends TextProps {
   align?: TextStyle['textAlign'];
 }
 
+/** All text on screen. It never breaks a line between a number and its unit. */
 export function AppText({
   variant = 'body',
   color = colors.text,
   align,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   return (
@@ -25,6 +28,10 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[textStyles[variant], { color, textAlign: align }, style]}
       {...textProps}
-    />
+    >
+      {Children.map(children, (child) =>
+        typeof child === 'string' ? joinUnitsToNumbers(child) : child,
+      )}
+    </Text>
   );
 }

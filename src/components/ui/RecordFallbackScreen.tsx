@@ -38,7 +38,7 @@ function FallbackState({ recordName, queries }: FallbackProps): ReactElement {
       <EmptyState
         icon="alert-circle-outline"
         tone="critical"
-        title={`Can't open this ${recordName}`}
+        title={`Can’t open this ${recordName}`}
         message="It could not be read from this phone. Nothing has been changed."
       >
         <Button label="Try again" onPress={() => queries.forEach((query) => query.refetch())} />

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,11 +15,9 @@ interface ScreenProps extends PropsWithChildren {
   header: ReactNode;
   /** Continues the header, but scrolls away to leave a small screen to the content. */
   hero?: ReactNode;
-  /** The main action: a Button, or a ButtonRow. */
+  /** The main action: a Button, or a ButtonRow. It rises with the keyboard. */
   footer?: ReactNode;
-  /** `fill` gives the children the remaining space, without padding or scrolling. */
-  layout?: 'scroll' | 'fill';
-  /** The space kept between the focused field and the keyboard. */
+  /** The space kept between the focused field and the footer or keyboard under it. */
   keyboardClearance?: number;
 }
 
@@ -27,30 +25,26 @@ export function Screen({
   header,
   hero,
   footer,
-  layout = 'scroll',
   keyboardClearance = KEYBOARD_CLEARANCE,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   const paddingBottom = spacing.screenEdge + (footer ? 0 : insets.bottom);
   return (
     <View style={styles.screen}>
       {header}
-      {layout === 'fill' ? (
-        <View style={styles.body}>{children}</View>
-      ) : (
-        <KeyboardAwareScrollView
-          bottomOffset={keyboardClearance}
-          keyboardDismissMode="interactive"
-          keyboardShouldPersistTaps="handled"
-          style={styles.body}
-          contentContainerStyle={styles.scrollContent}
-        >
-          {Boolean(hero) && <HeaderExtension>{hero}</HeaderExtension>}
-          <View style={[styles.column, { paddingBottom }]}>{children}</View>
-        </KeyboardAwareScrollView>
-      )}
-      {Boolean(footer) && <BottomBar>{footer}</BottomBar>}
+      <KeyboardAwareScrollView
+        bottomOffset={keyboardClearance + (footer ? footerHeight : 0)}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        style={styles.body}
+        contentContainerStyle={styles.scrollContent}
+      >
+        {Boolean(hero) && <HeaderExtension>{hero}</HeaderExtension>}
+        <View style={[styles.column, { paddingBottom }]}>{children}</View>
+      </KeyboardAwareScrollView>
+      {Boolean(footer) && <BottomBar onHeightChange={setFooterHeight}>{footer}</BottomBar>}
     </View>
   );
 }

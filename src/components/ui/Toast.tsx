@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, contentColumn, shadows, spacing, tones } from '@/constants/theme';
+import { colors, shadows, sizes, spacing, tones } from '@/constants/theme';
 import type { ToastKind } from '@/hooks/useFeedback';
 
 import { AppText } from './AppText';
+import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { Icon, type IconName } from './Icon';
 
 const ICONS: Record<ToastKind, { name: IconName; color: string }> = {
@@ -20,17 +22,21 @@ export interface ToastProps {
   kind: ToastKind;
 }
 
+/** Floats above the tab bar and its floating button, and so above a footer and the keyboard. */
 export function Toast({ message, kind }: ToastProps): ReactElement {
-  const insets = useSafeAreaInsets();
+  const tabBarHeight = sizes.tabBar + useSafeAreaInsets().bottom;
   return (
-    <Animated.View entering={FadeIn.duration(150)} style={[styles.layer, { top: insets.top + 6 }]}>
-      <View role="status" style={styles.toast}>
+    <KeyboardStickyView
+      offset={{ opened: tabBarHeight }}
+      style={[styles.layer, { bottom: tabBarHeight + FLOATING_BUTTON_CLEARANCE }]}
+    >
+      <Animated.View role="status" entering={FadeIn.duration(150)} style={styles.toast}>
         <Icon {...ICONS[kind]} />
         <AppText variant="control" color={colors.textOnPrimary} style={styles.message}>
           {message}
         </AppText>
-      </View>
-    </Animated.View>
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 
@@ -39,20 +45,21 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.screenEdge,
     right: spacing.screenEdge,
+    alignItems: 'center',
     pointerEvents: 'none',
   },
   toast: {
-    ...contentColumn,
-    minHeight: 54,
+    maxWidth: 420,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    padding: spacing.insideCard,
+    paddingVertical: 12,
+    paddingHorizontal: 16,
     backgroundColor: colors.backgroundDark,
     borderRadius: 16,
     borderWidth: 1,
     borderColor: colors.borderDark,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 });

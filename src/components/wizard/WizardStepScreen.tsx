@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
 import { useGuideAction } from '@/components/guides/useGuideAction';
 import { Screen } from '@/components/ui/Screen';
@@ -11,24 +11,19 @@ import { NextStepButton } from './NextStepButton';
 import { STEP_APPEARANCES } from './stepAppearance';
 import { StepTabs } from './StepTabs';
 
-interface WizardStepScreenProps extends Omit<ComponentProps<typeof Screen>, 'header'> {
+interface WizardStepScreenProps extends PropsWithChildren {
   step: WizardStep;
+  footer?: ReactNode;
 }
 
 /** The frame of a wizard step. `footer` defaults to the button that opens the next step. */
-export function WizardStepScreen({
-  step,
-  footer,
-  layout,
-  children,
-}: WizardStepScreenProps): ReactElement {
+export function WizardStepScreen({ step, footer, children }: WizardStepScreenProps): ReactElement {
   const { title, guideId } = STEP_APPEARANCES[step];
   const subtitle = useDraftSubtitle();
   const guideAction = useGuideAction(guideId);
 
   return (
     <Screen
-      layout={layout}
       footer={footer ?? <NextStepButton step={step} />}
       header={
         <ScreenHeader title={title} subtitle={subtitle} action={guideAction}>
