@@ -3,29 +3,38 @@ import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { SheetProvider } from '@/components/ui/SheetProvider';
-import { AssessmentWizardScreen } from '@/screens/assessment/AssessmentWizardScreen';
-import { HealthScreen } from '@/screens/assessment/HealthScreen';
+import { ExportProgressScreen } from '@/screens/export/ExportProgressScreen';
+import { ExportScreen } from '@/screens/export/ExportScreen';
+import { FieldGuideScreen } from '@/screens/guides/FieldGuideScreen';
+import { FieldGuidesScreen } from '@/screens/guides/FieldGuidesScreen';
 import { CompareScreen } from '@/screens/history/CompareScreen';
+import { FinalResultScreen } from '@/screens/history/FinalResultScreen';
+import { ClinometerCalibrationScreen } from '@/screens/instruments/ClinometerCalibrationScreen';
+import { InstrumentsScreen } from '@/screens/instruments/InstrumentsScreen';
 import { ChangePasswordScreen } from '@/screens/settings/ChangePasswordScreen';
 import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { SyncScreen } from '@/screens/settings/SyncScreen';
+import { MapScreen } from '@/screens/trees/MapScreen';
 import { TreeDetailScreen } from '@/screens/trees/TreeDetailScreen';
+import { TreeFormScreen } from '@/screens/trees/TreeFormScreen';
+import { TreeImportScreen } from '@/screens/trees/TreeImportScreen';
+import { TreeListScreen } from '@/screens/trees/TreeListScreen';
 
-import { inventoryScreens, inventoryTabs } from './inventoryScreens';
-import { measurementScreens } from './measurementScreens';
-import { resultScreens } from './resultScreens';
-import { scanScreens } from './scanScreens';
-import { sectionScreens } from './sectionScreens';
+import { assessmentScreens } from './assessmentScreens';
 import { STACK_SCREEN_OPTIONS } from './stackOptions';
-import { syncScreens } from './syncScreens';
 import { TabBar } from './TabBar';
-import { viewerScreens } from './viewerScreens';
 
 const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false },
-  screens: { ...inventoryTabs, Settings: SettingsScreen },
+  screens: {
+    Trees: TreeListScreen,
+    Map: MapScreen,
+    Export: ExportScreen,
+    Settings: SettingsScreen,
+  },
 });
 
 const MainStack = createNativeStackNavigator({
@@ -33,20 +42,23 @@ const MainStack = createNativeStackNavigator({
   screenOptions: STACK_SCREEN_OPTIONS,
   screens: {
     Tabs,
+    TreeForm: TreeFormScreen,
+    TreeImport: TreeImportScreen,
     TreeDetail: TreeDetailScreen,
-    AssessmentWizard: AssessmentWizardScreen,
-    Health: HealthScreen,
+    FinalResult: FinalResultScreen,
     Compare: CompareScreen,
+    ExportProgress: ExportProgressScreen,
+
+    ...assessmentScreens,
+
+    Instruments: InstrumentsScreen,
+    ClinometerCalibration: ClinometerCalibrationScreen,
+    FieldGuides: FieldGuidesScreen,
+    FieldGuide: FieldGuideScreen,
+    Sync: SyncScreen,
     ChangePassword: ChangePasswordScreen,
     DeleteAccount: DeleteAccountScreen,
     Privacy: PrivacyScreen,
-    ...inventoryScreens,
-    ...scanScreens,
-    ...measurementScreens,
-    ...sectionScreens,
-    ...resultScreens,
-    ...viewerScreens,
-    ...syncScreens,
   },
 });
 

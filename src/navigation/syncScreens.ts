@@ -1,3 +1,0 @@
-import { SyncScreen } from '@/screens/settings/SyncScreen';
-
-export const syncScreens = { Sync: SyncScreen };

@@ -1,3 +1,0 @@
-import { ViewerScreen } from '@/screens/assessment/ViewerScreen';
-
-export const viewerScreens = { Viewer: ViewerScreen };
