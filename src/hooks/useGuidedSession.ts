@@ -12,7 +12,7 @@ import {
   findActivePosition,
   type Position,
   resolveStages,
-  type Session,
+  type RoutineSession,
   type Stage,
 } from '@/domain/instruments/routines/stages';
 import type { Measurand } from '@/domain/measurements/fields';
@@ -21,12 +21,12 @@ import { useAdapters } from './useAdapters';
 import { useDraft } from './useDraft';
 
 export interface GuidedSession extends StageReview {
-  session: Session;
+  session: RoutineSession;
   stages: Stage[];
   position: Position | null;
   inputMode: InputMode | null;
   addReading(reading: InstrumentReading, inputMode: InputMode): void;
-  updateSession(update: (session: Session) => Session): void;
+  updateSession(update: (session: RoutineSession) => RoutineSession): void;
 }
 
 /** Runs the routines of `measurands`, with a haptic tick for each accepted reading. */

@@ -16,7 +16,7 @@ import {
   swapLastSteps,
   WHOLE_TREE_MEASURANDS,
 } from './session';
-import { resolveStages, type Session } from './stages';
+import { resolveStages, type RoutineSession } from './stages';
 
 const BASE = createShot(30, -2);
 const TOP = createShot(30, 18);
@@ -24,7 +24,8 @@ const CROWN_BASE = createShot(30, 4);
 const EDGES = [createShot(12, 9, 0), createShot(5, 9, 90)];
 const WHOLE_TREE = createSession(WHOLE_TREE_MEASURANDS);
 
-const getValues = (session: Session) => getStages(session).map(({ estimate }) => estimate?.value);
+const getValues = (session: RoutineSession) =>
+  getStages(session).map(({ estimate }) => estimate?.value);
 
 describe('a whole-tree session', () => {
   it('reuses the base shot for the crown base', () => {

@@ -11,7 +11,7 @@ import {
   hasReading,
   type Position,
   resolveStages,
-  type Session,
+  type RoutineSession,
   type Stage,
   type Step,
 } from './stages';
@@ -27,7 +27,7 @@ const METHOD_FOLLOWERS: Partial<Record<Measurand, Measurand>> = {
   crownWidthXM: 'crownWidthYM',
 };
 
-export function createSession(measurands: readonly Measurand[]): Session {
+export function createSession(measurands: readonly Measurand[]): RoutineSession {
   return {
     measurands,
     chosenMethods: {},
@@ -38,18 +38,26 @@ export function createSession(measurands: readonly Measurand[]): Session {
   };
 }
 
-function hasOwnReadings(session: Session, measurand: Measurand): boolean {
+function hasOwnReadings(session: RoutineSession, measurand: Measurand): boolean {
   return Object.keys(session.observationsByKey).some((key) => key.startsWith(`${measurand}/`));
 }
 
-export function chooseMethod(session: Session, measurand: Measurand, method: Method): Session {
+export function chooseMethod(
+  session: RoutineSession,
+  measurand: Measurand,
+  method: Method,
+): RoutineSession {
   const chosenMethods = { ...session.chosenMethods, [measurand]: method };
   const follower = METHOD_FOLLOWERS[measurand];
   if (follower && !hasOwnReadings(session, follower)) chosenMethods[follower] = method;
   return { ...session, chosenMethods, focusedKey: null, rejection: null };
 }
 
-function setObservations(session: Session, step: Step, observations: Observation[]): Session {
+function setObservations(
+  session: RoutineSession,
+  step: Step,
+  observations: Observation[],
+): RoutineSession {
   return {
     ...session,
     observationsByKey: { ...session.observationsByKey, [step.key]: observations },
@@ -60,7 +68,7 @@ function setObservations(session: Session, step: Step, observations: Observation
  * A finished single routine keeps taking readings of its last target. Edge shots do not, since
  * the next shot could be at either edge.
  */
-function findRepeatKey(session: Session, { stage, step }: Position): string | null {
+function findRepeatKey(session: RoutineSession, { stage, step }: Position): string | null {
   const lastStep = stage.steps[stage.steps.length - 1];
   const isFinished = stage.steps.every((other) => other.key === step.key || hasReading(other));
   const isRepeatable = lastStep.target !== 'secondEdge' && lastStep.readingKind !== 'pressure';
@@ -86,10 +94,10 @@ interface IncomingReading {
 
 /** Adds a reading to the active step and advances, or records why the reading was refused. */
 export function receiveReading(
-  session: Session,
+  session: RoutineSession,
   equipment: Equipment,
   { reading, inputMode, takenAt }: IncomingReading,
-): Session {
+): RoutineSession {
   const position = findActivePosition(session, resolveStages(session, equipment));
   if (!position) return session;
   const { stage, step } = position;
@@ -108,16 +116,16 @@ export function receiveReading(
 }
 
 /** Makes `step` take the next reading, in addition to those that it has. */
-export function focusStep(session: Session, step: Step): Session {
+export function focusStep(session: RoutineSession, step: Step): RoutineSession {
   return { ...session, focusedKey: step.key, rejection: null };
 }
 
-export function redoStep(session: Session, step: Step): Session {
+export function redoStep(session: RoutineSession, step: Step): RoutineSession {
   return focusStep(setObservations(session, step, []), step);
 }
 
 /** Exchanges the readings of a stage's last two steps, which were shot in the wrong order. */
-export function swapLastSteps(session: Session, stage: Stage): Session {
+export function swapLastSteps(session: RoutineSession, stage: Stage): RoutineSession {
   const [first, second] = stage.steps.slice(-2);
   const halfSwapped = setObservations(session, first, second.observations);
   return setObservations(halfSwapped, second, first.observations);

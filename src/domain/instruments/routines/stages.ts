@@ -7,7 +7,7 @@ import type { Observation } from './observation';
 import { findRoutines, type Method, type Routine, ROUTINES, type RoutineStep } from './routines';
 
 /** The state of a guided measurement of one or more measurands. */
-export interface Session {
+export interface RoutineSession {
   measurands: readonly Measurand[];
   chosenMethods: Partial<Record<Measurand, Method>>;
   observationsByKey: Partial<Record<string, Observation[]>>;
@@ -41,7 +41,7 @@ export interface Position {
   step: Step;
 }
 
-function resolveSteps(session: Session, measurand: Measurand, routine: Routine): Step[] {
+function resolveSteps(session: RoutineSession, measurand: Measurand, routine: Routine): Step[] {
   return routine.steps.map((step, index) => {
     const key = [step.isShared ? 'shared' : measurand, routine.method, index].join('/');
     return { ...step, key, index, observations: session.observationsByKey[key] ?? [] };
@@ -56,7 +56,7 @@ export function getObservations(stage: Stage): Observation[] {
   return stage.steps.flatMap(({ observations }) => observations);
 }
 
-function resolveStage(session: Session, measurand: Measurand, preferred: Equipment): Stage {
+function resolveStage(session: RoutineSession, measurand: Measurand, preferred: Equipment): Stage {
   const isCapable = findRoutines(measurand, preferred.capabilities).length > 0;
   const equipment = isCapable ? preferred : TYPED_EQUIPMENT;
   const offeredRoutines = findRoutines(measurand, equipment.capabilities);
@@ -78,12 +78,12 @@ function resolveStage(session: Session, measurand: Measurand, preferred: Equipme
 }
 
 /** A measurand that `equipment` cannot measure falls back to typed readings. */
-export function resolveStages(session: Session, equipment: Equipment): Stage[] {
+export function resolveStages(session: RoutineSession, equipment: Equipment): Stage[] {
   return session.measurands.map((measurand) => resolveStage(session, measurand, equipment));
 }
 
 /** Returns the step that takes the next reading, or null if none does. */
-export function findActivePosition(session: Session, stages: Stage[]): Position | null {
+export function findActivePosition(session: RoutineSession, stages: Stage[]): Position | null {
   const positions = stages.flatMap((stage) => stage.steps.map((step) => ({ stage, step })));
   return (
     positions.find(({ step }) => step.key === session.focusedKey) ??

@@ -7,7 +7,7 @@ import { isFinished } from '@/domain/instruments/routines/stageResult';
 import {
   findActivePosition,
   resolveStages,
-  type Session,
+  type RoutineSession,
 } from '@/domain/instruments/routines/stages';
 import type { Measurand } from '@/domain/measurements/fields';
 import { convertToDegrees } from '@/domain/numbers';
@@ -31,15 +31,15 @@ export function createShot(horizontalM: number, riseM: number, azimuthDeg?: numb
   };
 }
 
-export function getStages(session: Session) {
+export function getStages(session: RoutineSession) {
   return resolveStages(session, TEST_LASER);
 }
 
-export function getPosition(session: Session) {
+export function getPosition(session: RoutineSession) {
   return findActivePosition(session, getStages(session));
 }
 
-export function addReadings(session: Session, ...readings: TimedReading[]) {
+export function addReadings(session: RoutineSession, ...readings: TimedReading[]) {
   return readings.reduce((current, { timeMin = 0, ...reading }) => {
     const takenAt = new Date(timeMin * 60_000).toISOString();
     return receiveReading(current, TEST_LASER, { reading, inputMode: 'laser', takenAt });
