@@ -1,3 +1,4 @@
+import type { SavedRoutine } from '@/domain/instruments/routines/savedRoutine';
 import type { Scan, Tree, User } from '@/domain/records';
 import type { AssessmentSummary } from '@/domain/treeSummary';
 import type { Environment } from '@/services/environment';
@@ -26,6 +27,7 @@ export interface Database {
   uploads: CachedCollection<Upload>;
   rescued: CachedCollection<RescuedAssessment>;
   notices: CachedCollection<ConflictNotice>;
+  routines: CachedCollection<SavedRoutine>;
   /** Holds at most one value: the `since` of the next pull. */
   cursor: CachedCollection<string>;
 }
@@ -53,6 +55,7 @@ export async function loadDatabase(
     uploads: define<Upload>('uploads', (upload) => upload.fileKey),
     rescued: define<RescuedAssessment>('rescued', (rescued) => rescued.id),
     notices: define<ConflictNotice>('notices', (notice) => notice.recordId),
+    routines: define<SavedRoutine>('routines', (routine) => routine.id),
     cursor: define<string>('cursor', () => CURSOR_ID),
   };
 

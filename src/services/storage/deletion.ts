@@ -17,16 +17,22 @@ export async function completeDeletions(
   tombstones: readonly Tombstone[],
 ): Promise<void> {
   if (tombstones.length === 0) return;
-  const { trees, assessments, scans, queue } = database;
+  const { trees, assessments, scans, routines, queue } = database;
   const treeIds = listRecordIds(tombstones, 'trees');
   const assessmentIds = new Set(treeIds.flatMap((id) => assessments.listTreeAssessmentIds(id)));
   const scanIds = scans
     .list()
     .filter((scan) => assessmentIds.has(scan.assessmentId))
     .map((scan) => scan.id);
+  const deletedAssessmentIds = [...assessmentIds, ...listRecordIds(tombstones, 'assessments')];
+  const routineIds = routines
+    .list()
+    .filter((routine) => deletedAssessmentIds.includes(routine.assessmentId))
+    .map((routine) => routine.id);
 
+  await routines.remove(routineIds);
   await scans.remove([...scanIds, ...listRecordIds(tombstones, 'scans')]);
-  await assessments.remove([...assessmentIds, ...listRecordIds(tombstones, 'assessments')]);
+  await assessments.remove(deletedAssessmentIds);
   await trees.remove(treeIds);
   await queue.remove([...scanIds, ...assessmentIds]);
 
