@@ -17,6 +17,11 @@ const androidFirebaseFile = process.env.GOOGLE_SERVICES_JSON;
 const iosFirebaseFile = process.env.GOOGLE_SERVICES_PLIST;
 const hasFirebase = Boolean(androidFirebaseFile || iosFirebaseFile);
 
+// Expo sets NODE_ENV before it reads this file for a release bundle, also under Xcode and Gradle.
+if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
+  throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a release build, got ${apiUrl}`);
+}
+
 /** These fail without a Firebase service file. */
 const FIREBASE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
   '@react-native-firebase/app',
@@ -79,7 +84,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Windfirm uses your location to record where a tree stands and to show the trees near you.',
+          'Windfirm uses your location to record where a tree stands, show the trees near you and find north for a scan.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },
