@@ -1,5 +1,6 @@
 import { render } from '@testing-library/react-native';
-import { CameraView } from 'expo-camera';
+import { PermissionStatus } from 'expo';
+import { Camera, CameraView } from 'expo-camera';
 import { createRef } from 'react';
 
 import type { CameraHandle } from './cameraAdapter';
@@ -43,4 +44,27 @@ it('deletes the picture and its reduced copy from the cache directory', async ()
   await takePhoto();
 
   expect(mockCacheFile.delete).toHaveBeenCalledTimes(2);
+});
+
+describe('a permission that the system reports as denied', () => {
+  function createResponse(status: PermissionStatus, canAskAgain = true) {
+    return { status, canAskAgain, granted: status === 'granted', expires: 'never' as const };
+  }
+
+  it.each([
+    ['undetermined', 'a one-time grant has expired', PermissionStatus.GRANTED, true],
+    ['denied', 'the user has just refused it', PermissionStatus.DENIED, true],
+    ['denied', 'it was turned off in the device settings', PermissionStatus.GRANTED, false],
+  ])('is %s if %s', async (expected, _, lastAnswer, canAskAgain) => {
+    jest
+      .spyOn(Camera, 'requestCameraPermissionsAsync')
+      .mockResolvedValue(createResponse(lastAnswer));
+    jest
+      .spyOn(Camera, 'getCameraPermissionsAsync')
+      .mockResolvedValue(createResponse(PermissionStatus.DENIED, canAskAgain));
+
+    await nativeCamera.requestPermission();
+
+    expect(await nativeCamera.getPermission()).toBe(expected);
+  });
 });

@@ -25,8 +25,20 @@ function CameraPreview({ ref, onReady }: CameraPreviewProps): ReactElement {
   );
 }
 
+let wasRequestDenied = false;
+
 export const nativeCamera: CameraAdapter = {
-  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
-  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
   CameraPreview,
+
+  async getPermission() {
+    const { status, canAskAgain } = await Camera.getCameraPermissionsAsync();
+    // Android also reports a grant for "only this time" as denied once it has expired.
+    return status === 'denied' && canAskAgain && !wasRequestDenied ? 'undetermined' : status;
+  },
+
+  async requestPermission() {
+    const { status } = await Camera.requestCameraPermissionsAsync();
+    wasRequestDenied = status === 'denied';
+    return status;
+  },
 };

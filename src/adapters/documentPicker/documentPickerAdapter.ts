@@ -2,7 +2,7 @@ export interface PickedDocument {
   name: string;
   sizeBytes: number;
   readBytes(): Promise<Uint8Array>;
-  /** Decodes the file as UTF-8. */
+  /** Decodes the file as UTF-8, with U+FFFD for each invalid sequence. */
   readText(): Promise<string>;
 }
 

@@ -15,7 +15,8 @@ export const nativeDocumentPicker: DocumentPickerAdapter = {
       name,
       sizeBytes: file.size,
       readBytes: () => file.bytes(),
-      readText: () => file.text(),
+      // On iOS, file.text() rejects a file that is not Unicode, such as Excel's default CSV.
+      readText: async () => new TextDecoder().decode(await file.bytes()),
     };
   },
 };
