@@ -13,3 +13,8 @@ export function getCheckpointKeys(assessmentId: string): Record<CheckpointPart, 
 export function listCheckpointKeys(assessmentId: string): string[] {
   return Object.values(getCheckpointKeys(assessmentId));
 }
+
+/** Returns the key of the file with an unfinished photo set's scale. It is never uploaded. */
+export function getPendingScaleKey(scanId: string): string {
+  return `${scanId}.photo-scale`;
+}
