@@ -5,32 +5,17 @@ import {
   type TestClient,
 } from '@dev/backend/testClient';
 
-import { getScanFileKey } from '@/domain/fileKeys';
-import type { Scan } from '@/domain/records';
-import { createTestAssessment, createTestTree, TEST_TIMESTAMP } from '@/testing/records';
+import { createTestScan } from '@/services/sync/testing/records';
+import { createTestAssessment, createTestTree } from '@/testing/records';
 
 import { describeContract, getError } from './support/describeContract';
 
-const SCAN_ID = '22222222-2222-4222-8222-222222222222';
 const FILE_TEXT = 'ply\nend_header\n';
 const FILE_CONTENT = Buffer.from(FILE_TEXT);
 
 const tree = createTestTree();
 const draft = createTestAssessment({ treeId: tree.id });
-const scan: Scan = {
-  id: SCAN_ID,
-  assessmentId: draft.id,
-  method: 'import',
-  fileKey: getScanFileKey(SCAN_ID),
-  sourceFileName: 'trunk.ply',
-  sourceFileKey: null,
-  photoSet: null,
-  job: null,
-  pointCount: 0,
-  uploadState: 'local',
-  capturedAt: TEST_TIMESTAMP,
-  updatedAt: TEST_TIMESTAMP,
-};
+const scan = createTestScan({ assessmentId: draft.id });
 const scanPath = `/scans/${scan.id}/file`;
 
 describeContract((getServer) => {

@@ -1,12 +1,18 @@
 import { applyComputedResult } from '@/domain/assessment/applyComputedResult';
 import { finaliseAssessment } from '@/domain/assessment/finaliseAssessment';
 import { getScanFileKey, listAssessmentFileKeys } from '@/domain/fileKeys';
+import type { Polygon } from '@/domain/geometry/types';
 import type { Assessment, Tree } from '@/domain/records';
 import type { AssessmentUpdate } from '@/services/session/draftStore';
 import type { Session } from '@/services/session/session';
 import { DuplicateTagError } from '@/services/storage/treeValidation';
 import { addTestPhoto, createTestScan } from '@/services/sync/testing/records';
-import { createTestAssessment, createTestTree, TEST_TIMESTAMP } from '@/testing/records';
+import {
+  createTestAssessment,
+  createTestCrossSection,
+  createTestTree,
+  TEST_TIMESTAMP,
+} from '@/testing/records';
 
 import type { SeededRandom } from './random';
 
@@ -30,6 +36,12 @@ type UserAction = (context: ActionContext) => Promise<void>;
 
 /** Few enough that devices often choose the same one. */
 const TAG_COUNT = 8;
+/** Sync does not depend on the shape, and a small record is quick to compute and send. */
+const OUTLINE: Polygon = [
+  [0, 0],
+  [0.8, 0],
+  [0, 0.8],
+];
 
 export function listAllFileKeys(assessment: Assessment): string[] {
   return [...listAssessmentFileKeys(assessment), ...assessment.scanIds.map(getScanFileKey)];
@@ -103,6 +115,7 @@ async function openDraft(context: ActionContext): Promise<Assessment | null> {
       treeId: tree.id,
       ownerId: session.userId,
       sequence: (assessments.at(-1)?.sequence ?? 0) + 1,
+      crossSections: [createTestCrossSection({ outline: OUTLINE })],
     });
   await session.draft.open(draft);
   return draft;

@@ -30,8 +30,8 @@ def run_alembic(database_url, alembic_command, *arguments):
 
 
 @contextmanager
-def create_test_database(suffix):
-    """Yields the URL of a new, migrated database, and drops it afterwards."""
+def create_test_database(suffix, revision="head"):
+    """Yields the URL of a new database, migrated to `revision`, and drops it afterwards."""
     base_url = DatabaseSettings(database_url=BASE_DATABASE_URL).sqlalchemy_url
     name = f"{base_url.database}_{suffix}"
     database_url = (
@@ -44,7 +44,9 @@ def create_test_database(suffix):
     with engine.connect() as connection:
         connection.exec_driver_sql(drop_statement)
         connection.exec_driver_sql(f'CREATE DATABASE "{name}"')
-        run_alembic(database_url, command.upgrade, "head")
+        # No test stops PostgreSQL, so a commit need not wait for the disk.
+        connection.exec_driver_sql(f'ALTER DATABASE "{name}" SET synchronous_commit = off')
+        run_alembic(database_url, command.upgrade, revision)
         yield database_url
         connection.exec_driver_sql(drop_statement)
 

@@ -76,8 +76,9 @@ def test_a_draft_may_hold_missing_and_out_of_range_inputs(device, tree):
         {"crownWidthXM": None, "crownWidthYM": 8, "dbhCm": None},
     ],
 )
-def test_a_final_at_the_limits_is_accepted(device, draft, changes):
-    assert device.push_record(finalise_draft(draft, **changes))["outcome"] == "applied"
+def test_a_final_at_the_limits_is_accepted(device, tree, changes):
+    final = finalise_draft(create_draft(tree), **changes)
+    assert device.push_record(final)["outcome"] == "applied"
 
 
 @pytest.mark.parametrize(
@@ -99,8 +100,9 @@ def test_a_final_at_the_limits_is_accepted(device, draft, changes):
         ("finalisedAt", None),
     ],
 )
-def test_a_final_with_an_invalid_field_is_refused_by_name(device, draft, field, value):
-    response = device.push_items(create_upsert(finalise_draft(draft) | {field: value}))
+def test_a_final_with_an_invalid_field_is_refused_by_name(device, field, value):
+    final = finalise_draft(create_draft(create_tree()))
+    response = device.push_items(create_upsert(final | {field: value}))
     assert response.status_code == 422
     assert field in response.json()["refusedRecords"][0]["message"]
 
