@@ -1,9 +1,14 @@
 import type { Point } from '@/domain/geometry/types';
 import type { Coordinates } from '@/domain/inventory/coordinates';
-import { type MapRegion, TILE_SIZE_PX } from '@/domain/inventory/mapRegion';
-import { clampNumber, convertToDegrees, convertToRadians } from '@/domain/numbers';
+import {
+  type MapRegion,
+  projectToWorld,
+  TILE_SIZE_PX,
+  unprojectFromWorld,
+} from '@/domain/inventory/mapRegion';
+import { clampNumber, convertToRadians } from '@/domain/numbers';
 
-/** A Web Mercator view. World coordinates run from 0 to 1, west to east and north to south. */
+/** A Web Mercator view, with `centre` in world coordinates. */
 export interface MapCamera {
   centre: Point;
   worldSizePx: number;
@@ -13,12 +18,6 @@ export interface MapCamera {
 
 const MIN_WORLD_SIZE_PX = TILE_SIZE_PX * 2 ** 2;
 const MAX_WORLD_SIZE_PX = TILE_SIZE_PX * 2 ** 21;
-const MAX_MERCATOR_LAT_DEG = 85;
-
-function projectToWorld({ lat, lon }: Coordinates): Point {
-  const latRad = convertToRadians(clampNumber(lat, -MAX_MERCATOR_LAT_DEG, MAX_MERCATOR_LAT_DEG));
-  return [lon / 360 + 0.5, 0.5 - Math.asinh(Math.tan(latRad)) / (2 * Math.PI)];
-}
 
 export function projectToScreen(camera: MapCamera, position: Coordinates): Point {
   const [worldX, worldY] = projectToWorld(position);
@@ -31,10 +30,7 @@ export function projectToScreen(camera: MapCamera, position: Coordinates): Point
 export function unprojectFromScreen(camera: MapCamera, [x, y]: Point): Coordinates {
   const worldX = camera.centre[0] + (x - camera.width / 2) / camera.worldSizePx;
   const worldY = camera.centre[1] + (y - camera.height / 2) / camera.worldSizePx;
-  return {
-    lat: convertToDegrees(Math.atan(Math.sinh((0.5 - worldY) * 2 * Math.PI))),
-    lon: (worldX - 0.5) * 360,
-  };
+  return unprojectFromWorld([worldX, worldY]);
 }
 
 /** Returns the closest camera of the given size that shows all of `region`. */

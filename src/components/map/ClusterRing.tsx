@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { STATUS_ICONS } from '@/components/ui/StatusBadge';
 import { colors, radii, tones } from '@/constants/theme';
-import type { TreeCluster } from '@/domain/inventory/treeClusters';
+import { abbreviateCount, type TreeCluster } from '@/domain/inventory/treeClusters';
 
 import { UrgentFlag } from './UrgentFlag';
 
@@ -18,7 +18,7 @@ export function ClusterRing({ cluster }: { cluster: TreeCluster }): ReactElement
     <View>
       <View style={[styles.ring, { borderColor: fill }]}>
         <AppText variant="bodyStrong" allowFontScaling={false} style={styles.count}>
-          {cluster.abbreviatedCount}
+          {abbreviateCount(cluster.trees.length)}
         </AppText>
         <Icon name={STATUS_ICONS[cluster.worstStatus]} size={13} color={text} />
       </View>

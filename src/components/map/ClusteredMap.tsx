@@ -5,14 +5,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { MapViewProps } from '@/adapters/map/mapAdapter';
 import type { Coordinates } from '@/domain/inventory/coordinates';
 import {
+  clusterTrees,
   findExpansionRegion,
-  getMapContent,
-  listClusterTrees,
   type TreeCluster,
 } from '@/domain/inventory/treeClusters';
 import type { TreeSummary } from '@/domain/treeSummary';
 import { useAdapters } from '@/hooks/useAdapters';
-import { useClusterIndex } from '@/hooks/useClusterIndex';
+import { useFocusedValue } from '@/hooks/useFocusedValue';
 import type { MapRegionControl } from '@/hooks/useMapRegion';
 
 import { ClusterSheet } from './ClusterSheet';
@@ -34,9 +33,10 @@ export function ClusteredMap({
   const navigation = useNavigation();
   const { haptics } = useAdapters();
   const { width: widthPx } = useWindowDimensions();
-  const clusterIndex = useClusterIndex(trees);
+  // The list shares the filter, and a search there must not redraw the hidden map.
+  const shownTrees = useFocusedValue(trees);
   const [listedTrees, setListedTrees] = useState<TreeSummary[]>([]);
-  const content = getMapContent(clusterIndex, { region, widthPx });
+  const content = clusterTrees(shownTrees, { region, widthPx });
 
   function openTree(tree: TreeSummary): void {
     setListedTrees([]);
@@ -44,9 +44,9 @@ export function ClusteredMap({
   }
 
   function openCluster(cluster: TreeCluster): void {
-    const expansionRegion = findExpansionRegion(clusterIndex, cluster, { region, widthPx });
+    const expansionRegion = findExpansionRegion(cluster, { region, widthPx });
     if (expansionRegion) showRegion(expansionRegion);
-    else setListedTrees(listClusterTrees(clusterIndex, cluster));
+    else setListedTrees(cluster.trees);
   }
 
   function addTreeAt(position: Coordinates): void {

@@ -7,7 +7,7 @@ import type { LocationProblem } from '@/services/location/locateDevice';
 const PROBLEM_MESSAGES: Record<LocationProblem, string> = {
   denied: 'Location access is denied',
   servicesOff: 'Location is switched off on this phone',
-  noFix: "Can't find your location here",
+  noFix: 'Can’t find your location here',
 };
 
 interface LocationBannerProps {

@@ -30,13 +30,13 @@ export function createTreeMarker(tree: TreeSummary, onPress: () => void): MapMar
 }
 
 export function createClusterMarker(cluster: TreeCluster, onPress: () => void): MapMarker {
-  const { treeCount, worstStatus, hasUrgentTree } = cluster;
+  const { trees, worstStatus, hasUrgentTree } = cluster;
   const statusText = TREE_STATUS_LABELS[worstStatus] + (hasUrgentTree ? ', Urgent' : '');
   return {
     ...CLUSTER_LAYOUT,
-    key: [cluster.id, treeCount, worstStatus, hasUrgentTree].join(),
+    key: [trees[0].id, trees.length, worstStatus, hasUrgentTree].join(),
     position: cluster,
-    accessibilityLabel: `Group of ${formatCount(treeCount, 'tree')}, worst status ${statusText}`,
+    accessibilityLabel: `Group of ${formatCount(trees.length, 'tree')}, worst status ${statusText}`,
     content: <ClusterRing cluster={cluster} />,
     zIndex: getZIndex(worstStatus),
     onPress,

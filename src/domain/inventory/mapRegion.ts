@@ -1,5 +1,8 @@
 import { extent } from 'd3-array';
 
+import type { Point } from '@/domain/geometry/types';
+import { clampNumber, convertToDegrees, convertToRadians } from '@/domain/numbers';
+
 import type { Coordinates } from './coordinates';
 
 /** The visible part of a map: its centre and its size in degrees. */
@@ -21,32 +24,46 @@ const MAX_CLOSE_SPAN_DEG = 0.01;
 const FIT_MARGIN_FACTOR = 1.5;
 const MAX_LAT_SPAN_DEG = 160;
 const MAX_LON_SPAN_DEG = 350;
+const MAX_MERCATOR_LAT_DEG = 85;
+
+/** Returns Web Mercator coordinates, which run from 0 to 1, west to east and north to south. */
+export function projectToWorld({ lat, lon }: Coordinates): Point {
+  const latRad = convertToRadians(clampNumber(lat, -MAX_MERCATOR_LAT_DEG, MAX_MERCATOR_LAT_DEG));
+  return [lon / 360 + 0.5, 0.5 - Math.asinh(Math.tan(latRad)) / (2 * Math.PI)];
+}
+
+export function unprojectFromWorld([worldX, worldY]: Point): Coordinates {
+  return {
+    lat: convertToDegrees(Math.atan(Math.sinh((0.5 - worldY) * 2 * Math.PI))),
+    lon: (worldX - 0.5) * 360,
+  };
+}
 
 export function createCloseRegion({ lat, lon }: Coordinates): MapRegion {
   return { lat, lon, latSpanDeg: CLOSE_SPAN_DEG, lonSpanDeg: CLOSE_SPAN_DEG };
 }
 
-function fitSpanDeg(extentDeg: number, maxSpanDeg: number): number {
-  return Math.max(CLOSE_SPAN_DEG, Math.min(extentDeg * FIT_MARGIN_FACTOR, maxSpanDeg));
-}
-
 /** Returns a region that shows every position, or the default region for none. */
-export function fitRegion(positions: readonly Coordinates[]): MapRegion {
+export function fitRegion(
+  positions: readonly Coordinates[],
+  minSpanDeg = CLOSE_SPAN_DEG,
+): MapRegion {
   const [south, north] = extent(positions, (position) => position.lat);
   const [west, east] = extent(positions, (position) => position.lon);
   if (south === undefined || west === undefined) return DEFAULT_REGION;
   return {
     lat: (south + north) / 2,
     lon: (west + east) / 2,
-    latSpanDeg: fitSpanDeg(north - south, MAX_LAT_SPAN_DEG),
-    lonSpanDeg: fitSpanDeg(east - west, MAX_LON_SPAN_DEG),
+    latSpanDeg: clampNumber((north - south) * FIT_MARGIN_FACTOR, minSpanDeg, MAX_LAT_SPAN_DEG),
+    lonSpanDeg: clampNumber((east - west) * FIT_MARGIN_FACTOR, minSpanDeg, MAX_LON_SPAN_DEG),
   };
 }
 
 export function isInsideRegion({ lat, lon }: Coordinates, region: MapRegion): boolean {
+  const lonDifferenceDeg = Math.abs(lon - region.lon);
   return (
     Math.abs(lat - region.lat) <= region.latSpanDeg / 2 &&
-    Math.abs(lon - region.lon) <= region.lonSpanDeg / 2
+    Math.min(lonDifferenceDeg, 360 - lonDifferenceDeg) <= region.lonSpanDeg / 2
   );
 }
 

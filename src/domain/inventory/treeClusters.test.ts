@@ -1,69 +1,116 @@
+import { cross, min, range } from 'd3-array';
+import { randomLcg } from 'd3-random';
+
 import type { TreeSummary } from '@/domain/treeSummary';
 
+import type { Coordinates } from './coordinates';
 import { createTestTreeSummary } from './testing/createTestTreeSummary';
-import {
-  createClusterIndex,
-  findExpansionRegion,
-  getMapContent,
-  listClusterTrees,
-} from './treeClusters';
+import { abbreviateCount, clusterTrees, findExpansionRegion } from './treeClusters';
 
 const CENTRE = { lat: 52.6447, lon: -1.1339 };
 const POSITION_33_M_NORTH = { lat: 52.645, lon: -1.1339 };
+const WIDTH_PX = 390;
 
-function createViewport(spanDeg: number) {
-  return { region: { ...CENTRE, latSpanDeg: spanDeg, lonSpanDeg: spanDeg }, widthPx: 390 };
+function createViewport(spanDeg: number, centre = CENTRE) {
+  return { region: { ...centre, latSpanDeg: spanDeg, lonSpanDeg: spanDeg }, widthPx: WIDTH_PX };
 }
 
 const CITY_VIEWPORT = createViewport(0.1);
 const STREET_VIEWPORT = createViewport(0.001);
 
-function indexTrees(...trees: Partial<TreeSummary>[]) {
-  return createClusterIndex(trees.map((tree) => createTestTreeSummary({ ...CENTRE, ...tree })));
+function createTrees(...trees: Partial<TreeSummary>[]) {
+  return trees.map((tree) => createTestTreeSummary({ ...CENTRE, ...tree }));
 }
 
 it('gives a cluster the worst status of its trees', () => {
-  const index = indexTrees(
+  const trees = createTrees(
     { status: 'stable' },
     { status: 'critical', ...POSITION_33_M_NORTH },
     { status: 'monitor' },
   );
-  expect(getMapContent(index, CITY_VIEWPORT)).toMatchObject({
+  expect(clusterTrees(trees, CITY_VIEWPORT)).toMatchObject({
     trees: [],
-    clusters: [{ treeCount: 3, worstStatus: 'critical' }],
+    clusters: [{ trees, worstStatus: 'critical' }],
   });
 });
 
 it('marks a cluster that holds an urgent tree', () => {
-  const index = indexTrees({ priority: 'none' }, { priority: 'urgent' });
-  expect(getMapContent(index, CITY_VIEWPORT).clusters[0].hasUrgentTree).toBe(true);
+  const trees = createTrees({ priority: 'none' }, { priority: 'urgent' });
+  expect(clusterTrees(trees, CITY_VIEWPORT).clusters[0].hasUrgentTree).toBe(true);
+});
+
+it('puts a cluster at the mean position of its trees', () => {
+  const trees = createTrees(CENTRE, CENTRE, POSITION_33_M_NORTH);
+  expect(clusterTrees(trees, CITY_VIEWPORT).clusters).toMatchObject([
+    { lat: expect.closeTo(52.6448, 6), lon: expect.closeTo(-1.1339, 6) },
+  ]);
 });
 
 it('omits trees outside the region', () => {
-  const index = indexTrees({ tag: 'inside' }, { tag: 'outside', lat: 52.7 });
-  expect(getMapContent(index, STREET_VIEWPORT).trees).toMatchObject([{ tag: 'inside' }]);
+  const trees = createTrees({ tag: 'inside' }, { tag: 'outside', lat: 52.7 });
+  expect(clusterTrees(trees, STREET_VIEWPORT).trees).toMatchObject([{ tag: 'inside' }]);
+});
+
+it('includes trees across the antimeridian', () => {
+  const viewport = createViewport(0.1, { lat: -16.8, lon: 179.99 });
+  expect(clusterTrees(createTrees({ lat: -16.8, lon: -179.99 }), viewport).trees).toHaveLength(1);
+});
+
+describe('scattered trees on the equator', () => {
+  const random = randomLcg(1);
+  const trees = createTrees(...range(90).map(() => ({ lat: random() - 0.5, lon: random() - 0.5 })));
+  const content = clusterTrees(trees, createViewport(1, { lat: 0, lon: 0 }));
+
+  function getCentrePx({ lat, lon }: Coordinates, centreHeightPx: number) {
+    return { x: lon * WIDTH_PX, y: lat * WIDTH_PX + centreHeightPx };
+  }
+
+  it('each appear in exactly one marker', () => {
+    const shownTrees = [...content.trees, ...content.clusters.flatMap((cluster) => cluster.trees)];
+    expect(shownTrees.map(({ id }) => id).sort()).toEqual(trees.map(({ id }) => id).sort());
+  });
+
+  it('have markers at least one diameter of 52 px apart', () => {
+    const centres = [
+      ...content.trees.map((tree) => getCentrePx(tree, 24)),
+      ...content.clusters.map((cluster) => getCentrePx(cluster, 0)),
+    ];
+    const distancesPx = cross(centres, centres, (first, second) =>
+      first === second ? Infinity : Math.hypot(first.x - second.x, first.y - second.y),
+    );
+    expect(min(distancesPx)).toBeGreaterThanOrEqual(52);
+  });
+
+  it('keep their markers during a short pan', () => {
+    expect(clusterTrees(trees, createViewport(1, { lat: 0.13, lon: -0.07 }))).toEqual(content);
+  });
 });
 
 it('shows separate pins in the expansion region of a cluster', () => {
-  const index = indexTrees(CENTRE, POSITION_33_M_NORTH);
-  const [cluster] = getMapContent(index, CITY_VIEWPORT).clusters;
-  const region = findExpansionRegion(index, cluster, CITY_VIEWPORT)!;
-  expect(getMapContent(index, { ...CITY_VIEWPORT, region }).trees).toHaveLength(2);
+  const trees = createTrees(CENTRE, POSITION_33_M_NORTH);
+  const [cluster] = clusterTrees(trees, CITY_VIEWPORT).clusters;
+  const region = findExpansionRegion(cluster, CITY_VIEWPORT)!;
+  expect(clusterTrees(trees, { ...CITY_VIEWPORT, region }).trees).toHaveLength(2);
 });
 
 describe('trees at one position', () => {
-  const index = indexTrees(...Array(12).fill(CENTRE));
-  const [cluster] = getMapContent(index, STREET_VIEWPORT).clusters;
+  const trees = createTrees(...Array(12).fill(CENTRE));
 
-  it('stay a cluster at any zoom', () => {
-    expect(getMapContent(index, createViewport(0.000001)).clusters).toHaveLength(1);
+  it('stay one cluster at any zoom', () => {
+    expect(clusterTrees(trees, createViewport(0.000001)).clusters).toMatchObject([{ trees }]);
   });
 
   it('have no expansion region', () => {
-    expect(findExpansionRegion(index, cluster, STREET_VIEWPORT)).toBeNull();
+    const [cluster] = clusterTrees(trees, CITY_VIEWPORT).clusters;
+    expect(findExpansionRegion(cluster, CITY_VIEWPORT)).toBeNull();
   });
+});
 
-  it('can all be listed', () => {
-    expect(listClusterTrees(index, cluster)).toHaveLength(12);
-  });
+it.each([
+  [999, '999'],
+  [1249, '1.2k'],
+  [9990, '10k'],
+  [50_000, '50k'],
+])('abbreviates a count of %d as %s', (count, expectedText) => {
+  expect(abbreviateCount(count)).toBe(expectedText);
 });
