@@ -16,7 +16,7 @@ import type { HistoryMetric, HistoryPoint } from '@/domain/history/historySeries
 import type { Assessment } from '@/domain/records';
 import { getTreeStatus } from '@/domain/treeStatus';
 
-import { getTargetSize, LABEL_OFFSET, layOutHistoryChart } from './historyChartLayout';
+import { getTargetSize, layOutHistoryChart } from './historyChartLayout';
 
 interface HistoryChartProps {
   series: HistoryPoint[];
@@ -34,11 +34,7 @@ export function HistoryChart({
   onOpenAssessment,
 }: HistoryChartProps): ReactElement {
   const area = getPlotArea(size);
-  const { points, labelledPoints, xTicks, yTicks, scaleY } = layOutHistoryChart(
-    series,
-    metric,
-    area,
-  );
+  const { points, labels, xTicks, yTicks, scaleY } = layOutHistoryChart(series, metric, area);
   const isSafetyFactor = metric === 'safetyFactor';
   const gridPath = yTicks.map(({ position }) => `M${area.left} ${position}H${area.right}`).join('');
 
@@ -63,12 +59,12 @@ export function HistoryChart({
               />
             ))}
           </G>
-          {labelledPoints.map(({ assessment, text, x, y }) => (
+          {labels.map(({ point, x, y }) => (
             <ChartText
-              key={assessment.id}
-              text={text}
+              key={point.assessment.id}
+              text={point.text}
               x={x}
-              y={y - LABEL_OFFSET}
+              y={y}
               variant="badge"
               color={colors.text}
             />

@@ -7,12 +7,14 @@ import { layOutHistoryChart } from './historyChartLayout';
 const AREA = { left: 0, right: 300, top: 0, bottom: 150 };
 const assessment = createTestFinalAssessment();
 
-function layOutDates(timestamps: string[]) {
-  const series = timestamps.map((timestamp) => ({
+const THIRTY_YEARS = range(1997, 2027).map((year) => `${year}-06-01`);
+
+function layOutDates(timestamps: string[], getValue = (_index: number) => 2) {
+  const series = timestamps.map((timestamp, index) => ({
     assessment,
     date: new Date(timestamp),
-    value: 2,
-    text: '2.00',
+    value: getValue(index),
+    text: getValue(index).toFixed(2),
   }));
   return layOutHistoryChart(series, 'safetyFactor', AREA);
 }
@@ -40,9 +42,16 @@ it('labels the axis of a single day with its date', () => {
 });
 
 it('labels only as many of thirty points as fit', () => {
-  const { labelledPoints } = layOutDates(range(1997, 2027).map((year) => `${year}-06-01`));
+  const { labels } = layOutDates(THIRTY_YEARS);
 
-  expect(labelledPoints.map(({ date }) => date.getFullYear())).toEqual([
+  expect(labels.map(({ point }) => point.date.getFullYear())).toEqual([
     2026, 2020, 2014, 2008, 2002,
   ]);
+});
+
+it('labels the latest of thirty falling points beside its marker', () => {
+  const [{ point, x, y }] = layOutDates(THIRTY_YEARS, (index) => 3.2 - index * 0.08).labels;
+
+  expect(point).toMatchObject({ text: '0.88', y });
+  expect(x).toBeGreaterThan(point.x);
 });

@@ -13,9 +13,12 @@ const HORIZONTAL_INSET = 26;
 const TOP_INSET = 24;
 const MAX_TIME_TICK_COUNT = 5;
 const VALUE_TICK_COUNT = 4;
-const LABEL_SIZE = { width: 48, height: 26 };
+const MARKER_RADIUS = 7;
+const LABEL_HEIGHT = 10;
+const LABEL_CHARACTER_WIDTH = 7.5;
 /** From a marker's centre up to its label's centre. */
-export const LABEL_OFFSET = 16;
+const LABEL_OFFSET = 16;
+const MIN_LABEL_GAP = 14;
 const TARGET_SIZE = { min: 16, max: 48 };
 
 /** Always in view, so that all three status bands show. */
@@ -26,10 +29,17 @@ export interface PlacedPoint extends HistoryPoint {
   y: number;
 }
 
+/** A point's text, centred on `x` and `y`. */
+interface PointLabel {
+  point: PlacedPoint;
+  x: number;
+  y: number;
+}
+
 export interface HistoryChartLayout {
   points: PlacedPoint[];
-  /** The points whose values fit without overlapping, preferring the latest. */
-  labelledPoints: PlacedPoint[];
+  /** The label of the latest point, and of the others that fit without overlapping. */
+  labels: PointLabel[];
   xTicks: Tick[];
   yTicks: Tick[];
   scaleY: ScaleLinear<number, number>;
@@ -65,25 +75,43 @@ function listTimeTicks(scaleX: ScaleTime<number, number>): Tick[] {
     .map((date) => ({ position: scaleX(date), label: dayjs(date).format(format) }));
 }
 
-/** Returns whether the label above `labelledPoint` would cover the marker of `point`. */
-function isUnderLabel(point: PlacedPoint, labelledPoint: PlacedPoint): boolean {
-  return (
-    Math.abs(point.x - labelledPoint.x) < LABEL_SIZE.width / 2 &&
-    Math.abs(point.y - (labelledPoint.y - LABEL_OFFSET)) < LABEL_SIZE.height / 2
+function getLabelWidth({ text }: HistoryPoint): number {
+  return text.length * LABEL_CHARACTER_WIDTH;
+}
+
+function placeLabelAbove(point: PlacedPoint): PointLabel {
+  return { point, x: point.x, y: point.y - LABEL_OFFSET };
+}
+
+function placeLabelBeside(point: PlacedPoint): PointLabel {
+  return { point, x: point.x + MARKER_RADIUS + getLabelWidth(point) / 2, y: point.y };
+}
+
+function coversMarker(label: PointLabel, points: PlacedPoint[]): boolean {
+  return points.some(
+    ({ x, y }) =>
+      Math.abs(x - label.x) < getLabelWidth(label.point) / 2 + MARKER_RADIUS &&
+      Math.abs(y - label.y) < LABEL_HEIGHT / 2 + MARKER_RADIUS,
   );
 }
 
-function selectLabelledPoints(points: PlacedPoint[]): PlacedPoint[] {
-  const labelledPoints: PlacedPoint[] = [];
-  for (const point of [...points].reverse()) {
-    const overlapsLabel = labelledPoints.some(
-      ({ x, y }) =>
-        Math.abs(x - point.x) < LABEL_SIZE.width && Math.abs(y - point.y) < LABEL_SIZE.height,
-    );
-    const isLabelClear = !overlapsLabel && !points.some((other) => isUnderLabel(other, point));
-    if (isLabelClear) labelledPoints.push(point);
+function isTooClose(first: PointLabel, second: PointLabel): boolean {
+  const meanWidth = (getLabelWidth(first.point) + getLabelWidth(second.point)) / 2;
+  return (
+    Math.abs(first.x - second.x) < meanWidth + MIN_LABEL_GAP &&
+    Math.abs(first.y - second.y) < LABEL_HEIGHT + MIN_LABEL_GAP
+  );
+}
+
+/** Returns `latestLabel` and, from later to earlier, the other labels that fit above their points. */
+function selectLabels(points: PlacedPoint[], latestLabel: PointLabel): PointLabel[] {
+  const labels = [latestLabel];
+  for (const label of points.slice(0, -1).reverse().map(placeLabelAbove)) {
+    const isClear =
+      !coversMarker(label, points) && !labels.some((other) => isTooClose(other, label));
+    if (isClear) labels.push(label);
   }
-  return labelledPoints;
+  return labels;
 }
 
 /** Returns the side of the point's touch target, which shrinks so as not to cover a neighbour. */
@@ -101,21 +129,28 @@ export function layOutHistoryChart(
   metric: HistoryMetric,
   area: PlotArea,
 ): HistoryChartLayout {
-  const scaleX = scaleTime(
-    [series[0].date, series[series.length - 1].date],
-    [area.left + HORIZONTAL_INSET, area.right - HORIZONTAL_INSET],
-  );
+  const latestIndex = series.length - 1;
   const scaleY = scaleLinear(getValueDomain(series, metric), [area.bottom, area.top + TOP_INSET]);
   const formatTick = scaleY.tickFormat(VALUE_TICK_COUNT);
-  const points = series.map((point) => ({
-    ...point,
-    x: scaleX(point.date),
-    y: scaleY(point.value),
-  }));
+  const createScaleX = (rightInset: number): ScaleTime<number, number> =>
+    scaleTime(
+      [series[0].date, series[latestIndex].date],
+      [area.left + HORIZONTAL_INSET, area.right - rightInset],
+    );
+  const placePoints = (scaleX: ScaleTime<number, number>): PlacedPoint[] =>
+    series.map((point) => ({ ...point, x: scaleX(point.date), y: scaleY(point.value) }));
+
+  // Where the latest label has no room above its point, the axis ends early to leave room beside it.
+  const trialPoints = placePoints(createScaleX(HORIZONTAL_INSET));
+  const fitsAbove = !coversMarker(placeLabelAbove(trialPoints[latestIndex]), trialPoints);
+  const besideInset = getLabelWidth(series[latestIndex]) + 2 * MARKER_RADIUS;
+  const scaleX = createScaleX(fitsAbove ? HORIZONTAL_INSET : besideInset);
+  const placeLatestLabel = fitsAbove ? placeLabelAbove : placeLabelBeside;
+  const points = placePoints(scaleX);
 
   return {
     points,
-    labelledPoints: selectLabelledPoints(points),
+    labels: selectLabels(points, placeLatestLabel(points[latestIndex])),
     xTicks: listTimeTicks(scaleX),
     yTicks: scaleY
       .ticks(VALUE_TICK_COUNT)

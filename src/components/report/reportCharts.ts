@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 
 import { getPlotArea } from '@/components/charts/plotArea';
-import { LABEL_OFFSET, layOutHistoryChart } from '@/components/history/historyChartLayout';
+import { layOutHistoryChart } from '@/components/history/historyChartLayout';
 import { tones } from '@/constants/theme';
 import type { HistoryPoint } from '@/domain/history/historySeries';
 import { formatNumber } from '@/domain/numbers';
@@ -77,8 +77,8 @@ export function renderHistoryChart(series: HistoryPoint[]): Html {
         fill="${tones[getTreeStatus(value)].fill}"
       />`,
   );
-  const values = layout.labelledPoints.map(
-    ({ x, y, text }) => html`<text class="value" x="${x}" y="${y - LABEL_OFFSET}">${text}</text>`,
+  const values = layout.labels.map(
+    ({ point, x, y }) => html`<text class="value" x="${x}" y="${y}">${point.text}</text>`,
   );
   return html`<svg viewBox="0 0 ${width} ${height}" text-anchor="middle">
     ${[bands, xLabels, yLabels]}
