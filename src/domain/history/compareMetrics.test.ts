@@ -27,6 +27,18 @@ it('reports the difference between the displayed safety factors', () => {
   );
 });
 
+it('reports the difference between the displayed sizes', () => {
+  expect(findComparison('DBH, cm', { dbhCm: 70.4 }, { dbhCm: 71.6 })).toMatchObject({
+    earlierText: '70',
+    laterText: '72',
+    change: { text: '+2' },
+  });
+});
+
+it('gives a relative change below 1% a decimal', () => {
+  expect(findComparison('Wind load, kN', {}, { crownWidthXM: 10.04 })?.change?.text).toBe('+0.4%');
+});
+
 it('reports a load as a relative change', () => {
   expect(findComparison('Wind load, kN', {}, { crownWidthXM: 9 })?.change).toEqual({
     text: '−10%',

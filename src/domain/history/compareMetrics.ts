@@ -40,7 +40,9 @@ function formatSigned(value: number, formatMagnitude: (magnitude: number) => str
 }
 
 function formatRelativeChange(earlierValue: number, laterValue: number): string {
-  return earlierValue === 0 ? 'Higher' : formatSigned(laterValue / earlierValue - 1, formatPercent);
+  if (earlierValue === 0) return 'Higher';
+  const changePercent = 100 * (laterValue / earlierValue - 1);
+  return `${formatSigned(changePercent, (percent) => formatNumber(percent, percent < 1 ? 1 : 0))}%`;
 }
 
 function createMetric(
@@ -67,8 +69,16 @@ function createQuantityMetric(
   getValue: Metric['getValue'],
   overrides?: Partial<Metric>,
 ): Metric {
-  const label = `${name}, ${units.getUnit(quantity).symbol}`;
-  return createMetric(label, getValue, (value) => units.formatValue(quantity, value), overrides);
+  const { symbol, decimalCount } = units.getUnit(quantity);
+  const formatValue = (value: number): string => units.formatValue(quantity, value);
+  const roundToDisplay = (value: number): number =>
+    Number(units.convertToDisplay(quantity, value).toFixed(decimalCount));
+  // The difference of the displayed values, so that the row adds up.
+  const formatChange = (earlierValue: number, laterValue: number): string =>
+    formatSigned(roundToDisplay(laterValue) - roundToDisplay(earlierValue), (magnitude) =>
+      formatNumber(magnitude, decimalCount),
+    );
+  return createMetric(`${name}, ${symbol}`, getValue, formatValue, { formatChange, ...overrides });
 }
 
 function getGoverningModulus(assessment: AssessmentWithResult): number {
