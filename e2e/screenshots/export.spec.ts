@@ -38,7 +38,7 @@ test('export', async ({ page, account }) => {
   await openTab(page, 'Export');
   await captureScreen(page, 'export');
   await getButton(page, /^Export \d+ trees/).click();
-  await expect(page.getByRole('progressbar', { name: 'Export' })).not.toHaveAttribute(
+  await expect(page.getByRole('progressbar', { name: 'Packing your export' })).not.toHaveAttribute(
     'aria-valuenow',
     '0',
   );

@@ -103,7 +103,7 @@ test('import of a large survey', async ({ page, account }) => {
   await getButton(page, 'Import a tree list').click();
   await captureScreen(page, 'tree-import');
   await chooseTreeList(page, ['PK\0']);
-  await expect(getVisibleText(page, "Can't import this file")).toBeVisible();
+  await expect(getVisibleText(page, 'Can’t import this file')).toBeVisible();
   await captureScreen(page, 'tree-import-unreadable');
 
   await chooseTreeList(page, ['Plaque,Species,Lat,Long', '0417,Common lime,52.6447,-1.1339']);

@@ -1,4 +1,3 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 
 import type { PickedDocument } from '@/adapters/documentPicker/documentPickerAdapter';
@@ -8,11 +7,12 @@ import {
   matchColumns,
 } from '@/domain/inventory/importColumns';
 import type { TreeTable } from '@/domain/inventory/parseTreeTable';
-import { runTask } from '@/domain/task';
+import { runTask, type TaskOptions } from '@/domain/task';
 import { checkImportRows, type ImportPreview } from '@/services/trees/checkImportRows';
 import { readTreeTable } from '@/services/trees/readTreeTable';
 
 import { useSession } from './useSession';
+import { useTaskQuery } from './useTaskQuery';
 import { useTaxonIndex } from './useTaxonIndex';
 
 interface ImportPreviewState {
@@ -28,36 +28,38 @@ interface ImportPreviewState {
   refreshPreview(): void;
 }
 
-/** An unused query is aborted through its signal, and its rows are released at once. */
-const QUERY_OPTIONS = { staleTime: Infinity, gcTime: 0, structuralSharing: false };
-
 /** Reads `document` and checks its rows, again whenever the columns are matched differently. */
 export function useImportPreview(document: PickedDocument): ImportPreviewState {
   const importId = useId();
   const { store } = useSession();
   const taxonIndex = useTaxonIndex();
-  const [progress, setProgress] = useState(0);
   const [correctedMapping, setMapping] = useState<ColumnMapping | null>(null);
 
-  const { data: table, error: readError } = useQuery({
-    ...QUERY_OPTIONS,
+  const tableQuery = useTaskQuery({
     queryKey: ['importTable', importId],
-    queryFn: ({ signal }) => readTreeTable(document, { signal, onProgress: setProgress }),
+    run: (options) => readTreeTable(document, options),
   });
+  const table = tableQuery.data;
   const mapping = correctedMapping ?? matchColumns(table?.headers ?? []);
 
-  function checkRows(parsedTable: TreeTable, signal: AbortSignal): Promise<ImportPreview> {
+  function checkRows(parsedTable: TreeTable, options: TaskOptions): Promise<ImportPreview> {
     const existingTags = store.listTrees().map((tree) => tree.tag);
-    const task = checkImportRows(parsedTable, { mapping, existingTags, taxonIndex });
-    return runTask(task, { signal, onProgress: setProgress });
+    return runTask(checkImportRows(parsedTable, { mapping, existingTags, taxonIndex }), options);
   }
 
   const isMappingComplete = listMissingFields(mapping).length === 0;
-  const { data: preview, refetch: refreshPreview } = useQuery({
-    ...QUERY_OPTIONS,
+  const previewQuery = useTaskQuery({
     queryKey: ['importPreview', importId, mapping],
-    queryFn: table && isMappingComplete ? ({ signal }) => checkRows(table, signal) : skipToken,
+    run: table && isMappingComplete ? (options) => checkRows(table, options) : undefined,
   });
 
-  return { table, readError, mapping, preview, progress, setMapping, refreshPreview };
+  return {
+    table,
+    readError: tableQuery.error,
+    mapping,
+    preview: previewQuery.data,
+    progress: table ? previewQuery.progress : tableQuery.progress,
+    setMapping,
+    refreshPreview: previewQuery.refetch,
+  };
 }

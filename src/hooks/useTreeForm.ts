@@ -6,11 +6,7 @@ import { createTree, type TreeFields } from '@/domain/inventory/createTree';
 import type { Tree } from '@/domain/records';
 import { createId } from '@/services/ids';
 import { DuplicateTagError } from '@/services/storage/treeValidation';
-import {
-  describeTreeFieldIssue,
-  type TreeFieldsInput,
-  treeFieldsSchema,
-} from '@/services/trees/treeFieldsSchema';
+import { type TreeFieldsInput, treeFieldsSchema } from '@/services/trees/treeFieldsSchema';
 
 import { useFeedback } from './useFeedback';
 import { useSaveTrees } from './useSaveTrees';
@@ -67,7 +63,7 @@ export function useTreeForm(options: TreeFormOptions): TreeFormState {
   const { mutateAsync: saveTrees } = useSaveTrees();
   const form = useForm({
     defaultValues: getDefaultValues(options),
-    resolver: zodResolver(treeFieldsSchema, { error: describeTreeFieldIssue }),
+    resolver: zodResolver(treeFieldsSchema),
   });
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const { allowNavigation } = useUnsavedEditGuard(isDirty);

@@ -4,26 +4,40 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { HeaderPanel } from '@/components/ui/HeaderPanel';
 import { colors } from '@/constants/theme';
-import { formatNumber } from '@/domain/numbers';
+import { formatCount, formatNumber } from '@/domain/numbers';
 
-/** Shows each of `counts` above its key. */
-export function ExportOverview({ counts }: { counts: Record<string, number> }): ReactElement {
+interface ExportOverviewProps {
+  treeCount: number;
+  assessmentCount: number;
+  imageCount: number;
+}
+
+export function ExportOverview({
+  treeCount,
+  assessmentCount,
+  imageCount,
+}: ExportOverviewProps): ReactElement {
+  const figures = [
+    { count: treeCount, noun: 'Tree' },
+    { count: assessmentCount, noun: 'Assessment' },
+    { count: imageCount, noun: 'Image' },
+  ];
   return (
     <HeaderPanel>
       <View style={styles.figures}>
-        {Object.entries(counts).map(([label, count]) => (
+        {figures.map(({ count, noun }) => (
           <View
-            key={label}
+            key={noun}
             accessible
             role="group"
-            aria-label={`${label}: ${count}`}
+            aria-label={formatCount(count, noun)}
             style={styles.figure}
           >
             <AppText variant="subtitle" color={colors.textOnPrimary}>
               {formatNumber(count)}
             </AppText>
             <AppText variant="caption" color={colors.textMutedOnPrimary}>
-              {label}
+              {count === 1 ? noun : `${noun}s`}
             </AppText>
           </View>
         ))}

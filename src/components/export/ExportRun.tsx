@@ -1,14 +1,13 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement, ReactNode } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCard } from '@/components/ui/ListCard';
-import { ProgressBar } from '@/components/ui/ProgressBar';
+import { ProgressState } from '@/components/ui/ProgressState';
 import { Screen } from '@/components/ui/Screen';
 import type { ExportRequest } from '@/domain/export/exportScope';
-import { formatCount, formatPercent } from '@/domain/numbers';
+import { formatCount } from '@/domain/numbers';
 import { useExportArchive } from '@/hooks/useExportArchive';
 import { useExportCounts } from '@/hooks/useExportCounts';
 import { ArchiveTooLargeError } from '@/services/export/zipWriter';
@@ -67,16 +66,12 @@ export function ExportRun({ header, request, onClose }: ExportRunProps): ReactEl
 function ExportProgress({ progress }: { progress: number }): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
-    <EmptyState
+    <ProgressState
       icon="folder-zip-outline"
       title="Packing your export"
       message="Keep Windfirm open. It needs no signal."
-    >
-      <ProgressBar label="Export" progress={progress} />
-      <AppText variant="figure" align="center">
-        {formatPercent(progress)}
-      </AppText>
-    </EmptyState>
+      progress={progress}
+    />
   );
 }
 

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Button } from '@/components/ui/Button';
 import { DuplicateTagError } from '@/services/storage/treeValidation';
-import { describeTreeFieldIssue, treeFieldsSchema } from '@/services/trees/treeFieldsSchema';
+import { treeFieldsSchema } from '@/services/trees/treeFieldsSchema';
 
 import { SAVE_FAILED_MESSAGE } from './syncTexts';
 
@@ -21,7 +21,7 @@ interface TagFormProps {
 
 export function TagForm({ initialTag, hint, submitLabel, saveTag }: TagFormProps): ReactElement {
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(tagFormSchema, { error: describeTreeFieldIssue }),
+    resolver: zodResolver(tagFormSchema),
     defaultValues: { tag: initialTag },
   });
 

@@ -15,12 +15,16 @@ import { parseCoordinate } from './coordinates';
 import { matchColumns } from './importColumns';
 
 export const MAX_IMPORT_ROW_COUNT = 50_000;
+/** What a UTF-8 decoder makes of an accented letter in another encoding. */
+export const REPLACEMENT_CHARACTER = '\ufffd';
 
 export interface TreeTable {
   /** One name for each column. */
   headers: string[];
   /** The rows below the header, without the empty ones. */
   rows: CsvRow[];
+  /** Whether any cell contains `REPLACEMENT_CHARACTER`. */
+  hasEncodingErrors: boolean;
 }
 
 type TreeTableErrorCode = 'notUtf8' | 'noRows' | 'tooManyRows' | 'tooLarge' | 'strayQuote';
@@ -95,5 +99,5 @@ export function* parseTreeTable(fileText: string): Task<TreeTable> {
       new TreeTableError('strayQuote', `row ${rowNumber} has an invalid quote`, rowNumber),
   });
   if (rows.length === 0) throw new TreeTableError('noRows', 'fileText has no data rows');
-  return { headers: layout.headers, rows };
+  return { headers: layout.headers, rows, hasEncodingErrors: text.includes(REPLACEMENT_CHARACTER) };
 }

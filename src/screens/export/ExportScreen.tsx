@@ -58,7 +58,9 @@ function ExportForm(): ReactElement {
       header={
         <TabHeader {...HEADER_TEXTS}>
           <ExportOverview
-            counts={{ Trees: treeCount, Assessments: assessmentCount, Images: imageCount }}
+            treeCount={treeCount}
+            assessmentCount={assessmentCount}
+            imageCount={imageCount}
           />
         </TabHeader>
       }

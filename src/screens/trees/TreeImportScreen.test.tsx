@@ -38,6 +38,21 @@ it('saves the accepted rows on confirmation', async () => {
   expect(session.store.listTrees()).toMatchObject([{ tag: 'A1' }, { tag: 'A2' }]);
 });
 
+it('returns to the preview with nothing saved when saving is cancelled', async () => {
+  const { session } = await chooseDocument(SURVEY);
+  let releaseStore: () => void;
+  void session.store.database.mutex.runExclusive(
+    () => new Promise<void>((resolve) => (releaseStore = resolve)),
+  );
+  await pressButton('Import 2 trees');
+
+  await pressButton('Cancel');
+  await act(async () => releaseStore());
+
+  expect(await screen.findByRole('button', { name: 'Import 2 trees' })).toBeEnabled();
+  expect(session.store.listTrees()).toEqual([]);
+});
+
 it('lets the user match a column whose header is unknown', async () => {
   await chooseDocument(createTestDocument('survey.csv', 'Plaque,Lat,Lon\nA1,52.6,-1.1'));
   await pressButton('Tag, No column');

@@ -143,14 +143,34 @@ it('writes each image before it renders the next', async () => {
   expect(events.slice(0, 4)).toEqual(['render', 'write', 'render', 'write']);
 });
 
-it("reports progress within one tree's assessments", async () => {
-  const onProgress = jest.fn();
+describe('when each step takes a second', () => {
+  beforeEach(() => {
+    let timeMs = 0;
+    jest.spyOn(Date, 'now').mockImplementation(() => (timeMs += 1000));
+  });
+  afterEach(() => jest.restoreAllMocks());
 
-  await writeArchive(createSource({ readAssessments: async () => [FINAL, FINAL] }), jest.fn(), {
-    onProgress,
+  it('reports progress after each assessment and each table', async () => {
+    const source = createSource({ readAssessments: async () => [FINAL, FINAL] });
+    const percentages: number[] = [];
+
+    await writeArchive(source, jest.fn(), {
+      onProgress: (progress) => percentages.push(Math.round(100 * progress)),
+    });
+
+    expect(percentages).toEqual([0, 40, 80, 85, 90, 95, 100]);
   });
 
-  expect(onProgress.mock.calls.flat()).toEqual([0, 0.5, 1]);
+  it('writes no further table once an input event aborts signal', async () => {
+    const controller = new AbortController();
+    const appendBytes = jest.fn(() => setTimeout(() => controller.abort(), 0));
+    const source = createSource({ renderResult: null });
+
+    await expect(writeArchive(source, appendBytes, { signal: controller.signal })).rejects.toThrow(
+      TaskCancelledError,
+    );
+    expect(appendBytes).toHaveBeenCalledTimes(1);
+  });
 });
 
 it('renders no further image once signal is aborted', async () => {

@@ -1,16 +1,14 @@
 import { hasResult, type AssessmentWithResult } from '@/domain/assessment/hasResult';
-import { formatCsv, formatCsvRows } from '@/domain/csv/formatCsv';
-import { createAssessmentColumns, type AssessmentRow } from '@/domain/export/assessmentColumns';
+import type { AssessmentRow } from '@/domain/export/assessmentColumns';
+import { createExportTables } from '@/domain/export/exportTables';
 import { formatResultName, UniqueNames } from '@/domain/export/fileNames';
-import { formatTreesGeoJson } from '@/domain/export/formatTreesGeoJson';
-import { createSectionColumns, listSectionRows } from '@/domain/export/sectionColumns';
-import { formatTreesCsv } from '@/domain/inventory/formatTreesCsv';
 import type { TaxonIndex } from '@/domain/inventory/taxonIndex';
 import type { Assessment, Tree } from '@/domain/records';
-import { TaskCancelledError, type TaskOptions } from '@/domain/task';
+import type { TaskOptions } from '@/domain/task';
 import type { TreeSummary } from '@/domain/treeSummary';
 import type { UnitFormatter } from '@/domain/units';
 
+import { createProgressReporter } from './progressReporter';
 import { ZipWriter } from './zipWriter';
 
 export type ResultRenderer = (tree: Tree, assessment: AssessmentWithResult) => Promise<Uint8Array>;
@@ -24,24 +22,21 @@ export interface ArchiveSource {
   units: UnitFormatter;
 }
 
+/** The progress at which every tree has been read and the tables are written. */
+const TABLES_START_PROGRESS = 0.8;
+
 /** Writes the export ZIP. It holds the tables' text, one tree's assessments and one image. */
 export async function writeArchive(
   { trees, readAssessments, renderResult, taxonIndex, units }: ArchiveSource,
   appendBytes: (bytes: Uint8Array) => void,
-  { signal, onProgress }: TaskOptions = {},
+  options: TaskOptions = {},
 ): Promise<void> {
   const zip = new ZipWriter(appendBytes);
+  const tables = createExportTables(taxonIndex, units);
   const imageNames = new UniqueNames();
-  const assessmentColumns = createAssessmentColumns(units);
-  const sectionColumns = createSectionColumns(units);
-  const assessmentLines = [formatCsv(assessmentColumns, [])];
-  const sectionLines = [formatCsv(sectionColumns, [])];
-
-  /** Rounds down to whole percent, so that a long list of trees causes few renders. */
-  function reportProgress(completedTreeCount: number): void {
-    if (signal?.aborted) throw new TaskCancelledError();
-    onProgress?.(Math.floor((100 * completedTreeCount) / trees.length) / 100);
-  }
+  const reportProgress = createProgressReporter(options);
+  const progressPerTree = TABLES_START_PROGRESS / trees.length;
+  const progressPerTable = (1 - TABLES_START_PROGRESS) / tables.files.length;
 
   async function addImage(tree: Tree, assessment: Assessment): Promise<string | null> {
     if (!renderResult || !hasResult(assessment)) return null;
@@ -50,26 +45,19 @@ export async function writeArchive(
     return path;
   }
 
-  function addRows(row: AssessmentRow): void {
-    assessmentLines.push(formatCsvRows(assessmentColumns, [row]));
-    sectionLines.push(formatCsvRows(sectionColumns, listSectionRows(row)));
-  }
-
-  function addText(path: string, text: string): Promise<void> {
-    return zip.addFile(path, new TextEncoder().encode(text));
-  }
-
   for (const [treeIndex, tree] of trees.entries()) {
     const assessments = await readAssessments(tree.id);
-    reportProgress(treeIndex);
-    for (const [index, assessment] of assessments.entries()) {
-      addRows({ ...assessment, tag: tree.tag, imagePath: await addImage(tree, assessment) });
-      reportProgress(treeIndex + (index + 1) / assessments.length);
+    const rows: AssessmentRow[] = [];
+    await reportProgress(treeIndex * progressPerTree);
+    for (const assessment of assessments) {
+      rows.push({ ...assessment, tag: tree.tag, imagePath: await addImage(tree, assessment) });
+      await reportProgress((treeIndex + rows.length / assessments.length) * progressPerTree);
     }
+    tables.addTree(tree, rows);
   }
-  await addText('trees.csv', formatTreesCsv(trees, taxonIndex));
-  await addText('assessments.csv', assessmentLines.join(''));
-  await addText('cross-sections.csv', sectionLines.join(''));
-  await addText('trees.geojson', formatTreesGeoJson(trees, taxonIndex));
+  for (const [fileIndex, { path, getText }] of tables.files.entries()) {
+    await zip.addFile(path, new TextEncoder().encode(getText()));
+    await reportProgress(TABLES_START_PROGRESS + (fileIndex + 1) * progressPerTable);
+  }
   zip.writeDirectory();
 }

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
+import { formatCsv } from '@/domain/csv/formatCsv';
+import { createTreeColumns } from '@/domain/export/treeColumns';
 import type { TreeFields } from '@/domain/inventory/createTree';
-import { formatTreesCsv } from '@/domain/inventory/formatTreesCsv';
 import { matchColumns } from '@/domain/inventory/importColumns';
 import { parseTreeTable } from '@/domain/inventory/parseTreeTable';
 import { createTestTreeSummary } from '@/domain/inventory/testing/createTestTreeSummary';
@@ -29,7 +30,8 @@ describe('refused rows', () => {
     ['T-2,52,west', 'Longitude reads “west”. Enter degrees, such as -1.1339.'],
     ['T-2,305600,458600', 'Latitude reads “305600”. Enter degrees from −90 to 90.'],
     [`${'7'.repeat(61)},52,-1`, `Tag reads “${'7'.repeat(24)}…”. Use at most 60 characters.`],
-    ['Ch\ufffdne,52,-1', 'Tag reads “Ch\ufffdne”. Save the file as “CSV UTF-8”.'],
+    ['Ch\ufffdne,52,-1', 'Tag reads “Ch\ufffdne”. Save the file as “CSV\u00a0UTF\u20118”.'],
+    ['T-2,52,181', 'Longitude reads “181”. Enter degrees from −180 to 180.'],
     [' t-1 ,52,-1', 'Row 2 has the same tag.'],
     ['old-1,52,-1', 'You already have a tree with this tag.'],
     ['T-2,52,6,-1,1', 'It has more cells than there are columns. Look for a stray separator.'],
@@ -38,6 +40,17 @@ describe('refused rows', () => {
       acceptedTrees: [{ tag: 'T-1' }],
       refusedRows: [{ rowNumber: 3, reason }],
     });
+  });
+
+  it.each([
+    ['species', 200],
+    ['site', 200],
+    ['notes', 5000],
+  ])('refuses %s of more than %d characters', (header, maxLength) => {
+    const longestText = '🌳'.repeat(maxLength);
+    const text = `tag,lat,lon,${header}\nT-1,52,-1,${longestText}\nT-2,52,-1,${longestText}a`;
+
+    expect(previewImport(text).refusedRows).toMatchObject([{ tag: 'T-2' }]);
   });
 });
 
@@ -76,7 +89,7 @@ describe('trees.csv', () => {
   };
 
   function exportAndImport(fields: TreeFields) {
-    const text = formatTreesCsv([createTestTreeSummary(fields)], TEST_TAXON_INDEX);
+    const text = formatCsv(createTreeColumns(TEST_TAXON_INDEX), [createTestTreeSummary(fields)]);
     return previewImport(text).acceptedTrees;
   }
 

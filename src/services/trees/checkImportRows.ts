@@ -1,5 +1,6 @@
 import { abbreviateCell, hasSurplusCells } from '@/domain/csv/cells';
 import { unescapeFormula } from '@/domain/csv/formatCsv';
+import { parseCoordinate } from '@/domain/inventory/coordinates';
 import type { TreeFields } from '@/domain/inventory/createTree';
 import {
   type ColumnMapping,
@@ -7,13 +8,13 @@ import {
   IMPORT_FIELDS,
   type ImportField,
 } from '@/domain/inventory/importColumns';
-import type { TreeTable } from '@/domain/inventory/parseTreeTable';
+import { REPLACEMENT_CHARACTER, type TreeTable } from '@/domain/inventory/parseTreeTable';
 import { normaliseTag } from '@/domain/inventory/tags';
 import { findTaxonByName, getGenus, type TaxonIndex } from '@/domain/inventory/taxonIndex';
-import type { Taxon } from '@/domain/records';
 import type { Task } from '@/domain/task';
 
-import { describeTreeFieldIssue, treeFieldsSchema } from './treeFieldsSchema';
+import { CSV_FORMAT_NAME } from './readTreeTable';
+import { validateCoordinate, validateText } from './treeFieldRules';
 
 export interface RefusedRow {
   rowNumber: number;
@@ -33,90 +34,122 @@ export interface ImportOptions {
   taxonIndex: TaxonIndex;
 }
 
-type RowText = Record<ImportField, string>;
-type RowOutcome = { tree: TreeFields } | { reason: string };
+type Cells = readonly string[];
+type TaxonIdFinder = (commonName: string, scientificName: string) => number | null;
 
-/** What a UTF-8 decoder makes of an accented letter in another encoding. */
-const REPLACEMENT_CHARACTER = '\ufffd';
-const ROWS_PER_YIELD = 200;
+interface FieldError {
+  field: ImportField;
+  correction: string;
+}
 
-function readRowText(cells: readonly string[], mapping: ColumnMapping): RowText {
-  const readCell = (columnIndex: number | undefined): string =>
-    columnIndex === undefined ? '' : unescapeFormula((cells[columnIndex] ?? '').trim());
+const ROWS_PER_YIELD = 500;
+
+function readCell(cells: Cells, columnIndex: number | undefined): string {
+  return columnIndex === undefined ? '' : unescapeFormula((cells[columnIndex] ?? '').trim());
+}
+
+/** Caches by name, because a survey repeats a few species over thousands of rows. */
+function createTaxonIdFinder(taxonIndex: TaxonIndex): TaxonIdFinder {
+  const taxonIdsByName = new Map<string, number | null>();
+
+  function findTaxonId(name: string): number | null {
+    let taxonId = taxonIdsByName.get(name);
+    if (taxonId === undefined) {
+      taxonId = findTaxonByName(taxonIndex, name)?.id ?? null;
+      taxonIdsByName.set(name, taxonId);
+    }
+    return taxonId;
+  }
+
+  // A scientific name that is not in the table, such as a cultivar's, still gives its genus.
+  return (commonName, scientificName) =>
+    scientificName === ''
+      ? findTaxonId(commonName)
+      : (findTaxonId(scientificName) ?? findTaxonId(getGenus(scientificName)));
+}
+
+/** Returns the row's fields without validating them. An unreadable coordinate is NaN. */
+function readTree(cells: Cells, mapping: ColumnMapping, findTaxonId: TaxonIdFinder): TreeFields {
+  const commonName = readCell(cells, mapping.speciesName);
+  const scientificName = readCell(cells, mapping.scientificName);
   return {
-    tag: readCell(mapping.tag),
-    lat: readCell(mapping.lat),
-    lon: readCell(mapping.lon),
-    speciesName: readCell(mapping.speciesName),
-    scientificName: readCell(mapping.scientificName),
-    siteName: readCell(mapping.siteName),
-    notes: readCell(mapping.notes),
+    tag: readCell(cells, mapping.tag),
+    speciesName: commonName || scientificName,
+    taxonId: findTaxonId(commonName, scientificName),
+    lat: parseCoordinate(readCell(cells, mapping.lat), 'lat') ?? NaN,
+    lon: parseCoordinate(readCell(cells, mapping.lon), 'lon') ?? NaN,
+    siteName: readCell(cells, mapping.siteName),
+    notes: readCell(cells, mapping.notes),
   };
 }
 
-function describeCell(rowText: RowText, field: ImportField): string {
-  const text = rowText[field];
-  if (text === '') return `${IMPORT_FIELD_LABELS[field]} is empty`;
-  return `${IMPORT_FIELD_LABELS[field]} reads “${abbreviateCell(text)}”`;
+function createFieldError(field: ImportField, correction: string | null): FieldError | null {
+  return correction === null ? null : { field, correction };
 }
 
-/** A scientific name that is not in the table, such as a cultivar's, still gives its genus. */
-function findRowTaxon(
-  { speciesName, scientificName }: RowText,
-  taxonIndex: TaxonIndex,
-): Taxon | null {
-  if (scientificName === '') return findTaxonByName(taxonIndex, speciesName);
+/** Applies the rules directly: through `treeFieldsSchema`, 50,000 rows take 2 s longer. */
+function findFieldError(tree: TreeFields): FieldError | null {
   return (
-    findTaxonByName(taxonIndex, scientificName) ??
-    findTaxonByName(taxonIndex, getGenus(scientificName))
+    createFieldError('tag', validateText('tag', tree.tag)) ??
+    createFieldError('lat', validateCoordinate('lat', tree.lat)) ??
+    createFieldError('lon', validateCoordinate('lon', tree.lon)) ??
+    createFieldError('speciesName', validateText('speciesName', tree.speciesName)) ??
+    createFieldError('siteName', validateText('siteName', tree.siteName)) ??
+    createFieldError('notes', validateText('notes', tree.notes))
   );
 }
 
-function parseRow(rowText: RowText, taxonIndex: TaxonIndex): RowOutcome {
-  const garbledField = IMPORT_FIELDS.find((name) => rowText[name].includes(REPLACEMENT_CHARACTER));
-  if (garbledField) {
-    return { reason: `${describeCell(rowText, garbledField)}. Save the file as “CSV UTF-8”.` };
-  }
-
-  const speciesName = rowText.speciesName || rowText.scientificName;
-  const taxon = findRowTaxon(rowText, taxonIndex);
-  const result = treeFieldsSchema.safeParse(
-    { ...rowText, speciesName, taxonId: taxon?.id ?? null },
-    { error: describeTreeFieldIssue },
+function findEncodingError(cells: Cells, mapping: ColumnMapping): FieldError | null {
+  const field = IMPORT_FIELDS.find((name) =>
+    readCell(cells, mapping[name]).includes(REPLACEMENT_CHARACTER),
   );
-  if (result.success) return { tree: result.data };
-  const [{ path, message }] = result.error.issues;
-  return { reason: `${describeCell(rowText, path[0] as ImportField)}. ${message}.` };
+  return field ? { field, correction: `Save the file as ${CSV_FORMAT_NAME}` } : null;
+}
+
+function describeFieldError(
+  { field, correction }: FieldError,
+  cells: Cells,
+  mapping: ColumnMapping,
+): string {
+  const text = readCell(cells, mapping[field]);
+  const content = text === '' ? 'is empty' : `reads “${abbreviateCell(text)}”`;
+  return `${IMPORT_FIELD_LABELS[field]} ${content}. ${correction}.`;
 }
 
 /** Divides the rows of `table` into new trees and refused rows. It saves nothing. */
 export function* checkImportRows(
-  table: TreeTable,
+  { headers, rows, hasEncodingErrors }: TreeTable,
   { mapping, existingTags, taxonIndex }: ImportOptions,
 ): Task<ImportPreview> {
-  const preview: ImportPreview = { acceptedTrees: [], refusedRows: [] };
-  const duplicateReasonsByTag = new Map(
-    existingTags.map((tag) => [normaliseTag(tag), 'You already have a tree with this tag.']),
-  );
+  const acceptedTrees: TreeFields[] = [];
+  const refusedRows: RefusedRow[] = [];
+  const findTaxonId = createTaxonIdFinder(taxonIndex);
+  const usedTags = new Set(existingTags.map(normaliseTag));
+  const rowNumbersByTag = new Map<string, number>();
 
-  function checkRow(cells: readonly string[], rowText: RowText): RowOutcome {
-    if (hasSurplusCells(cells, table.headers.length)) {
-      return { reason: 'It has more cells than there are columns. Look for a stray separator.' };
+  function findRefusalReason(cells: Cells, tree: TreeFields, normalisedTag: string): string | null {
+    if (hasSurplusCells(cells, headers.length)) {
+      return 'It has more cells than there are columns. Look for a stray separator.';
     }
-    const reason = duplicateReasonsByTag.get(normaliseTag(rowText.tag));
-    return reason ? { reason } : parseRow(rowText, taxonIndex);
+    if (usedTags.has(normalisedTag)) return 'You already have a tree with this tag.';
+    const firstRowNumber = rowNumbersByTag.get(normalisedTag);
+    if (firstRowNumber) return `Row ${firstRowNumber} has the same tag.`;
+    const error = (hasEncodingErrors && findEncodingError(cells, mapping)) || findFieldError(tree);
+    return error && describeFieldError(error, cells, mapping);
   }
 
-  for (const [index, { rowNumber, cells }] of table.rows.entries()) {
-    const rowText = readRowText(cells, mapping);
-    const outcome = checkRow(cells, rowText);
-    if ('tree' in outcome) {
-      preview.acceptedTrees.push(outcome.tree);
-      duplicateReasonsByTag.set(normaliseTag(rowText.tag), `Row ${rowNumber} has the same tag.`);
+  for (let index = 0; index < rows.length; index += 1) {
+    const { rowNumber, cells } = rows[index];
+    const tree = readTree(cells, mapping, findTaxonId);
+    const normalisedTag = normaliseTag(tree.tag);
+    const reason = findRefusalReason(cells, tree, normalisedTag);
+    if (reason) {
+      refusedRows.push({ rowNumber, tag: tree.tag, reason });
     } else {
-      preview.refusedRows.push({ rowNumber, tag: rowText.tag, reason: outcome.reason });
+      acceptedTrees.push(tree);
+      rowNumbersByTag.set(normalisedTag, rowNumber);
     }
-    if (index % ROWS_PER_YIELD === 0) yield index / table.rows.length;
+    if (index % ROWS_PER_YIELD === 0) yield index / rows.length;
   }
-  return preview;
+  return { acceptedTrees, refusedRows };
 }

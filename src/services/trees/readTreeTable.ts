@@ -8,8 +8,11 @@ import {
 import { formatNumber } from '@/domain/numbers';
 import { runTask, type TaskOptions } from '@/domain/task';
 
+/** The name in Excel's Save As dialog. Its space and hyphen are non-breaking. */
+export const CSV_FORMAT_NAME = '“CSV\u00a0UTF\u20118”';
+
 const MAX_FILE_SIZE_MB = 50;
-const SAVE_ADVICE = 'In your spreadsheet, save it as “CSV UTF-8” and choose it again.';
+const SAVE_ADVICE = `In your spreadsheet, save it as ${CSV_FORMAT_NAME} and choose it again.`;
 
 export async function readTreeTable(
   document: PickedDocument,

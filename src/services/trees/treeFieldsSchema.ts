@@ -1,38 +1,38 @@
 import { z } from 'zod';
 
 import { type CoordinateAxis, parseCoordinate } from '@/domain/inventory/coordinates';
-import { formatNumber } from '@/domain/numbers';
 import { zTree } from '@/services/api/generated/zod.gen';
 
-const COORDINATE_EXAMPLES: Record<CoordinateAxis, string> = { lat: '52.6447', lon: '-1.1339' };
+import { type TextField, validateCoordinate, validateText } from './treeFieldRules';
 
-function createCoordinateSchema(axis: CoordinateAxis): z.ZodType<number, string> {
+function createTextSchema(field: TextField): z.ZodType<string, string> {
   return z
     .string()
-    .transform((text) => parseCoordinate(text, axis) ?? NaN)
-    .pipe(z.number(`Enter degrees, such as ${COORDINATE_EXAMPLES[axis]}`))
-    .pipe(zTree.shape[axis]);
+    .trim()
+    .superRefine((text, context) => {
+      const correction = validateText(field, text);
+      if (correction) context.addIssue(correction);
+    });
 }
 
-/** Turns the text of the tree form or of an imported row into fields that the server accepts. */
+function createCoordinateSchema(axis: CoordinateAxis): z.ZodType<number, string> {
+  return z.string().transform((text, context) => {
+    const coordinateDeg = parseCoordinate(text, axis) ?? NaN;
+    const correction = validateCoordinate(axis, coordinateDeg);
+    if (correction) context.addIssue(correction);
+    return coordinateDeg;
+  });
+}
+
+/** Turns the text of the tree form into fields that the server accepts. */
 export const treeFieldsSchema = z.object({
-  tag: z.string().trim().min(1, 'Enter a tag').pipe(zTree.shape.tag),
-  speciesName: z.string().trim().pipe(zTree.shape.speciesName),
+  tag: createTextSchema('tag'),
+  speciesName: createTextSchema('speciesName'),
   taxonId: zTree.shape.taxonId,
   lat: createCoordinateSchema('lat'),
   lon: createCoordinateSchema('lon'),
-  siteName: z.string().trim().pipe(zTree.shape.siteName),
-  notes: z.string().trim().pipe(zTree.shape.notes),
+  siteName: createTextSchema('siteName'),
+  notes: createTextSchema('notes'),
 });
 
 export type TreeFieldsInput = z.input<typeof treeFieldsSchema>;
-
-/** Words the limits of the generated schema for the user. Pass it as zod's `error` option. */
-export function describeTreeFieldIssue(issue: z.core.$ZodRawIssue): string {
-  if (issue.code !== 'too_big' && issue.code !== 'too_small') return 'Remove the hidden characters';
-  const limit = issue.code === 'too_big' ? issue.maximum : issue.minimum;
-  const limitText = formatNumber(Math.abs(Number(limit)));
-  return issue.origin === 'string'
-    ? `Use at most ${limitText} characters`
-    : `Enter degrees from −${limitText} to ${limitText}`;
-}

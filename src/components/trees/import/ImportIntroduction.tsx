@@ -11,6 +11,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { colors, radii } from '@/constants/theme';
 import { MAX_IMPORT_ROW_COUNT } from '@/domain/inventory/parseTreeTable';
 import { formatNumber } from '@/domain/numbers';
+import { CSV_FORMAT_NAME } from '@/services/trees/readTreeTable';
 
 const EXAMPLE_COLUMNS = [
   ['Tag', 'T-001', 'T-002', 'T-003'],
@@ -72,7 +73,7 @@ export function ImportIntroduction({ onChooseFile }: { onChooseFile: () => void 
         />
         <ListRow
           icon="file-delimited-outline"
-          title="Saved as “CSV UTF-8”"
+          title={`Saved as ${CSV_FORMAT_NAME}`}
           subtitle="From any spreadsheet, or the trees.csv of a Windfirm export."
         />
         <ListRow

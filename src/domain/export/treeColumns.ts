@@ -1,8 +1,7 @@
-import { type CsvColumn, formatCsv } from '@/domain/csv/formatCsv';
+import type { CsvColumn } from '@/domain/csv/formatCsv';
 import { formatCalendarDate } from '@/domain/dates';
+import { findTaxonById, type TaxonIndex } from '@/domain/inventory/taxonIndex';
 import type { TreeSummary } from '@/domain/treeSummary';
-
-import { findTaxonById, type TaxonIndex } from './taxonIndex';
 
 /** Returns the columns of trees.csv. An import reads those from `tag` to `notes`. */
 export function createTreeColumns(taxonIndex: TaxonIndex): CsvColumn<TreeSummary>[] {
@@ -27,8 +26,4 @@ export function createTreeColumns(taxonIndex: TaxonIndex): CsvColumn<TreeSummary
     { header: 'next_inspection_on', getValue: (tree) => tree.nextInspectionOn },
     { header: 'tree_id', getValue: (tree) => tree.id },
   ];
-}
-
-export function formatTreesCsv(trees: readonly TreeSummary[], taxonIndex: TaxonIndex): string {
-  return formatCsv(createTreeColumns(taxonIndex), trees);
 }

@@ -4,18 +4,19 @@ import { Card } from '@/components/ui/Card';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 
-interface ImportProgressProps {
-  label: string;
+const TITLE = 'Checking the rows…';
+
+interface RowCheckProgressProps {
   /** From 0 to 1. */
   progress: number;
   onCancel: () => void;
 }
 
-export function ImportProgress({ label, progress, onCancel }: ImportProgressProps): ReactElement {
+export function RowCheckProgress({ progress, onCancel }: RowCheckProgressProps): ReactElement {
   return (
     <Card>
-      <GroupHeading title={label} action={{ label: 'Cancel', onPress: onCancel }} />
-      <ProgressBar label={label} progress={progress} />
+      <GroupHeading title={TITLE} action={{ label: 'Cancel', onPress: onCancel }} />
+      <ProgressBar label={TITLE} progress={progress} />
     </Card>
   );
 }
