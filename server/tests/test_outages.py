@@ -4,7 +4,7 @@ import os
 import sys
 from types import SimpleNamespace
 
-import httpx
+import httpx2
 import pytest
 from websockets.sync.client import connect
 
@@ -51,7 +51,7 @@ def client(services):
     services.redis.start()
     services.api.start()
     base_url = f"http://{LOOPBACK_ADDRESS}:{services.api.port}"
-    with httpx.Client(base_url=base_url, timeout=30, trust_env=False) as client:
+    with httpx2.Client(base_url=base_url, timeout=30, trust_env=False) as client:
         yield client
 
 
@@ -115,7 +115,7 @@ def test_deleting_the_account_in_mid_upload_leaves_no_file(
 def test_an_upload_cut_off_by_killing_the_api_can_be_repeated(
     services, device, scan, upload_with_interruption
 ):
-    with pytest.raises(httpx.TransportError):
+    with pytest.raises(httpx2.TransportError):
         upload_with_interruption(services.api.kill)
     services.api.start()
     assert device.push_record(scan)["missingFileKeys"] == [scan["fileKey"]]
