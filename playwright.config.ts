@@ -4,11 +4,20 @@ import { CHROMIUM_LAUNCH_OPTIONS } from './dev/chromium';
 
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 360, height: 640 };
+const TABLET = { width: 1024, height: 768 };
 
-export default defineConfig({
+const SCREENSHOT_VARIANTS = {
+  '390': { viewport: LARGE_PHONE },
+  '360': { viewport: SMALL_PHONE },
+  tablet: { viewport: TABLET },
+  // Chromium scales text only when it emulates a phone.
+  'large-text': { viewport: SMALL_PHONE, isMobile: true, textSizePercent: 130 },
+};
+
+export default defineConfig<{ textSizePercent: number }>({
   globalSetup: './e2e/support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
-  retries: process.env.CI ? 1 : 0,
+  workers: 2,
   fullyParallel: true,
   reporter: 'list',
   timeout: 120_000,
@@ -22,7 +31,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
-    { name: 'screenshots-390', testDir: 'e2e/screenshots' },
-    { name: 'screenshots-360', testDir: 'e2e/screenshots', use: { viewport: SMALL_PHONE } },
+    ...Object.entries(SCREENSHOT_VARIANTS).map(([variant, use]) => ({
+      name: `screenshots-${variant}`,
+      testDir: 'e2e/screenshots',
+      metadata: { outputDirectory: `screenshots/${variant}` },
+      use,
+    })),
   ],
 });

@@ -17,6 +17,8 @@ export type Account = Credentials & AuthSession;
 interface Fixtures {
   /** The simulated phone's initial conditions. Set them with `test.use`. */
   devSettings: Partial<DevSettings>;
+  /** The phone's text size setting. */
+  textSizePercent: number;
   /** A new account on the server. No device is signed in to it yet. */
   account: Account;
   /** Another device, with its own storage. */
@@ -58,10 +60,27 @@ async function emulateSafeArea(page: Page) {
   });
 }
 
+/** Scales text but not icons or drawings. Unlike a phone, it ignores `maxFontSizeMultiplier`. */
+async function emulateTextSize(page: Page, textSizePercent: number) {
+  const css = `
+    body { text-size-adjust: ${textSizePercent}% }
+    svg, [style*="material-community"] { text-size-adjust: 100% }`;
+  await page.addInitScript((cssText) => {
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync(cssText);
+    document.adoptedStyleSheets.push(styleSheet);
+  }, css);
+}
+
 export const test = base.extend<Fixtures>({
   devSettings: [{}, { option: true }],
 
-  page: ({ page, devSettings }, runTest) => runDevice(page, devSettings, runTest),
+  textSizePercent: [100, { option: true }],
+
+  page: async ({ page, devSettings, textSizePercent }, runTest) => {
+    await emulateTextSize(page, textSizePercent);
+    await runDevice(page, devSettings, runTest);
+  },
 
   secondPage: async ({ browser }, runTest) => {
     const page = await browser.newPage();

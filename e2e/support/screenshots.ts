@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 /** Missing labels and low contrast. The other rules concern web pages, not phone screens. */
 const ACCESSIBILITY_RULES = [
@@ -16,9 +16,9 @@ const ACCESSIBILITY_RULES = [
   'role-img-alt',
 ];
 
-/** Writes `screenshots/<viewport width>/<name>.png` and checks that state's accessibility. */
+/** Writes `screenshots/<variant>/<name>.png` and checks that state's accessibility. */
 export async function captureScreen(page: Page, name: string) {
-  const path = `screenshots/${page.viewportSize()?.width}/${name}.png`;
+  const path = `${test.info().project.metadata.outputDirectory}/${name}.png`;
   await page.screenshot({ path, style: '#dev-panel { display: none }' });
 
   const { violations } = await new AxeBuilder({ page })
