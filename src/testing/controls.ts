@@ -1,7 +1,11 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 export async function pressControl(role: 'button' | 'radio' | 'checkbox', name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  // fireEventAsync awaits the handler, which stays pending while it shows a dialog.
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 export async function pressButton(name: string | RegExp) {
