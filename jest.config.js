@@ -16,16 +16,30 @@ const ESM_PACKAGES = [
   'kdbush',
 ];
 
+/** These use Flow or Expo's inlined constants, so they fall through to the preset's Babel. */
+const BABEL_PACKAGES = ['react-native/', '@react-native(-community)?/', '@?expo'];
+
+// SWC compiles the other 2,000 files in a fraction of Babel's time.
+const SWC_FILES = `^(?!.*/node_modules/(${BABEL_PACKAGES.join('|')})).*\\.(m?js|tsx?)$`;
+const SWC_OPTIONS = {
+  jsc: {
+    parser: { syntax: 'typescript', tsx: true },
+    transform: { react: { runtime: 'automatic' } },
+  },
+};
+
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
+  transform: { [SWC_FILES]: ['@swc/jest', SWC_OPTIONS] },
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
+  // Global lookups through Jest's sandbox dominate numeric loops.
+  sandboxInjectedGlobals: ['Math'],
 };
 
 const nativeOptions = {
   ...sharedOptions,
   resolver: 'react-native-worklets/jest/resolver.js',
-  transform: { '\\.mjs$': 'babel-jest' },
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setupJest.ts'],
 };
@@ -37,9 +51,6 @@ module.exports = {
       ...sharedOptions,
       displayName: 'domain',
       testEnvironment: 'node',
-      transform: { '\\.(m?js|ts)$': 'babel-jest' },
-      // Global lookups through Jest's sandbox dominate numeric loops.
-      sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/src/domain/**/*.test.ts'],
     },
     {
