@@ -10,6 +10,13 @@ const REAL_ADAPTER_IMPORTS = {
 };
 const PARENT_IMPORTS = { group: ['../*'], message: 'Import other directories through @/.' };
 
+/** tsc, Jest and Chromium accept these, and a phone crashes on them. */
+const APIS_MISSING_ON_PHONES = [
+  { property: 'toSorted', message: 'Hermes lacks it; use sort from d3-array.' },
+  { object: 'Array', property: 'fromAsync', message: 'Hermes lacks it.' },
+  { property: 'throwIfAborted', message: 'React Native lacks it.' },
+];
+
 /** Returns a config that stops the source files under `directory` from importing `patterns`. */
 function restrictImports(directory, patterns) {
   return {
@@ -56,6 +63,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
       'no-console': 'error',
       'no-nested-ternary': 'error',
+      'no-restricted-properties': ['error', ...APIS_MISSING_ON_PHONES],
     },
   },
   {

@@ -45,6 +45,8 @@ const DEV_SETTINGS = {
   // Tests register hundreds of accounts from one address.
   PASSWORD_HASH_ROUNDS: '4',
   MAX_ATTEMPTS_PER_ADDRESS: '100000',
+  // Idle OpenBLAS threads spin, which nearly doubles the CPU time of a photo set.
+  OPENBLAS_NUM_THREADS: '1',
 };
 
 function getFilesDirectory(options: BackendOptions): string {
