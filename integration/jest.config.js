@@ -1,15 +1,14 @@
 const appConfig = require('../jest.config');
 
-const { moduleNameMapper, transform, transformIgnorePatterns } = appConfig.projects[0];
+const [domainProject] = appConfig.projects;
 
 module.exports = {
+  ...domainProject,
+  displayName: 'integration',
   rootDir: '..',
   roots: ['<rootDir>/integration'],
-  testEnvironment: 'node',
+  testMatch: ['**/*.test.ts'],
   testTimeout: appConfig.testTimeout,
-  moduleNameMapper,
-  transform,
-  transformIgnorePatterns,
   globalSetup: '<rootDir>/integration/support/globalSetup.ts',
   globalTeardown: '<rootDir>/integration/support/globalTeardown.ts',
 };

@@ -1,6 +1,8 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
-export async function pressControl(role: 'button' | 'radio' | 'checkbox', name: string | RegExp) {
+type ControlRole = 'button' | 'radio' | 'checkbox' | 'tab';
+
+export async function pressControl(role: ControlRole, name: string | RegExp) {
   const control = await screen.findByRole(role, { name });
   // fireEventAsync awaits the handler, which stays pending while it shows a dialog.
   await act(async () => {
