@@ -31,7 +31,11 @@ export function useZeroCalibration(axis: SightAxis): ZeroCalibration {
       setForesightDeg(null);
       return showToast('Those angles weren’t along the same line. Start again.', 'error');
     }
-    await saveOffset(newOffsetDeg);
+    try {
+      await saveOffset(newOffsetDeg);
+    } catch {
+      return showToast('The calibration could not be saved. Free some storage.', 'error');
+    }
     showToast('Clinometer calibrated');
     navigation.goBack();
   }

@@ -1,16 +1,16 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { CameraPermission } from '@/adapters/camera/cameraAdapter';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { colors, contentColumn, spacing } from '@/constants/theme';
-import type { SightAxis } from '@/domain/instruments/clinometer';
+import { hasMovedFrom, type SightAxis } from '@/domain/instruments/clinometer';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useClinometer } from '@/hooks/useClinometer';
-import type { CameraPermission } from '@/adapters/camera/cameraAdapter';
 
 import { AngleReadout } from './AngleReadout';
 import { SightPicture } from './SightPicture';
@@ -18,7 +18,7 @@ import { SightPicture } from './SightPicture';
 interface ClinometerSightProps {
   header: ReactElement;
   axis: SightAxis;
-  /** Omitted when the camera is not wanted. */
+  /** Omitted when the camera is not used. */
   cameraPermission?: CameraPermission;
   title: string;
   hint: string;
@@ -38,7 +38,16 @@ export function ClinometerSight({
   const insets = useSafeAreaInsets();
   const reading = useClinometer(axis);
   const hasCamera = cameraPermission === 'granted';
-  const canCapture = reading?.isSteady && (axis === 'edge' || hasCamera);
+  // A double tap would otherwise capture one line of sight as both angles of a calibration.
+  const [capturedDeg, setCapturedDeg] = useState<number | null>(null);
+  if (capturedDeg !== null && reading && hasMovedFrom(capturedDeg, reading)) setCapturedDeg(null);
+  const canCapture = reading?.isSteady && capturedDeg === null && (axis === 'edge' || hasCamera);
+
+  function captureAngle(): void {
+    if (!reading) return;
+    setCapturedDeg(reading.inclinationDeg);
+    onCapture(reading.inclinationDeg);
+  }
 
   return (
     <View style={styles.screen}>
@@ -68,7 +77,7 @@ export function ClinometerSight({
             icon="target"
             variant="accent"
             isDisabled={!canCapture}
-            onPress={() => reading && onCapture(reading.inclinationDeg)}
+            onPress={captureAngle}
           />
         </Card>
       </View>

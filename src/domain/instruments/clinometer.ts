@@ -27,6 +27,7 @@ export interface ClinometerReading {
 const AVERAGING_WINDOW_MS = 700;
 const MIN_SAMPLE_COUNT = 3;
 const MAX_STEADY_DEVIATION_DEG = 0.5;
+const MAX_TREMOR_DEG = 2;
 const MAX_ZERO_OFFSET_DEG = 5;
 
 /** Returns the angle of `axis` above the horizontal. */
@@ -51,6 +52,10 @@ export function summariseSamples(samples: InclinationSample[]): ClinometerReadin
   if (samples.length < MIN_SAMPLE_COUNT) return { inclinationDeg, steadiness: 0, isSteady: false };
   const steadiness = Math.min(1, MAX_STEADY_DEVIATION_DEG / (deviation(anglesDeg) ?? 0));
   return { inclinationDeg, steadiness, isSteady: steadiness === 1 };
+}
+
+export function hasMovedFrom(earlierDeg: number, reading: ClinometerReading): boolean {
+  return !reading.isSteady || Math.abs(reading.inclinationDeg - earlierDeg) > MAX_TREMOR_DEG;
 }
 
 /**

@@ -29,3 +29,12 @@ it('replaces the stored offset with the mean of the two raw angles', async () =>
 
   expect(await loadZeroOffsetDeg('edge')).toBeCloseTo(-2.99);
 });
+
+it('takes no second angle until the phone has moved', async () => {
+  await renderInField(CALIBRATION);
+  await advanceTime(1000);
+
+  await pressButton('Capture angle');
+
+  expect(screen.getByRole('button', { name: 'Capture angle' })).toBeDisabled();
+});
