@@ -9,6 +9,7 @@ export interface Unit {
 }
 
 export const CM_PER_METRE = 100;
+export const CM_PER_INCH = 2.54;
 export const METRES_PER_FOOT = 0.3048;
 export const METRES_PER_INCH = 0.0254;
 export const METRES_PER_YARD = 0.9144;
@@ -28,7 +29,7 @@ const UNITS = {
     imperial: defineUnit('mi', METRES_PER_MILE, 1),
   },
   /** Stored in cm. Also used for girth, bark and wall thickness. */
-  diameter: { metric: defineUnit('cm', 1, 0), imperial: defineUnit('in', 2.54, 1) },
+  diameter: { metric: defineUnit('cm', 1, 0), imperial: defineUnit('in', CM_PER_INCH, 1) },
   /** Stored in m/s. */
   windSpeed: {
     metric: defineUnit('m/s', 1, 0),

@@ -25,6 +25,7 @@ const IMPLAUSIBILITY_QUESTIONS: Record<Implausibility['code'], string> = {
   metresAsFeet: 'That is unusually small. Were feet and metres mixed up?',
   girthAsDiameter: 'That is about three times the other value. Is it the girth?',
   inchesAsCentimetres: 'That is unusually small. Were inches and centimetres mixed up?',
+  centimetresAsInches: 'That is unusually large. Were inches and centimetres mixed up?',
 };
 
 function Choice({ measurement, note }: { measurement: Measurement; note: string }): ReactElement {

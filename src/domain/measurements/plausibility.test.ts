@@ -6,6 +6,7 @@ it.each([
   { field: 'heightM', reference: 20, value: 6.096, code: 'metresAsFeet', corrected: 20 },
   { field: 'dbhCm', reference: 70, value: 220, code: 'girthAsDiameter', corrected: 70.028 },
   { field: 'dbhCm', reference: 70, value: 28, code: 'inchesAsCentimetres', corrected: 71.12 },
+  { field: 'dbhCm', reference: 70, value: 177.8, code: 'centimetresAsInches', corrected: 70 },
 ] as const)('returns $code for $field $value beside $reference', (testCase) => {
   const { field, reference, value, code, corrected } = testCase;
   const assessment = createMeasuredAssessment(

@@ -1,12 +1,17 @@
 import type { Assessment, Measurement } from '@/domain/records';
 import { INPUT_LIMITS, isWithinLimits } from '@/domain/statics/inputLimits';
-import { CM_PER_METRE, METRES_PER_FOOT, METRES_PER_INCH } from '@/domain/units';
+import { CM_PER_INCH, METRES_PER_FOOT } from '@/domain/units';
 
 import { getMeasurand, type Measurand } from './fields';
 import { getMeasurements } from './selectors';
 
 export interface Implausibility {
-  code: 'feetAsMetres' | 'metresAsFeet' | 'girthAsDiameter' | 'inchesAsCentimetres';
+  code:
+    | 'feetAsMetres'
+    | 'metresAsFeet'
+    | 'girthAsDiameter'
+    | 'inchesAsCentimetres'
+    | 'centimetresAsInches';
   /** The value that the user probably meant, in the stored unit. */
   correctedValue: number;
 }
@@ -28,7 +33,8 @@ const LENGTH_MISTAKES = [
 
 const DIAMETER_MISTAKES = [
   { code: 'girthAsDiameter', correctionFactor: 1 / Math.PI },
-  { code: 'inchesAsCentimetres', correctionFactor: METRES_PER_INCH * CM_PER_METRE },
+  { code: 'inchesAsCentimetres', correctionFactor: CM_PER_INCH },
+  { code: 'centimetresAsInches', correctionFactor: 1 / CM_PER_INCH },
 ] as const;
 
 /** Returns the field's values from an instrument, a scan or the previous assessment. */
@@ -70,7 +76,7 @@ export function findImplausibility(
     : null;
 }
 
-/** Returns `measurement` in the unit that was meant. Its shots are removed, because they have the wrong unit. */
+/** Converts `measurement` to the intended unit. Its shots have the wrong unit and are dropped. */
 export function applyCorrection(
   measurement: Measurement,
   { correctedValue }: Implausibility,

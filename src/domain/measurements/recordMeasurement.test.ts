@@ -100,6 +100,13 @@ describe('submitMeasurement', () => {
 
     expect(getPendingMeasurement(assessment, 'heightM')?.value).toBe(20);
   });
+
+  it('keeps a typed DBH in use while a taped one disagrees with it', () => {
+    const typed = createMeasuredAssessment(createTestMeasurement('dbhCm', 60));
+    const taped = createTestMeasurement('dbhCm', 71, { method: 'girth' });
+
+    expect(submitMeasurement(typed, taped).dbhCm).toBe(60);
+  });
 });
 
 describe('overtypeField', () => {

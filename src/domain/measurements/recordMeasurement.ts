@@ -33,21 +33,23 @@ function isSupersededBy(earlier: Measurement, measurement: Measurement): boolean
   return measurement.source === 'manual' || measurement.source === 'scan';
 }
 
-function getRetainedMeasurements(assessment: Assessment, measurement: Measurement): Measurement[] {
-  const retained = getMeasurements(assessment, getMeasurand(measurement)).filter(
-    (earlier) => !isSupersededBy(earlier, measurement),
+/** Drops the superseded and the oldest of `earlier`, but never the selected one. */
+function pruneMeasurements(earlier: Measurement[], measurement: Measurement): Measurement[] {
+  const retained = earlier.filter(
+    (other) => other.isSelected || !isSupersededBy(other, measurement),
   );
   const firstKeptIndex = retained.length - MAX_EARLIER_COUNT_PER_FIELD;
-  return retained.filter((earlier, index) => earlier.isSelected || index >= firstKeptIndex);
+  return retained.filter((other, index) => other.isSelected || index >= firstKeptIndex);
 }
 
 /** Makes `measurement`, new or already stored, the value of its field. Appends a distance. */
 export function recordMeasurement(assessment: Assessment, measurement: Measurement): Assessment {
   const measurand = getMeasurand(measurement);
+  const stored = getMeasurements(assessment, measurand);
   const earlier =
     measurand === 'distance'
-      ? getMeasurements(assessment, measurand).filter(({ id }) => id !== measurement.id)
-      : getRetainedMeasurements(assessment, measurement).map(deselectMeasurement);
+      ? stored.filter(({ id }) => id !== measurement.id)
+      : pruneMeasurements(stored.map(deselectMeasurement), measurement);
   const selected = { ...measurement, isSelected: true, isPending: false };
   return replaceMeasurements(assessment, measurand, [...earlier, selected]);
 }
@@ -58,11 +60,12 @@ function storeAlternative(
   measurement: Measurement,
   { isPending }: Pick<Measurement, 'isPending'>,
 ): Assessment {
-  const earlier = getRetainedMeasurements(assessment, measurement).map((other) =>
-    isPending ? { ...other, isPending: false } : other,
+  const measurand = getMeasurand(measurement);
+  const earlier = pruneMeasurements(getMeasurements(assessment, measurand), measurement).map(
+    (other) => (isPending ? { ...other, isPending: false } : other),
   );
   const alternative = { ...measurement, isSelected: false, isPending };
-  return replaceMeasurements(assessment, getMeasurand(measurement), [...earlier, alternative]);
+  return replaceMeasurements(assessment, measurand, [...earlier, alternative]);
 }
 
 /**
