@@ -1,10 +1,17 @@
-import { createShot, runRoutine } from '@/domain/instruments/testing/sessions';
+import {
+  addReadings,
+  createShot,
+  getStages,
+  runRoutine,
+} from '@/domain/instruments/testing/sessions';
 import { createTestAssessment, TEST_TIMESTAMP } from '@/testing/records';
 
+import { createSession, WHOLE_TREE_MEASURANDS } from './session';
 import { computeRepeatValues, createStageMeasurement, reviewStages } from './stageResult';
 
 const BASE = createShot(20, -1.6);
 const TOP = createShot(20, 18.4);
+const UNCONFIRMED_BASE = { ...BASE, isUnitUnconfirmed: true } as const;
 const IDENTITY = { id: 'measurement-1', measuredAt: TEST_TIMESTAMP };
 
 it('stores the source, instrument, method, raw shots, time and uncertainty', () => {
@@ -54,6 +61,22 @@ it.each([
   const { doubts } = reviewStages([stage], createTestAssessment({ heightM: 15 }));
 
   expect(doubts[0]?.doubt).toBe(expected);
+});
+
+it('doubts a distant top whose unit is also unconfirmed', () => {
+  const stage = runRoutine('heightM', 'sine', UNCONFIRMED_BASE, createShot(10, 9));
+
+  expect(reviewStages([stage], createTestAssessment()).doubts).toMatchObject([
+    { doubt: 'unconfirmedUnit' },
+    { doubt: 'distantTop' },
+  ]);
+});
+
+it('doubts an unconfirmed unit once for all stages', () => {
+  const shots = [UNCONFIRMED_BASE, TOP, createShot(20, 4)];
+  const stages = getStages(addReadings(createSession(WHOLE_TREE_MEASURANDS), ...shots));
+
+  expect(reviewStages(stages, createTestAssessment()).doubts).toHaveLength(1);
 });
 
 it('doubts a crown width from two shots at the same edge', () => {

@@ -29,7 +29,7 @@ export function isFinished(stage: Stage): stage is FinishedStage {
   return stage.estimate !== null;
 }
 
-export function isBlocking(doubt: Doubt | null): boolean {
+export function isBlocking(doubt: Doubt): boolean {
   return doubt === 'belowBase' || doubt === 'outOfRange';
 }
 
@@ -56,19 +56,33 @@ function hasSmallCrown({ measurand, estimate }: FinishedStage, heightM: number):
   return MEASURANDS[measurand].kind === 'crownWidth' && estimate.value < minSizeM;
 }
 
-/** `heightM` is the tree's total height, if it is known. */
-function findDoubt(stage: FinishedStage, heightM: number | null): Doubt | null {
-  const { measurand, estimate } = stage;
+function findBlockingDoubt({ measurand, estimate }: FinishedStage): Doubt | null {
   if (estimate.value < 0) return 'belowBase';
-  if (measurand !== 'distance' && !isWithinLimits(estimate.value, INPUT_LIMITS[measurand])) {
-    return 'outOfRange';
-  }
-  if (measurand === 'crownBaseM' && estimate.value >= (heightM ?? Infinity)) return 'aboveTop';
-  if (heightM !== null && hasSmallCrown(stage, heightM)) return 'smallCrown';
-  const isUnconfirmed = getObservations(stage).some(({ reading }) => reading.isUnitUnconfirmed);
-  if (isUnconfirmed) return 'unconfirmedUnit';
-  if (hasDistantTop(stage)) return 'distantTop';
-  return stage.steps.some((step) => hasScatteredReadings(stage, step)) ? 'scatteredReadings' : null;
+  const isInRange =
+    measurand === 'distance' || isWithinLimits(estimate.value, INPUT_LIMITS[measurand]);
+  return isInRange ? null : 'outOfRange';
+}
+
+/** `heightM` is the tree's total height, if it is known. */
+function findCrownDoubt(stage: FinishedStage, heightM: number | null): Doubt | null {
+  if (heightM === null) return null;
+  if (stage.measurand === 'crownBaseM' && stage.estimate.value >= heightM) return 'aboveTop';
+  return hasSmallCrown(stage, heightM) ? 'smallCrown' : null;
+}
+
+function findDoubts(stage: FinishedStage, heightM: number | null): Doubt[] {
+  const blockingDoubt = findBlockingDoubt(stage);
+  if (blockingDoubt) return [blockingDoubt];
+  const doubts: (Doubt | null)[] = [
+    findCrownDoubt(stage, heightM),
+    hasDistantTop(stage) ? 'distantTop' : null,
+    stage.steps.some((step) => hasScatteredReadings(stage, step)) ? 'scatteredReadings' : null,
+  ];
+  return doubts.filter((doubt) => doubt !== null);
+}
+
+function hasUnconfirmedUnit(stage: Stage): boolean {
+  return getObservations(stage).some(({ reading }) => reading.isUnitUnconfirmed);
 }
 
 export interface StageReview {
@@ -80,13 +94,15 @@ export interface StageReview {
 
 export function reviewStages(stages: Stage[], currentValues: FieldValues): StageReview {
   const finishedStages = stages.filter(isFinished);
-  const usableStages = finishedStages.filter((stage) => !isBlocking(findDoubt(stage, null)));
+  const usableStages = finishedStages.filter((stage) => !findBlockingDoubt(stage));
   const results = usableStages.map(({ measurand, estimate }) => [measurand, estimate.value]);
   const values: FieldValues = { ...currentValues, ...Object.fromEntries(results) };
-  const doubts = finishedStages.flatMap((stage) => {
-    const doubt = findDoubt(stage, values.heightM);
-    return doubt ? [{ stage, doubt }] : [];
-  });
+  const doubts = finishedStages.flatMap((stage) =>
+    findDoubts(stage, values.heightM).map((doubt) => ({ stage, doubt })),
+  );
+  // The unit is a setting of the instrument, so one answer covers every stage.
+  const unconfirmedStage = finishedStages.find(hasUnconfirmedUnit);
+  if (unconfirmedStage) doubts.unshift({ stage: unconfirmedStage, doubt: 'unconfirmedUnit' });
   return { values, usableStages, doubts };
 }
 
