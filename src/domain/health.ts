@@ -61,11 +61,15 @@ export function describeDefects(defects: Defect[]): string {
     .join(', ');
 }
 
+function describeVitality(vitality: Vitality): string {
+  return vitality === 'dead' ? VITALITY_LABELS.dead : `${VITALITY_LABELS[vitality]} vitality`;
+}
+
 /** Returns a line such as "Fair vitality · 2 defects", or null when nothing is recorded. */
 export function summariseHealth(health: Health): string | null {
   const parts = [
     health.priority !== 'none' && PRIORITY_LABELS[health.priority],
-    health.vitality && `${VITALITY_LABELS[health.vitality]} vitality`,
+    health.vitality && describeVitality(health.vitality),
     health.defects.length > 0 && formatCount(health.defects.length, 'defect'),
     health.photos.length > 0 && formatCount(health.photos.length, 'photo'),
     (health.notes || health.recommendedWork) && 'Notes',

@@ -7,7 +7,7 @@ import {
   TYPED_EQUIPMENT,
 } from '@/domain/instruments/routines/equipment';
 import { findRoutines } from '@/domain/instruments/routines/routines';
-import type { Measurand } from '@/domain/measurements/fields';
+import type { RoutineSession } from '@/domain/instruments/routines/stages';
 import type { RememberedInstrument } from '@/services/instruments/rangeFinderSource';
 
 import { usePhoneCapabilities } from './usePhoneCapabilities';
@@ -25,13 +25,13 @@ function createInstrumentEquipment({ driver, capabilities }: RememberedInstrumen
   return { kind: 'instrument', name: modelName, capabilities, accuracy, usesPhoneAngle: false };
 }
 
-/** Chooses among the equipment that can measure `measurand`: instrument, phone, then typing. */
+/** Chooses among the equipment that can start a session: instrument, phone, then typing. */
 export function useEquipment(
   instrument: RememberedInstrument | null,
-  measurand: Measurand,
+  { measurands: [measurand], equipmentKind }: RoutineSession,
 ): EquipmentChoice {
   const phoneCapabilities = usePhoneCapabilities() ?? [];
-  const [selectedKind, setSelectedKind] = useState<Equipment['kind']>('instrument');
+  const [selectedKind, setSelectedKind] = useState(equipmentKind);
   const [isAngleBorrowed, setIsAngleBorrowed] = useState(false);
   const hasPhoneAngle = phoneCapabilities.includes('inclination');
 

@@ -6,7 +6,7 @@ import {
   getInputMode,
   type InputMode,
 } from '@/domain/instruments/routines/equipment';
-import { createSession, receiveReading } from '@/domain/instruments/routines/session';
+import { receiveReading } from '@/domain/instruments/routines/session';
 import { reviewStages, type StageReview } from '@/domain/instruments/routines/stageResult';
 import {
   findActivePosition,
@@ -15,7 +15,6 @@ import {
   type RoutineSession,
   type Stage,
 } from '@/domain/instruments/routines/stages';
-import type { Measurand } from '@/domain/measurements/fields';
 
 import { useAdapters } from './useAdapters';
 import { useDraft } from './useDraft';
@@ -29,14 +28,14 @@ export interface GuidedSession extends StageReview {
   updateSession(update: (session: RoutineSession) => RoutineSession): void;
 }
 
-/** Runs the routines of `measurands`, with a haptic tick for each accepted reading. */
+/** Runs a session's routines, with a haptic tick for each accepted reading. */
 export function useGuidedSession(
-  measurands: readonly Measurand[],
+  initialSession: RoutineSession,
   equipment: Equipment,
 ): GuidedSession {
   const { haptics } = useAdapters();
   const { assessment } = useDraft();
-  const [session, updateSession] = useState(() => createSession(measurands));
+  const [session, updateSession] = useState(initialSession);
   const stages = resolveStages(session, equipment);
   const position = findActivePosition(session, stages);
 

@@ -1,30 +1,39 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { useFeedback } from './useFeedback';
+import { useFeedback, type Confirmation } from './useFeedback';
+
+const DISCARD_CONFIRMATION: Confirmation = {
+  title: 'Discard your changes?',
+  message: 'What you entered here will be lost.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
 
 interface UnsavedEditGuard {
   /** Call this after a save, before navigating away. */
   allowNavigation(): void;
 }
 
-/** Asks for confirmation before the screen closes while `hasUnsavedEdits` is true. */
-export function useUnsavedEditGuard(hasUnsavedEdits: boolean): UnsavedEditGuard {
+/**
+ * Asks for confirmation before the screen closes while `hasUnsavedEdits` is true. `onDiscard` runs
+ * when the user confirms.
+ */
+export function useUnsavedEditGuard(
+  hasUnsavedEdits: boolean,
+  onDiscard?: () => void,
+): UnsavedEditGuard {
   const navigation = useNavigation();
   const { requestConfirmation } = useFeedback();
   const isNavigationAllowedRef = useRef(false);
 
   usePreventRemove(hasUnsavedEdits, async ({ data }) => {
-    const canLeave =
-      isNavigationAllowedRef.current ||
-      (await requestConfirmation({
-        title: 'Discard your changes?',
-        message: 'What you entered here has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canLeave) navigation.dispatch(data.action);
+    if (!isNavigationAllowedRef.current) {
+      if (!(await requestConfirmation(DISCARD_CONFIRMATION))) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return {

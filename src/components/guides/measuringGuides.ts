@@ -74,7 +74,7 @@ const crown: Guide = {
       },
       points: [
         'Walk round the tree to find the widest spread. The second width is at right angles to it.',
-        'With a compass laser, shoot both edges from any one spot.',
+        'With a compass laser, shoot both edges from one spot. Stand well back: from close by, the crown hides its own edges.',
         'Without a compass, stand in line with both edges: outside the crown, or below it beside the trunk.',
       ],
     },

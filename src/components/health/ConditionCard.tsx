@@ -76,7 +76,7 @@ export function ConditionCard(): ReactElement {
           detail={`Not covered by the safety factor: ${describeDefects(unprioritisedDefects).toLowerCase()}.`}
         />
       )}
-      <FieldFrame label="Priority" hint="Urgent is shown beside the tree's status.">
+      <FieldFrame label="Priority" hint="Urgent is shown beside the tree’s status.">
         <SegmentedControl
           label="Priority"
           options={PRIORITY_OPTIONS}

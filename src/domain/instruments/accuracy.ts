@@ -14,7 +14,7 @@ const FORESTRY_LASER: Accuracy = {
   heightFraction: 0.02,
 };
 
-/** One assumption for each class of instrument. docs/instruments.md gives the basis of each. */
+/** One assumption for each class of instrument. docs/measuring.md gives the basis of each. */
 export const ACCURACIES = {
   forestryLaser: FORESTRY_LASER,
   laserMeasure: { ...FORESTRY_LASER, distanceM: 0.01, inclinationDeg: 0.5 },

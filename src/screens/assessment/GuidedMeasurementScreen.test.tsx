@@ -1,6 +1,7 @@
 // The simulated tree is 24.6 m tall, with crown widths of 16.4 m and 14.1 m.
 import { act, screen } from '@testing-library/react-native';
 
+import { createSession, listObservations } from '@/domain/instruments/routines/session';
 import type { Measurand } from '@/domain/measurements/fields';
 import { advanceTime, renderInField } from '@/screens/instruments/testing/renderInField';
 import { enterText, pressButton, pressControl } from '@/testing/controls';
@@ -11,7 +12,7 @@ import { GuidedMeasurementScreen } from './GuidedMeasurementScreen';
 const USE_RESULT = /^Use \d/;
 
 function renderRoutine(measurand: Measurand, conditions?: Partial<FieldConditions>) {
-  const route = { params: { measurands: [measurand] } };
+  const route = { params: { initialSession: createSession([measurand]) } };
   return renderInField(<GuidedMeasurementScreen route={route} />, conditions);
 }
 
@@ -49,6 +50,37 @@ it('plays a haptic tick for an accepted shot only', async () => {
   await act(async () => adapters.bluetooth.fireShot('miss'));
 
   expect(adapters.haptics.playTick).toHaveBeenCalledTimes(1);
+});
+
+describe('the saved routine', () => {
+  async function shootHeight() {
+    const field = await renderRoutine('heightM', { deviceName: 'TruPulse 200i' });
+    await field.shootTargets('Base', 'Top');
+    return field.session.store.database;
+  }
+
+  it('holds each shot before the result is used', async () => {
+    const { routines } = await shootHeight();
+
+    expect(listObservations(routines.list()[0].session)).toHaveLength(2);
+  });
+
+  it('is removed when the result is used', async () => {
+    const { routines } = await shootHeight();
+
+    await pressButton(USE_RESULT);
+
+    expect(routines.list()).toEqual([]);
+  });
+
+  it('stays when the draft with the result cannot be stored', async () => {
+    const { assessments, routines } = await shootHeight();
+    jest.spyOn(assessments, 'write').mockRejectedValue(new Error('storage is full'));
+
+    await pressButton(USE_RESULT);
+
+    expect(routines.list()).toHaveLength(1);
+  });
 });
 
 it('refuses a distance-only shot while the phone is moving', async () => {

@@ -2,7 +2,7 @@ import { type StaticScreenProps, useNavigation, usePreventRemove } from '@react-
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useState } from 'react';
 
-import { describeDoubt } from '@/components/measurements/guided/DoubtBanner';
+import { describeDoubt } from '@/components/measurements/guided/describeDoubt';
 import { EquipmentPicker } from '@/components/measurements/guided/EquipmentPicker';
 import { PairedLaserInput } from '@/components/measurements/guided/PairedLaserInput';
 import { ReadingSheet } from '@/components/measurements/guided/ReadingSheet';
@@ -14,21 +14,23 @@ import { StepSight } from '@/components/measurements/guided/StepSight';
 import { Screen } from '@/components/ui/Screen';
 import type { InstrumentReading } from '@/domain/instruments/reading';
 import type { InputMode } from '@/domain/instruments/routines/equipment';
+import { listObservations } from '@/domain/instruments/routines/session';
 import { isBlocking } from '@/domain/instruments/routines/stageResult';
-import type { Measurand } from '@/domain/measurements/fields';
+import type { RoutineSession } from '@/domain/instruments/routines/stages';
 import { useEquipment } from '@/hooks/useEquipment';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useGuidedSession } from '@/hooks/useGuidedSession';
 import { useInstrumentReadings } from '@/hooks/useInstrumentReadings';
 import { useMeasurementActions } from '@/hooks/useMeasurementActions';
 import { useRangeFinder } from '@/hooks/useRangeFinder';
+import { useRoutineAutosave } from '@/hooks/useRoutineAutosave';
 import { useUnits } from '@/hooks/useUnits';
 import { useUnsavedEditGuard } from '@/hooks/useUnsavedEditGuard';
 
-type GuidedMeasurementProps = StaticScreenProps<{ measurands: readonly Measurand[] }>;
+type GuidedMeasurementProps = StaticScreenProps<{ initialSession: RoutineSession }>;
 
 export function GuidedMeasurementScreen({ route }: GuidedMeasurementProps): ReactElement {
-  const { measurands } = route.params;
+  const { initialSession } = route.params;
   const navigation = useNavigation();
   const units = useUnits();
   const { requestConfirmation } = useFeedback();
@@ -36,17 +38,21 @@ export function GuidedMeasurementScreen({ route }: GuidedMeasurementProps): Reac
   const rangeFinder = useRangeFinder();
   const { equipment, options, selectKind, borrowPhoneAngle } = useEquipment(
     rangeFinder.instrument,
-    measurands[0],
+    initialSession,
   );
-  const guided = useGuidedSession(measurands, equipment);
+  const guided = useGuidedSession(initialSession, equipment);
   const { session, stages, position, inputMode, usableStages, addReading } = guided;
   const [openInput, setOpenInput] = useState<InputMode | null>(null);
   const isSighting = openInput === 'clinometer';
+  const { removeSavedRoutine } = useRoutineAutosave(session);
 
   // A routine can run for minutes without a touch, and a locked phone receives no readings.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   usePreventRemove(isSighting, () => setOpenInput(null));
-  const { allowNavigation } = useUnsavedEditGuard(session.acceptedCount > 0 && !isSighting);
+  const { allowNavigation } = useUnsavedEditGuard(
+    listObservations(session).length > 0 && !isSighting,
+    removeSavedRoutine,
+  );
   useInstrumentReadings((reading) => {
     if (inputMode === 'laser' && !openInput) addReading(reading, inputMode);
   });
@@ -68,6 +74,7 @@ export function GuidedMeasurementScreen({ route }: GuidedMeasurementProps): Reac
       if (!(await requestConfirmation(question))) return;
     }
     submitStages(usableStages);
+    removeSavedRoutine();
     allowNavigation();
     navigation.goBack();
   }
@@ -102,7 +109,7 @@ export function GuidedMeasurementScreen({ route }: GuidedMeasurementProps): Reac
           <PairedLaserInput onReading={(reading) => addReading(reading, inputMode)} />
         )}
       </SessionBody>
-      {measurands[0] !== 'dbhCm' && (
+      {session.measurands[0] !== 'dbhCm' && (
         <EquipmentPicker equipment={equipment} options={options} onSelect={selectKind} />
       )}
       {openInput && position && (

@@ -1,5 +1,8 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { createSavedRoutine } from '@/domain/instruments/routines/savedRoutine';
+import { createSession } from '@/domain/instruments/routines/session';
+import { addReadings, createShot } from '@/domain/instruments/testing/sessions';
 import { offerMeasurement } from '@/domain/measurements/recordMeasurement';
 import {
   createMeasuredAssessment,
@@ -8,6 +11,7 @@ import {
 import type { UnitSystem } from '@/domain/records';
 import { enterText, pressButton, pressControl } from '@/testing/controls';
 import { renderWithSession } from '@/testing/renderWithSession';
+import { createTestSession } from '@/testing/testSession';
 
 import { MeasurementsScreen } from './MeasurementsScreen';
 
@@ -107,4 +111,36 @@ it('saves the note of a distance', async () => {
   await pressButton('Save');
 
   expect(getDraft()?.measurements).toMatchObject([{ note: 'Footpath' }]);
+});
+
+describe('with a saved base shot', () => {
+  const draft = createMeasuredAssessment();
+  const emptySession = createSession(['heightM']);
+  const saved = createSavedRoutine(draft.id, addReadings(emptySession, createShot(30, -2)));
+
+  async function renderWithSavedRoutine() {
+    const session = await createTestSession({ draft });
+    await session.store.database.routines.write([saved]);
+    return renderWithSession(<MeasurementsScreen />, { session });
+  }
+
+  it('offers to resume the routine', async () => {
+    const { onNavigate } = await renderWithSavedRoutine();
+
+    await pressButton('Resume Total height');
+
+    expect(onNavigate).toHaveBeenCalledWith('GuidedMeasurement', { initialSession: saved.session });
+  });
+
+  it.each([
+    ['Resume', saved.session],
+    ['Start again', emptySession],
+  ])('measures the same field after the answer %s', async (answer, initialSession) => {
+    const { onNavigate } = await renderWithSavedRoutine();
+
+    await pressButton('Measure Total height');
+    await pressButton(answer);
+
+    expect(onNavigate).toHaveBeenCalledWith('GuidedMeasurement', { initialSession });
+  });
 });

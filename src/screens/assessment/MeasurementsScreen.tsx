@@ -5,6 +5,7 @@ import { InstrumentStatusRow } from '@/components/instruments/InstrumentStatusRo
 import { DistanceList } from '@/components/measurements/DistanceList';
 import { FieldDetailsSheet } from '@/components/measurements/FieldDetailsSheet';
 import { MeasurementRow } from '@/components/measurements/MeasurementRow';
+import { SavedRoutineBanner } from '@/components/measurements/SavedRoutineBanner';
 import { TreeDiagram } from '@/components/measurements/TreeDiagram';
 import { Banner } from '@/components/ui/Banner';
 import { ListCard } from '@/components/ui/ListCard';
@@ -13,12 +14,14 @@ import { WizardStepScreen } from '@/components/wizard/WizardStepScreen';
 import { describeInputProblem } from '@/domain/assessment/describeInputProblem';
 import { findMeasurementProblems } from '@/domain/assessment/findInputProblems';
 import { WHOLE_TREE_MEASURANDS } from '@/domain/instruments/routines/session';
-import { FIELD_NAMES, type FieldName, type Measurand } from '@/domain/measurements/fields';
+import { FIELD_NAMES, type FieldName } from '@/domain/measurements/fields';
 import { getMeasurements } from '@/domain/measurements/selectors';
 import { formatCount } from '@/domain/numbers';
 import { useDraft } from '@/hooks/useDraft';
 import { useMeasurementActions } from '@/hooks/useMeasurementActions';
+import { useOpenRoutine } from '@/hooks/useOpenRoutine';
 import { useRangeFinder } from '@/hooks/useRangeFinder';
+import { useSavedRoutines } from '@/hooks/useSavedRoutines';
 import { useUnits } from '@/hooks/useUnits';
 
 export function MeasurementsScreen(): ReactElement {
@@ -27,6 +30,8 @@ export function MeasurementsScreen(): ReactElement {
   const { assessment } = useDraft();
   const { confirmMeasurements } = useMeasurementActions();
   const rangeFinder = useRangeFinder();
+  const openRoutine = useOpenRoutine(assessment.id);
+  const savedRoutines = useSavedRoutines(assessment.id);
   const [detailedField, setDetailedField] = useState<FieldName | null>(null);
 
   const problems = findMeasurementProblems(assessment).filter(({ code }) => code !== 'missing');
@@ -43,13 +48,11 @@ export function MeasurementsScreen(): ReactElement {
     return problem && describeInputProblem(problem, units);
   }
 
-  function openRoutines(measurands: readonly Measurand[]): void {
-    setDetailedField(null);
-    navigation.navigate('GuidedMeasurement', { measurands });
-  }
-
   return (
     <WizardStepScreen step="Measurements">
+      {savedRoutines.map(({ id, session }) => (
+        <SavedRoutineBanner key={id} session={session} />
+      ))}
       {receivedPendingCount > 0 && (
         <Banner
           message={`${formatCount(receivedPendingCount, 'value needs', 'values need')} your choice below`}
@@ -67,7 +70,7 @@ export function MeasurementsScreen(): ReactElement {
           icon="target"
           title="Measure whole tree"
           subtitle="Height, crown base and widths"
-          onPress={() => openRoutines(WHOLE_TREE_MEASURANDS)}
+          onPress={() => openRoutine(WHOLE_TREE_MEASURANDS)}
         />
       </ListCard>
       <TreeDiagram values={assessment} />
@@ -90,20 +93,23 @@ export function MeasurementsScreen(): ReactElement {
             assessment={assessment}
             fieldName={fieldName}
             error={getFieldError(fieldName)}
-            onMeasure={() => openRoutines([fieldName])}
+            onMeasure={() => openRoutine([fieldName])}
             onShowDetails={() => setDetailedField(fieldName)}
           />
         ))}
       </ListCard>
       <DistanceList
         distances={getMeasurements(assessment, 'distance')}
-        onAdd={() => openRoutines(['distance'])}
+        onAdd={() => openRoutine(['distance'])}
       />
       {detailedField && (
         <FieldDetailsSheet
           assessment={assessment}
           fieldName={detailedField}
-          onMeasure={() => openRoutines([detailedField])}
+          onMeasure={() => {
+            setDetailedField(null);
+            openRoutine([detailedField]);
+          }}
           onClose={() => setDetailedField(null)}
         />
       )}

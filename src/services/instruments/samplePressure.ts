@@ -2,8 +2,8 @@ import { median } from 'd3-array';
 
 import type { InstrumentReading } from '@/domain/instruments/reading';
 
-import type { ReadingListener } from './drivers/instrumentDriver';
 import { waitUnlessAborted } from './abortSignals';
+import type { ReadingListener } from './drivers/instrumentDriver';
 
 const SAMPLING_DURATION_MS = 5000;
 const PROGRESS_INTERVAL_MS = 200;

@@ -1,3 +1,6 @@
+import { createSavedRoutine } from '@/domain/instruments/routines/savedRoutine';
+import { createSession } from '@/domain/instruments/routines/session';
+import { addReadings, createShot } from '@/domain/instruments/testing/sessions';
 import type { Assessment } from '@/domain/records';
 import { createTombstone, createUpsert } from '@/services/sync/testing/records';
 import { connectToStubServer } from '@/services/sync/testing/stubServer';
@@ -75,6 +78,29 @@ it('rescues an edit made after another device deleted the tree', async () => {
   await draft.flush();
 
   expect(database.rescued.list()).toMatchObject([{ assessment: { heightM: 21 } }]);
+});
+
+describe("a draft's saved routine", () => {
+  const session = addReadings(createSession(['heightM']), createShot(30, -2));
+  const routine = createSavedRoutine(assessment.id, session);
+
+  it('outlasts process termination', async () => {
+    const { database, restartApp } = await connectToStubServer({ draft: assessment });
+    await database.routines.write([routine]);
+
+    const { store } = await restartApp();
+
+    expect(store.database.routines.list()).toEqual([routine]);
+  });
+
+  it('is removed with the draft', async () => {
+    const { database, draft } = await connectToStubServer({ draft: assessment });
+    await database.routines.write([routine]);
+
+    await draft.discard(assessment.id);
+
+    expect(database.routines.list()).toEqual([]);
+  });
 });
 
 describe('after a failed save', () => {

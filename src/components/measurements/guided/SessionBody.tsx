@@ -83,7 +83,7 @@ export function SessionBody({
       {children}
       {doubts.map((entry) => (
         <DoubtBanner
-          key={entry.stage.measurand}
+          key={`${entry.stage.measurand}/${entry.doubt}`}
           {...entry}
           onSwap={() => updateSession((session) => swapLastSteps(session, entry.stage))}
         />

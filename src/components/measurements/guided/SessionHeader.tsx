@@ -4,6 +4,7 @@ import type { GuideId } from '@/components/guides/guides';
 import { useGuideAction } from '@/components/guides/useGuideAction';
 import { describeConnection } from '@/components/instruments/connectionStatus';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { getSessionTitle } from '@/domain/instruments/routines/session';
 import { type Measurand, MEASURANDS } from '@/domain/measurements/fields';
 import type { GuidedSession } from '@/hooks/useGuidedSession';
 import type { RangeFinderState } from '@/services/instruments/rangeFinderSource';
@@ -25,7 +26,7 @@ interface SessionHeaderProps {
 }
 
 export function SessionHeader({ guided, rangeFinder }: SessionHeaderProps): ReactElement {
-  const { stages, position } = guided;
+  const { session, stages, position } = guided;
   const { measurand, equipment } = position?.stage ?? stages[0];
   const guideAction = useGuideAction(GUIDE_IDS[measurand]);
   const isChain = stages.length > 1;
@@ -33,7 +34,7 @@ export function SessionHeader({ guided, rangeFinder }: SessionHeaderProps): Reac
 
   return (
     <ScreenHeader
-      title={isChain && !position ? 'Whole tree' : MEASURANDS[measurand].label}
+      title={position ? MEASURANDS[measurand].label : getSessionTitle(session)}
       subtitle={[equipment.name, status].filter(Boolean).join(' · ')}
       action={guideAction}
     >

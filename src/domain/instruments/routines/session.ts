@@ -1,5 +1,5 @@
 import type { InstrumentReading } from '@/domain/instruments/reading';
-import { CROWN_FIELD_NAMES, type Measurand } from '@/domain/measurements/fields';
+import { CROWN_FIELD_NAMES, type Measurand, MEASURANDS } from '@/domain/measurements/fields';
 
 import { checkReading, type Verdict } from './checkReading';
 import { createObservation, type Equipment, type InputMode } from './equipment';
@@ -30,12 +30,21 @@ const METHOD_FOLLOWERS: Partial<Record<Measurand, Measurand>> = {
 export function createSession(measurands: readonly Measurand[]): RoutineSession {
   return {
     measurands,
+    equipmentKind: 'instrument',
     chosenMethods: {},
     observationsByKey: {},
     focusedKey: null,
     rejection: null,
     acceptedCount: 0,
   };
+}
+
+export function getSessionTitle({ measurands }: RoutineSession): string {
+  return measurands.length > 1 ? 'Whole tree' : MEASURANDS[measurands[0]].label;
+}
+
+export function listObservations({ observationsByKey }: RoutineSession): Observation[] {
+  return Object.values(observationsByKey).flatMap((observations) => observations ?? []);
 }
 
 function hasOwnReadings(session: RoutineSession, measurand: Measurand): boolean {
@@ -110,6 +119,7 @@ export function receiveReading(
   const started = chooseMethod(session, stage.measurand, stage.routine.method);
   return {
     ...setObservations(started, step, [...step.observations, observation]),
+    equipmentKind: equipment.kind,
     focusedKey: findRepeatKey(session, position),
     acceptedCount: session.acceptedCount + 1,
   };

@@ -6,15 +6,18 @@ import type { Estimate } from './estimate';
 import type { Observation } from './observation';
 import { findRoutines, type Method, type Routine, ROUTINES, type RoutineStep } from './routines';
 
-/** The state of a guided measurement of one or more measurands. */
+/** The state of a guided measurement of one or more measurands. A SavedRoutine stores it. */
 export interface RoutineSession {
   measurands: readonly Measurand[];
+  /** The equipment of the latest reading, with which a resumed session starts. */
+  equipmentKind: Equipment['kind'];
   chosenMethods: Partial<Record<Measurand, Method>>;
   observationsByKey: Partial<Record<string, Observation[]>>;
   /** The step that takes the next reading. When null, it is the first step without one. */
   focusedKey: string | null;
   /** Why the latest reading was refused. */
   rejection: Rejection | null;
+  /** The number of readings accepted since the session was created or resumed. */
   acceptedCount: number;
 }
 
