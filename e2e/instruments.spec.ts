@@ -2,7 +2,7 @@ import { WHOLE_TREE_MEASURANDS } from '@/domain/instruments/routines/session';
 import { SIMULATED_TREE } from '@dev/standIns/field/simulatedSite';
 
 import { getButton, pressDevControls } from './steps/controls';
-import { connectInstrument, openNewMeasurements } from './steps/instruments';
+import { connectInstrument, openNewMeasurements, restartAtMeasurements } from './steps/instruments';
 import { getMeasurementField } from './steps/measurements';
 import { expect, test } from './support/fixtures';
 
@@ -19,4 +19,16 @@ test('a range finder measures a whole tree on a slope to within 1%', async ({ pa
     const valueM = Number(await getMeasurementField(page, fieldName).inputValue());
     expect(Math.abs(valueM / SIMULATED_TREE[fieldName] - 1), fieldName).toBeLessThan(0.01);
   }
+});
+
+test('shots that were not yet used outlast a restart', async ({ page, account }) => {
+  await openNewMeasurements(page, account);
+  await connectInstrument(page, 'TruPulse 360i');
+  await getButton(page, 'Measure Total height').click();
+  await pressDevControls(page, 'Base', 'Top');
+
+  await restartAtMeasurements(page);
+  await getButton(page, 'Resume Total height').click();
+
+  await expect(getButton(page, `Use ${SIMULATED_TREE.heightM} m`)).toBeVisible();
 });

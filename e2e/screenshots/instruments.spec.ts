@@ -55,6 +55,10 @@ test('instruments', async ({ page, account }) => {
   await pressDevControls(page, 'Instrument off');
   await captureScreen(page, 'instruments-connection-lost');
 
+  await getButton(page, 'Forget TruPulse 360i').click();
+  await captureScreen(page, 'instruments-forget');
+  await getButton(page, 'Cancel').click();
+
   await getButton(page, 'Supported instruments').click();
   await expect(getVisibleText(page, 'Leica DISTO')).toBeInViewport();
   await captureScreen(page, 'instruments-supported');
@@ -63,6 +67,14 @@ test('instruments', async ({ page, account }) => {
   await getButton(page, /^Clinometer, camera sight/).click();
   await expect(getButton(page, 'Capture angle')).toBeEnabled();
   await captureScreen(page, 'clinometer-calibration');
+  await navigateBack(page);
+
+  await getButton(page, /^Clinometer, along the edge/).click();
+  await getButton(page, 'Capture angle').click();
+  await captureScreen(page, 'clinometer-calibration-edge');
+  await pressDevControls(page, 'Base');
+  await getButton(page, 'Capture angle').click();
+  await captureScreen(page, 'clinometer-calibration-refused');
 });
 
 test('field guides', async ({ page, account }) => {
@@ -74,6 +86,8 @@ test('field guides', async ({ page, account }) => {
   for (const [guideId, title] of Object.entries(GUIDE_TITLES)) {
     await getButton(page, new RegExp(`^${title},`)).click();
     await captureScreen(page, `guide-${guideId}`);
+    await getVisibleText(page, 'More guides').evaluate((text) => text.scrollIntoView(false));
+    await captureScreen(page, `guide-${guideId}-end`);
     await navigateBack(page);
   }
 });

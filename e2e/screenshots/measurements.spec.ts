@@ -12,8 +12,12 @@ import {
   pressDevControls,
 } from '../steps/controls';
 import { signInWithRecords } from '../steps/demo';
-import { connectInstrument, openNewMeasurements } from '../steps/instruments';
-import { getMeasurementField } from '../steps/measurements';
+import {
+  connectInstrument,
+  openNewMeasurements,
+  restartAtMeasurements,
+} from '../steps/instruments';
+import { enterMeasurements, getMeasurementField } from '../steps/measurements';
 import { openTree } from '../steps/trees';
 import { openStep, startAssessment } from '../steps/wizard';
 import { expect, test } from '../support/fixtures';
@@ -23,16 +27,12 @@ function chooseOption(page: Page, name: string | RegExp) {
   return page.getByRole('radio', { name, exact: true }).click();
 }
 
-async function discardReadings(page: Page) {
-  await navigateBack(page);
-  await answerDialog(page, 'Discard');
-}
-
 test('typed measurements', async ({ page, account }) => {
   await openNewMeasurements(page, account);
   await captureScreen(page, 'measurements-empty');
 
   await getMeasurementField(page, 'heightM').fill('65');
+  await getButton(page, /^Use 19.8 m/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'measurements-implausible');
 
   await getButton(page, /^Use 19.8 m/).click();
@@ -50,8 +50,10 @@ test('typed measurements', async ({ page, account }) => {
   await captureScreen(page, 'guided-width-typed');
   await chooseOption(page, 'Compass');
   await getButton(page, 'Type it').click();
+  await expect(getButton(page, 'Add reading')).toBeInViewport({ ratio: 1 });
   await getField(page, 'Slope distance').fill('31.2');
   await getButton(page, 'Add reading').click();
+  await getButton(page, 'Add reading').click({ trial: true });
   await captureScreen(page, 'guided-typed-shot');
   await getButton(page, 'Close').click();
   await navigateBack(page);
@@ -87,7 +89,9 @@ test('range finder', async ({ page, account }) => {
   await chooseOption(page, 'Three-point');
   await pressDevControls(page, 'Trunk', 'Top', 'Base');
   await captureScreen(page, 'guided-top-below-base');
-  await discardReadings(page);
+  await navigateBack(page);
+  await captureScreen(page, 'guided-discard');
+  await answerDialog(page, 'Discard');
 
   await getButton(page, /^Measure whole tree/).click();
   await pressDevControls(page, 'Base', 'Top', 'Crown base', 'West edge');
@@ -105,6 +109,17 @@ test('range finder', async ({ page, account }) => {
   await getButton(page, /^Total height details/).click();
   await expect(getVisibleText(page, 'Raw readings')).toBeInViewport();
   await captureScreen(page, 'measurements-details');
+});
+
+test('a routine after a restart', async ({ page, account }) => {
+  await openNewMeasurements(page, account);
+  await connectInstrument(page, 'TruPulse 360i');
+  await getButton(page, /^Measure whole tree/).click();
+  await pressDevControls(page, 'Base', 'Top', 'Crown base');
+  await restartAtMeasurements(page);
+  await captureScreen(page, 'measurements-unfinished');
+  await getButton(page, /^Measure whole tree/).click();
+  await captureScreen(page, 'measurements-start-again');
 });
 
 test('a repeated shot at another target', async ({ page, account }) => {
@@ -176,4 +191,12 @@ test('re-evaluation in imperial units', async ({ page, account }) => {
   await getButton(page, /^Total height details/).click();
   await expect(getVisibleText(page, 'Source')).toBeInViewport();
   await captureScreen(page, 'measurements-carried-over-details');
+  await getButton(page, 'Close').click();
+
+  await enterMeasurements(page, { heightM: 379.25, crownWidthXM: 112.5, dbhCm: 325.5 });
+  await getMeasurementField(page, 'heightM').evaluate((field) => field.scrollIntoView());
+  await captureScreen(page, 'measurements-large-values');
+  await getButton(page, /^Total height details/).click();
+  await expect(getButton(page, 'Measure')).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'measurements-other-values');
 });

@@ -63,7 +63,7 @@ export function NumberInput({
       value={text}
       onChangeText={changeText}
       hasError={hasError || isMalformed}
-      style={[styles.input, { textAlign: align }]}
+      style={[styles.input, align === 'right' && styles.rightAligned]}
       trailing={
         <>
           <AppText
@@ -90,5 +90,6 @@ export function NumberInput({
 
 const styles = StyleSheet.create({
   input: { paddingLeft: 12, paddingRight: 5, fontFamily: fonts.bold, fontSize: 18 },
+  rightAligned: { paddingLeft: 4, textAlign: 'right' },
   unit: { marginTop: 3, marginRight: 10 },
 });

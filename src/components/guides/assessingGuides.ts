@@ -39,7 +39,7 @@ const scan: Guide = {
 
 const sections: Guide = {
   title: 'Cross-sections',
-  subtitle: 'Where to cut, and which shape',
+  subtitle: 'Which heights, and which shape',
   icon: 'vector-polygon',
   caution: 'Only the sections that you add are checked. A weak point between them is missed.',
   getSections: () => [

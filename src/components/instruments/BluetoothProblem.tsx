@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import type { BluetoothState } from '@/adapters/bluetooth/bluetoothAdapter';
 import { Button } from '@/components/ui/Button';
@@ -16,13 +17,15 @@ const PROBLEMS = {
   denied: {
     icon: 'lock-outline',
     title: 'Bluetooth isn’t allowed',
-    message:
-      'Allow Bluetooth for Windfirm in Settings. Android calls it Nearby devices, or Location before Android 12.',
+    message: Platform.select({
+      android: 'In Settings, allow Nearby devices for Windfirm. Before Android 12, allow Location.',
+      default: 'Allow Bluetooth for Windfirm in the phone’s settings.',
+    }),
   },
   unsupported: {
     icon: 'bluetooth-off',
-    title: 'No Bluetooth on this phone',
-    message: 'You can still type in what your instrument shows. Each value keeps its source.',
+    title: 'No Bluetooth',
+    message: 'This phone has none, but you can type in what your instrument shows.',
   },
 } as const;
 

@@ -58,7 +58,7 @@ export function ClinometerSight({
           <Banner
             icon="camera-off-outline"
             message="The camera isn’t allowed"
-            detail={axis === 'edge' ? 'Sight along the phone’s long edge.' : undefined}
+            detail={axis === 'edge' ? 'Sight along the long edge.' : undefined}
             action={{ label: 'Settings', onPress: deviceSettings.openSettings }}
           />
         )}

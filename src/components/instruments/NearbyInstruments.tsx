@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, Platform } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -16,6 +16,8 @@ import { useRangeFinderSource } from '@/hooks/useRangeFinder';
 import type { DiscoveredInstrument } from '@/services/instruments/scanForInstruments';
 
 const MIN_STRONG_SIGNAL_DBM = -70;
+const SEARCH_ADVICE = 'Switch the instrument on, keep it close and disconnect it from other apps.';
+const ANDROID_ADVICE = 'Before Android 12, Location must be on too.';
 
 function describeInstrument({ advertisedName, rssiDbm }: DiscoveredInstrument): string {
   const signal = rssiDbm >= MIN_STRONG_SIGNAL_DBM ? 'Close by' : 'Weak signal';
@@ -40,7 +42,7 @@ export function NearbyInstruments({ rememberedId }: { rememberedId?: string }): 
         <EmptyState
           icon="radar"
           title={status === 'failed' ? 'The search couldn’t start' : 'No instruments found'}
-          message="Switch the instrument on, keep it close and disconnect it from other apps. Before Android 12, Location must be on too."
+          message={Platform.OS === 'android' ? `${SEARCH_ADVICE} ${ANDROID_ADVICE}` : SEARCH_ADVICE}
         >
           <Button label="Search again" icon="refresh" onPress={restartScan} />
         </EmptyState>

@@ -30,7 +30,7 @@ function TestShotRow({ triggerHint }: { triggerHint: string }): ReactElement {
     <ListRow
       icon="check"
       title={describeShot(reading, units)}
-      subtitle="Test reading. Compare it with the display."
+      subtitle="Does it match the display?"
     />
   ) : (
     <ListRow

@@ -21,7 +21,7 @@ import { getSourceTagText, SourceTag } from './SourceTag';
 const EMPTY_TAG = 'Not measured';
 /** Below this window width the longest labels fit only in smaller type, beside a narrower input. */
 const MIN_REGULAR_WINDOW_WIDTH = 385;
-const INPUT_WIDTHS = { regular: 104, compact: 90 };
+const INPUT_WIDTHS = { regular: 104, compact: 96 };
 const DBH_METHODS = [
   { value: 'direct', label: 'Diameter' },
   { value: 'girth', label: 'Girth' },
@@ -52,7 +52,7 @@ export function MeasurementRow({
   const value = assessment[fieldName] ?? pending?.value ?? null;
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const isCompact = windowWidth < MIN_REGULAR_WINDOW_WIDTH;
-  const inputWidth = INPUT_WIDTHS[isCompact && quantity === 'length' ? 'compact' : 'regular'];
+  const inputWidth = INPUT_WIDTHS[isCompact ? 'compact' : 'regular'];
   const tagVariant = isCompact ? 'small' : 'caption';
   const isGirth = method === 'girth';
   const inputFactor = isGirth ? Math.PI : 1;

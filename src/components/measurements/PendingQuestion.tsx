@@ -10,6 +10,7 @@ import type { FieldName } from '@/domain/measurements/fields';
 import {
   applyCorrection,
   findImplausibility,
+  isPossibleMistake,
   type Implausibility,
 } from '@/domain/measurements/plausibility';
 import { getSelectedMeasurement } from '@/domain/measurements/selectors';
@@ -20,12 +21,13 @@ import { useUnits } from '@/hooks/useUnits';
 import { getSourceTagText } from './SourceTag';
 
 const DISAGREEMENT_QUESTION = 'Two sources disagree. Which counts?';
-const IMPLAUSIBILITY_QUESTIONS: Record<Implausibility['code'], string> = {
-  feetAsMetres: 'That is unusually large. Were feet and metres mixed up?',
-  metresAsFeet: 'That is unusually small. Were feet and metres mixed up?',
-  girthAsDiameter: 'That is about three times the other value. Is it the girth?',
-  inchesAsCentimetres: 'That is unusually small. Were inches and centimetres mixed up?',
-  centimetresAsInches: 'That is unusually large. Were inches and centimetres mixed up?',
+const UNUSUAL_VALUE_QUESTION = 'An unusual value. Is it right?';
+const CONVERSION_QUESTIONS: Record<Implausibility['code'], string> = {
+  feetAsMetres: 'Unusually large. Was it read in feet?',
+  metresAsFeet: 'Unusually small. Was it read in metres?',
+  girthAsDiameter: 'Unusually large. Is it the girth?',
+  inchesAsCentimetres: 'Unusually small. Was it read in inches?',
+  centimetresAsInches: 'Unusually large. Was it read in centimetres?',
 };
 
 function Choice({ measurement, note }: { measurement: Measurement; note: string }): ReactElement {
@@ -63,10 +65,15 @@ export function PendingQuestion({
   const units = useUnits();
   const selected = getSelectedMeasurement(assessment, fieldName);
   const implausibility = findImplausibility(assessment, pending);
+  const mistake =
+    implausibility && isPossibleMistake(implausibility, pending, units.system)
+      ? implausibility
+      : null;
+  const plainQuestion = selected ? DISAGREEMENT_QUESTION : UNUSUAL_VALUE_QUESTION;
   return (
     <View style={styles.panel}>
       <AppText aria-live="polite" variant="label" color={tones.monitor.text}>
-        {implausibility ? IMPLAUSIBILITY_QUESTIONS[implausibility.code] : DISAGREEMENT_QUESTION}
+        {mistake ? CONVERSION_QUESTIONS[mistake.code] : plainQuestion}
       </AppText>
       <ButtonRow>
         {selected && <Choice measurement={selected} note={getSourceTagText(selected, units)} />}
@@ -74,9 +81,7 @@ export function PendingQuestion({
           measurement={pending}
           note={selected ? getSourceTagText(pending, units) : 'As entered'}
         />
-        {implausibility && (
-          <Choice measurement={applyCorrection(pending, implausibility)} note="Converted" />
-        )}
+        {mistake && <Choice measurement={applyCorrection(pending, mistake)} note="Converted" />}
       </ButtonRow>
     </View>
   );

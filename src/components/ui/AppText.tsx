@@ -1,4 +1,4 @@
-import { Children, type ReactElement } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { colors, textStyles } from '@/constants/theme';
@@ -12,6 +12,11 @@ interface AppTextProps extends TextProps {
   variant?: keyof typeof textStyles;
   color?: string;
   align?: TextStyle['textAlign'];
+}
+
+function joinUnitsInNode(node: ReactNode): ReactNode {
+  if (Array.isArray(node)) return Children.map(node, joinUnitsInNode);
+  return typeof node === 'string' ? joinUnitsToNumbers(node) : node;
 }
 
 /** All text on screen. It never breaks a line between a number and its unit. */
@@ -29,9 +34,7 @@ export function AppText({
       style={[textStyles[variant], { color, textAlign: align }, style]}
       {...textProps}
     >
-      {Children.map(children, (child) =>
-        typeof child === 'string' ? joinUnitsToNumbers(child) : child,
-      )}
+      {joinUnitsInNode(children)}
     </Text>
   );
 }

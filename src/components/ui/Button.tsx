@@ -19,6 +19,7 @@ const VARIANTS = {
   onDark: { background: colors.highlightOnDark, border: 'transparent', text: colors.textOnPrimary },
 };
 const DISABLED_COLORS = { background: colors.track, border: colors.track, text: colors.textMuted };
+const DISABLED_ON_DARK_COLORS = { ...VARIANTS.onDark, text: tones.unassessed.fill };
 
 export interface ButtonProps {
   label: string;
@@ -39,7 +40,9 @@ export function Button({
   isLoading = false,
   style,
 }: ButtonProps): ReactElement {
-  const { background, border, text } = isDisabled ? DISABLED_COLORS : VARIANTS[variant];
+  const isOnDark = variant === 'accent' || variant === 'onDark';
+  const disabledColors = isOnDark ? DISABLED_ON_DARK_COLORS : DISABLED_COLORS;
+  const { background, border, text } = isDisabled ? disabledColors : VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}

@@ -1,9 +1,11 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { shadows, spacing } from '@/constants/theme';
 
 import { Button, type ButtonProps } from './Button';
+import { floatingButtonPresence } from './presence';
 
 const BUTTON_HEIGHT = 56;
 
@@ -11,6 +13,7 @@ const BUTTON_HEIGHT = 56;
 export const FLOATING_BUTTON_CLEARANCE = BUTTON_HEIGHT + 2 * spacing.screenEdge;
 
 export function FloatingButton(props: Omit<ButtonProps, 'style'>): ReactElement {
+  useFocusEffect(floatingButtonPresence.register);
   return <Button {...props} style={styles.button} />;
 }
 

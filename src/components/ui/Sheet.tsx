@@ -13,7 +13,7 @@ import { useBackButton } from '@/hooks/useBackButton';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { registerOpenSheet } from './SheetProvider';
+import { sheetPresence } from './presence';
 import { SheetScrollView } from './SheetScrollView';
 
 const HANDLE_AREA_HEIGHT = 18;
@@ -38,7 +38,7 @@ function PresentedSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>
   const topInset = useSafeAreaInsets().top + spacing.screenEdge;
 
   useBackButton(onClose);
-  useEffect(() => registerOpenSheet(), []);
+  useEffect(() => sheetPresence.register(), []);
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();

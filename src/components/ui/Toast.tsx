@@ -10,6 +10,9 @@ import type { ToastKind } from '@/hooks/useFeedback';
 import { AppText } from './AppText';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { Icon, type IconName } from './Icon';
+import { floatingButtonPresence, useIsPresent } from './presence';
+
+const FOOTER_CLEARANCE = sizes.button + 2 * spacing.screenEdge;
 
 const ICONS: Record<ToastKind, { name: IconName; color: string }> = {
   success: { name: 'check-circle', color: colors.accent },
@@ -22,13 +25,15 @@ export interface ToastProps {
   kind: ToastKind;
 }
 
-/** Floats above the tab bar and its floating button, and so above a footer and the keyboard. */
+/** Floats above the footer or the tab bar with its floating button, and rises with the keyboard. */
 export function Toast({ message, kind }: ToastProps): ReactElement {
-  const tabBarHeight = sizes.tabBar + useSafeAreaInsets().bottom;
+  const insets = useSafeAreaInsets();
+  const hasFloatingButton = useIsPresent(floatingButtonPresence);
+  const clearance = hasFloatingButton ? sizes.tabBar + FLOATING_BUTTON_CLEARANCE : FOOTER_CLEARANCE;
   return (
     <KeyboardStickyView
-      offset={{ opened: tabBarHeight }}
-      style={[styles.layer, { bottom: tabBarHeight + FLOATING_BUTTON_CLEARANCE }]}
+      offset={{ opened: insets.bottom }}
+      style={[styles.layer, { bottom: insets.bottom + clearance }]}
     >
       <Animated.View role="status" entering={FadeIn.duration(150)} style={styles.toast}>
         <Icon {...ICONS[kind]} />

@@ -8,7 +8,7 @@ import { colors, radii, sizes } from '@/constants/theme';
 import { WIZARD_STEPS, type WizardStep } from '@/domain/assessment/wizardProgress';
 import { useWizardProgress } from '@/hooks/useWizardProgress';
 
-import { STEP_APPEARANCES } from './stepAppearance';
+import { getStepBarColor, STEP_APPEARANCES } from './stepAppearance';
 
 export function StepTabs({ currentStep }: { currentStep: WizardStep }): ReactElement {
   const navigation = useNavigation();
@@ -18,6 +18,7 @@ export function StepTabs({ currentStep }: { currentStep: WizardStep }): ReactEle
       {WIZARD_STEPS.map((step) => {
         const isCurrent = step === currentStep;
         const { tabLabel } = STEP_APPEARANCES[step];
+        const barColor = isCurrent ? colors.textOnPrimary : getStepBarColor(steps[step]);
         return (
           <Touchable
             key={step}
@@ -29,13 +30,7 @@ export function StepTabs({ currentStep }: { currentStep: WizardStep }): ReactEle
               if (!isCurrent) navigation.dispatch(StackActions.replace(step));
             }}
           >
-            <View
-              style={[
-                styles.bar,
-                steps[step].state === 'done' && styles.doneBar,
-                isCurrent && styles.currentBar,
-              ]}
-            />
+            <View style={[styles.bar, { backgroundColor: barColor }]} />
             <AppText
               variant={isCurrent ? 'badge' : 'small'}
               color={isCurrent ? colors.textOnPrimary : colors.textMutedOnPrimary}
@@ -60,7 +55,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
-  bar: { height: 4, backgroundColor: colors.highlightOnDark, borderRadius: radii.pill },
-  doneBar: { backgroundColor: colors.accent },
-  currentBar: { backgroundColor: colors.textOnPrimary },
+  bar: { height: 4, borderRadius: radii.pill },
 });

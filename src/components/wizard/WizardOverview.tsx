@@ -3,18 +3,23 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { HeaderPanel } from '@/components/ui/HeaderPanel';
-import { colors, radii, tones } from '@/constants/theme';
+import { colors, radii } from '@/constants/theme';
 import { WIZARD_STEPS, type WizardProgress } from '@/domain/assessment/wizardProgress';
 import { formatCount } from '@/domain/numbers';
 import { SAVE_STATE_LABELS } from '@/hooks/useDraftSubtitle';
 import type { SaveState } from '@/services/session/draftStore';
 
+import { getStepBarColor } from './stepAppearance';
+
 function describeProgress({ problems, steps }: WizardProgress): string {
-  if (problems.length === 0) {
-    return steps.Result.state === 'done' ? 'Ready to finalise' : 'Ready to compute';
+  if (problems.length > 0) {
+    const areAllMissing = problems.every(({ code }) => code === 'missing');
+    return `${formatCount(problems.length, 'input')} ${areAllMissing ? 'missing' : 'to check'}`;
   }
-  const areAllMissing = problems.every(({ code }) => code === 'missing');
-  return `${formatCount(problems.length, 'input')} ${areAllMissing ? 'missing' : 'to check'}`;
+  if (steps.Result.state === 'done') return 'Ready to finalise';
+  const carriedOverSteps = WIZARD_STEPS.filter((step) => steps[step].state === 'carriedOver');
+  if (carriedOverSteps.length === 0) return 'Ready to compute';
+  return `${formatCount(carriedOverSteps.length, 'step')} carried over`;
 }
 
 interface WizardOverviewProps {
@@ -37,11 +42,7 @@ export function WizardOverview({ progress, saveState }: WizardOverviewProps): Re
         {WIZARD_STEPS.map((step) => (
           <View
             key={step}
-            style={[
-              styles.bar,
-              progress.steps[step].state === 'done' && styles.doneBar,
-              progress.steps[step].state === 'carriedOver' && styles.carriedOverBar,
-            ]}
+            style={[styles.bar, { backgroundColor: getStepBarColor(progress.steps[step]) }]}
           />
         ))}
       </View>
@@ -60,7 +61,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   bars: { flexDirection: 'row', gap: 3 },
-  bar: { flex: 1, height: 8, backgroundColor: colors.highlightOnDark, borderRadius: radii.pill },
-  doneBar: { backgroundColor: colors.accent },
-  carriedOverBar: { backgroundColor: tones.monitor.fill },
+  bar: { flex: 1, height: 8, borderRadius: radii.pill },
 });

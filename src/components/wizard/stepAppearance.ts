@@ -1,6 +1,7 @@
 import type { GuideId } from '@/components/guides/guides';
 import type { IconName } from '@/components/ui/Icon';
-import type { WizardStep } from '@/domain/assessment/wizardProgress';
+import { colors, tones } from '@/constants/theme';
+import type { StepProgress, WizardStep } from '@/domain/assessment/wizardProgress';
 
 interface StepAppearance {
   title: string;
@@ -22,3 +23,9 @@ export const STEP_APPEARANCES: Record<WizardStep, StepAppearance> = {
   SiteAndWind: { title: 'Site and wind', tabLabel: 'Wind', icon: 'weather-windy', guideId: 'wind' },
   Result: { title: 'Result', tabLabel: 'Result', icon: 'gauge', guideId: 'method' },
 };
+
+/** Returns the colour of a step's bar on the header. */
+export function getStepBarColor({ state }: StepProgress): string {
+  if (state === 'done') return colors.accent;
+  return state === 'carriedOver' ? tones.monitor.fill : colors.highlightOnDark;
+}

@@ -1,4 +1,4 @@
-import type { Assessment, Measurement } from '@/domain/records';
+import type { Assessment, Measurement, UnitSystem } from '@/domain/records';
 import { INPUT_LIMITS, isWithinLimits } from '@/domain/statics/inputLimits';
 import { CM_PER_INCH, METRES_PER_FOOT } from '@/domain/units';
 
@@ -37,6 +37,11 @@ const DIAMETER_MISTAKES = [
   { code: 'centimetresAsInches', correctionFactor: 1 / CM_PER_INCH },
 ] as const;
 
+const TYPING_MISTAKES: Record<UnitSystem, Implausibility['code'][]> = {
+  metric: ['feetAsMetres', 'inchesAsCentimetres', 'girthAsDiameter'],
+  imperial: ['metresAsFeet', 'centimetresAsInches', 'girthAsDiameter'],
+};
+
 /** Returns the field's values from an instrument, a scan or the previous assessment. */
 function getReferenceValues(assessment: Assessment, measurement: Measurement): number[] {
   return getMeasurements(assessment, getMeasurand(measurement))
@@ -74,6 +79,15 @@ export function findImplausibility(
   return isUnusuallyLarge
     ? { code: 'feetAsMetres', correctedValue: value * METRES_PER_FOOT }
     : null;
+}
+
+/** A number typed into a field in feet, for example, cannot have been taken as metres. */
+export function isPossibleMistake(
+  { code }: Implausibility,
+  { source }: Measurement,
+  unitSystem: UnitSystem,
+): boolean {
+  return source !== 'manual' || TYPING_MISTAKES[unitSystem].includes(code);
 }
 
 /** Converts `measurement` to the intended unit. Its shots have the wrong unit and are dropped. */

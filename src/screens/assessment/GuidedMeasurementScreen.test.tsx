@@ -59,7 +59,7 @@ describe('the saved routine', () => {
     return field.session.store.database;
   }
 
-  it('holds each shot before the result is used', async () => {
+  it('holds each shot until the result is used', async () => {
     const { routines } = await shootHeight();
 
     expect(listObservations(routines.list()[0].session)).toHaveLength(2);

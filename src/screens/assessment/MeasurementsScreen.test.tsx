@@ -73,6 +73,16 @@ it('converts a height that was probably read in feet on request', async () => {
   expect(getDraft()?.heightM).toBeCloseTo(19.812);
 });
 
+it('offers no conversion from feet for a height typed in feet', async () => {
+  await renderStep(createMeasuredAssessment(), 'imperial');
+
+  await enterText('Total height', '170');
+
+  expect(screen.getByRole('button', { name: /^Use / })).toHaveAccessibleName(
+    'Use 170.0 ft, As entered',
+  );
+});
+
 it('lets the user choose between two sources that disagree', async () => {
   const scanHeight = createTestMeasurement('heightM', 17, { source: 'scan', uncertainty: 0.5 });
   const getDraft = await renderStep(

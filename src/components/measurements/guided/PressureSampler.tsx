@@ -19,11 +19,7 @@ export function PressureSampler({ isPhoneSensor, onReading }: PressureSamplerPro
   switch (status) {
     case 'sampling':
       return (
-        <EmptyState
-          icon="gauge"
-          title="Hold still"
-          message="Averaging the air pressure over five seconds."
-        >
+        <EmptyState icon="gauge" title="Hold still" message="This takes five seconds.">
           <ProgressBar label="Reading the air pressure" progress={progress} />
         </EmptyState>
       );

@@ -31,8 +31,10 @@ function createScene(
   }
   const baseShot = steps.find(({ target }) => target === 'base')?.observations[0];
   const targets = steps.map(({ target }) => target);
-  const scene = createSideScene(size, targets, baseShot?.reading.inclinationDeg);
-  return routine.method === 'barometric' ? { ...scene, eye: null } : scene;
+  return createSideScene(size, targets, {
+    baseAngleDeg: baseShot?.reading.inclinationDeg,
+    hasObserver: routine.method !== 'barometric',
+  });
 }
 
 interface RoutineDiagramProps {

@@ -6,8 +6,9 @@ import { TreeDiagram } from '@/components/measurements/TreeDiagram';
 import { Banner } from '@/components/ui/Banner';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { isLaserMode } from '@/domain/instruments/routines/equipment';
 import { chooseMethod, swapLastSteps } from '@/domain/instruments/routines/session';
-import { isFinished } from '@/domain/instruments/routines/stageResult';
+import { isBlocking, isFinished } from '@/domain/instruments/routines/stageResult';
 import type { Stage, Step } from '@/domain/instruments/routines/stages';
 import { MEASURANDS } from '@/domain/measurements/fields';
 import type { GuidedSession } from '@/hooks/useGuidedSession';
@@ -43,7 +44,7 @@ export function SessionBody({
   const { stages, position, inputMode, doubts, values, updateSession } = guided;
   const stage = stages.length === 1 ? stages[0] : position?.stage;
   const otherStages = stages.filter((other) => other !== stage && isFinished(other));
-  const awaitsLaser = inputMode === 'laser' || inputMode === 'laserWithPhoneAngle';
+  const isBlocked = doubts.some((entry) => entry.stage === stage && isBlocking(entry.doubt));
   const isDisconnected =
     stage?.equipment.kind === 'instrument' && rangeFinder.connectionStatus !== 'connected';
 
@@ -64,10 +65,14 @@ export function SessionBody({
       ) : (
         <TreeDiagram values={values} />
       )}
-      <StepPrompt
-        position={position}
-        triggerHint={awaitsLaser ? rangeFinder.instrument?.driver.triggerHint : undefined}
-      />
+      {!isBlocked && (
+        <StepPrompt
+          position={position}
+          triggerHint={
+            isLaserMode(inputMode) ? rangeFinder.instrument?.driver.triggerHint : undefined
+          }
+        />
+      )}
       {isDisconnected && (
         <Banner
           icon="bluetooth-off"

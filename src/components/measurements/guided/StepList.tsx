@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { TextButton } from '@/components/ui/TextButton';
+import { isLaserMode } from '@/domain/instruments/routines/equipment';
 import { focusStep, redoStep } from '@/domain/instruments/routines/session';
 import { hasReading, type Step } from '@/domain/instruments/routines/stages';
 import { TYPED_FIELDS } from '@/domain/instruments/routines/typedFields';
@@ -28,8 +29,9 @@ function StepRow({
   const isActive = step.key === guided.position?.step.key;
   const isDone = hasReading(step);
   const canType = isActive && !isDone && TYPED_FIELDS[step.readingKind].length > 0;
+  const activeSubtitle = isLaserMode(guided.inputMode) ? 'Waiting for a reading…' : 'Up next';
   const waiting = isActive
-    ? ({ tone: 'monitor', subtitle: 'Waiting for a reading…' } as const)
+    ? ({ tone: 'monitor', subtitle: activeSubtitle } as const)
     : ({ tone: 'unassessed', subtitle: 'Still to do' } as const);
 
   return (

@@ -10,7 +10,10 @@ import { useUnits } from '@/hooks/useUnits';
 import { getStepTitle } from './describeStep';
 import { getPrompt, type Prompt } from './prompts';
 
-const FINISHED_PROMPT = { title: 'All readings taken', hint: 'Tap one to repeat it, or redo it.' };
+const FINISHED_PROMPT = {
+  title: 'All readings taken',
+  hint: 'Tap a target to add another reading.',
+};
 
 function choosePrompt(position: Position | null, units: UnitFormatter): Prompt {
   if (!position) return FINISHED_PROMPT;

@@ -12,7 +12,7 @@ export function describeDoubt(
   switch (doubt) {
     case 'belowBase':
       return {
-        message: `The ${measurand === 'heightM' ? 'top' : 'crown base'} came out below the trunk base`,
+        message: `The ${measurand === 'heightM' ? 'top' : 'crown base'} is below the ground`,
         detail: 'Were the readings taken the other way round?',
       };
     case 'outOfRange':

@@ -34,7 +34,7 @@ export function describeLatestReading(step: Step, units: UnitFormatter): string 
   }
 }
 
-/** Returns a line such as "35.8 m at 40.0° · 23.0 m above eye". `step` must have a reading. */
+/** Returns a line such as "35.8 m at 40.0° · 23.0 m up". `step` must have a reading. */
 export function describeStepReadings(step: Step, units: UnitFormatter): string {
   const observation = getLatestObservation(step);
   const parts = [describeLatestReading(step, units)];
@@ -44,9 +44,7 @@ export function describeStepReadings(step: Step, units: UnitFormatter): string {
     parts.push(describeShot({ azimuthDeg: observation.reading.azimuthDeg }, units));
   } else if (step.readingKind === 'vector') {
     const riseM = computeRise(observation).value;
-    parts.push(
-      `${units.formatQuantity('length', Math.abs(riseM))} ${riseM < 0 ? 'below' : 'above'}\u00A0eye`,
-    );
+    parts.push(`${units.formatQuantity('length', Math.abs(riseM))} ${riseM < 0 ? 'down' : 'up'}`);
   }
   return parts.join(' · ');
 }

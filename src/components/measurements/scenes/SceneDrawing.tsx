@@ -28,8 +28,9 @@ function TargetLabel({
   eye: Point | null;
   target: Point;
 }): ReactElement {
-  if (!eye)
+  if (!eye) {
     return <DiagramLabel text={text} x={target[0] - LABEL_CLEARANCE} y={target[1]} anchor="end" />;
+  }
   const hasRoom = Math.abs(target[0] - eye[0]) >= MIN_LABELLED_LINE_WIDTH;
   const y = (eye[1] + target[1]) / 2 + (hasRoom ? 0 : LABEL_CLEARANCE);
   return <DiagramLabel text={text} x={(eye[0] + target[0]) / 2} y={y} />;

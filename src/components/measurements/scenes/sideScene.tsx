@@ -28,7 +28,7 @@ const TARGET_HEIGHT_FRACTIONS: Partial<Record<Shot['target'], number>> = {
 export function createSideScene(
   size: Size,
   targets: Shot['target'][],
-  baseAngleDeg = LEVEL_BASE_ANGLE_DEG,
+  { baseAngleDeg = LEVEL_BASE_ANGLE_DEG, hasObserver = true } = {},
 ): Scene {
   const slope = (baseAngleDeg - LEVEL_BASE_ANGLE_DEG) * GROUND_TILT_PER_DEGREE;
   const tilt = clampNumber(slope, -MAX_GROUND_TILT, MAX_GROUND_TILT);
@@ -43,7 +43,7 @@ export function createSideScene(
     height * (TARGET_HEIGHT_FRACTIONS[target] ?? 0);
 
   return {
-    eye: getEyePoint(feet),
+    eye: hasObserver ? getEyePoint(feet) : null,
     targets: targets.map((target) => [treeX, groundY - getTargetHeight(target)]),
     backdrop: (
       <>
@@ -55,7 +55,7 @@ export function createSideScene(
           crownWidth={height * 0.7}
         />
         <Ground size={size} leftY={getGroundY(0)} rightY={getGroundY(1)} />
-        <ObserverFigure feet={feet} />
+        {hasObserver && <ObserverFigure feet={feet} />}
       </>
     ),
   };

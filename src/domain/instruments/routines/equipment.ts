@@ -44,6 +44,10 @@ export function getInputMode(equipment: Equipment, readingKind: ReadingKind): In
   return equipment.usesPhoneAngle && readingKind !== 'distance' ? 'laserWithPhoneAngle' : 'laser';
 }
 
+export function isLaserMode(inputMode: InputMode | null): boolean {
+  return inputMode === 'laser' || inputMode === 'laserWithPhoneAngle';
+}
+
 export function createObservation(
   reading: InstrumentReading,
   equipment: Equipment,

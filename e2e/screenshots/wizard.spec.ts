@@ -1,0 +1,41 @@
+import { createTestCrossSection } from '@/testing/records';
+
+import { getButton, getField, getVisibleText } from '../steps/controls';
+import { createDraftRecords, openDraft } from '../steps/sectionDrafts';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+
+test('a draft with its health and notices', async ({ page, account }) => {
+  const records = createDraftRecords([createTestCrossSection()]);
+  records.trees[0].speciesName = 'Weeping purple-leaved European beech, grafted form';
+  await openDraft(page, account, records);
+  await captureScreen(page, 'wizard-ready');
+
+  await getButton(page, 'More').click();
+  await expect(getButton(page, 'Discard draft')).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'wizard-menu');
+  await getButton(page, 'Discard draft').click();
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+  await captureScreen(page, 'wizard-discard');
+  await getButton(page, 'Cancel').click();
+
+  await getButton(page, /^Health,/).click();
+  await captureScreen(page, 'health-empty');
+  await page.getByRole('checkbox', { name: 'Root decay' }).click();
+  await page.getByRole('checkbox', { name: 'Weak fork' }).click();
+  await captureScreen(page, 'health-priority-prompt');
+  await getButton(page, 'Other date').click();
+  await page.locator('input[type=date]').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'health-other-date');
+
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('storage is full', 'QuotaExceededError');
+    };
+  });
+  await getField(page, 'Notes').fill('Bracket at the base');
+  await getButton(page, 'Done').click();
+  await getVisibleText(page, 'Take the steps in any order.').scrollIntoViewIfNeeded();
+  await getButton(page, 'Retry').click();
+  await captureScreen(page, 'wizard-not-saved');
+});
