@@ -11,6 +11,7 @@ import {
   SMALL_LEAVED_LIME_ID,
   TEST_TAXON_INDEX,
 } from '@/domain/inventory/testing/testTaxa';
+import { getDefaultWoodStrength } from '@/domain/inventory/woodStrength';
 import { runTaskSync } from '@/domain/task';
 
 import { checkImportRows } from './checkImportRows';
@@ -70,6 +71,18 @@ describe('species', () => {
 
   it('links an unlisted scientific name to its genus', () => {
     expect(importSpecies('Oak', 'Casuarina glauca').taxonId).toBe(CASUARINA_GENUS_ID);
+  });
+
+  it('keeps the scientific name of an unlisted genus in the text', () => {
+    expect(importSpecies('Red oak', 'Carnarvonia araliifolia').speciesName).toBe(
+      'Red oak (Carnarvonia araliifolia)',
+    );
+  });
+
+  it('does not give an unlisted genus the strength of a taxon with its common name', () => {
+    const tree = importSpecies('Red oak', 'Carnarvonia araliifolia');
+
+    expect(getDefaultWoodStrength(TEST_TAXON_INDEX, tree).woodStrengthBasis).toBe('fallback');
   });
 
   it('takes the scientific name when there is no other', () => {

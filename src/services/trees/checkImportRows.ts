@@ -68,14 +68,28 @@ function createTaxonIdFinder(taxonIndex: TaxonIndex): TaxonIdFinder {
       : (findTaxonId(scientificName) ?? findTaxonId(getGenus(scientificName)));
 }
 
+/**
+ * An unlisted scientific name stays in the text. Without it, the common name could match an
+ * unrelated taxon and give the tree that taxon's wood strength.
+ */
+function formatSpeciesName(
+  commonName: string,
+  scientificName: string,
+  taxonId: number | null,
+): string {
+  const needsBothNames = taxonId === null && commonName !== '' && scientificName !== '';
+  return needsBothNames ? `${commonName} (${scientificName})` : commonName || scientificName;
+}
+
 /** Returns the row's fields without validating them. An unreadable coordinate is NaN. */
 function readTree(cells: Cells, mapping: ColumnMapping, findTaxonId: TaxonIdFinder): TreeFields {
   const commonName = readCell(cells, mapping.speciesName);
   const scientificName = readCell(cells, mapping.scientificName);
+  const taxonId = findTaxonId(commonName, scientificName);
   return {
     tag: readCell(cells, mapping.tag),
-    speciesName: commonName || scientificName,
-    taxonId: findTaxonId(commonName, scientificName),
+    speciesName: formatSpeciesName(commonName, scientificName, taxonId),
+    taxonId,
     lat: parseCoordinate(readCell(cells, mapping.lat), 'lat') ?? NaN,
     lon: parseCoordinate(readCell(cells, mapping.lon), 'lon') ?? NaN,
     siteName: readCell(cells, mapping.siteName),
