@@ -9,9 +9,12 @@ import { Touchable } from '@/components/ui/Touchable';
 import { UrgentBadge } from '@/components/ui/UrgentBadge';
 import { colors, sizes } from '@/constants/theme';
 import { getAssessmentDate } from '@/domain/assessment/assessmentHistory';
+import { getComputedSection } from '@/domain/assessment/computedSections';
 import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
+import { formatSectionHeight } from '@/domain/crossSection/describeSection';
 import { formatDate } from '@/domain/dates';
 import { formatSafetyFactor, getTreeStatus } from '@/domain/treeStatus';
+import { useUnits } from '@/hooks/useUnits';
 
 interface AssessmentColumnProps extends PropsWithChildren {
   assessment: AssessmentWithResult;
@@ -24,6 +27,8 @@ export function AssessmentColumn({
   onChoose,
   children,
 }: AssessmentColumnProps): ReactElement {
+  const units = useUnits();
+  const weakestHeightM = getComputedSection(assessment).section.heightM;
   const { sequence, state, safetyFactor, health } = assessment;
   const date = state === 'final' ? formatDate(getAssessmentDate(assessment)) : 'Not final';
   return (
@@ -48,6 +53,9 @@ export function AssessmentColumn({
         <AppText variant="title">{formatSafetyFactor(safetyFactor)}</AppText>
         <StatusBadge status={getTreeStatus(safetyFactor)} />
         {health.priority === 'urgent' && <UrgentBadge />}
+        <AppText variant="small" color={colors.textMuted} align="center" style={styles.note}>
+          {`Weakest at ${formatSectionHeight(weakestHeightM, units)}`}
+        </AppText>
       </View>
     </Card>
   );
@@ -58,4 +66,5 @@ const styles = StyleSheet.create({
   chooser: { minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center' },
   result: { alignItems: 'center', gap: 2 },
+  note: { marginTop: 2 },
 });

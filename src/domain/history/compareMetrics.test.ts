@@ -1,7 +1,7 @@
 import { createTestFinalAssessment } from '@/domain/assessment/testing/assessments';
 import type { Assessment } from '@/domain/records';
 import { UNIT_FORMATTERS } from '@/domain/units';
-import { createTestAssessment } from '@/testing/records';
+import { createTestAssessment, createTestCircle, createTestCrossSection } from '@/testing/records';
 
 import { compareMetrics } from './compareMetrics';
 
@@ -37,6 +37,22 @@ it('reports the difference between the displayed sizes', () => {
 
 it('gives a relative change below 1% a decimal', () => {
   expect(findComparison('Wind load, kN', {}, { crownWidthXM: 10.04 })?.change?.text).toBe('+0.4%');
+});
+
+it('gives the decayed area of the weakest section, not of a wider and more decayed one', () => {
+  const crossSections = [
+    createTestCrossSection({
+      outline: createTestCircle(0.3),
+      decayPolygons: [createTestCircle(0.15)],
+    }),
+    createTestCrossSection({
+      heightM: 0.3,
+      outline: createTestCircle(0.5),
+      decayPolygons: [createTestCircle(0.3)],
+    }),
+  ];
+
+  expect(findComparison('Decayed area', {}, { crossSections })?.laterText).toBe('25%');
 });
 
 it('reports a load as a relative change', () => {

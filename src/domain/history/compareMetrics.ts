@@ -1,13 +1,11 @@
 import { getComputedSection } from '@/domain/assessment/computedSections';
-import { roundCriticalWind } from '@/domain/assessment/describeInputs';
+import { isAssumedSolid, roundCriticalWind } from '@/domain/assessment/describeInputs';
 import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
 import { PRIORITIES, PRIORITY_LABELS, VITALITIES, VITALITY_LABELS } from '@/domain/health';
 import { formatNumber, formatPercent } from '@/domain/numbers';
 import { EXPOSURE_FACTORS } from '@/domain/statics/windLoad';
 import { formatSafetyFactor, roundSafetyFactor } from '@/domain/treeStatus';
 import type { Quantity, UnitFormatter } from '@/domain/units';
-
-import { findMaxDecayFraction } from './historySeries';
 
 /** What a change means for the tree. */
 export type Trend = 'better' | 'worse' | 'neutral';
@@ -85,6 +83,11 @@ function getGoverningModulus(assessment: AssessmentWithResult): number {
   return getComputedSection(assessment).result.sectionModulusM3;
 }
 
+function getGoverningDecayFraction(assessment: AssessmentWithResult): number | null {
+  const { section, result } = getComputedSection(assessment);
+  return isAssumedSolid(section) ? null : result.decayFraction;
+}
+
 function listResultMetrics(units: UnitFormatter): Metric[] {
   const load = { trendOfIncrease: 'worse', formatChange: formatRelativeChange } as const;
   return [
@@ -97,7 +100,7 @@ function listResultMetrics(units: UnitFormatter): Metric[] {
         formatChange: (earlier, later) => formatSigned(later - earlier, formatCoefficient),
       },
     ),
-    createMetric('Decayed area', findMaxDecayFraction, formatPercent, {
+    createMetric('Decayed area', getGoverningDecayFraction, formatPercent, {
       trendOfIncrease: 'worse',
       formatChange: (earlier, later) =>
         `${formatSigned(Math.round(later * 100) - Math.round(earlier * 100), formatNumber)} pts`,
@@ -198,7 +201,7 @@ export function compareMetrics(
   units: UnitFormatter,
 ): MetricGroup[] {
   const metricsByTitle = {
-    'At the worst section': listResultMetrics(units),
+    'At the weakest section': listResultMetrics(units),
     Size: listSizeMetrics(units),
     Health: HEALTH_METRICS,
     Assumptions: listAssumptionMetrics(units),
