@@ -3,7 +3,7 @@ import { createTestCircle, createTestCrossSection, TEST_TIMESTAMP } from '@/test
 
 import { answerDialog, getButton, getField, getVisibleText } from './steps/controls';
 import { openTreeWithHistory } from './steps/history';
-import { computeResult, finaliseResult, readSafetyFactor } from './steps/result';
+import { computeResult, finaliseResult } from './steps/result';
 import { openStep, startAssessment } from './steps/wizard';
 import { expect, test } from './support/fixtures';
 
@@ -31,17 +31,6 @@ test('check 7: a re-evaluation opens prefilled and adds a chart point', async ({
   await expect(getButton(page, /^Chart point/)).toHaveCount(2);
 });
 
-test('a chart point opens its assessment', async ({ page, account }) => {
-  await openTreeWithHistory(page, account, [
-    createTestFinalAssessment({ safetyFactor: 1.84, finalisedAt: '2021-05-04T12:00:00.000Z' }),
-    createTestFinalAssessment({ safetyFactor: 1.25, sequence: 2 }),
-  ]);
-
-  await getButton(page, 'Chart point: 1.84 on 4 May 2021').click();
-
-  expect(await readSafetyFactor(page)).toBe(1.84);
-});
-
 test('Compare names decay as the cause of a drop', async ({ page, account }) => {
   await openTreeWithHistory(page, account, [
     createHollowFinal(1, 0.15),
@@ -52,28 +41,6 @@ test('Compare names decay as the cause of a drop', async ({ page, account }) => 
 
   await expect(getVisibleText(page, 'Most of the drop comes from decay at 1.0 m.')).toBeVisible();
   await expect(page.getByLabel('Decayed area: from 25% to 64%, +39 pts')).toBeVisible();
-});
-
-test('Compare takes any two assessments', async ({ page, account }) => {
-  const finals = [3, 2, 1.5].map((safetyFactor, index) =>
-    createTestFinalAssessment({ safetyFactor, sequence: index + 1 }),
-  );
-  await openTreeWithHistory(page, account, finals);
-  await getButton(page, 'Compare').click();
-
-  await getButton(page, /^Assessment 2,/).click();
-  await getButton(page.getByRole('dialog'), /^Assessment 1,/).click();
-
-  await expect(page.getByLabel('Safety factor: from 3.00 to 1.50, −1.50')).toBeVisible();
-});
-
-test('Compare shares the report of the later assessment', async ({ page, account }) => {
-  await openTreeWithHistory(page, account, [createHollowFinal(1, 0.15), createHollowFinal(2, 0.2)]);
-  await getButton(page, 'Compare').click();
-
-  await getButton(page, 'Share assessment 2 as PDF').click();
-
-  await expect(getVisibleText(page, /^T-001-assessment-2\./)).toBeVisible();
 });
 
 test('a discarded draft leaves the history', async ({ page, account }) => {

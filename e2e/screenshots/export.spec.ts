@@ -1,7 +1,12 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page, Route } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 
-import { createTestComputedAssessment } from '@/domain/assessment/testing/assessments';
+import {
+  createTestComputedAssessment,
+  createTestFinalAssessment,
+} from '@/domain/assessment/testing/assessments';
+import { TEST_TIMESTAMP } from '@/testing/records';
 import { buildDemoInventory, buildFeaturedTree } from '@dev/demo/buildDemoRecords';
 
 import { signIn } from '../steps/accounts';
@@ -22,9 +27,19 @@ import { openStep, startAssessment } from '../steps/wizard';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
-/** Shares the open result's report and prints it to `screenshots/<name>.pdf`. */
-async function captureReport(page: Page, name: string) {
-  const { bytes } = await shareFile(getButton(page, 'Share as PDF'));
+/** Makes the share sheet's stand-in, a download from an object URL, throw. */
+async function breakShareSheet(page: Page) {
+  await page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new Error('sharing is unavailable');
+    };
+  });
+}
+
+/** Shares a report with `shareButton` and prints it to `screenshots/<name>.pdf`. */
+async function captureReport(shareButton: Locator, name: string) {
+  const page = shareButton.page();
+  const { bytes } = await shareFile(shareButton);
   await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
   await captureScreen(page, name);
   const reportPage = await page.context().newPage();
@@ -69,6 +84,26 @@ test('export from Tree Detail', async ({ page, account }) => {
   const { bytes } = await shareFile(getButton(page, 'Try again'));
   await captureScreen(page, 'export-ready');
   await writeFile('screenshots/export.zip', bytes);
+  await breakShareSheet(page);
+  await getButton(page, 'Share ZIP').click();
+  await captureScreen(page, 'export-share-failed');
+});
+
+test('export over the image limit', async ({ page, account }) => {
+  await openTreeWithHistory(page, account, [createTestFinalAssessment()]);
+  // 3,001 whole assessments exceed localStorage's quota, and the screen only counts summaries.
+  await page.evaluate(() => {
+    const [key, json] = Object.entries(localStorage).find(([name]) =>
+      name.includes(':summaries:'),
+    )!;
+    for (let index = 0; index < 3000; index += 1) {
+      localStorage.setItem(key + index, JSON.stringify({ ...JSON.parse(json), id: `${index}` }));
+    }
+  });
+  await page.reload();
+  await openTab(page, 'Export');
+  await expect(getVisibleText(page, 'Too many images')).toBeVisible();
+  await captureScreen(page, 'export-image-limit');
 });
 
 test('export without trees', async ({ page, account }) => {
@@ -84,7 +119,7 @@ test('reports', async ({ page, account }) => {
   await signInWithRecords(page, account, buildFeaturedTree(account.user.id, { hasScans: false }));
   await openTree(page, 'T-014');
   await getButton(page, /^Assessment 4,/).click();
-  await captureReport(page, 'report-final');
+  await captureReport(getButton(page, 'Share as PDF'), 'report-final');
   await getButton(page, 'Close').click();
   await navigateBack(page);
 
@@ -96,13 +131,42 @@ test('reports', async ({ page, account }) => {
   await navigateBack(page);
   await openStep(page, 'Result');
   await getButton(page, 'Compute').click();
-  await captureReport(page, 'report-draft');
+  await captureReport(getButton(page, 'Share as PDF'), 'report-draft');
   await getButton(page, 'Close').click();
 
   await pressDevControls(page, 'Storage full');
   await getButton(page, 'Share as PDF').click();
   await expect(getButton(page, 'Try again')).toBeInViewport({ ratio: 0.99 });
   await captureScreen(page, 'report-failed');
+});
+
+test('report without one of its photos', async ({ page, account }) => {
+  const assessment = createTestFinalAssessment();
+  assessment.health.photos = [
+    {
+      fileKey: `${randomUUID()}.jpg`,
+      caption: 'Cavity on the north side',
+      takenAt: TEST_TIMESTAMP,
+    },
+  ];
+  const photoDownload = new Promise<Route>((resolve) => void page.route('**/files/*.jpg', resolve));
+  await openTreeWithHistory(page, account, [assessment], {
+    speciesName: 'Weeping purple-leaved European beech, grafted form',
+    siteName: 'St Margaret’s churchyard, north-east corner by the lychgate',
+  });
+  await getButton(page, /^Assessment 1,/).click();
+  await getButton(page, 'Share as PDF').click();
+  await expect(getButton(page, 'Cancel')).toBeInViewport({ ratio: 0.99 });
+  await captureScreen(page, 'report-progress');
+
+  await page.route('**/files/*.jpg', (route) => route.abort());
+  await (await photoDownload).abort();
+  await expect(getVisibleText(page, '1 photo is left out')).toBeVisible();
+  await captureReport(getButton(page, 'Share report'), 'report-missing-photo');
+  await breakShareSheet(page);
+  await getButton(page, 'Share report').click();
+  await getButton(page, 'Share report').hover();
+  await captureScreen(page, 'report-share-failed');
 });
 
 test('render error and deleted account', async ({ page, account }) => {

@@ -31,11 +31,15 @@ test('tree detail and compare', async ({ page, account }) => {
   await captureScreen(page, 'tree-detail');
   await page.getByRole('radio', { name: 'DBH' }).click();
   await captureScreen(page, 'tree-detail-dbh');
+  await getButton(page, /^Assessment 2,/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'tree-detail-assessments');
   await getVisibleText(page, 'Position').scrollIntoViewIfNeeded();
   await captureScreen(page, 'tree-detail-facts');
 
   await getButton(page, 'Compare').click();
   await captureScreen(page, 'compare');
+  await page.getByLabel(/^Crown area/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'compare-metrics');
   await page.getByRole('radio', { name: 'Overlay' }).click();
   await captureScreen(page, 'compare-overlay');
   await getButton(page, /^Assessment 3,/).click();
@@ -91,6 +95,8 @@ test('a tree without assessments', async ({ page, account }) => {
   await captureScreen(page, 'tree-form-edit');
   await navigateBack(page);
   await getButton(page, 'More').click();
+  await getButton(page, 'Delete tree').hover();
+  await captureScreen(page, 'tree-detail-menu');
   await getButton(page, 'Delete tree').click();
   await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
   await captureScreen(page, 'tree-detail-delete');
@@ -122,4 +128,6 @@ test('a tree with two assessments on one day', async ({ page, account }) => {
     }),
   ]);
   await captureScreen(page, 'tree-detail-same-day');
+  await page.getByRole('radio', { name: 'Decay' }).click();
+  await captureScreen(page, 'tree-detail-not-measured');
 });

@@ -42,6 +42,14 @@ async function signInWithInventory(page: Page, account: Account) {
   await expect(getButton(page, 'Sync status: Synced')).toBeVisible();
 }
 
+/** Advances the clock at each reading, so that a task runs only one step in each time slice. */
+async function slowDownTasks(page: Page) {
+  await page.evaluate(() => {
+    let timeMs = Date.now();
+    Date.now = () => (timeMs += 50);
+  });
+}
+
 test('empty inventory', async ({ page, account }) => {
   await page.route('**/sync/pull*', async (route) => {
     await expect(getVisibleText(page, 'Fetching your trees…')).toBeVisible();
@@ -125,6 +133,24 @@ test('import of a large survey', async ({ page, account }) => {
   await getButton(page, 'Filter').click();
   await getField(page, 'Search sites').hover();
   await captureScreen(page, 'map-filter-many-sites');
+});
+
+test('import in progress', async ({ page, account }) => {
+  await signIn(page, account);
+  await getButton(page, 'Import a tree list').click();
+  await chooseTreeList(page, ['Tag,Lat,Lon', ...range(5000).map((index) => `${index},52.6,-1.1`)]);
+  await slowDownTasks(page);
+  await getButton(page, 'Import 5,000 trees').click();
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /\d\d/);
+  await captureScreen(page, 'tree-import-saving');
+  await getButton(page, 'Cancel').click();
+  await expect(getButton(page, 'Import 5,000 trees')).toBeVisible();
+  await captureScreen(page, 'tree-import-cancelled');
+
+  await page.evaluate(() => (File.prototype.text = () => new Promise(() => {})));
+  await chooseTreeList(page, SURVEY_LINES);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'tree-import-reading');
 });
 
 test.describe('with location denied', () => {

@@ -1,7 +1,7 @@
 import type { SiteSpec } from '@dev/demo/types';
 
 export const CHURCHYARD: SiteSpec = {
-  name: "St Mark's Churchyard",
+  name: 'St Mark’s Churchyard',
   exposure: 'suburban',
   startM: [420, 530],
   endM: [590, 560],

@@ -3,8 +3,24 @@ import { Circle } from 'react-native-svg';
 
 import { colors, type Tone, tones } from '@/constants/theme';
 
-export function ChartMarker({ x, y, tone }: { x: number; y: number; tone: Tone }): ReactElement {
+interface ChartMarkerProps {
+  x: number;
+  y: number;
+  tone: Tone;
+  /** For points so close together that full-size markers would hide each other. */
+  isSmall?: boolean;
+}
+
+export function ChartMarker({ x, y, tone, isSmall = false }: ChartMarkerProps): ReactElement {
+  const radius = isSmall ? 3.75 : 6;
   return (
-    <Circle cx={x} cy={y} r={6} fill={tones[tone].fill} stroke={colors.surface} strokeWidth={2} />
+    <Circle
+      cx={x}
+      cy={y}
+      r={radius}
+      fill={tones[tone].fill}
+      stroke={colors.surface}
+      strokeWidth={radius / 3}
+    />
   );
 }

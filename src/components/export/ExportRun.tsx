@@ -93,7 +93,7 @@ function ExportFailure({ error }: { error: Error }): ReactElement {
   const message =
     error instanceof ArchiveTooLargeError
       ? 'It is too large for one ZIP. Export a site at a time, or leave out the images.'
-      : 'Your trees are unchanged. Check that this phone has free storage, then try again.';
+      : 'Your trees are unchanged. Free some storage on this phone and try again.';
   return (
     <EmptyState
       icon="alert-circle-outline"

@@ -15,5 +15,7 @@ function formatFileSize(sizeBytes: number): string {
 }
 
 export function FileRow({ file, icon }: { file: OutgoingFile; icon: IconName }): ReactElement {
-  return <ListRow icon={icon} title={file.name} subtitle={formatFileSize(file.getSizeBytes())} />;
+  // Non-breaking hyphens keep the name's date on one line.
+  const title = file.name.replace(/(\d)-(?=\d)/g, '$1\u2011');
+  return <ListRow icon={icon} title={title} subtitle={formatFileSize(file.getSizeBytes())} />;
 }

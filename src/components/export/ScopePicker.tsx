@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { InputBox } from '@/components/forms/InputBox';
 import { OptionRow } from '@/components/forms/OptionRow';
@@ -73,7 +74,10 @@ function ScopeOptions({
               description={option.description}
               leading={<ScopeIcon scope={option.scope} />}
               isSelected={JSON.stringify(option.scope) === JSON.stringify(scope)}
-              onPress={() => onChange(option.scope)}
+              onPress={() => {
+                Keyboard.dismiss();
+                onChange(option.scope);
+              }}
             />
           ))}
         </ListCard>
@@ -88,7 +92,8 @@ function ScopeOptions({
 }
 
 function ScopeIcon({ scope }: { scope: ExportScope }): ReactElement {
-  if (scope.kind === 'status')
+  if (scope.kind === 'status') {
     return <IconTile icon={STATUS_ICONS[scope.status]} tone={scope.status} />;
+  }
   return <IconTile icon={scope.kind === 'site' ? 'map-marker-radius-outline' : 'tree-outline'} />;
 }

@@ -64,7 +64,7 @@ export function HistoryCard({ finals, onOpenAssessment }: HistoryCardProps): Rea
           </AppText>
         </View>
       ) : (
-        <MeasuredView style={styles.chart}>
+        <MeasuredView testID="history-chart" style={styles.chart}>
           {(size) => (
             <HistoryChart
               series={series}

@@ -18,6 +18,9 @@ import { getTreeStatus } from '@/domain/treeStatus';
 
 import { getTargetSize, layOutHistoryChart } from './historyChartLayout';
 
+/** With less room than this for each point, the markers are drawn small. */
+const MIN_POINT_SPACING = 16;
+
 interface HistoryChartProps {
   series: HistoryPoint[];
   metric: HistoryMetric;
@@ -36,6 +39,7 @@ export function HistoryChart({
   const area = getPlotArea(size);
   const { points, labels, xTicks, yTicks, scaleY } = layOutHistoryChart(series, metric, area);
   const isSafetyFactor = metric === 'safetyFactor';
+  const isDense = (area.right - area.left) / points.length < MIN_POINT_SPACING;
   const gridPath = yTicks.map(({ position }) => `M${area.left} ${position}H${area.right}`).join('');
 
   return (
@@ -56,6 +60,7 @@ export function HistoryChart({
                 x={x}
                 y={y}
                 tone={isSafetyFactor ? getTreeStatus(value) : 'primary'}
+                isSmall={isDense}
               />
             ))}
           </G>

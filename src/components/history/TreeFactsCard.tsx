@@ -4,17 +4,16 @@ import { ListCard } from '@/components/ui/ListCard';
 import { NoteRow } from '@/components/ui/NoteRow';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { formatDate } from '@/domain/dates';
-import { formatCoordinate } from '@/domain/inventory/coordinates';
+import { formatPosition } from '@/domain/inventory/coordinates';
 import type { Tree } from '@/domain/records';
 
 export function TreeFactsCard({ tree }: { tree: Tree }): ReactElement {
-  const position = [tree.lat, tree.lon].map(formatCoordinate).join(', ');
   return (
     <ListCard>
       <ValueRow label="Tag" value={tree.tag} />
       {tree.speciesName !== '' && <ValueRow label="Species" value={tree.speciesName} />}
       {tree.siteName !== '' && <ValueRow label="Site" value={tree.siteName} />}
-      <ValueRow label="Position" value={position} />
+      <ValueRow label="Position" value={formatPosition(tree)} />
       <ValueRow label="Added" value={formatDate(tree.createdAt)} />
       {tree.notes !== '' && <NoteRow label="Notes" text={tree.notes} />}
     </ListCard>

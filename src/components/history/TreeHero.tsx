@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 10,
     marginTop: 6,
+    marginBottom: 3,
   },
   badges: { alignItems: 'flex-start', gap: 3 },
 });

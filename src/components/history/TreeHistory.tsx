@@ -25,7 +25,7 @@ function listStats(assessment: AssessmentWithResult, units: UnitFormatter): Stat
   return [
     { label: 'Height', value: units.formatQuantity('length', assessment.heightM) },
     { label: 'DBH', value: readMetric(assessment, 'dbh', units)?.text ?? NOT_MEASURED },
-    { label: 'Crown', value: units.formatQuantity('length', assessment.result.crownWidthM) },
+    { label: 'Crown width', value: units.formatQuantity('length', assessment.result.crownWidthM) },
     { label: 'Decay', value: readMetric(assessment, 'decay', units)?.text ?? NOT_MEASURED },
   ];
 }

@@ -94,3 +94,11 @@ it("escapes every field that holds the user's text", () => {
   expect(markup).not.toContain('<script>');
   expect(markup).toContain('&#60;script&#62;');
 });
+
+it('marks the position of a photo that could not be downloaded', () => {
+  const photos = [
+    { fileKey: 'photo.jpg', caption: 'Cavity', takenAt: TEST_TIMESTAMP, dataUri: null },
+  ];
+
+  expect(renderText({ photos })).toContain('Photo not available Cavity');
+});

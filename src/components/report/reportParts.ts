@@ -2,6 +2,7 @@ import type { Stat } from '@/components/ui/StatCard';
 import type { InputDescription } from '@/domain/assessment/describeInputs';
 import type { Priority } from '@/domain/records';
 import { getTreeStatus, TREE_STATUS_LABELS } from '@/domain/treeStatus';
+import { joinUnitsToNumbers } from '@/domain/units';
 
 import { html, type Html, type HtmlContent } from './html';
 
@@ -34,7 +35,7 @@ export function renderNote(label: string, text: string | null): HtmlContent {
     text &&
     html`<div class="note">
       <small>${label}</small>
-      <p>${text}</p>
+      <p>${joinUnitsToNumbers(text)}</p>
     </div>`
   );
 }

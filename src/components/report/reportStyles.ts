@@ -54,7 +54,7 @@ const RULES = `
   .note small { flex: 0 0 ${LABEL_WIDTH}; font-size: inherit }
   table { width: 100%; border-collapse: collapse }
   th, td { padding: 3.5px 10px 3.5px 0; border-top: 1px solid ${colors.border}; text-align: left; vertical-align: top; font-weight: 400 }
-  thead th { border: 0; font-size: 11px }
+  thead th { padding-top: 12px; border: 0; font-size: 11px }
   .inputs th, .steps th { width: ${LABEL_WIDTH} }
   .inputs .muted { width: 50% }
   .total { padding-right: 0; text-align: right; vertical-align: bottom; font-weight: 700; white-space: nowrap }

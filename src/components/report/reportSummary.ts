@@ -3,12 +3,13 @@ import { getComputedSection } from '@/domain/assessment/computedSections';
 import { formatCriticalWind, formatWindSpeed } from '@/domain/assessment/describeInputs';
 import { formatSectionHeight } from '@/domain/crossSection/describeSection';
 import { formatDate } from '@/domain/dates';
-import { formatCoordinate } from '@/domain/inventory/coordinates';
+import { formatPosition } from '@/domain/inventory/coordinates';
 import { formatTreeTitle } from '@/domain/inventory/describeTree';
 import { describeWarning } from '@/domain/statics/describeWarning';
 import { HURRICANE_WIND_SPEED } from '@/domain/statics/safetyFactor';
 import { SCOPE_STATEMENT } from '@/domain/statics/scopeStatement';
 import { formatSafetyFactor, getTreeStatus } from '@/domain/treeStatus';
+import { joinUnitsToNumbers } from '@/domain/units';
 
 import { html, type Html, type HtmlContent } from './html';
 import type { ReportData } from './reportData';
@@ -25,7 +26,7 @@ export function renderHeader({ tree, assessment, scientificName, assessorName }:
     ${scientificName !== tree.speciesName && html`<i>${scientificName}</i>`}
     ${renderStats([
       { label: 'Site', value: tree.siteName || 'Not recorded' },
-      { label: 'Position (WGS 84)', value: [tree.lat, tree.lon].map(formatCoordinate).join(', ') },
+      { label: 'Position (WGS 84)', value: formatPosition(tree) },
       { label: isFinal ? 'Assessor' : 'Prepared by', value: assessorName },
       {
         label: isFinal ? 'Finalised' : 'Last edited',
@@ -53,7 +54,7 @@ export function renderResult({ assessment, units }: ReportData): Html {
   const { minSafetyFactor, maxSafetyFactor } = result.uncertainty;
   const weakestHeight = formatSectionHeight(getComputedSection(assessment).section.heightM, units);
   const warnings = result.warnings.map(
-    (warning) => html`<li>${describeWarning(warning, units)}</li>`,
+    (warning) => html`<li>${joinUnitsToNumbers(describeWarning(warning, units))}</li>`,
   );
   return renderChapter('Result', [
     html`<div class="card result ${getTreeStatus(safetyFactor)}-edge">

@@ -27,31 +27,32 @@ interface TreeCardProps {
   onPress: () => void;
 }
 
+/** The site comes last, so that a long name is truncated rather than the date. */
+function listCaptionParts(tree: TreeSummary, distanceText: string | undefined): string[] {
+  const parts = tree.lastAssessedAt ? [formatDate(tree.lastAssessedAt)] : [];
+  if (distanceText) parts.unshift(`${distanceText} away`);
+  else if (tree.siteName) parts.push(tree.siteName);
+  return parts.length > 0 ? parts : [`Added ${formatDate(tree.createdAt)}`];
+}
+
 export function TreeCard({ tree, today, distanceText, onPress }: TreeCardProps): ReactElement {
-  const { status, latestSafetyFactor, lastAssessedAt } = tree;
+  const { status, latestSafetyFactor } = tree;
   const isUrgent = tree.priority === 'urgent';
   const badges = [
     ...(isInspectionDue(tree, today) ? [DUE_BADGE] : []),
     ...(tree.hasOpenDraft ? [DRAFT_BADGE] : []),
   ];
   const hasBadgeRow = isUrgent || badges.length > 0;
-  const locationText = distanceText ? `${distanceText} away` : tree.siteName;
-  const addedText = locationText ? '' : `Added ${formatDate(tree.createdAt)}`;
-  const dateText = lastAssessedAt ? formatDate(lastAssessedAt) : addedText;
-  const spokenParts = [
-    describeTree(tree),
-    locationText,
-    dateText,
-    ...badges.map(({ label }) => label),
-  ];
+  const captionParts = listCaptionParts(tree, distanceText);
+  const spokenParts = [describeTree(tree), ...captionParts, ...badges.map(({ label }) => label)];
 
   return (
-    <Touchable aria-label={spokenParts.filter(Boolean).join(', ')} onPress={onPress}>
+    <Touchable aria-label={spokenParts.join(', ')} onPress={onPress}>
       <Card style={[styles.card, { borderLeftColor: tones[status].fill }]}>
         <IconTile icon="tree" tone={status} />
         <View style={styles.content}>
           <View style={styles.row}>
-            <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+            <AppText variant="bodyStrong" numberOfLines={2} style={styles.text}>
               {formatTreeTitle(tree)}
             </AppText>
             {latestSafetyFactor !== null && (
@@ -59,19 +60,14 @@ export function TreeCard({ tree, today, distanceText, onPress }: TreeCardProps):
             )}
           </View>
           <View style={styles.row}>
-            <View style={styles.caption}>
-              <AppText
-                variant="caption"
-                color={colors.textMuted}
-                numberOfLines={1}
-                style={styles.location}
-              >
-                {locationText}
-              </AppText>
-              <AppText variant="caption" color={colors.textMuted} style={styles.date}>
-                {locationText && dateText ? ` · ${dateText}` : dateText}
-              </AppText>
-            </View>
+            <AppText
+              variant="caption"
+              color={colors.textMuted}
+              numberOfLines={1}
+              style={styles.text}
+            >
+              {captionParts.join(' · ')}
+            </AppText>
             {!hasBadgeRow && <StatusBadge status={status} />}
           </View>
           {hasBadgeRow && (
@@ -101,9 +97,6 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1, gap: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  title: { flex: 1 },
-  caption: { flex: 1, flexDirection: 'row' },
-  location: { flexShrink: 1 },
-  date: { flexShrink: 0 },
+  text: { flex: 1 },
   badges: { flexDirection: 'row-reverse', flexWrap: 'wrap', gap: 6, marginTop: 6 },
 });

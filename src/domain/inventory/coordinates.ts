@@ -65,6 +65,10 @@ export function formatCoordinate(coordinateDeg: number): string {
   return coordinateDeg.toFixed(COORDINATE_DECIMAL_COUNT);
 }
 
+export function formatPosition({ lat, lon }: Coordinates): string {
+  return `${formatCoordinate(lat)}, ${formatCoordinate(lon)}`;
+}
+
 /** Returns the great-circle distance by the haversine formula. */
 export function computeDistanceM(from: Coordinates, to: Coordinates): number {
   const haversine =

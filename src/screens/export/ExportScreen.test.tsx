@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { range } from 'd3-array';
 
 import { createTestFinalAssessment } from '@/domain/assessment/testing/assessments';
+import { summariseAssessment } from '@/domain/treeSummary';
 import { enterText, pressButton, pressControl } from '@/testing/controls';
 import { createTestTree } from '@/testing/records';
 import { renderWithSession } from '@/testing/renderWithSession';
+import { createTestSession } from '@/testing/testSession';
 
 import { ExportScreen } from './ExportScreen';
 
@@ -29,6 +32,12 @@ it.each([
   expect(onNavigate).toHaveBeenCalledWith('ExportProgress', { scope, includesImages: true });
 });
 
+it('labels a count of one in the singular', async () => {
+  await renderScreen();
+
+  expect(screen.getByText('Image')).toBeOnTheScreen();
+});
+
 it('finds a tree that is beyond the listed ones', async () => {
   await renderScreen();
 
@@ -44,4 +53,25 @@ it('disables the export until a site is chosen', async () => {
   await pressControl('radio', 'Site');
 
   expect(screen.getByRole('button', { name: 'Choose a site' })).toBeDisabled();
+});
+
+describe('with 3,001 results', () => {
+  beforeEach(async () => {
+    const session = await createTestSession({ trees });
+    const summary = summariseAssessment(assessments[0]);
+    await session.store.database.assessments.summaries.write(
+      range(3001).map((index) => ({ ...summary, id: String(index) })),
+    );
+    await renderWithSession(<ExportScreen />, { session });
+  });
+
+  it('disables the export', () => {
+    expect(screen.getByRole('button', { name: 'Export 6 trees' })).toBeDisabled();
+  });
+
+  it('offers to leave out the images', async () => {
+    await pressButton('No images');
+
+    expect(screen.getByRole('button', { name: 'Export 6 trees' })).toBeEnabled();
+  });
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ExportContents } from '@/components/export/ExportContents';
@@ -45,6 +46,8 @@ function ExportForm(): ReactElement {
   const [scope, setScope] = useState<ExportScope | null>({ kind: 'all' });
   const [includesImages, setIncludesImages] = useState(true);
   const { treeCount, assessmentCount, resultCount } = useExportCounts(scope);
+  // On a small phone the overview and the footer would leave no room for the search results.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const imageCount = includesImages ? resultCount : 0;
   const hasTooManyImages = imageCount > MAX_IMAGE_COUNT;
 
@@ -53,36 +56,40 @@ function ExportForm(): ReactElement {
     setScope(selectedKind === 'all' ? { kind: 'all' } : null);
   }
 
+  const exportButton = (
+    <Button
+      label={scope ? `Export ${formatCount(treeCount, 'tree')}` : `Choose a ${kind}`}
+      icon="file-export-outline"
+      isDisabled={treeCount === 0 || hasTooManyImages}
+      onPress={() => scope && navigation.navigate('ExportProgress', { scope, includesImages })}
+    />
+  );
+
   return (
     <Screen
       header={
         <TabHeader {...HEADER_TEXTS}>
-          <ExportOverview
-            treeCount={treeCount}
-            assessmentCount={assessmentCount}
-            imageCount={imageCount}
-          />
-        </TabHeader>
-      }
-      footer={
-        <>
-          {hasTooManyImages && (
-            <Banner
-              message={`One ZIP holds up to ${formatNumber(MAX_IMAGE_COUNT)} images`}
-              detail="Export fewer trees, or leave out the images."
+          {!isKeyboardVisible && (
+            <ExportOverview
+              treeCount={treeCount}
+              assessmentCount={assessmentCount}
+              imageCount={imageCount}
             />
           )}
-          <Button
-            label={scope ? `Export ${formatCount(treeCount, 'tree')}` : `Choose a ${kind}`}
-            icon="file-export-outline"
-            isDisabled={treeCount === 0 || hasTooManyImages}
-            onPress={() =>
-              scope && navigation.navigate('ExportProgress', { scope, includesImages })
-            }
-          />
-        </>
+        </TabHeader>
       }
+      footer={!isKeyboardVisible && exportButton}
     >
+      {hasTooManyImages && (
+        <Banner
+          message="Too many images"
+          detail={`One ZIP holds ${formatNumber(MAX_IMAGE_COUNT)}. Export fewer trees, or no images.`}
+          action={{
+            label: 'No images',
+            onPress: () => setIncludesImages(false),
+          }}
+        />
+      )}
       {isAwaitingFirstPull && (
         <Banner
           message="Your records are still arriving"

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestFinalAssessment } from '@/domain/assessment/testing/assessments';
 import type { Assessment, User } from '@/domain/records';
@@ -53,4 +53,53 @@ it('does not offer Compare for a single result', async () => {
   await screen.findByText('Assessments');
 
   expect(screen.queryByRole('button', { name: 'Compare' })).toBeNull();
+});
+
+it("summarises the latest final assessment in the user's units", async () => {
+  await renderTreeDetail(
+    [
+      createTestFinalAssessment({ treeId, heightM: 18 }),
+      createTestFinalAssessment({ treeId, heightM: 20, sequence: 2 }),
+      createTestAssessment({ treeId, heightM: 22, sequence: 3 }),
+    ],
+    { units: 'imperial' },
+  );
+
+  expect(await screen.findByLabelText('Height: 65.6 ft')).toBeOnTheScreen();
+});
+
+it('opens the assessment of a chart point', async () => {
+  const finalisedAt = '2021-05-04T12:00:00.000Z';
+  const first = createTestFinalAssessment({ treeId, safetyFactor: 1.84, finalisedAt });
+  const second = createTestFinalAssessment({ treeId, sequence: 2 });
+  const { onNavigate } = await renderTreeDetail([first, second]);
+  await fireEventAsync(await screen.findByTestId('history-chart'), 'layout', {
+    nativeEvent: { layout: { width: 330, height: 164 } },
+  });
+
+  await pressButton('Chart point: 1.84 on 4 May 2021');
+
+  expect(onNavigate).toHaveBeenCalledWith('FinalResult', { treeId, assessmentId: first.id });
+});
+
+describe('deleting', () => {
+  async function answerDeletion(buttonName: string) {
+    const { session } = await renderTreeDetail([createTestFinalAssessment({ treeId })]);
+    await pressButton('More');
+    await pressButton('Delete tree');
+    await pressButton(buttonName);
+    return session.store;
+  }
+
+  it('keeps the tree when the confirmation is cancelled', async () => {
+    const store = await answerDeletion('Cancel');
+
+    expect(store.listTrees()).toHaveLength(1);
+  });
+
+  it("removes the tree's assessments on confirmation", async () => {
+    const store = await answerDeletion('Delete');
+
+    expect(await store.readTreeAssessments(treeId)).toEqual([]);
+  });
 });

@@ -1,8 +1,8 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 
 import type { LocationFix } from '@/adapters/location/locationAdapter';
-import { pressButton } from '@/testing/controls';
+import { enterText, pressButton } from '@/testing/controls';
 import { createTestTree } from '@/testing/records';
 import { renderWithSession } from '@/testing/renderWithSession';
 import { createSimulatedLocation, SIMULATED_FIX } from '@dev/standIns/location/simulatedLocation';
@@ -16,10 +16,6 @@ function renderForm(
   params: ComponentProps<typeof TreeFormScreen>['route']['params'] = {},
 ) {
   return renderWithSession(<TreeFormScreen route={{ params }} />, options);
-}
-
-function enterText(label: string, text: string) {
-  return fireEventAsync.changeText(screen.getByLabelText(label), text);
 }
 
 async function saveWithTag(tag = 'T-9') {
@@ -39,6 +35,12 @@ describe('saving', () => {
     await renderForm();
     await saveWithTag('  ');
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a tag');
+  });
+
+  it('refuses a null character, which the server cannot store', async () => {
+    await renderForm();
+    await saveWithTag('T\0');
+    expect(screen.getByRole('alert')).toHaveTextContent('Remove the hidden characters');
   });
 
   it('refuses a tag that differs from another only in case and spaces', async () => {

@@ -1,5 +1,6 @@
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressControl } from '@/testing/controls';
 import { createTestAssessment, createTestTree, TEST_TIMESTAMP } from '@/testing/records';
 import { renderWithSession } from '@/testing/renderWithSession';
 import { createSimulatedLocation } from '@dev/standIns/location/simulatedLocation';
@@ -25,11 +26,9 @@ const TREES = [
 ];
 
 function getListedTags() {
-  return screen.queryAllByText(/^T-\d · /).map((title) => title.props.children.split(' ')[0]);
-}
-
-async function pressControl(role: string, name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
+  return screen
+    .queryAllByRole('button', { name: /^T-\d,/ })
+    .map((card) => card.props.accessibilityLabel.split(',')[0]);
 }
 
 it('offers to add a tree when there is none', async () => {
@@ -51,6 +50,19 @@ it('opens the tree that is tapped', async () => {
     /^T-2, Small-leaved lime, Critical, safety factor 0.86, Station Road/,
   );
   expect(onNavigate).toHaveBeenCalledWith('TreeDetail', { treeId: TREES[1].id });
+});
+
+it('shows the date of the last assessment and the site', async () => {
+  const trees = [createTestTree({ lastAssessedAt: '2026-11-18T12:00:00.000Z' })];
+  await renderWithSession(<TreeListScreen />, { trees });
+  expect(screen.getByText('18 Nov 2026 · Abbey Park')).toBeOnTheScreen();
+});
+
+it('lists the trees under a banner while offline', async () => {
+  const { session } = await renderWithSession(<TreeListScreen />, { trees: TREES });
+  await act(async () => session.sync.state.setState({ isOnline: false }));
+  expect(await screen.findByText(/offline\./i)).toBeOnTheScreen();
+  expect(getListedTags()).toHaveLength(3);
 });
 
 it('shows Urgent beside an unchanged status', async () => {

@@ -19,7 +19,6 @@ import { describeTreeTableError } from '@/services/trees/readTreeTable';
 
 import { ColumnMatches } from './ColumnMatches';
 import { PreviewRows } from './PreviewRows';
-import { RowCheckProgress } from './RowCheckProgress';
 
 interface ImportReviewProps {
   document: PickedDocument;
@@ -70,7 +69,7 @@ export function ImportReview({
     );
   }
 
-  if (!table) {
+  if (!table || (!preview && !missingField)) {
     return (
       <Screen
         header={<ScreenHeader {...titles} />}
@@ -78,8 +77,8 @@ export function ImportReview({
       >
         <ProgressState
           icon="file-delimited-outline"
-          title="Reading the file"
-          message="You can check the rows before anything is saved."
+          title={table ? 'Checking the rows' : 'Reading the file'}
+          message="Nothing is saved until you confirm."
           progress={progress}
         />
       </Screen>
@@ -116,7 +115,6 @@ export function ImportReview({
       }
     >
       {preview && <PreviewRows {...preview} />}
-      {!preview && !missingField && <RowCheckProgress progress={progress} onCancel={onCancel} />}
       {missingField && <MissingColumnBanner field={missingField} />}
       <ColumnMatches table={table} mapping={mapping} onChange={setMapping} />
     </Screen>

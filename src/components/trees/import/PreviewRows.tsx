@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { StatCard } from '@/components/ui/StatCard';
-import { formatCoordinate } from '@/domain/inventory/coordinates';
+import { formatPosition } from '@/domain/inventory/coordinates';
 import type { TreeFields } from '@/domain/inventory/createTree';
 import { formatTreeTitle } from '@/domain/inventory/describeTree';
 import { abbreviateCell } from '@/domain/csv/cells';
@@ -12,8 +12,7 @@ import type { ImportPreview, RefusedRow } from '@/services/trees/checkImportRows
 import { RowGroup } from './RowGroup';
 
 function renderAcceptedTree(tree: TreeFields): ReactElement {
-  const positionText = `${formatCoordinate(tree.lat)}, ${formatCoordinate(tree.lon)}`;
-  const subtitle = [tree.siteName, positionText].filter(Boolean).join('\n');
+  const subtitle = [tree.siteName, formatPosition(tree)].filter(Boolean).join('\n');
   return <ListRow key={tree.tag} icon="tree" title={formatTreeTitle(tree)} subtitle={subtitle} />;
 }
 
