@@ -2,7 +2,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { PickedDocument } from '@/adapters/documentPicker/documentPickerAdapter';
 import type { PhotoSetScale, Scan } from '@/domain/records';
-import { saveLazFile, savePhotoScale } from '@/services/capture/jobScans';
+import { saveLazFile } from '@/services/capture/jobScans';
+import { finishPhotoSet, savePendingScale } from '@/services/capture/photoSets';
 
 import { useDraft } from './useDraft';
 import { useFeedback } from './useFeedback';
@@ -22,9 +23,14 @@ function useStorageMutation<Variables>(
   });
 }
 
-export function useSavePhotoScale(scanId: string): Mutation<PhotoSetScale> {
-  const { store } = useSession();
-  return useStorageMutation((scale) => savePhotoScale(store, scanId, scale));
+export function useSavePendingScale(scanId: string): Mutation<PhotoSetScale> {
+  const session = useSession();
+  return useStorageMutation((scale) => savePendingScale(session, scanId, scale));
+}
+
+export function useFinishPhotoSet(scanId: string): Mutation<PhotoSetScale> {
+  const session = useSession();
+  return useStorageMutation((scale) => finishPhotoSet(session, scanId, scale));
 }
 
 export function useSaveLazFile(): Mutation<PickedDocument> {

@@ -16,6 +16,7 @@ import {
 } from '@/domain/capture/photoSet';
 import { formatCount } from '@/domain/numbers';
 import { useAdapters } from '@/hooks/useAdapters';
+import { useSavePendingScale } from '@/hooks/useCaptureMutations';
 import { usePhoneAttitude } from '@/hooks/usePhoneAttitude';
 import { useScaleDistance } from '@/hooks/useScaleDistance';
 import { useScan } from '@/hooks/useScan';
@@ -40,24 +41,23 @@ export function PhotoCapture({ scanId }: { scanId: string }): ReactElement {
   const units = useUnits();
   const guideAction = useGuideAction('scan');
   const attitude = usePhoneAttitude();
-  const photoSet = useScan(scanId).data?.photoSet;
+  const photos = useScan(scanId).data?.photoSet?.photos ?? [];
   const photoMutation = useTakePhoto(scanId);
+  const scaleMutation = useSavePendingScale(scanId);
   const cameraRef = useRef<CameraHandle>(null);
   const [isCameraReady, setIsCameraReady] = useState(false);
   const [retakeIndex, setRetakeIndex] = useState<number | null>(null);
-  const [scale, setScale] = useState(photoSet?.scale);
 
-  const photos = photoSet?.photos ?? [];
   const photoCount = photos.length;
   const nextPhotoIndex = retakeIndex ?? photoCount;
   const canTakePhoto = isCameraReady && attitude?.isUpright && nextPhotoIndex < MAX_PHOTO_COUNT;
-  useScaleDistance(photoCount <= 1 ? (lengthM) => setScale({ kind: 'distance', lengthM }) : null);
+  const saveDistance = (lengthM: number): void =>
+    scaleMutation.mutate({ kind: 'distance', lengthM });
+  useScaleDistance(photoCount <= 1 ? saveDistance : null);
   useEffect(() => navigation.addListener('blur', () => setIsCameraReady(false)), [navigation]);
 
   function takePhoto(): void {
     if (!cameraRef.current || !attitude) return;
-    // The distance belongs to the position of the first photo.
-    if (retakeIndex === 0 && scale?.kind === 'distance') setScale(null);
     photoMutation.mutate(
       { camera: cameraRef.current, photoIndex: nextPhotoIndex, gravity: attitude.gravity },
       { onSuccess: () => setRetakeIndex(null) },
@@ -66,7 +66,7 @@ export function PhotoCapture({ scanId }: { scanId: string }): ReactElement {
 
   function finishSet(): void {
     if (photoCount >= MIN_PHOTO_COUNT) {
-      navigation.navigate('PhotoScale', { scanId, scale });
+      navigation.navigate('PhotoScale', { scanId });
       return;
     }
     void refuseOpenRing(

@@ -5,11 +5,13 @@ import { MeasuredView, type Size } from '@/components/ui/MeasuredView';
 import { colors, radii, spacing } from '@/constants/theme';
 
 /** That of the sensor, so that the whole picture is visible. */
-const ASPECT_RATIO = 3 / 4;
-const COMPACT_WIDTH = 72;
+const ASPECT = { width: 3, height: 4 };
+const COMPACT_SIZE = { width: 72, height: 96 };
 
-function getFittingWidth({ width, height }: Size): number {
-  return Math.min(width, height * ASPECT_RATIO);
+/** iOS crops a photo to its preview, so a rounded side would give photos of different sizes. */
+function fitPicture({ width, height }: Size): Size {
+  const factor = Math.floor(Math.min(width / ASPECT.width, height / ASPECT.height));
+  return { width: factor * ASPECT.width, height: factor * ASPECT.height };
 }
 
 /** Takes the free space of a capture screen, and frames a camera preview in it or in its corner. */
@@ -20,9 +22,7 @@ export function Viewfinder({
   return (
     <MeasuredView style={styles.area}>
       {(size) => (
-        <View
-          style={[styles.picture, isCompact ? styles.compact : { width: getFittingWidth(size) }]}
-        >
+        <View style={[styles.picture, isCompact ? styles.compact : fitPicture(size)]}>
           {children}
         </View>
       )}
@@ -41,12 +41,12 @@ const styles = StyleSheet.create({
   },
   picture: {
     position: 'absolute',
-    aspectRatio: ASPECT_RATIO,
     overflow: 'hidden',
     backgroundColor: colors.surfaceDark,
     borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.borderDark,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colors.borderDark,
   },
-  compact: { top: 4, right: 0, width: COMPACT_WIDTH, borderRadius: radii.control },
+  compact: { ...COMPACT_SIZE, top: 4, right: 0, borderRadius: radii.control },
 });

@@ -76,7 +76,7 @@ const FAILURE_DESCRIPTIONS: Record<FailureReason, JobDescription> = {
   },
   tooLarge: {
     title: 'The photos are too large',
-    message: 'Take them again at a lower resolution.',
+    message: 'The server could not take one of them. Take the photos again.',
     action: 'takeNewPhotos',
   },
   timeout: {

@@ -4,11 +4,14 @@ import { screen } from '@testing-library/react-native';
 
 import { renderInField } from '@/screens/instruments/testing/renderInField';
 import { enterText, pressButton, pressControl } from '@/testing/controls';
+import { renderWithSession } from '@/testing/renderWithSession';
 import type { DeviceName } from '@dev/standIns/field/simulatedDevices';
 
+import { PhotoCaptureScreen } from './PhotoCaptureScreen';
 import { PhotoScaleScreen } from './PhotoScaleScreen';
 
-const ELEMENT = <PhotoScaleScreen route={{ params: { scanId: randomUUID() } }} />;
+const ROUTE = { params: { scanId: randomUUID() } };
+const ELEMENT = <PhotoScaleScreen route={ROUTE} />;
 
 async function shootDistance(deviceName: DeviceName) {
   const { shootTargets } = await renderInField(ELEMENT, { deviceName });
@@ -33,4 +36,16 @@ it('takes the distance from a laser measure', async () => {
 it('takes no distance from a forestry laser, which is too coarse for a scale', async () => {
   expect(await shootDistance('TruPulse 360i')).toHaveDisplayValue('');
   expect(screen.getByText(/Tape the girth instead/)).toBeOnTheScreen();
+});
+
+it('offers a distance that was shot on the camera screen before it was closed', async () => {
+  const { session, shootTargets } = await renderInField(<PhotoCaptureScreen route={ROUTE} />, {
+    deviceName: 'Leica DISTO',
+  });
+  await shootTargets('Base');
+  await screen.unmountAsync();
+
+  await renderWithSession(ELEMENT, { session });
+
+  expect(await screen.findByLabelText('Distance to the bark')).toHaveDisplayValue(/^\d+/);
 });

@@ -11,16 +11,15 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl, type Option } from '@/components/ui/SegmentedControl';
 import { findScaleError, SCALE_LABELS, type ScaleKind } from '@/domain/capture/photoScale';
-import type { PhotoSetScale } from '@/domain/records';
 import { CM_PER_METRE } from '@/domain/units';
-import { useSavePhotoScale } from '@/hooks/useCaptureMutations';
+import { useFinishPhotoSet } from '@/hooks/useCaptureMutations';
+import { usePhotoScale } from '@/hooks/usePhotoScale';
 import { useScaleDistance } from '@/hooks/useScaleDistance';
-import { useScan } from '@/hooks/useScan';
 import { useUnits } from '@/hooks/useUnits';
 import { useUnsavedEditGuard } from '@/hooks/useUnsavedEditGuard';
 
-/** `scale` is a reading taken with the first photo, or the scale of a set that was reopened. */
-type PhotoScaleScreenProps = StaticScreenProps<{ scanId: string; scale?: PhotoSetScale | null }>;
+/** Null is an emptied field. */
+type LengthsByKind = Partial<Record<ScaleKind, number | null>>;
 
 const KIND_OPTIONS: Option<ScaleKind>[] = [
   { value: 'girth', label: 'Taped girth' },
@@ -33,26 +32,24 @@ const HINTS: Record<ScaleKind, string> = {
     'Type or fire a level shot from exactly where you took photo 1. If unsure, retake that photo first.',
 };
 
-export function PhotoScaleScreen({ route }: PhotoScaleScreenProps): ReactElement {
-  const { scanId, scale } = route.params;
+export function PhotoScaleScreen({ route }: StaticScreenProps<{ scanId: string }>): ReactElement {
+  const { scanId } = route.params;
   const navigation = useNavigation();
   const units = useUnits();
-  const saveScale = useSavePhotoScale(scanId);
-  const storedScale = useScan(scanId).data?.photoSet?.scale;
-  const initialScale = scale ?? storedScale;
-
-  const [kind, setKind] = useState(initialScale?.kind ?? 'girth');
-  const [lengthsM, setLengthsM] = useState<Partial<Record<ScaleKind, number | null>>>(
-    initialScale ? { [initialScale.kind]: initialScale.lengthM } : {},
-  );
+  const finishMutation = useFinishPhotoSet(scanId);
+  const savedScale = usePhotoScale(scanId);
+  const [chosenKind, setChosenKind] = useState<ScaleKind | null>(null);
+  const [editedLengthsM, setEditedLengthsM] = useState<LengthsByKind>({});
   const [submittedKind, setSubmittedKind] = useState<ScaleKind | null>(null);
-  const lengthM = lengthsM[kind] ?? null;
+
+  const kind = chosenKind ?? savedScale?.kind ?? 'girth';
+  const savedLengthM = savedScale?.kind === kind ? savedScale.lengthM : null;
+  const editedLengthM = editedLengthsM[kind];
+  const lengthM = editedLengthM === undefined ? savedLengthM : editedLengthM;
   const error = findScaleError(kind, lengthM, units);
-  const { allowNavigation } = useUnsavedEditGuard(
-    lengthM !== null && lengthM !== initialScale?.lengthM,
-  );
+  const { allowNavigation } = useUnsavedEditGuard(lengthM !== null && lengthM !== savedLengthM);
   const setLengthM = (newLengthM: number | null): void =>
-    setLengthsM({ ...lengthsM, [kind]: newLengthM });
+    setEditedLengthsM({ ...editedLengthsM, [kind]: newLengthM });
   const rangeFinder = useScaleDistance(kind === 'distance' ? setLengthM : null);
 
   function closeScreen(): void {
@@ -62,7 +59,8 @@ export function PhotoScaleScreen({ route }: PhotoScaleScreenProps): ReactElement
 
   function submitScale(): void {
     setSubmittedKind(kind);
-    if (lengthM !== null && !error) saveScale.mutate({ kind, lengthM }, { onSuccess: closeScreen });
+    if (lengthM === null || error) return;
+    finishMutation.mutate({ kind, lengthM }, { onSuccess: closeScreen });
   }
 
   return (
@@ -72,12 +70,17 @@ export function PhotoScaleScreen({ route }: PhotoScaleScreenProps): ReactElement
         <Button
           label="Build the model"
           icon="cube-scan"
-          isLoading={saveScale.isPending}
+          isLoading={finishMutation.isPending}
           onPress={submitScale}
         />
       }
     >
-      <SegmentedControl label="Scale from" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+      <SegmentedControl
+        label="Scale from"
+        options={KIND_OPTIONS}
+        value={kind}
+        onChange={setChosenKind}
+      />
       <ScaleIllustration kind={kind} />
       <Card>
         <QuantityField
