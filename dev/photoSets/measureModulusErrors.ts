@@ -1,7 +1,7 @@
 import type { Region } from '@/domain/geometry/types';
-import { buildScanModel } from '@/domain/pointCloud/buildScanModel';
-import { extractSection } from '@/domain/pointCloud/extractSection';
-import { parseScanFile } from '@/domain/pointCloud/formats/parseScanFile';
+import { surveyScan } from '@/domain/pointCloud/normalise/surveyScan';
+import { prepareScan } from '@/domain/pointCloud/prepareScan';
+import type { PointCloud } from '@/domain/pointCloud/types';
 import { computeDirectionalModuli } from '@/domain/statics/sectionModulus';
 import { runTaskSync } from '@/domain/task';
 
@@ -11,11 +11,12 @@ function computeWeakestModulus(region: Region): number {
   return computeDirectionalModuli(region)[0].sectionModulusM3;
 }
 
-/** Returns the relative error of each section that the app extracts from a scan's file. */
-export function measureModulusErrors(scanFile: Uint8Array, truth: RenderedPhotoSet): number[] {
-  const model = runTaskSync(buildScanModel(runTaskSync(parseScanFile(scanFile)).cloud));
-  return truth.sections.map(({ heightM, outline }) => {
-    const outlines = extractSection(model, heightM).stems.map((stem) => stem.outline);
+/** Returns the relative error of each default section that the app extracts from `cloud`. */
+export function measureModulusErrors(cloud: PointCloud, truth: RenderedPhotoSet): number[] {
+  const survey = runTaskSync(surveyScan(cloud, { upAxis: 'z', unit: 'm' }));
+  const { sections } = runTaskSync(prepareScan(survey)).findings;
+  return truth.sections.map(({ outline }, index) => {
+    const outlines = sections[index].stems.map((stem) => stem.outline);
     return computeWeakestModulus(outlines) / computeWeakestModulus([outline]) - 1;
   });
 }

@@ -12,6 +12,8 @@ interface RenderOptions {
   seed: number;
   photoCount: number;
   widthPx: number;
+  /** How far round the trunk the walk goes. */
+  arcDeg: number;
 }
 
 /** The content of the renderer's truth.json. */
@@ -25,14 +27,17 @@ export interface RenderedPhotoSet {
 /** Writes JPEGs of a generated trunk to `outputDirectory`. */
 export async function renderPhotoSet(
   outputDirectory: string,
-  { seed, photoCount, widthPx }: RenderOptions,
+  { seed, photoCount, widthPx, arcDeg }: RenderOptions,
 ): Promise<RenderedPhotoSet> {
-  await promisify(execFile)(PYTHON_PATH, [
+  const args = [
     path.join(__dirname, 'render_photo_set.py'),
     outputDirectory,
     `--seed=${seed}`,
     `--photo-count=${photoCount}`,
     `--width-px=${widthPx}`,
-  ]);
+    `--arc-deg=${arcDeg}`,
+  ];
+  const env = { ...process.env, OPENBLAS_NUM_THREADS: '1' };
+  await promisify(execFile)(PYTHON_PATH, args, { env });
   return JSON.parse(await readFile(path.join(outputDirectory, 'truth.json'), 'utf8'));
 }

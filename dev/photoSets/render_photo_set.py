@@ -97,12 +97,14 @@ def measure_trunk(scene: Scene, first_pose: Pose) -> dict[str, object]:
     }
 
 
-def write_photo_set(output_directory: Path, seed: int, photo_count: int, width_px: int) -> None:
-    """Starts north of the trunk and goes clockwise."""
+def write_photo_set(
+    output_directory: Path, seed: int, photo_count: int, width_px: int, arc_deg: float
+) -> None:
+    """Starts north of the trunk and goes clockwise for `arc_deg`."""
     random = np.random.default_rng(seed)
     scene = Scene(random)
     camera_rays = create_camera_rays(width_px)
-    bearings = np.linspace(0, 2 * np.pi, photo_count, endpoint=False)
+    bearings = np.linspace(0, np.radians(arc_deg), photo_count, endpoint=False)
     poses = [create_pose(scene, bearing, random) for bearing in bearings]
     output_directory.mkdir(parents=True, exist_ok=True)
     photos = []
@@ -121,4 +123,5 @@ if __name__ == "__main__":
     parser.add_argument("--seed", type=int, default=1)
     parser.add_argument("--photo-count", type=int, default=36)
     parser.add_argument("--width-px", type=int, default=960)
+    parser.add_argument("--arc-deg", type=float, default=360)
     write_photo_set(**vars(parser.parse_args()))

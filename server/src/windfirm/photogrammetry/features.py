@@ -19,6 +19,8 @@ DESCRIPTOR_LENGTH = 128
 MAX_DISTANCE_RATIO = 0.8
 # Photos farther apart round the ring see the bark too differently to match.
 NEIGHBOUR_COUNT = 3
+# Every eighth feature of a photo is enough to rank the others by their likeness to it.
+RANKING_STRIDE = 8
 
 
 @dataclass(frozen=True)
@@ -40,13 +42,23 @@ def detect_features(image: ByteArray) -> Features:
     return Features(np.array([keypoint.pt for keypoint in keypoints]), descriptors)
 
 
-def list_neighbour_pairs(photo_count: int) -> list[tuple[int, int]]:
-    """Pairs each photo's index with the next few, continuing from the last photo to the first."""
-    return [
-        (index, (index + step) % photo_count)
-        for index in range(photo_count)
-        for step in range(1, NEIGHBOUR_COUNT + 1)
-    ]
+def list_neighbour_pairs(descriptors: Sequence[FloatArray]) -> list[tuple[int, int]]:
+    """Returns the index pairs of the photos that were taken near each other.
+
+    Each photo is paired with the next few. A walk can end past its start, so the first photos are
+    also paired with the most similar ones of its second half, which closes the loop.
+    """
+    indices = range(len(descriptors))
+    pairs = {
+        (index, other) for index in indices for other in indices[index + 1 :][:NEIGHBOUR_COUNT]
+    }
+    for index in indices[:NEIGHBOUR_COUNT]:
+        sample = descriptors[index][::RANKING_STRIDE]
+        match_counts = Counter[int]()
+        for other in indices[len(indices) // 2 :]:
+            match_counts[other] = len(match_descriptors(sample, descriptors[other]))
+        pairs |= {(index, other) for other, _ in match_counts.most_common(NEIGHBOUR_COUNT)}
+    return sorted(pairs)
 
 
 def match_descriptors(first: FloatArray, second: FloatArray) -> NDArray[np.uint32]:

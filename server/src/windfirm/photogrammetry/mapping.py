@@ -46,7 +46,7 @@ def register_photos(photos: Sequence[Photo], report_progress: ReportProgress) ->
     # In memory, so that a killed worker leaves nothing of the photos on disk.
     with pycolmap.Database.open(":memory:") as database:
         _write_images(database, photos, features)
-        pairs = list_neighbour_pairs(len(photos))
+        pairs = list_neighbour_pairs([photo_features.descriptors for photo_features in features])
         for pair in track_progress(pairs, scale_progress(report_progress, 0.45, 0.65)):
             _write_matches(database, features, pair)
         models = _run_mapper(database, scale_progress(report_progress, 0.65, 1))
