@@ -68,7 +68,11 @@ test('a LiDAR walk gives the safety factor of the exact outlines within 3%', asy
 });
 
 test('a LAZ file is converted by the server and opens in the import preview', async ({ page }) => {
-  await pickScanFile(page, createLazFile(createTrunkCloud({ radiusM: 0.3, taperPerM: 0 })));
+  const sampling = { barkPointCount: 6000, groundPointCount: 1000 };
+  await pickScanFile(
+    page,
+    createLazFile(createTrunkCloud({ radiusM: 0.3, taperPerM: 0 }, sampling)),
+  );
 
   await getButton(page, 'Send it to the server').click();
   await getButton(page, 'Check the model').click(CAPTURE_TIMEOUT);

@@ -9,6 +9,7 @@ import { UP } from '@/domain/pointCloud/stemAxis';
 import {
   addScaledVector,
   computeCrossProduct,
+  computeDotProduct,
   normaliseVector,
   scaleVector,
   subtractVectors,
@@ -16,7 +17,13 @@ import {
 } from '@/domain/vector3';
 import { createRandomSource } from '@/domain/viewer/randomSource';
 
-import { getAxisPosition, getDistanceToBark, getGroundHeight, type TrunkShape } from './trunkShape';
+import {
+  getAxisPosition,
+  getDistanceToBark,
+  getGroundHeight,
+  getTrunkOutline,
+  type TrunkShape,
+} from './trunkShape';
 
 /** Where a person stands, holding a phone in portrait and aiming it at the stem axis. */
 export interface Viewpoint {
@@ -66,12 +73,41 @@ function intersectGround(shape: TrunkShape, origin: Vector3, direction: Vector3)
   return descent > 0 ? clearanceM / descent : Infinity;
 }
 
+/** Returns a distance from the stem axis that no bark exceeds, even downhill of the base. */
+function computeBoundingRadiusM(shape: TrunkShape): number {
+  return MIN_STEP_M + Math.max(...getTrunkOutline(shape, -1).map(([x, y]) => Math.hypot(x, y)));
+}
+
+/** Returns the multiples of `direction` within `radiusM` of the stem axis, or null for a miss. */
+function intersectCylinder(
+  { baseFrame }: TrunkShape,
+  radiusM: number,
+  origin: Vector3,
+  direction: Vector3,
+): { entryM: number; exitM: number } | null {
+  const offset = computeCrossProduct(origin, baseFrame.normal);
+  const step = computeCrossProduct(direction, baseFrame.normal);
+  const squaredStep = computeDotProduct(step, step);
+  const nearestM = -computeDotProduct(offset, step) / squaredStep;
+  const discriminant =
+    nearestM ** 2 - (computeDotProduct(offset, offset) - radiusM ** 2) / squaredStep;
+  if (discriminant < 0) return null;
+  return { entryM: nearestM - Math.sqrt(discriminant), exitM: nearestM + Math.sqrt(discriminant) };
+}
+
 /** Returns the multiple of `direction` at which the ray meets bark or ground, or Infinity. */
-function castRay(shape: TrunkShape, origin: Vector3, direction: Vector3): number {
+function castRay(
+  shape: TrunkShape,
+  boundingRadiusM: number,
+  origin: Vector3,
+  direction: Vector3,
+): number {
   const groundDepthM = intersectGround(shape, origin, direction);
-  let depthM = 0;
-  let gapM = getDistanceToBark(shape, origin);
-  while (depthM < Math.min(groundDepthM, LIDAR_RANGE_M)) {
+  const span = intersectCylinder(shape, boundingRadiusM, origin, direction);
+  if (!span || span.entryM > groundDepthM) return groundDepthM;
+  let depthM = Math.max(0, span.entryM);
+  let gapM = getDistanceToBark(shape, addScaledVector(origin, direction, depthM));
+  while (depthM < Math.min(groundDepthM, span.exitM, LIDAR_RANGE_M)) {
     const stepM = Math.max(gapM * STEP_FRACTION, MIN_STEP_M);
     const nextGapM = getDistanceToBark(shape, addScaledVector(origin, direction, depthM + stepM));
     if (nextGapM < 0) return Math.min(groundDepthM, depthM + (stepM * gapM) / (gapM - nextGapM));
@@ -91,13 +127,15 @@ export function renderDepthFrame(
   const focalLengthPx = widthPx * FOCAL_LENGTH_PER_WIDTH;
   const [cx, cy] = [(widthPx - 1) / 2, (heightPx - 1) / 2];
   const pose = createPose(shape, viewpoint);
+  const boundingRadiusM = computeBoundingRadiusM(shape);
   const random = createRandomSource(shape.seed + Math.round(viewpoint.timeS * 1000));
 
   const exactDepthsM = new Float32Array(widthPx * heightPx).map((_, pixelIndex) => {
     const rightSlope = ((pixelIndex % widthPx) - cx) / focalLengthPx;
     const upSlope = (cy - Math.floor(pixelIndex / widthPx)) / focalLengthPx;
     const rowDirection = addScaledVector(pose.forward, pose.up, upSlope);
-    return castRay(shape, pose.positionM, addScaledVector(rowDirection, pose.right, rightSlope));
+    const direction = addScaledVector(rowDirection, pose.right, rightSlope);
+    return castRay(shape, boundingRadiusM, pose.positionM, direction);
   });
   const confidences = Uint8Array.from(exactDepthsM, (depthM, pixelIndex) => {
     const depthStepM = Math.abs((exactDepthsM[pixelIndex + widthPx] ?? depthM) - depthM);

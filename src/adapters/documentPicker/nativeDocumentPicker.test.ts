@@ -29,7 +29,10 @@ it('reads the copy in the cache directory', async () => {
 it('decodes a Windows-1252 file, which File.text rejects on iOS', async () => {
   jest.spyOn(File.prototype, 'text').mockRejectedValue(new Error('unknown string encoding'));
 
-  const document = await pickDocument('survey.csv', Uint8Array.from(Buffer.from('Chêne', 'latin1')));
+  const document = await pickDocument(
+    'survey.csv',
+    Uint8Array.from(Buffer.from('Chêne', 'latin1')),
+  );
 
   expect(await document?.readText()).toBe('Ch\ufffdne');
 });

@@ -30,7 +30,7 @@ it.each([
   { seed: 2, radiusM: 0.55, lobeDepth: 0.08, groundSlopeDeg: 10, buttressFlare: 0.4 },
 ])('gives each section modulus within 3% for %j', (options) => {
   const shape = createTrunkShape(options);
-  const { bark, surroundings } = fuseWalk(shape, listViewpoints(360));
+  const { bark, surroundings } = fuseWalk(shape, listViewpoints(360), 3 * COARSE_WIDTH_PX);
 
   const cloud = runTaskSync(convertRecordsToCloud([bark.getRecords(), surroundings.getRecords()]));
   const survey = runTaskSync(surveyScan(cloud, { upAxis: 'z', unit: 'm' }));
