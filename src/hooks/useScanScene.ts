@@ -46,7 +46,7 @@ export function useScanScene(scanId: string): ScanSceneState {
       failedQuery.error instanceof FileUnavailableError ? 'unavailable' : 'unreadable';
     return { status: 'blocked', problem, retry: failedQuery.refetch };
   }
-  if (record && model && sceneQuery.data) {
+  if (model && sceneQuery.data) {
     return { status: 'ready', scene: sceneQuery.data, scan: { record, model } };
   }
   return {

@@ -18,7 +18,8 @@ export interface SlicePreview {
   stemIndex: number;
   /** Opens or moves the preview, and returns the height that it snapped to. */
   moveTo(heightM: number): number;
-  selectStem(stemIndex: number): void;
+  /** Returns the section of that stem. */
+  selectStem(stemIndex: number): CrossSection | null;
   close(): void;
 }
 
@@ -28,11 +29,10 @@ export function useSlicePreview(scan: LoadedScan | undefined, assessmentId: stri
   const [heightM, setHeightM] = useState<number | null>(null);
   const [stemIndex, setStemIndex] = useState(0);
   const extracted = useLatestSection(scan, heightM);
+  const createSection = (index: number): CrossSection | null =>
+    scan && extracted ? createPreviewSection(extracted, index, scan.record, assessmentId) : null;
   return {
-    section:
-      scan && extracted
-        ? createPreviewSection(extracted, stemIndex, scan.record, assessmentId)
-        : null,
+    section: createSection(stemIndex),
     heightM,
     stemIndex,
     moveTo(requestedHeightM) {
@@ -45,7 +45,10 @@ export function useSlicePreview(scan: LoadedScan | undefined, assessmentId: stri
       setStemIndex(0);
       return snappedHeightM;
     },
-    selectStem: setStemIndex,
+    selectStem(index) {
+      setStemIndex(index);
+      return createSection(index);
+    },
     close: () => setHeightM(null),
   };
 }

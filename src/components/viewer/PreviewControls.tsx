@@ -23,6 +23,7 @@ interface PreviewControlsProps {
   preview: SlicePreview;
   section: CrossSection;
   onMove: (heightM: number) => void;
+  onSelectStem: (stemIndex: number) => void;
   onAdded: (sectionId: string) => void;
 }
 
@@ -32,6 +33,7 @@ export function PreviewControls({
   preview,
   section,
   onMove,
+  onSelectStem,
   onAdded,
 }: PreviewControlsProps): ReactElement {
   const units = useUnits();
@@ -50,7 +52,7 @@ export function PreviewControls({
         showToast(`Section added at ${heightText}`, 'success');
         onAdded(sectionId);
       },
-      onError: () => showToast("Can't save the section. Free some storage on this phone.", 'error'),
+      onError: () => showToast('Can’t save the section. Free some storage on this phone.', 'error'),
     });
   }
 
@@ -68,7 +70,7 @@ export function PreviewControls({
           label="Stem"
           options={range(stemCount).map((value) => ({ value, label: `Stem ${value + 1}` }))}
           value={preview.stemIndex}
-          onChange={preview.selectStem}
+          onChange={onSelectStem}
           isOnDark
         />
       )}

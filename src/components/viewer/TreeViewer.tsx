@@ -6,7 +6,12 @@ import type { Assessment, CrossSection } from '@/domain/records';
 import { convertDragToHeightM } from '@/domain/viewer/planePicking';
 import type { ViewerScene } from '@/domain/viewer/prepareScene';
 import type { Viewport } from '@/domain/viewer/projection';
-import { createSectionPlane, listDrawableSections } from '@/domain/viewer/sectionPlanes';
+import {
+  createSectionPlane,
+  getPlanePosition,
+  listDrawableSections,
+  type SectionPlane,
+} from '@/domain/viewer/sectionPlanes';
 import { getFirstPreviewHeight, PREVIEW_SECTION_ID } from '@/domain/viewer/slicePreview';
 import { getOrbitShowingHeight, getViewOrbit, type ViewName } from '@/domain/viewer/views';
 import { useOrbitCamera } from '@/hooks/useOrbitCamera';
@@ -59,9 +64,9 @@ export function TreeViewer({
   scan,
 }: TreeViewerProps): ReactElement {
   const viewport = useViewport();
-  const sectionPlanes = listDrawableSections(assessment.crossSections).map((section) =>
-    createSectionPlane(section, scene.stemAxis, scan?.record.id),
-  );
+  const createPlane = (section: CrossSection): SectionPlane =>
+    createSectionPlane(section, scene.stemAxis, scan?.record.id);
+  const sectionPlanes = listDrawableSections(assessment.crossSections).map(createPlane);
   const [viewName, setViewName] = useState<ViewName>(
     sectionPlanes.length > 0 ? 'trunk' : 'wholeTree',
   );
@@ -69,8 +74,7 @@ export function TreeViewer({
   const [isColoredByHeight, setIsColoredByHeight] = useState(false);
   const camera = useOrbitCamera(() => getViewOrbit(viewName, scene, sectionPlanes, viewport));
   const preview = useSlicePreview(scan, assessment.id);
-  const previewPlane =
-    preview.section && createSectionPlane(preview.section, scene.stemAxis, scan?.record.id);
+  const previewPlane = preview.section && createPlane(preview.section);
   const selectedPlane =
     sectionPlanes.find(({ section }) => section.id === selectedId) ?? sectionPlanes.at(-1);
 
@@ -94,6 +98,13 @@ export function TreeViewer({
     const orbit = camera.orbitStore.getState();
     const nextOrbit = getOrbitShowingHeight(preview.moveTo(heightM), orbit, scene, viewport);
     if (nextOrbit !== orbit) camera.animateTo(nextOrbit);
+  }
+
+  function selectStem(stemIndex: number): void {
+    const section = preview.selectStem(stemIndex);
+    if (!section) return;
+    const target = getPlanePosition(createPlane(section));
+    camera.animateTo({ ...camera.orbitStore.getState(), target });
   }
 
   function getDragTarget({ heightM }: CrossSection): DragTarget | undefined {
@@ -143,6 +154,7 @@ export function TreeViewer({
             preview={preview}
             section={preview.section}
             onMove={movePreviewIntoView}
+            onSelectStem={selectStem}
             onAdded={selectSection}
           />
         </ViewerPanel>

@@ -7,7 +7,7 @@ import type { Point, Polygon } from '@/domain/geometry/types';
 import { convertToScenePosition } from '@/domain/planeFrame';
 
 import { getMetresPerPixel, type Orbit, type Projection, type Viewport } from './projection';
-import type { SectionPlane } from './sectionPlanes';
+import { getPlanePosition, type SectionPlane } from './sectionPlanes';
 
 /** A plane's disc in viewport coordinates. */
 export interface ProjectedPlane {
@@ -25,7 +25,7 @@ const MIN_FORESHORTENING = 0.5;
 /** Projects the planes whose centre is in front of the camera. */
 export function projectPlanes(planes: SectionPlane[], project: Projection): ProjectedPlane[] {
   return planes.flatMap((plane) => {
-    const center = project(convertToScenePosition(plane.frame, plane.center));
+    const center = project(getPlanePosition(plane));
     const rim = Array.from({ length: RIM_VERTEX_COUNT }, (_, index) => {
       const angleRad = (2 * Math.PI * index) / RIM_VERTEX_COUNT;
       const x = plane.center[0] + plane.radiusM * Math.cos(angleRad);

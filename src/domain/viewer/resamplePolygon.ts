@@ -2,15 +2,14 @@ import { cumsum } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
 import { listEdges } from '@/domain/geometry/edges';
+import { computeDistance } from '@/domain/geometry/points';
 import type { Polygon } from '@/domain/geometry/types';
 
 /** Returns `vertexCount` points at equal distances along `polygon`, from its first vertex. */
 export function resamplePolygon(polygon: Polygon, vertexCount: number): Polygon {
   const distances = [
     0,
-    ...cumsum(listEdges(polygon), ({ start, end }) =>
-      Math.hypot(end[0] - start[0], end[1] - start[1]),
-    ),
+    ...cumsum(listEdges(polygon), ({ start, end }) => computeDistance(start, end)),
   ];
   const closedPolygon = [...polygon, polygon[0]];
   const getX = scaleLinear(

@@ -2,10 +2,10 @@ import { max, sort } from 'd3-array';
 
 import { computeArea, computeBounds } from '@/domain/geometry/polygon';
 import type { Point, Polygon } from '@/domain/geometry/types';
-import { createPlaneFrame, type PlaneFrame } from '@/domain/planeFrame';
+import { convertToScenePosition, createPlaneFrame, type PlaneFrame } from '@/domain/planeFrame';
 import type { StemNode } from '@/domain/pointCloud/types';
 import type { CrossSection } from '@/domain/records';
-import { subtractVectors } from '@/domain/vector3';
+import { subtractVectors, type Vector3 } from '@/domain/vector3';
 
 import { getStemNodeAt } from './stemNodes';
 
@@ -49,6 +49,10 @@ export function createSectionPlane(
     center: [centerX, centerY],
     radiusM: (outerRadiusM ?? stemNode.outerRadiusM) * DISC_RADIUS_FACTOR + DISC_MARGIN_M,
   };
+}
+
+export function getPlanePosition({ frame, center }: SectionPlane): Vector3 {
+  return convertToScenePosition(frame, center);
 }
 
 /** Returns the sections that have an outline, from the ground up. A draft may hold blank ones. */

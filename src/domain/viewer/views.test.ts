@@ -1,10 +1,11 @@
 import type { Vector3 } from '@/domain/vector3';
-import { createTestCrossSection } from '@/testing/records';
+import { createTestCircle, createTestCrossSection } from '@/testing/records';
 
 import type { ViewerScene } from './prepareScene';
 import { createProjection, type Orbit } from './projection';
 import { createSectionPlane } from './sectionPlanes';
 import { TEST_ORBIT, TEST_VIEWPORT } from './testing/camera';
+import { createTestExtraction } from './testing/extraction';
 import { getOrbitShowingHeight, getViewOrbit } from './views';
 
 const scene: ViewerScene = {
@@ -52,6 +53,24 @@ it('shows the base and the highest section in the trunk view', () => {
       [0, 0, 5],
     ]),
   ).toEqual([]);
+});
+
+it('shows the base and a section of a second stem in the trunk view', () => {
+  const extraction = createTestExtraction();
+  const section = createTestCrossSection({ outline: createTestCircle(0.2, [-1.3, 0]), extraction });
+  const plane = createSectionPlane(section, scene.stemAxis, extraction.scanId);
+  const orbit = getViewOrbit('trunk', scene, [plane], TEST_VIEWPORT);
+  expect(
+    listHiddenPositions(orbit, [
+      [0.3, 0, 0],
+      [-1.5, 0, 1],
+    ]),
+  ).toEqual([]);
+});
+
+it('returns to the stem after a pan has moved it out of view sideways', () => {
+  const orbit: Orbit = { ...TEST_ORBIT, target: [-1.3, 0, 1] };
+  expect(getOrbitShowingHeight(1, orbit, scene, TEST_VIEWPORT).target).toEqual([0, 0, 1]);
 });
 
 it('keeps the orbit when the height is already in view', () => {

@@ -1,11 +1,11 @@
-import { max } from 'd3-array';
+import { extent, max } from 'd3-array';
 
 import { convertToRadians } from '@/domain/numbers';
 import { interpolateVectors, subtractVectors } from '@/domain/vector3';
 
 import { createProjection, getFocalLengthPx, type Orbit, type Viewport } from './projection';
 import type { SceneBounds, ViewerScene } from './prepareScene';
-import type { SectionPlane } from './sectionPlanes';
+import { getPlanePosition, type SectionPlane } from './sectionPlanes';
 import { getStemNodeAt } from './stemNodes';
 
 export type ViewName = 'wholeTree' | 'trunk' | 'fromAbove';
@@ -51,15 +51,24 @@ function getOrbitFromAbove(bounds: SceneBounds, viewport: Viewport): Orbit {
 function getTrunkOrbit(scene: ViewerScene, planes: SectionPlane[], viewport: Viewport): Orbit {
   const topSectionHeightM = max(planes, ({ section }) => section.heightM) ?? 0;
   const heightM = Math.max(MIN_TRUNK_VIEW_HEIGHT_M, topSectionHeightM + HEIGHT_ABOVE_TOP_SECTION_M);
-  const baseRadiusM = getStemNodeAt(scene.stemAxis, 0).outerRadiusM;
-  const radiusM = Math.max(baseRadiusM, ...planes.map((plane) => plane.radiusM));
+  const base = getStemNodeAt(scene.stemAxis, 0);
+  const discs = [
+    { x: base.centerM[0], radiusM: base.outerRadiusM },
+    ...planes.map((plane) => ({ x: getPlanePosition(plane)[0], radiusM: plane.radiusM })),
+  ];
+  const [minX = 0, maxX = 0] = extent(
+    discs.flatMap(({ x, radiusM }) => [x - radiusM, x + radiusM]),
+  );
+  // Seen from above, the near side of the base appears lower than its centre.
+  const footDepthM = Math.max(...discs.map(({ radiusM }) => radiusM)) / 2;
+  const [, y, z] = getStemNodeAt(scene.stemAxis, (heightM - footDepthM) / 2).centerM;
   const labelColumnWidth = planes.length > 0 ? LABEL_COLUMN_WIDTH_PX : 0;
   const viewportBesideLabels = { ...viewport, width: viewport.width - labelColumnWidth };
   return {
-    target: getStemNodeAt(scene.stemAxis, (heightM - radiusM / 2) / 2).centerM,
+    target: [(minX + maxX) / 2, y, z],
     azimuthRad: 0,
     elevationRad: convertToRadians(20),
-    distanceM: getFitDistanceM(2 * radiusM, heightM + radiusM / 2, viewportBesideLabels),
+    distanceM: getFitDistanceM(maxX - minX, heightM + footDepthM, viewportBesideLabels),
     leftShiftPx: labelColumnWidth / 2,
   };
 }
@@ -91,6 +100,8 @@ export function getOrbitShowingHeight(
   const point = createProjection(orbit, viewport)(centerM);
   const isInView =
     point !== null &&
+    point[0] > EDGE_MARGIN_PX &&
+    point[0] < viewport.width - LABEL_COLUMN_WIDTH_PX &&
     point[1] > viewport.topInset + EDGE_MARGIN_PX &&
     point[1] < viewport.height - viewport.bottomInset - EDGE_MARGIN_PX;
   return isInView ? orbit : { ...orbit, target: centerM };
