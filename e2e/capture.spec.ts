@@ -76,6 +76,7 @@ test('a LAZ file is converted by the server and opens in the import preview', as
 
   await getButton(page, 'Send it to the server').click();
   await getButton(page, 'Check the model').click(CAPTURE_TIMEOUT);
+  await getButton(page, /^Metres/).click();
   await confirmScan(page);
 
   await expect(page.getByRole('group', { name: 'DBH: 60 cm' })).toBeVisible();

@@ -1,21 +1,26 @@
 import type { Page } from '@playwright/test';
 
-import { buildFeaturedTree } from '@dev/demo/buildDemoRecords';
+import { createTrunkCloud, SMALL_SCAN } from '@/domain/pointCloud/testing/clouds';
 
 import { getButton, getVisibleText, navigateBack } from './steps/controls';
+import { createScannedDraftRecords } from './steps/sectionDrafts';
 import {
   dragPointer,
   getPlaneLabel,
   getPlaneY,
-  openDraftViewer,
   openFeaturedTree,
-  openViewer,
+  openViewerFromWizard,
+  getModel,
   pinchFingers,
 } from './steps/viewer';
 import { openStep } from './steps/wizard';
 import { expect, test } from './support/fixtures';
 
-const TRUNK_X = 140;
+const TRUNK_X = 120;
+/** The browser renders in software, at a cost for each point and pixel. */
+const TRUNK_CLOUD = createTrunkCloud({}, SMALL_SCAN);
+
+test.use({ viewport: { width: 360, height: 640 } });
 
 /** Counts calls to a WebGL method from now on. Returns a function that reads the count. */
 async function countGlCalls(
@@ -43,29 +48,39 @@ function waitForFrames(page: Page) {
   });
 }
 
-test.describe('without a scan', () => {
-  test.beforeEach(({ page, account }) =>
-    openFeaturedTree(page, account, buildFeaturedTree(account.user.id, { hasScans: false })),
-  );
+async function openViewer(page: Page) {
+  await openViewerFromWizard(page);
+  await expect(getModel(page)).toBeVisible();
+}
 
-  test('a tap on a plane selects its section', async ({ page }) => {
-    await openViewer(page);
+test.beforeEach(({ page, account }) =>
+  openFeaturedTree(page, account, createScannedDraftRecords(TRUNK_CLOUD)),
+);
+
+test('the scene responds to touch', async ({ page }) => {
+  await openViewer(page);
+
+  await test.step('a tap on a plane selects its section', async () => {
     await page.mouse.click(TRUNK_X, await getPlaneY(page, '0.3 m'));
     await expect(getVisibleText(page, 'Section at 0.3 m')).toBeVisible();
   });
 
-  test('a pinch outward magnifies the trunk', async ({ page }) => {
-    await openViewer(page);
+  await test.step('a pinch outward magnifies the trunk', async () => {
     const getPlaneSpacing = async () =>
       (await getPlaneY(page, '1.0 m')) - (await getPlaneY(page, '1.3 m'));
     const initialSpacing = await getPlaneSpacing();
     await pinchFingers(page, [TRUNK_X, 200], 30, 100);
     await expect.poll(getPlaneSpacing).toBeGreaterThan(1.5 * initialSpacing);
   });
+});
 
-  test('the viewer draws nothing while idle', async ({ page }) => {
-    const getDrawCount = await countGlCalls(page, 'drawArrays');
-    await openViewer(page);
+test('the viewer uses the GPU only while it has something to draw', async ({ page }) => {
+  const getDrawCount = await countGlCalls(page, 'drawArrays');
+  const getCreatedCount = await countGlCalls(page, 'createBuffer');
+  const getDeletedCount = await countGlCalls(page, 'deleteBuffer');
+  await openViewer(page);
+
+  await test.step('it draws nothing while idle', async () => {
     await expect.poll(getDrawCount).toBeGreaterThan(0);
     await waitForFrames(page);
     const drawCount = await getDrawCount();
@@ -73,20 +88,17 @@ test.describe('without a scan', () => {
     expect(await getDrawCount()).toBe(drawCount);
   });
 
-  test('closing the viewer deletes its GPU buffers', async ({ page }) => {
-    const getCreatedCount = await countGlCalls(page, 'createBuffer');
-    const getDeletedCount = await countGlCalls(page, 'deleteBuffer');
-    await openViewer(page);
-    await expect.poll(getCreatedCount).toBeGreaterThan(0);
+  await test.step('closing it deletes its buffers', async () => {
+    expect(await getCreatedCount()).toBeGreaterThan(0);
     await navigateBack(page);
     await expect.poll(getDeletedCount).toBe(await getCreatedCount());
   });
 });
 
-test('a plane dragged up a scanned trunk is added to the draft', async ({ page, account }) => {
-  await openDraftViewer(page, account);
+test('a plane dragged up a scanned trunk is added to the draft', async ({ page }) => {
+  await openViewer(page);
   const startY = await getPlaneY(page, '1.3 m');
-  await dragPointer(page, [TRUNK_X, startY], [TRUNK_X, startY - 100]);
+  await dragPointer(page, [TRUNK_X, startY], [TRUNK_X, startY - 60]);
   const title = await getVisibleText(page, /^Slice at 1\.[6-9]\sm$/).innerText();
   const heightText = title.replace('Slice at ', '');
   await getButton(page, 'Add as section').click();

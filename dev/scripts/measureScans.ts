@@ -1,7 +1,15 @@
+import { parseArgs } from 'node:util';
+
+import { SCAN_UNITS, type ScanUnit } from '@/domain/pointCloud/normalise/orientation';
+
 import { measureScanFile, resolveArgumentPath } from './measureScanFile';
 
-function createReport(file: string): object {
-  const { pointCount, crown, dbhCm, sections } = measureScanFile(resolveArgumentPath(file));
+function createReport(file: string, givenUnit?: ScanUnit): object {
+  const { pointCount, crown, dbhCm, sections, unit, isUnitAssumed } = measureScanFile(
+    resolveArgumentPath(file),
+    givenUnit,
+  );
+  if (isUnitAssumed) console.error(`${file} states no unit: assuming --unit ${unit}`);
   return {
     file,
     pointCount,
@@ -17,14 +25,18 @@ function createReport(file: string): object {
   };
 }
 
-const files = process.argv.slice(2);
-if (files.length === 0) {
-  console.error('Usage: npm run -s scan:measure -- FILE...');
-  process.exitCode = 2;
+const { values, positionals: files } = parseArgs({
+  options: { unit: { type: 'string' } },
+  allowPositionals: true,
+});
+const unitOption = SCAN_UNITS.find((unit) => unit === values.unit);
+if (files.length === 0 || unitOption !== values.unit) {
+  console.error(`Usage: npm run -s scan:measure -- [--unit ${SCAN_UNITS.join('|')}] FILE...`);
+  process.exit(2);
 }
 for (const file of files) {
   try {
-    console.log(JSON.stringify(createReport(file)));
+    console.log(JSON.stringify(createReport(file, unitOption)));
   } catch (error) {
     console.log(JSON.stringify({ file, error: error instanceof Error ? error.message : error }));
     process.exitCode = 1;

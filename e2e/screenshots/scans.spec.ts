@@ -1,5 +1,6 @@
 import { writeStoredPly } from '@/domain/pointCloud/formats/writeStoredPly';
-import { createGroveCloud, createTrunkCloud } from '@/domain/pointCloud/testing/clouds';
+import { createGroveCloud, createTrunkCloud, cropCloud } from '@/domain/pointCloud/testing/clouds';
+import { createUnlabelledPly } from '@/domain/pointCloud/testing/scanFiles';
 import { runTaskSync } from '@/domain/task';
 import { buildFeaturedTree } from '@dev/demo/buildDemoRecords';
 import { createMatureTrunk, generateTree } from '@dev/generators/generateTree';
@@ -7,13 +8,14 @@ import { createMatureTrunk, generateTree } from '@dev/generators/generateTree';
 import { signIn } from '../steps/accounts';
 import { getButton, getVisibleText, pickFile } from '../steps/controls';
 import { signInWithRecords } from '../steps/demo';
-import { confirmScan, createScanFile, pickScanFile } from '../steps/scans';
+import { createScanFile, pickScanFile } from '../steps/scans';
 import { addTree, openTree } from '../steps/trees';
 import { openStep, startAssessment } from '../steps/wizard';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
 const CROWN = { heightM: 22, crownBaseM: 6, crownWidthXM: 15, crownWidthYM: 13 };
+const LONG_FILE_NAME = 'Riverside-Park_lime-avenue_T-001_2026-11-03_registered_cleaned.ply';
 
 test.describe('a first assessment', () => {
   test.beforeEach(async ({ page, account }) => {
@@ -26,7 +28,11 @@ test.describe('a first assessment', () => {
     await openStep(page, 'GeometryScan');
     await captureScreen(page, 'scan-methods');
 
-    await pickScanFile(page, createScanFile(generateTree(createMatureTrunk(74), CROWN, 300_000)));
+    const bytes = createUnlabelledPly(generateTree(createMatureTrunk(74), CROWN, 300_000));
+    await pickScanFile(page, createScanFile(bytes, LONG_FILE_NAME));
+    await expect(getButton(page, /^Metres/)).toBeVisible();
+    await captureScreen(page, 'scan-import-unit');
+    await getButton(page, /^Metres/).click();
     await expect(page.getByRole('progressbar')).toBeVisible();
     await captureScreen(page, 'scan-import-progress');
     await expect(getButton(page, 'Use this scan')).toBeEnabled();
@@ -34,12 +40,38 @@ test.describe('a first assessment', () => {
     await page.getByRole('radio', { name: 'From above' }).click();
     await captureScreen(page, 'scan-import-above');
 
-    await confirmScan(page);
+    await getButton(page, 'Use this scan').click();
+    await expect(getButton(page, /^Yes/)).toBeInViewport();
+    await captureScreen(page, 'scan-import-crown');
+    await getButton(page, /^Yes/).click();
+    await expect(getButton(page, 'Replace or remove the scan')).toBeVisible();
     await expect(page.getByRole('img', { name: /^Side view of the scan/ })).toBeVisible();
     await captureScreen(page, 'scan-attached');
     await getButton(page, 'Replace or remove the scan').click();
     await expect(getButton(page, /^Remove the scan/)).toBeInViewport();
     await captureScreen(page, 'scan-change');
+    await getButton(page, /^Remove the scan/).click();
+    await expect(getVisibleText(page, 'Remove this scan?')).toBeVisible();
+    await captureScreen(page, 'scan-remove');
+  });
+
+  test('importing a veteran with a cropped crown', async ({ page }) => {
+    const crown = { heightM: 38, crownBaseM: 7, crownWidthXM: 30, crownWidthYM: 26 };
+    const cloud = generateTree(createMatureTrunk(186), crown, 100_000);
+    await pickScanFile(page, createScanFile(cropCloud(cloud, ([x]) => x < 7)));
+    await expect(getVisibleText(page, 'The scan cuts off part of the crown')).toBeVisible();
+    await captureScreen(page, 'scan-import-cropped');
+    await getButton(page, 'Raise the ground level').click();
+    await expect(getButton(page, 'Use this scan')).toBeEnabled();
+    await page
+      .getByRole('img', { name: /^Scanned outline/ })
+      .first()
+      .scrollIntoViewIfNeeded();
+    await captureScreen(page, 'scan-import-corrections');
+
+    await getButton(page, 'Use this scan').click();
+    await expect(getButton(page, /^Yes/)).toBeInViewport();
+    await captureScreen(page, 'scan-import-treetop');
   });
 
   test('importing difficult files', async ({ page }) => {
@@ -78,7 +110,7 @@ test('a carried-over scan that must be downloaded', async ({ page, account }) =>
     { times: 1 },
   );
   await openStep(page, 'GeometryScan');
-  await expect(getVisibleText(page, 'The scan is not on this phone')).toBeVisible();
+  await expect(getVisibleText(page, 'This scan isn’t on this phone')).toBeVisible();
   await captureScreen(page, 'scan-unavailable');
 
   await page.unroute(SCAN_FILE_ROUTE);

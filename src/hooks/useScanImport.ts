@@ -1,12 +1,16 @@
 import { useState } from 'react';
 
 import { limitFindings } from '@/domain/capture/limitFindings';
-import { guessOrientation } from '@/domain/pointCloud/normalise/guessOrientation';
 import { DEFAULT_BASE_CHOICE, type BaseChoice } from '@/domain/pointCloud/normalise/normaliseScan';
-import type { ScanOrientation } from '@/domain/pointCloud/normalise/orientation';
 import {
+  STORED_ORIENTATION,
+  type ScanOrientation,
+} from '@/domain/pointCloud/normalise/orientation';
+import {
+  previewCandidates,
   previewScan,
   previewSurvey,
+  type CandidatePreview,
   type ScanPreview,
   type SurveyPreview,
 } from '@/domain/scan/previews';
@@ -26,33 +30,37 @@ export interface ScanReview {
   correctBase(baseChoice: BaseChoice): void;
 }
 
-interface ScanImport {
-  /** Null until the first preview is ready. */
-  review: ScanReview | null;
-  stage: 'reading' | 'surveying' | 'measuring';
-  progress: number;
-  error: Error | null;
-}
-
-const CAPTURE_ORIENTATION: ScanOrientation = { upAxis: 'z', unit: 'm' };
+type ScanImport =
+  | { status: 'reading' | 'surveying' | 'measuring'; progress: number }
+  | { status: 'failed'; error: Error }
+  | {
+      status: 'needsUnit';
+      candidates: CandidatePreview[];
+      selectOrientation(orientation: ScanOrientation): void;
+    }
+  | { status: 'ready'; review: ScanReview };
 
 /** Reads a source and previews it. A correction repeats only the stages that depend on it. */
 export function useScanImport({ id, method, readCloud }: ScanSource): ScanImport {
-  const [correctedOrientation, setCorrectedOrientation] = useState<ScanOrientation | null>(null);
+  const isCapture = method !== 'import';
+  const [selectedOrientation, setSelectedOrientation] = useState(
+    isCapture ? STORED_ORIENTATION : undefined,
+  );
   const [baseChoice, setBaseChoice] = useState(DEFAULT_BASE_CHOICE);
 
-  const fileQuery = useTaskQuery({
-    queryKey: ['scanImports', id],
-    async run(options) {
-      const { cloud, isInFeet } = await readCloud(options);
-      return {
-        cloud,
-        orientation: method === 'import' ? guessOrientation(cloud, isInFeet) : CAPTURE_ORIENTATION,
-      };
-    },
-  });
+  const fileQuery = useTaskQuery({ queryKey: ['scanImports', id], run: readCloud });
   const file = fileQuery.data;
-  const orientation = correctedOrientation ?? file?.orientation;
+
+  const candidatesQuery = useTaskQuery({
+    queryKey: ['scanImports', id, 'candidates'],
+    run:
+      file &&
+      (async (options) =>
+        isCapture ? [] : runTask(previewCandidates(file.cloud, file.statedUnit), options)),
+  });
+  const candidates = candidatesQuery.data;
+  const orientation =
+    selectedOrientation ?? (candidates?.length === 1 ? candidates[0].orientation : undefined);
 
   const surveyQuery = useTaskQuery({
     queryKey: ['scanImports', id, 'survey', orientation],
@@ -72,26 +80,33 @@ export function useScanImport({ id, method, readCloud }: ScanSource): ScanImport
   });
   const preview = previewQuery.data;
 
-  function correctOrientation(newOrientation: ScanOrientation): void {
-    setCorrectedOrientation(newOrientation);
+  function selectOrientation(newOrientation: ScanOrientation): void {
+    setSelectedOrientation(newOrientation);
     setBaseChoice(DEFAULT_BASE_CHOICE);
   }
 
-  const corrections = { baseChoice, correctOrientation, correctBase: setBaseChoice };
-  const laterStage = survey ? 'measuring' : 'surveying';
-  return {
-    review:
-      orientation && survey && preview
-        ? {
-            ...corrections,
-            orientation,
-            survey,
-            preview: { ...preview, findings: limitFindings(preview.findings, method) },
-            isUpdating: previewQuery.isPlaceholderData,
-          }
-        : null,
-    stage: file ? laterStage : 'reading',
-    progress: (fileQuery.progress + surveyQuery.progress + previewQuery.progress) / 3,
-    error: fileQuery.error ?? surveyQuery.error ?? previewQuery.error,
-  };
+  /** A trunk index of the previous survey may not exist in the one being computed. */
+  function correctBase(newBaseChoice: BaseChoice): void {
+    if (currentSurvey) setBaseChoice(newBaseChoice);
+  }
+
+  const queries = [fileQuery, candidatesQuery, surveyQuery, previewQuery];
+  const error = queries.find((query) => query.error)?.error;
+  if (error) return { status: 'failed', error };
+  if (candidates && !orientation) return { status: 'needsUnit', candidates, selectOrientation };
+  if (orientation && survey && preview) {
+    const review = {
+      orientation,
+      baseChoice,
+      survey,
+      preview: { ...preview, findings: limitFindings(preview.findings, method) },
+      isUpdating: previewQuery.isPlaceholderData,
+      correctOrientation: selectOrientation,
+      correctBase,
+    };
+    return { status: 'ready', review };
+  }
+  const progress = queries.reduce((total, query) => total + query.progress, 0) / queries.length;
+  if (!file) return { status: 'reading', progress };
+  return { status: survey ? 'measuring' : 'surveying', progress };
 }

@@ -7,24 +7,19 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl, type Option } from '@/components/ui/SegmentedControl';
 import { colors } from '@/constants/theme';
-import type { ScanOrientation, ScanUnit } from '@/domain/pointCloud/normalise/orientation';
+import { SCAN_UNITS, type UpAxis } from '@/domain/pointCloud/normalise/orientation';
 import { CM_PER_METRE, type UnitFormatter } from '@/domain/units';
 import type { ScanReview } from '@/hooks/useScanImport';
 import { useUnits } from '@/hooks/useUnits';
 
 const GROUND_STEP_M = 0.05;
 
-const UP_AXIS_OPTIONS: Option<ScanOrientation['upAxis']>[] = [
+const UP_AXIS_OPTIONS: Option<UpAxis>[] = [
   { value: 'z', label: 'Z' },
   { value: 'y', label: 'Y' },
 ];
 
-const UNIT_OPTIONS: Option<ScanUnit>[] = [
-  { value: 'm', label: 'm' },
-  { value: 'cm', label: 'cm' },
-  { value: 'mm', label: 'mm' },
-  { value: 'ft', label: 'ft' },
-];
+const UNIT_OPTIONS = SCAN_UNITS.map((unit) => ({ value: unit, label: unit }));
 
 function describeGroundOffset(stepCount: number, units: UnitFormatter): string {
   if (stepCount === 0) return 'As found in the scan';

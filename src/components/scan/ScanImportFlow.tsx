@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps, ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ProgressState } from '@/components/ui/ProgressState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader, type HeaderAction } from '@/components/ui/ScreenHeader';
 import { getScanTitle } from '@/domain/capture/getScanTitle';
@@ -12,12 +13,13 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { useScanImport } from '@/hooks/useScanImport';
 import type { ScanSource } from '@/services/scans/scanSources';
 
+import { CrownSheet } from './CrownSheet';
 import { ReviewPicture } from './ReviewPicture';
 import { ScanCorrections } from './ScanCorrections';
 import { ScanFigures } from './ScanFigures';
 import { ScanLimitNotice } from './ScanLimitNotice';
 import { ScanOutlines } from './ScanOutlines';
-import { ScanProgress } from './ScanProgress';
+import { UnitQuestion } from './UnitQuestion';
 
 const STAGE_TITLES = {
   reading: 'Reading the points',
@@ -47,14 +49,16 @@ export function ScanImportFlow({
 }: ScanImportFlowProps): ReactElement {
   const navigation = useNavigation();
   const { showToast } = useFeedback();
-  const { review, stage, progress, error } = useScanImport(source);
+  const state = useScanImport(source);
   const attachScan = useAttachScan();
+  const [isCrownSheetOpen, setIsCrownSheetOpen] = useState(false);
   const subtitle = getScanTitle(source);
-  const failure = error && describeFailure(error);
+  const header = <ScreenHeader title={title} subtitle={subtitle} />;
 
-  function confirmScan({ model, findings }: ScanPreview): void {
+  function confirmScan({ model, findings }: ScanPreview, isCrownWhole: boolean): void {
+    setIsCrownSheetOpen(false);
     attachScan.mutate(
-      { model, findings, source },
+      { model, source, findings: isCrownWhole ? findings : { ...findings, crown: null } },
       {
         onSuccess: () => navigation.goBack(),
         onError: () =>
@@ -63,32 +67,42 @@ export function ScanImportFlow({
     );
   }
 
-  if (failure || !review) {
+  if (state.status === 'failed') {
+    const failure = describeFailure(state.error);
     return (
-      <Screen
-        header={<ScreenHeader title={title} subtitle={subtitle} />}
-        footer={
-          failure ? (
-            <Button {...failure.button} />
-          ) : (
-            <Button label="Cancel" variant="outline" onPress={() => navigation.goBack()} />
-          )
-        }
-      >
-        {failure ? (
-          <EmptyState {...failure.state} />
-        ) : (
-          <ScanProgress
-            title={STAGE_TITLES[stage]}
-            message="You can check the result before anything changes."
-            progress={progress}
-          />
-        )}
+      <Screen header={header} footer={<Button {...failure.button} />}>
+        <EmptyState {...failure.state} />
       </Screen>
     );
   }
 
+  if (state.status === 'needsUnit') {
+    return (
+      <Screen header={<ScreenHeader title={title} subtitle={subtitle} action={headerAction} />}>
+        <UnitQuestion candidates={state.candidates} onSelect={state.selectOrientation} />
+      </Screen>
+    );
+  }
+
+  if (state.status !== 'ready') {
+    return (
+      <Screen
+        header={header}
+        footer={<Button label="Cancel" variant="outline" onPress={() => navigation.goBack()} />}
+      >
+        <ProgressState
+          icon="cube-scan"
+          title={STAGE_TITLES[state.status]}
+          message="You can check the result before anything changes."
+          progress={state.progress}
+        />
+      </Screen>
+    );
+  }
+
+  const { review } = state;
   const { preview, isUpdating } = review;
+  const { crown } = preview.findings;
   return (
     <Screen
       header={<ScreenHeader title="Check the scan" subtitle={subtitle} action={headerAction} />}
@@ -98,15 +112,24 @@ export function ScanImportFlow({
           icon="check"
           isDisabled={isUpdating}
           isLoading={attachScan.isPending}
-          onPress={() => confirmScan(preview)}
+          onPress={() => (crown ? setIsCrownSheetOpen(true) : confirmScan(preview, false))}
         />
       }
     >
       <ReviewPicture review={review} />
+      <ScanLimitNotice findings={preview.findings} />
       <ScanFigures findings={preview.findings} />
       <ScanCorrections review={review} isOrientationKnown={source.method !== 'import'} />
       <ScanOutlines sections={preview.findings.sections} />
-      <ScanLimitNotice findings={preview.findings} />
+      {crown && (
+        <CrownSheet
+          crown={crown}
+          preview={preview}
+          isOpen={isCrownSheetOpen}
+          onClose={() => setIsCrownSheetOpen(false)}
+          onAnswer={(isWhole) => confirmScan(preview, isWhole)}
+        />
+      )}
     </Screen>
   );
 }

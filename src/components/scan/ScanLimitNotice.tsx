@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
+import { isCrownCropped } from '@/domain/pointCloud/measureCrown';
 import type { ScanFindings } from '@/domain/pointCloud/measureScan';
 
 /** Says what the scan does not show, and what to do about it. */
@@ -10,7 +11,7 @@ export function ScanLimitNotice({ findings }: { findings: ScanFindings }): React
     return (
       <Banner
         message="No trunk outline was found"
-        detail="The stem is too sparse here, or the scan is not upright. You can add sections as circles or ellipses."
+        detail="The stem is too sparse, or the scan isn’t upright. Add sections as circles or ellipses."
       />
     );
   }
@@ -18,24 +19,16 @@ export function ScanLimitNotice({ findings }: { findings: ScanFindings }): React
     return (
       <Banner
         tone="primary"
-        message="This scan does not reach the top of the tree"
+        message="The scan doesn’t reach the treetop"
         detail="Enter the height and crown in Measurements."
       />
     );
   }
-  if (crown.crownWidthXM === null) {
+  if (isCrownCropped(crown)) {
     return (
       <Banner
-        message="The scan cuts off the sides of the crown"
+        message="The scan cuts off part of the crown"
         detail="Enter the crown widths in Measurements."
-      />
-    );
-  }
-  if (crown.crownWidthYM === null) {
-    return (
-      <Banner
-        message="The scan cuts off one side of the crown"
-        detail="Enter the second crown width in Measurements."
       />
     );
   }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ProgressState } from '@/components/ui/ProgressState';
 import { limitFindings } from '@/domain/capture/limitFindings';
 import { useScan } from '@/hooks/useScan';
 import { useScanPreview } from '@/hooks/useScanPreview';
@@ -9,20 +10,19 @@ import { useScanPreview } from '@/hooks/useScanPreview';
 import { ScanFigures } from './ScanFigures';
 import { ScanLimitNotice } from './ScanLimitNotice';
 import { ScanOutlines } from './ScanOutlines';
-import { ScanProgress } from './ScanProgress';
 import { SidePicture } from './SidePicture';
 
 const FAILURE_STATES = {
   unavailable: {
     icon: 'cloud-off-outline',
     tone: 'monitor',
-    title: 'The scan is not on this phone',
+    title: 'This scan isn’t on this phone',
     message: 'It downloads when you have signal.',
   },
   unreadable: {
     icon: 'file-alert-outline',
     tone: 'critical',
-    title: 'The scan could not be opened',
+    title: 'Can’t open this scan',
     message: 'Its outlines and measurements are safe. Try again, or replace the scan.',
   },
 } as const;
@@ -40,7 +40,8 @@ export function StoredScanPreview({ scanId }: { scanId: string }): ReactElement 
   }
   if (!preview) {
     return (
-      <ScanProgress
+      <ProgressState
+        icon="cube-scan"
         title="Loading the scan"
         message="The other steps do not have to wait for it."
         progress={progress}
@@ -51,9 +52,9 @@ export function StoredScanPreview({ scanId }: { scanId: string }): ReactElement 
   return (
     <>
       <SidePicture preview={preview} />
+      <ScanLimitNotice findings={findings} />
       <ScanFigures findings={findings} />
       <ScanOutlines sections={findings.sections} />
-      <ScanLimitNotice findings={findings} />
     </>
   );
 }

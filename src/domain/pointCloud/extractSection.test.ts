@@ -1,15 +1,25 @@
 import { computeArea } from '@/domain/geometry/polygon';
+import { runTaskSync } from '@/domain/task';
 
+import { buildScanModel } from './buildScanModel';
 import { extractSection } from './extractSection';
 import {
-  createCloud,
   createTrunkCloud,
-  listPositions,
+  cropCloud,
   measureModulusErrors,
   mergeClouds,
   moveCloud,
   prepareCloud,
+  SMALL_SCAN,
 } from './testing/clouds';
+import type { PointCloud } from './types';
+
+const WITHOUT_GROUND = { ...SMALL_SCAN, groundPointCount: 0 };
+
+/** `cloud` has its trunk base at the origin. */
+function cutCloud(cloud: PointCloud, heightM: number) {
+  return extractSection(runTaskSync(buildScanModel(cloud)), heightM);
+}
 
 it.each([
   ['a round trunk', { radiusM: 0.25 }],
@@ -22,9 +32,11 @@ it.each([
   ],
 ])('gives the section modulus of %s among undergrowth within 3%%', (_, options) => {
   const cloud = createTrunkCloud(options, {
-    barkPointCount: 30_000,
+    topHeightM: 1.7,
+    barkPointCount: 10_000,
+    groundPointCount: 1000,
     noiseM: 0.005,
-    undergrowthPointCount: 2000,
+    undergrowthPointCount: 700,
   });
 
   const errors = measureModulusErrors(options, cloud).map(Math.abs);
@@ -33,64 +45,89 @@ it.each([
 });
 
 it('reports the lean of the stem', () => {
-  const { model } = prepareCloud(createTrunkCloud({ leanDeg: 18 }));
-
-  expect(extractSection(model, 1.1).leanDeg).toBeCloseTo(18, 0);
+  expect(cutCloud(createTrunkCloud({ leanDeg: 18 }, SMALL_SCAN), 1.1).leanDeg).toBeCloseTo(18, 0);
 });
 
 it('finds no stem above the end of the scan', () => {
-  expect(extractSection(prepareCloud(createTrunkCloud()).model, 3).stems).toEqual([]);
+  expect(cutCloud(createTrunkCloud({}, SMALL_SCAN), 3).stems).toEqual([]);
 });
 
 it('finds no stem where the trunk has only a few points', () => {
-  const { model } = prepareCloud(createTrunkCloud({}, { barkPointCount: 50 }));
-
-  expect(extractSection(model, 1).stems).toEqual([]);
+  expect(cutCloud(createTrunkCloud({}, { barkPointCount: 50 }), 1).stems).toEqual([]);
 });
 
-it('marks a ring that dips into a slope for review', () => {
-  const { model } = prepareCloud(
-    createTrunkCloud({ radiusM: 0.6, groundSlopeDeg: 25 }, { barkPointCount: 30_000 }),
-  );
+describe('needsReview', () => {
+  it('is true for a ring that dips into a slope', () => {
+    const cloud = createTrunkCloud({ radiusM: 0.6, groundSlopeDeg: 25 });
 
-  expect(extractSection(model, 0.25).stems[0].needsReview).toBe(true);
-});
+    expect(cutCloud(cloud, 0.25).stems[0].needsReview).toBe(true);
+  });
 
-it.each([
-  [0.005, false],
-  [0.015, true],
-])('with %d m of noise on a 50 cm stem, sets needsReview to %s', (noiseM, expected) => {
-  const { model } = prepareCloud(createTrunkCloud({ radiusM: 0.25 }, { noiseM }));
+  it.each([
+    [false, 0.005],
+    [true, 0.015],
+  ])('is %s with %d m of noise on a 50 cm stem', (expected, noiseM) => {
+    const cloud = createTrunkCloud({ radiusM: 0.25 }, { ...SMALL_SCAN, noiseM });
 
-  expect(extractSection(model, 1).stems[0].needsReview).toBe(expected);
-});
+    expect(cutCloud(cloud, 1).stems[0].needsReview).toBe(expected);
+  });
 
-it('marks outlines for review when most of the stem ends 30 cm above its lowest point', () => {
-  const positions = listPositions(createTrunkCloud({}, { groundPointCount: 0 }));
-  const raggedPositions = positions.filter(
-    ([x, y, z]) => z > 0.3 * (1 + Math.sin(3 * Math.atan2(y, x))),
-  );
+  it.each([
+    [false, 'round', 0],
+    [true, 'fluted', 0.15],
+  ])('is %s with a fifth of a %s stem unseen', (expected, _, lobeDepth) => {
+    const cloud = createTrunkCloud({ lobeDepth }, { ...SMALL_SCAN, scannedArcDeg: 288 });
 
-  const { model } = prepareCloud(createCloud(raggedPositions));
+    expect(cutCloud(cloud, 1).stems[0].needsReview).toBe(expected);
+  });
 
-  expect(extractSection(model, 1).stems[0].needsReview).toBe(true);
+  it('is false for a fluted stem that is scanned whole', () => {
+    const cloud = createTrunkCloud({ lobeDepth: 0.15 }, SMALL_SCAN);
+
+    expect(cutCloud(cloud, 1).stems[0].needsReview).toBe(false);
+  });
+
+  it('is true when a stake against the bark becomes part of the outline', () => {
+    const trunk = createTrunkCloud({ radiusM: 0.3, taperPerM: 0 }, SMALL_SCAN);
+    const stake = createTrunkCloud({ radiusM: 0.04 }, { ...WITHOUT_GROUND, barkPointCount: 600 });
+    const cloud = cropCloud(
+      mergeClouds(trunk, moveCloud(stake, [0.34, 0, 0])),
+      ([x, y]) => Math.hypot(x - 0.3, y) > 0.04,
+    );
+
+    expect(cutCloud(cloud, 1).stems[0].needsReview).toBe(true);
+  });
+
+  it('is true when most of the stem ends 30 cm above its lowest point', () => {
+    const cloud = cropCloud(
+      createTrunkCloud({}, WITHOUT_GROUND),
+      ([x, y, z]) => z > 0.3 * (1 + Math.sin(3 * Math.atan2(y, x))),
+    );
+
+    expect(extractSection(prepareCloud(cloud).model, 1).stems[0].needsReview).toBe(true);
+  });
 });
 
 it('gives a second stem its own outline, cut square to its own lean', () => {
   const leaningStem = createTrunkCloud(
     { radiusM: 0.2, taperPerM: 0, leanDeg: 25, leanDirectionDeg: 0 },
-    { groundPointCount: 0 },
+    WITHOUT_GROUND,
   );
   const cloud = mergeClouds(
-    createTrunkCloud({ radiusM: 0.3, taperPerM: 0 }),
+    createTrunkCloud({ radiusM: 0.3, taperPerM: 0 }, SMALL_SCAN),
     moveCloud(leaningStem, [0.55, 0, 0]),
   );
 
-  const { stems } = extractSection(prepareCloud(cloud).model, 1);
-
   // Cut level, the leaning stem would have 0.139 m².
-  expect(stems.map(({ outline }) => computeArea(outline))).toEqual([
+  expect(cutCloud(cloud, 1).stems.map(({ outline }) => computeArea(outline))).toEqual([
     expect.closeTo(0.283, 2),
     expect.closeTo(0.126, 2),
   ]);
+});
+
+it('marks a blurred second stem for review beside a clean first one', () => {
+  const blurredStem = createTrunkCloud({ radiusM: 0.2 }, { ...WITHOUT_GROUND, noiseM: 0.012 });
+  const cloud = mergeClouds(createTrunkCloud({}, SMALL_SCAN), moveCloud(blurredStem, [0.9, 0, 0]));
+
+  expect(cutCloud(cloud, 1).stems.map(({ needsReview }) => needsReview)).toEqual([false, true]);
 });

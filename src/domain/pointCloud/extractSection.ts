@@ -10,7 +10,7 @@ import { cutSlice } from './cutSlice';
 import { isRingBuried } from './findGround';
 import { findSiblingStems } from './findSiblingStems';
 import { createStemNode, findStems } from './findStems';
-import { isBlurred } from './outline/isBlurred';
+import { checkStem } from './outline/checkStem';
 import { chooseNodeSpacing, traceStems } from './outline/traceStems';
 import { SIBLINGS } from './parameters';
 import { sampleItems } from './samplePositions';
@@ -43,13 +43,9 @@ function* traceSlice(model: ScanModel, frame: PlaneFrame): Task<SliceContent> {
   );
   if (!mainStem) return yield* suggestStems(slicePoints);
 
-  yield 0;
+  const checkedStem = yield* checkStem(mainStem, points);
   const isPartlyBuried = mainStem.coverage < 1 && isRingBuried(model, frame, radiusM);
-  const needsReview =
-    mainStem.needsReview ||
-    isPartlyBuried ||
-    model.isBaseUncertain ||
-    isBlurred(mainStem.outline, points);
+  const needsReview = checkedStem.needsReview || isPartlyBuried || Boolean(model.isBaseUncertain);
   yield 0;
   const siblings = yield* findSiblingStems(model, frame, slicePoints, mainStem);
   return { slicePoints, stems: [{ ...mainStem, needsReview }, ...siblings] };

@@ -6,11 +6,14 @@ import type { Point } from '@/domain/geometry/types';
 import { createPlaneFrame, type PlaneFrame } from '@/domain/planeFrame';
 import type { Task } from '@/domain/task';
 
+import { cutSlice } from './cutSlice';
 import { createStemNode, findStems } from './findStems';
 import { findStemDirection, followRing } from './followRing';
+import { checkStem } from './outline/checkStem';
 import type { TracedStem } from './outline/traceStems';
 import { BARK_NODES, SIBLINGS } from './parameters';
 import { computePlanMean, createRadiusSearch, groupByCell } from './planGrid';
+import { getSearchRadius } from './stemAxis';
 import type { ExtractedStem, IndexedCloud } from './types';
 
 /** Cuts `stem` again, square to its own axis, since an oblique cut would overstate it. */
@@ -22,10 +25,12 @@ function* recutStem(
   const direction = yield* findStemDirection(scan, stem, frame);
   if (!direction) return undefined;
   const node = createStemNode(stem, frame);
-  const recut = yield* followRing(scan, node, createPlaneFrame(node.centerM, direction));
-  return (
-    recut && { ...recut, outline: translatePolygon(recut.outline, computeCentroid(stem.outline)) }
-  );
+  const squareFrame = createPlaneFrame(node.centerM, direction);
+  const recut = yield* followRing(scan, node, squareFrame);
+  if (!recut) return undefined;
+  const { points } = cutSlice(scan, squareFrame, getSearchRadius(node));
+  const outline = translatePolygon(recut.outline, computeCentroid(stem.outline));
+  return { ...(yield* checkStem(recut, points)), outline };
 }
 
 /** Returns the points away from the main stem that are packed about as densely as its bark. */

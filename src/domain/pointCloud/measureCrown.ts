@@ -9,17 +9,21 @@ import { getPointIndicesBetween } from './heightIndex';
 import { isolateTree } from './isolateTree';
 import { measureCrownWidths } from './measureCrownWidths';
 import { CROWN } from './parameters';
-import { computeOuterRadius, computePlanMean } from './planGrid';
+import { computeOuterRadius, computePlanMean, groupByCell } from './planGrid';
 import { getNearestNode } from './stemAxis';
 import type { ScanModel } from './types';
 
 export interface CrownDimensions {
   heightM: number;
   crownBaseM: number;
-  /** The greatest width. Both widths are null when the scan cuts off the crown's sides. */
+  /** The greatest width. After a shallow crop it is a lower bound, and after a deep one null. */
   crownWidthXM: number | null;
-  /** The width at right angles to the greatest. It is null after even a shallow crop. */
+  /** The width at right angles to the greatest. It is null after any crop. */
   crownWidthYM: number | null;
+}
+
+export function isCrownCropped({ crownWidthYM }: CrownDimensions): boolean {
+  return crownWidthYM === null;
 }
 
 const TOP_HEIGHT_FRACTIONS = [0.02, 0.15];
@@ -54,6 +58,13 @@ function isTopCutOff(model: ScanModel, heightM: number): boolean {
   return topDensity > CROWN.maxTopRelativeDensity * upperDensity;
 }
 
+function isTopFlat(positions: Vector3[], heightM: number, widthM: number): boolean {
+  const minZM = heightM - CROWN.flatTopDepthPerWidth * widthM;
+  const topPositions = positions.filter((position) => position[2] >= minZM);
+  const cells = groupByCell(topPositions, CROWN.flatTopCellSizePerWidth * widthM);
+  return cells.size >= CROWN.minFlatTopCellCount;
+}
+
 /** Measures the tree's height and crown. Returns null unless the scan reaches the top. */
 export function* measureCrown(model: ScanModel): Task<CrownDimensions | null> {
   const positions = yield* scaleProgress(isolateTree(model), 0, 0.7);
@@ -71,6 +82,7 @@ export function* measureCrown(model: ScanModel): Task<CrownDimensions | null> {
     0.95,
   );
   if (acrossM < CROWN.minWidthPerDiameter * stemDiameterM) return null;
+  if (isTopFlat(crownPositions, heightM, greatestM)) return null;
   if (isCropped) return { heightM, crownBaseM, crownWidthXM: null, crownWidthYM: null };
   yield 0.95;
   const stemM = getNearestNode(model.stemAxis, crownBaseM).centerM;

@@ -9,17 +9,14 @@ export const ORIENTATION = {
   maxWaistRatioForYUp: 0.8,
   /** A stretch that is narrower than this share of the median one may as well be a twig. */
   minRelativeWaistRadius: 0.15,
-  /** Above the tallest tree, the unit cannot be metres. */
-  maxHeightM: 130,
-  /** Few trees are taller or thicker, so greater sizes in centimetres are really millimetres. */
-  maxLikelyHeightM: 45,
-  maxLikelyTrunkRadiusM: 1.3,
-  /** The same holds for a longer trunk in a scan without a crown, */
-  maxLikelyTrunkHeightM: 13,
-  /** which is at least this many times wider than the trunk. */
-  minCrownRadiusRatio: 3,
-  /** A tree of more than 60 feet is common, and one of more than 60 m is very rare. */
-  minHeightForFeet: 60,
+  /** A scan reaches from just above the lowest section to just above the tallest tree. */
+  heightLimitsM: { min: 0.5, max: 130 },
+  /** Shrubs can make the true waist up to this many times wider than the other axis gives. */
+  maxMisleadingWaistRatio: 2,
+  /** Along the wrong axis, branches or the ground and two sides of a trunk make 80% of a ring. */
+  minConclusiveCoverage: 0.9,
+  /** Height per diameter. A level limb, seen along its length, is far more slender in its crown. */
+  maxShortTrunkSlenderness: 30,
 };
 
 export const SLICE = {
@@ -121,6 +118,8 @@ export const OUTLINE = {
   minCoverage: 0.25,
   /** An unseen quarter of the ring can hide a flute or a cavity. */
   minConfidentCoverage: 0.75,
+  /** On other than a round stem, straight edges over a longer share cut off whole lobes. */
+  minConfidentIrregularCoverage: 0.9,
   /** At its median node, bark turns by up to about 20°, and a loop of leaves by 30° to 65°. */
   maxTurnDeg: 30,
   maxConfidentTurnDeg: 25,
@@ -135,6 +134,15 @@ export const SCATTER = {
   quantile: 0.95,
   /** With more scatter than this share of the radius, modulus errors of 5% and more appear. */
   maxPerRadius: 0.08,
+};
+
+export const SPURS = {
+  /** Stakes and ivy stems, with their noise band, are narrower than this. */
+  maxWidthM: 0.14,
+  /** The lobes of a small stem are wider than this share of its radius. */
+  maxWidthPerRadius: 0.5,
+  /** A spur lowers the modulus by about its share of the radius. Lobe tips project less than this. */
+  minLengthPerRadius: 0.09,
 };
 
 export const STEM_AXIS = {
@@ -246,6 +254,7 @@ export const THINNING = {
   /** Crown and ground need only look right: about three pixels with the whole tree on a phone. */
   crownVoxelsPerHeight: 200,
   minCrownVoxelSizeM: 0.04,
+  maxCrownVoxelSizeM: 0.16,
   /** No crown reaches farther from its trunk. */
   maxDistanceM: 30,
 };
@@ -288,6 +297,12 @@ export const CROWN = {
   minCroppedDirectionFraction: 0.25,
   /** A crown thins out toward its top. One that the scan cuts off stays this dense to the end. */
   maxTopRelativeDensity: 0.6,
+  /** A sparse top is cut off if points lie within this share of the crown's width below it, */
+  flatTopDepthPerWidth: 0.01,
+  /** in cells of this size, */
+  flatTopCellSizePerWidth: 0.06,
+  /** in this many cells. A whole crown ends in a few leaders. */
+  minFlatTopCellCount: 12,
   /** Phone LiDAR ends near 5 m, so a lower top is the sensor's range and not the tree's. */
   minHeightM: 5,
 };

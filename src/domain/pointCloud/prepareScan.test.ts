@@ -1,81 +1,55 @@
 import { cross, range } from 'd3-array';
 
+import { runTaskSync } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
 import { createMatureTrunk, generateTree } from '@dev/generators/generateTree';
 
-import { guessOrientation } from './normalise/guessOrientation';
+import { indexByHeight } from './heightIndex';
+import { measureCrown } from './measureCrown';
+import { DEFAULT_BASE_CHOICE, normaliseScan } from './normalise/normaliseScan';
 import {
   createCloud,
   createGroveCloud,
   createTrunkCloud,
-  listPositions,
-  mapPositions,
+  cropCloud,
   mergeClouds,
   moveCloud,
   prepareCloud,
-  scaleCloud,
+  SMALL_SCAN,
   surveyCloud,
 } from './testing/clouds';
+import type { PointCloud } from './types';
 
-const TRUNK_CLOUD = createTrunkCloud({ radiusM: 0.3 });
+const TRUNK_CLOUD = createTrunkCloud({ radiusM: 0.3 }, SMALL_SCAN);
 
 function matchPosition(...coordinatesM: number[]) {
   return coordinatesM.map((coordinateM) => expect.closeTo(coordinateM, 1));
 }
 
-describe('orientation', () => {
-  it.each([
-    ['m', 1],
-    ['cm', 100],
-    ['mm', 1000],
-  ])('recognises a trunk scan in %s', (unit, scale) => {
-    const cloud = scaleCloud(TRUNK_CLOUD, scale);
-
-    expect(guessOrientation(cloud)).toEqual({ upAxis: 'z', unit });
-  });
-
-  it('recognises a thin trunk in mm, which in cm would be a large tree without a crown', () => {
-    const cloud = scaleCloud(createTrunkCloud({ radiusM: 0.08 }), 1000);
-
-    expect(guessOrientation(cloud).unit).toBe('mm');
-  });
-
-  it('does not take a root for the trunk of a Y-up scan', () => {
-    const root = range(0.3, 0.9, 0.002).map((y): Vector3 => [0, y, 0]);
-    const cloud = mergeClouds(createTrunkCloud({}, { groundPointCount: 0 }), createCloud(root));
-
-    expect(guessOrientation(cloud).upAxis).toBe('z');
-  });
-
-  it('stands a Y-up scan upright without mirroring it', () => {
-    const leaningNorth = createTrunkCloud({ leanDeg: 10, leanDirectionDeg: 90 });
-
-    const { findings } = prepareCloud(mapPositions(leaningNorth, ([x, y, z]) => [x, z, -y]));
-
-    expect(findings.sections[1].normal).toEqual(matchPosition(0, 0.17, 0.98));
-  });
-});
+function normaliseCloud(cloud: PointCloud, choice = DEFAULT_BASE_CHOICE) {
+  return runTaskSync(normaliseScan(surveyCloud(cloud), choice));
+}
 
 describe('the trunk base', () => {
   it('is where a leaning stem meets a slope', () => {
-    const cloud = moveCloud(createTrunkCloud({ leanDeg: 15, groundSlopeDeg: 20 }), [40, -7, 12]);
+    const cloud = createTrunkCloud({ leanDeg: 15, groundSlopeDeg: 20 }, SMALL_SCAN);
 
-    expect(prepareCloud(cloud).baseM).toEqual(matchPosition(40, -7, 12));
+    expect(normaliseCloud(moveCloud(cloud, [40, -7, 12])).baseM).toEqual(matchPosition(40, -7, 12));
   });
 
   it('is on the slope when the scan shows only 15 cm of ground', () => {
     const cloud = createTrunkCloud(
       { radiusM: 0.55, leanDeg: 9, groundSlopeDeg: 28 },
-      { groundRadiusM: 0.7 },
+      { ...SMALL_SCAN, groundRadiusM: 0.7, groundPointCount: 3000 },
     );
 
-    expect(prepareCloud(cloud).baseM).toEqual(matchPosition(0, 0, 0));
+    expect(normaliseCloud(cloud).baseM).toEqual(matchPosition(0, 0, 0));
   });
 
   it('is the lowest point of a scan without ground', () => {
-    const cloud = moveCloud(createTrunkCloud({}, { groundPointCount: 0 }), [0, 0, 5]);
+    const cloud = createTrunkCloud({}, { ...SMALL_SCAN, groundPointCount: 0 });
 
-    expect(prepareCloud(cloud).baseM).toEqual(matchPosition(0, 0, 5));
+    expect(normaliseCloud(moveCloud(cloud, [0, 0, 5])).baseM).toEqual(matchPosition(0, 0, 5));
   });
 
   it('ignores reflections below the ground and points without a return', () => {
@@ -85,11 +59,11 @@ describe('the trunk base', () => {
       [NaN, NaN, NaN],
     ]);
 
-    expect(prepareCloud(mergeClouds(strays, TRUNK_CLOUD)).baseM).toEqual(matchPosition(0, 0, 0));
+    expect(normaliseCloud(mergeClouds(strays, TRUNK_CLOUD)).baseM).toEqual(matchPosition(0, 0, 0));
   });
 
   it("follows the user's correction of the ground level", () => {
-    const { baseM } = prepareCloud(TRUNK_CLOUD, { trunkIndex: 0, groundOffsetM: 0.2 });
+    const { baseM } = normaliseCloud(TRUNK_CLOUD, { trunkIndex: 0, groundOffsetM: 0.2 });
 
     expect(baseM).toEqual(matchPosition(0, 0, 0.2));
   });
@@ -105,17 +79,20 @@ describe('several trunks', () => {
   });
 
   it('give the DBH of the chosen one', () => {
-    expect(prepareCloud(cloud, { trunkIndex: 1, groundOffsetM: 0 }).findings.dbhCm).toBeCloseTo(
-      50,
-      0,
-    );
+    const { findings } = prepareCloud(cloud, { trunkIndex: 1, groundOffsetM: 0 });
+
+    expect(findings.dbhCm).toBeCloseTo(50, 0);
   });
 });
 
 describe('a whole tree', () => {
   const dimensions = { heightM: 18, crownBaseM: 5, crownWidthXM: 12, crownWidthYM: 9 };
-  const cloud = generateTree(createMatureTrunk(60), dimensions, 60_000);
-  const { findings } = prepareCloud(cloud);
+  const { model, findings } = prepareCloud(generateTree(createMatureTrunk(60), dimensions, 25_000));
+
+  /** Measures an edited copy of the tree, without tracing its stem again. */
+  function measureEditedCrown(cloud: PointCloud) {
+    return runTaskSync(measureCrown({ ...model, ...runTaskSync(indexByHeight(cloud)) }));
+  }
 
   it.each([
     ['heightM', 0.3],
@@ -131,23 +108,19 @@ describe('a whole tree', () => {
   });
 
   it('gives no height when the scan ends inside the crown', () => {
-    const positions = listPositions(cloud).filter(([, , z]) => z < 10);
+    expect(measureEditedCrown(cropCloud(model.cloud, ([, , z]) => z < 10))).toBeNull();
+  });
 
-    expect(prepareCloud(createCloud(positions)).findings.crown).toBeNull();
+  it('gives no height when a sparsely scanned top is cut off', () => {
+    const cloud = cropCloud(model.cloud, ([, , z], index) => z < (index % 3 === 0 ? 16 : 15));
+
+    expect(measureEditedCrown(cloud)).toBeNull();
   });
 
   it('does not count a bird above the crown', () => {
-    const { crown } = prepareCloud(mergeClouds(cloud, createCloud([[0, 0, 25]]))).findings;
+    const cloud = mergeClouds(model.cloud, createCloud([[0, 0, 25]]));
 
-    expect(crown?.heightM).toBeCloseTo(18, 0);
-  });
-
-  it('is recognised in cm', () => {
-    expect(guessOrientation(scaleCloud(cloud, 100)).unit).toBe('cm');
-  });
-
-  it('is taken to be in feet when it is 72 units tall', () => {
-    expect(guessOrientation(scaleCloud(cloud, 4)).unit).toBe('ft');
+    expect(measureEditedCrown(cloud)?.heightM).toBeCloseTo(18, 0);
   });
 
   it.each([
@@ -155,9 +128,7 @@ describe('a whole tree', () => {
     ['on one side', ([x]: Vector3) => x < 2.5],
     ['on opposite sides', ([x]: Vector3) => Math.abs(x) < 3],
   ])('gives no crown width when the scan is cropped %s', (_, isKept) => {
-    const positions = listPositions(cloud).filter(isKept);
-
-    expect(prepareCloud(createCloud(positions)).findings.crown).toMatchObject({
+    expect(measureEditedCrown(cropCloud(model.cloud, isKept))).toMatchObject({
       crownWidthXM: null,
       crownWidthYM: null,
     });
@@ -165,11 +136,13 @@ describe('a whole tree', () => {
 });
 
 it.each([2.3, 8])('gives no height or crown for %d m of trunk alone', (topHeightM) => {
-  expect(prepareCloud(createTrunkCloud({}, { topHeightM })).findings.crown).toBeNull();
+  expect(
+    prepareCloud(createTrunkCloud({}, { ...SMALL_SCAN, topHeightM })).findings.crown,
+  ).toBeNull();
 });
 
 it('gives the DBH of a trunk that stands 20 cm from a wall', () => {
-  const wall = cross(range(-2.5, 2.5, 0.02), range(0, 1.8, 0.02), (x, z): Vector3 => [x, 0.5, z]);
+  const wall = cross(range(-2.5, 2.5, 0.02), range(0, 1.8, 0.06), (x, z): Vector3 => [x, 0.5, z]);
 
   const { findings } = prepareCloud(mergeClouds(TRUNK_CLOUD, createCloud(wall)));
 
@@ -177,9 +150,9 @@ it('gives the DBH of a trunk that stands 20 cm from a wall', () => {
 });
 
 it('stores no more points when every point is repeated', () => {
-  const { model } = prepareCloud(mergeClouds(TRUNK_CLOUD, TRUNK_CLOUD));
+  const { cloud } = normaliseCloud(mergeClouds(TRUNK_CLOUD, TRUNK_CLOUD));
 
-  expect(model.cloud.positions.length).toBeLessThanOrEqual(TRUNK_CLOUD.positions.length);
+  expect(cloud.positions.length).toBeLessThanOrEqual(TRUNK_CLOUD.positions.length);
 });
 
 it('throws tooFewPoints for a cloud of one point', () => {

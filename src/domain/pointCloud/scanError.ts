@@ -2,6 +2,7 @@ export type ScanErrorCode =
   | 'fileTooLarge'
   | 'tooManyPoints'
   | 'tooFewPoints'
+  | 'implausibleSize'
   | 'unknownFormat'
   | 'compressedLas'
   | 'invalidHeader'

@@ -2,6 +2,7 @@ import type { Point, Polygon } from '@/domain/geometry/types';
 import type { Vector3 } from '@/domain/vector3';
 
 import type { Plane } from './fitPlane';
+import type { ScanUnit } from './normalise/orientation';
 
 export interface PointCloud {
   /** x, y and z of each point. In a stored scan: metres, Z-up, origin at the trunk base. */
@@ -15,8 +16,8 @@ export interface ParsedScan {
   cloud: PointCloud;
   /** Subtracted from the file's coordinates, so that map coordinates keep their millimetres. */
   offset: Vector3;
-  /** True when the file's coordinate system or header says so. Size seldom tells feet from metres. */
-  isInFeet?: boolean;
+  /** Undefined unless the file's coordinate system or header names the unit. */
+  statedUnit?: ScanUnit;
 }
 
 /** A Z-up cloud in metres, with its points grouped into thin horizontal layers. */

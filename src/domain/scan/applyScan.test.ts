@@ -62,6 +62,16 @@ describe('applyScan', () => {
     });
   });
 
+  it('takes no width from a crown that is cropped on one side', () => {
+    const crown = { heightM: 22, crownBaseM: 7, crownWidthXM: 12, crownWidthYM: null };
+    const draft = { ...createDraft(), crownWidthXM: null };
+
+    expect(applyTestScan(draft, { ...createFindings(), crown })).toMatchObject({
+      heightM: 22,
+      crownWidthXM: null,
+    });
+  });
+
   it('keeps a height that the user measured', () => {
     const height = createMeasurement('heightM', {
       id: 'typed',

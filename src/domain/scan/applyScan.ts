@@ -3,6 +3,7 @@ import { findSectionAtHeight, MAX_SECTION_COUNT } from '@/domain/crossSection/se
 import { createMeasurement } from '@/domain/measurements/createMeasurement';
 import { FIELD_NAMES } from '@/domain/measurements/fields';
 import { offerMeasurement, removeMeasurement } from '@/domain/measurements/recordMeasurement';
+import { isCrownCropped } from '@/domain/pointCloud/measureCrown';
 import type { ScanFindings } from '@/domain/pointCloud/measureScan';
 import type { ExtractedSection } from '@/domain/pointCloud/types';
 import type { Assessment, CrossSection, Scan } from '@/domain/records';
@@ -33,6 +34,7 @@ function offerMeasurements(
   createId: () => string,
 ): Assessment {
   const values = { ...crown, dbhCm };
+  if (crown && isCrownCropped(crown)) values.crownWidthXM = null;
   return FIELD_NAMES.reduce((current, fieldName) => {
     const value = values[fieldName];
     if (value === null || value === undefined) return current;

@@ -22,6 +22,10 @@ export const SCAN_ERROR_TEXTS: Record<ScanErrorCode, ScanErrorText> = {
     title: 'This scan is almost empty',
     message: 'It has too few points to show a tree. Export the whole point cloud.',
   },
+  implausibleSize: {
+    title: 'This scan isn’t the size of a tree',
+    message: 'It may be damaged or unscaled. Export it again at its true size.',
+  },
   unknownFormat: {
     title: 'This is not a scan file',
     message:
@@ -33,8 +37,9 @@ export const SCAN_ERROR_TEXTS: Record<ScanErrorCode, ScanErrorText> = {
       'The server unpacks it once you have signal, and you check it afterwards. To open it now, save it as LAS or PLY.',
   },
   invalidHeader: {
-    title: 'This file is damaged',
-    message: 'Its header does not describe points with x, y and z. Export the scan again.',
+    title: 'This file’s layout can’t be read',
+    message:
+      'Its header is damaged or has unusual fields. Export the scan again with only x, y, z and colour.',
   },
   truncated: {
     title: 'This file is incomplete',

@@ -1,13 +1,28 @@
 import { measureScan, type ScanFindings } from '@/domain/pointCloud/measureScan';
+import { limitPointCount } from '@/domain/pointCloud/normalise/copyPoints';
+import {
+  findOrientationCandidates,
+  type OrientationCandidate,
+} from '@/domain/pointCloud/normalise/findOrientationCandidates';
 import type { BaseChoice } from '@/domain/pointCloud/normalise/normaliseScan';
-import type { ScanOrientation } from '@/domain/pointCloud/normalise/orientation';
+import {
+  orientCloud,
+  type ScanOrientation,
+  type ScanUnit,
+} from '@/domain/pointCloud/normalise/orientation';
 import { surveyScan, type ScanSurvey } from '@/domain/pointCloud/normalise/surveyScan';
 import { prepareScan } from '@/domain/pointCloud/prepareScan';
 import type { PointCloud, ScanModel } from '@/domain/pointCloud/types';
 import { scaleProgress, type Task } from '@/domain/task';
 
 import type { Sketch } from './sketch';
-import { sketchFromAbove, sketchFromSide, type SideSketches } from './sketchScan';
+import { sketchFromAbove, sketchFromSide, sketchSilhouette, type SideSketches } from './sketchScan';
+
+const SILHOUETTE_POINT_COUNT = 2000;
+
+export interface CandidatePreview extends OrientationCandidate {
+  sketch: Sketch;
+}
 
 export interface SurveyPreview extends ScanSurvey {
   planSketch: Sketch;
@@ -18,6 +33,20 @@ export interface ScanPreview {
   model: ScanModel;
   findings: ScanFindings;
   sketches: SideSketches;
+}
+
+export function* previewCandidates(
+  cloud: PointCloud,
+  statedUnit?: ScanUnit,
+): Task<CandidatePreview[]> {
+  const candidates = yield* findOrientationCandidates(cloud, statedUnit);
+  const sample = yield* limitPointCount(cloud, SILHOUETTE_POINT_COUNT);
+  const previews: CandidatePreview[] = [];
+  for (const candidate of candidates) {
+    const sketch = sketchSilhouette(yield* orientCloud(sample, candidate.orientation));
+    previews.push({ ...candidate, sketch });
+  }
+  return previews;
 }
 
 export function* previewSurvey(

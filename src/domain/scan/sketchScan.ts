@@ -15,7 +15,7 @@ import {
   samplePositions,
 } from '@/domain/pointCloud/samplePositions';
 import { getNearestNode, getSearchRadius } from '@/domain/pointCloud/stemAxis';
-import type { IndexedCloud, ScanModel, StemNode } from '@/domain/pointCloud/types';
+import type { IndexedCloud, PointCloud, ScanModel, StemNode } from '@/domain/pointCloud/types';
 import type { Task } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
 
@@ -108,6 +108,22 @@ export function* sketchFromSide(model: ScanModel): Task<SideSketches> {
   const bounds = findBounds(dots);
   yield 0.9;
   return { base, whole: bounds.maxY > MIN_WHOLE_VIEW_HEIGHT_M ? createSketch(dots, bounds) : null };
+}
+
+function sketchPoints(points: Point[]): Sketch {
+  const dots = points.map((point) => ({ point, isBark: false, brightness: 0.7 }));
+  return createSketch(dots, findBounds(dots));
+}
+
+/** Sketches a Z-up cloud from the side, before its trunk is known. */
+export function sketchSilhouette(cloud: PointCloud): Sketch {
+  return sketchPoints(samplePositions(cloud, DOT_COUNT).map(([x, , z]) => [x, z]));
+}
+
+export function sketchCrownFromAbove(model: ScanModel, crownBaseM: number): Sketch {
+  return sketchPoints(
+    sampleBetween(model, crownBaseM, Infinity, DOT_COUNT).map(([x, y]) => [x, y]),
+  );
 }
 
 /** Sketches a surveyed scan from above, with the ring of each trunk picked out. */

@@ -1,4 +1,4 @@
-import { copyPoints } from '@/domain/pointCloud/normalise/copyPoints';
+import { limitPointCount } from '@/domain/pointCloud/normalise/copyPoints';
 import type { PointCloud, StemNode } from '@/domain/pointCloud/types';
 import { scaleProgress, type Task } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
@@ -26,15 +26,6 @@ export interface ViewerScene extends TreeModel {
 const POINT_BUDGET = 500_000;
 
 const BOUNDS_SAMPLE_COUNT = 20_000;
-
-/** Returns `cloud`, or `maxPointCount` of its points at even intervals when it has more. */
-function* limitPointCount(cloud: PointCloud, maxPointCount: number): Task<PointCloud> {
-  const stride = cloud.positions.length / 3 / maxPointCount;
-  if (stride <= 1) return cloud;
-  const pointIndices = new Uint32Array(maxPointCount);
-  for (let index = 0; index < maxPointCount; index++) pointIndices[index] = index * stride;
-  return yield* copyPoints(cloud, pointIndices, [0, 0, 0]);
-}
 
 /** Returns the bounds of the origin and an even sample of `positions`. */
 function estimateBounds(positions: Float32Array): SceneBounds {

@@ -1,7 +1,8 @@
 import type { PickedDocument } from '@/adapters/documentPicker/documentPickerAdapter';
 import { checkFileSize } from '@/domain/pointCloud/formats/limits';
-import { isLasInFeet } from '@/domain/pointCloud/formats/parseLas';
+import { readLasUnits } from '@/domain/pointCloud/formats/parseLas';
 import { parseScanFile } from '@/domain/pointCloud/formats/parseScanFile';
+import { applyStatedUnits } from '@/domain/pointCloud/formats/statedUnits';
 import type { ParsedScan } from '@/domain/pointCloud/types';
 import type { Scan } from '@/domain/records';
 import { runTask, type TaskOptions } from '@/domain/task';
@@ -49,10 +50,11 @@ export function createJobSource({ store, files }: Session, scan: Scan): ScanSour
     capturedAt,
     async readCloud(options) {
       const bytes = await files.readBytes(scan.fileKey, options);
-      const { cloud } = await runTask(parseScanFile(bytes), options);
-      if (!sourceFileKey) return { cloud };
+      const model = await runTask(parseScanFile(bytes), options);
+      if (!sourceFileKey) return model;
       // The conversion keeps the LAZ file's unit, but not the header that declares it.
-      return { cloud, isInFeet: isLasInFeet(await files.readBytes(sourceFileKey, options)) };
+      const units = readLasUnits(await files.readBytes(sourceFileKey, options));
+      return runTask(applyStatedUnits(model, units), options);
     },
     deleteInputs: () => store.deleteScan(scan.id),
   };

@@ -1,12 +1,13 @@
-import { greatest, mode, range } from 'd3-array';
+import { greatest, mode, range, sum } from 'd3-array';
 
 import { ScanError } from '@/domain/pointCloud/scanError';
 
 import { decodeAscii } from './ascii';
 import { createRowReader, hasNextRow, readRow } from './rowReader';
+import { parseUnitName, type StatedUnits } from './statedUnits';
 import { findNamedColumns, type TextLayout } from './textRecords';
 
-/** In order of preference, where two read equally many rows. */
+/** In order of preference, where two read equally many numbers. */
 const DELIMITERS = [';', '\t', '|', ' ', ','];
 const SAMPLE_SIZE_BYTES = 8192;
 const POSITION_NAMES = [
@@ -16,7 +17,7 @@ const POSITION_NAMES = [
 ];
 const COLOR_NAMES = [/^(r|red)$/, /^(g|green)$/, /^(b|blue)$/];
 /** Matches `Z (ft)`, `z_ft` and `Elevation [US survey feet]`. */
-const FEET_PATTERN = /(\b|_)(ft|ftus|feet|foot)\b/i;
+const COLUMN_WITH_UNIT = /([a-z]+)(?: *[([](.*?)[)\]]|_([a-z]+))/g;
 
 interface SampleRow {
   lineIndex: number;
@@ -59,6 +60,15 @@ function readColumnNames(row: SampleRow, delimiter: string): string[] {
   return names.map((name) => name.replace(/[^a-z]/g, ''));
 }
 
+function readHeaderUnits(header: string): StatedUnits {
+  const columns = Array.from(header.toLowerCase().matchAll(COLUMN_WITH_UNIT));
+  const [horizontal, , vertical] = POSITION_NAMES.map((pattern) => {
+    const [, , bracketedUnit, suffixedUnit] = columns.find(([, name]) => pattern.test(name)) ?? [];
+    return parseUnitName(bracketedUnit ?? suffixedUnit);
+  });
+  return { horizontal, vertical };
+}
+
 /** A line with one number is a point count. One with two is a damaged point, to be reported. */
 function findFirstDataLine(rows: SampleRow[], headerIndex: number): number {
   return rows.findIndex((row) => row.lineIndex > headerIndex && row.numericColumns.length > 1);
@@ -78,9 +88,11 @@ function isColorColumn(pointRows: SampleRow[], column: number): boolean {
 }
 
 /** Finds the delimiter, the first point and the columns of an XYZ, TXT, CSV or ASC file. */
-export function detectTextLayout(bytes: Uint8Array): TextLayout & { isInFeet: boolean } {
+export function detectTextLayout(bytes: Uint8Array): TextLayout & { units: StatedUnits } {
   const samples = DELIMITERS.map((delimiter) => readSample(bytes, delimiter));
-  const sample = greatest(samples, ({ pointRows }) => pointRows.length);
+  const sample = greatest(samples, ({ pointRows }) =>
+    sum(pointRows, (row) => row.numericColumns.length),
+  );
   const isBinary = bytes.subarray(0, SAMPLE_SIZE_BYTES).includes(0);
   if (isBinary || !sample || sample.pointRows.length === 0) {
     throw new ScanError('unknownFormat', 'bytes are not PLY, LAS or rows of three or more numbers');
@@ -111,6 +123,6 @@ export function detectTextLayout(bytes: Uint8Array): TextLayout & { isInFeet: bo
     positionColumns: hasHeader ? namedPositions : dataColumns.slice(0, 3),
     colorColumns: colorColumns.length === 3 ? colorColumns : [],
     colorScale: 1,
-    isInFeet: hasHeader && FEET_PATTERN.test(rows[headerIndex].text),
+    units: hasHeader ? readHeaderUnits(rows[headerIndex].text) : {},
   };
 }

@@ -1,8 +1,5 @@
 import { createLas, readScanFile } from '@/domain/pointCloud/testing/scanFiles';
-import { runTaskSync } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
-
-import { parseLas } from './parseLas';
 
 const UTM_POINTS: Vector3[] = [
   [626_481.123, 5_834_299.457, 61.001],
@@ -24,17 +21,38 @@ it.each([
   expect(readScanFile(createLas([UTM_POINTS[0]], { color })).colors).toEqual(expected);
 });
 
+const GEOGRAPHIC_WKT = 'GEOGCS["NAD83",UNIT["degree",0.0174532925]]';
+const UTM_WKT = `PROJCS["UTM zone 10N",${GEOGRAPHIC_WKT},UNIT["metre",1]]`;
+const METRE_GEO_KEY = '\x04\x0c\x00\x00\x01\x00\x29\x23';
+
 it.each([
-  ['WKT in US survey feet', 'UNIT["US survey foot",0.3048006096]', true],
-  ['a GeoTIFF key for feet', '\x04\x0c\x00\x00\x01\x00\x2a\x23', true],
-  ['WKT in metres', 'UNIT["metre",1]', false],
-])('reads the unit from %s', (_, metadata, expected) => {
-  expect(runTaskSync(parseLas(createLas(UTM_POINTS, { metadata }))).isInFeet).toBe(expected);
+  ['WKT in metres', UTM_WKT, 'm'],
+  ['WKT in feet', `PROJCS["Oregon",${GEOGRAPHIC_WKT},UNIT["US survey foot",0.3048006]]`, 'ft'],
+  [
+    'WKT 2 in feet',
+    'PROJCRS["Oregon",ELLIPSOID["GRS 1980",LENGTHUNIT["metre",1]],LENGTHUNIT["foot",0.3048]]',
+    'ft',
+  ],
+  ['a GeoTIFF key for metres', METRE_GEO_KEY, 'm'],
+  ['a GeoTIFF key for feet', '\x04\x0c\x00\x00\x01\x00\x2a\x23', 'ft'],
+  ['no coordinate system', '', undefined],
+])('reads statedUnit from %s', (_, metadata, expected) => {
+  expect(readScanFile(createLas(UTM_POINTS, { metadata })).statedUnit).toBe(expected);
+});
+
+it.each([
+  ['WKT', `COMPD_CS["UTM + NAVD88",${UTM_WKT},VERT_CS["NAVD88",UNIT["foot",0.3048]]]`],
+  ['GeoTIFF keys', `${METRE_GEO_KEY}\x03\x10\x00\x00\x01\x00\x2a\x23`],
+])('with %s, converts heights in feet to the metres of x and y', (_, metadata) => {
+  expect(readScanFile(createLas([[5, 5_800_007, 110]], { metadata })).points).toEqual([
+    [5, 5_800_007, 33.528],
+  ]);
 });
 
 it.each([
   ['compressedLas', 'a LAZ file', createLas([], { pointFormat: 130, declaredPointCount: 900 })],
   ['tooManyPoints', '5,000,001 points', createLas([], { declaredPointCount: 5_000_001 })],
+  ['invalidHeader', 'points that start inside the header', createLas(UTM_POINTS).fill(0, 96, 100)],
   ['truncated', 'missing records', createLas(UTM_POINTS, { declaredPointCount: 3 })],
   ['truncated', 'half a header', createLas(UTM_POINTS).subarray(0, 100)],
 ])('throws %s for %s', (code, _, file) => {

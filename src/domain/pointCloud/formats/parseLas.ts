@@ -3,7 +3,6 @@ import type { ParsedScan } from '@/domain/pointCloud/types';
 import type { Task } from '@/domain/task';
 import { addVectors, type Vector3 } from '@/domain/vector3';
 
-import { decodeAscii } from './ascii';
 import {
   checkRecordsFit,
   readBinaryRecords,
@@ -11,7 +10,9 @@ import {
   type RecordField,
   type RecordLayout,
 } from './binaryRecords';
+import { readCoordinateSystemUnits } from './lasCoordinateSystem';
 import { checkPointCount } from './limits';
+import type { StatedUnits } from './statedUnits';
 
 /** Byte offsets in the public header block of ASPRS LAS 1.4, which extends that of 1.2. */
 const HEADER_OFFSETS = {
@@ -38,13 +39,6 @@ const COLOR_OFFSETS_BY_POINT_FORMAT: Record<number, number | undefined> = {
   10: 30,
 };
 const COLOR_SIZE_BYTES = 6;
-const MAX_METADATA_SIZE_BYTES = 16_384;
-const WKT_FOOT_UNIT = /UNIT\["[^"]*foot/i;
-/** ProjLinearUnitsGeoKey, set to the international foot or the US survey foot. */
-const FOOT_GEO_KEYS = [
-  [3076, 0, 1, 9002],
-  [3076, 0, 1, 9003],
-];
 
 function readVector(view: DataView, byteOffset: number): Vector3 {
   const [x, y, z] = [0, 8, 16].map((delta) => view.getFloat64(byteOffset + delta, true));
@@ -72,14 +66,19 @@ function readPointCount(view: DataView): number {
 function readPositionLayout(view: DataView): RecordLayout {
   const recordSizeBytes = view.getUint16(HEADER_OFFSETS.recordSize, true);
   const scales = readVector(view, HEADER_OFFSETS.scale);
-  if (recordSizeBytes < MIN_RECORD_SIZE_BYTES || !scales.every((scale) => scale > 0)) {
+  const byteOffset = view.getUint32(HEADER_OFFSETS.pointDataOffset, true);
+  const isValid =
+    byteOffset >= HEADER_SIZE_BYTES &&
+    recordSizeBytes >= MIN_RECORD_SIZE_BYTES &&
+    scales.every((scale) => scale > 0);
+  if (!isValid) {
     throw new ScanError(
       'invalidHeader',
-      `LAS header has recordSizeBytes ${recordSizeBytes} and scales ${scales.join(', ')}`,
+      `LAS header has pointDataOffset ${byteOffset}, recordSizeBytes ${recordSizeBytes} and scales ${scales.join(', ')}`,
     );
   }
   return {
-    byteOffset: view.getUint32(HEADER_OFFSETS.pointDataOffset, true),
+    byteOffset,
     recordSizeBytes,
     pointCount: readPointCount(view),
     isLittleEndian: true,
@@ -102,17 +101,11 @@ function findColorFields(view: DataView, layout: RecordLayout): RecordField[] {
   return maxValue > 255 ? fields.map((field) => ({ ...field, scale: 1 / 256 })) : fields;
 }
 
-/** Looks for feet in the coordinate system of a LAS or LAZ file: WKT text or GeoTIFF keys. */
-export function isLasInFeet(bytes: Uint8Array): boolean {
+/** Reads the units of a LAS or LAZ file whose header is complete. */
+export function readLasUnits(bytes: Uint8Array): StatedUnits {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   const pointDataOffset = view.getUint32(HEADER_OFFSETS.pointDataOffset, true);
-  const text = decodeAscii(bytes.subarray(0, Math.min(pointDataOffset, MAX_METADATA_SIZE_BYTES)));
-  return (
-    WKT_FOOT_UNIT.test(text) ||
-    FOOT_GEO_KEYS.some((key) =>
-      text.includes(decodeAscii(new Uint8Array(Uint16Array.from(key).buffer))),
-    )
-  );
+  return readCoordinateSystemUnits(bytes.subarray(0, pointDataOffset));
 }
 
 export function* parseLas(bytes: Uint8Array): Task<ParsedScan> {
@@ -127,9 +120,5 @@ export function* parseLas(bytes: Uint8Array): Task<ParsedScan> {
   checkRecordsFit(view, layout);
   const colorFields = findColorFields(view, layout);
   const { cloud, offset } = yield* readBinaryRecords(view, { ...layout, colorFields });
-  return {
-    cloud,
-    offset: addVectors(offset, readVector(view, HEADER_OFFSETS.offset)),
-    isInFeet: isLasInFeet(bytes),
-  };
+  return { cloud, offset: addVectors(offset, readVector(view, HEADER_OFFSETS.offset)) };
 }

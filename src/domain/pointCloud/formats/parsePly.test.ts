@@ -58,10 +58,25 @@ it('ignores the faces of an ASCII mesh', () => {
   expect(readScanFile(file).points).toEqual([[1, 2, 3]]);
 });
 
-it('reads an ASCII file with CRLF line breaks', () => {
+it('counts an ASCII vertex without a return toward the declared vertices', () => {
+  const header = createPlyHeader('ascii', ['element vertex 2', ...XYZ, ...FACES]);
+
+  expect(readScanFile(`${header}nan nan nan\n1 2 3\n3 0 0 0\n`).points).toEqual([[1, 2, 3]]);
+});
+
+it.each([
+  ['comment Units: millimeters', 'mm'],
+  ['comment voxel size 5 mm', undefined],
+])('for "%s", sets statedUnit to %s', (comment, expected) => {
+  const file = createBinaryPly('little', [comment, 'element vertex 1', ...XYZ], ONE_POINT);
+
+  expect(readScanFile(file).statedUnit).toBe(expected);
+});
+
+it.each(['\r\n', '\r'])('reads an ASCII file with the line break %j', (lineBreak) => {
   const file = `${createPlyHeader('ascii', ['element vertex 1', ...XYZ])}1 2 3\n`;
 
-  expect(readScanFile(file.replaceAll('\n', '\r\n')).points).toEqual([[1, 2, 3]]);
+  expect(readScanFile(file.replaceAll('\n', lineBreak)).points).toEqual([[1, 2, 3]]);
 });
 
 it('reads back what writeStoredPly wrote', () => {
@@ -73,6 +88,7 @@ it('reads back what writeStoredPly wrote', () => {
   expect(readScanFile(runTaskSync(writeStoredPly(cloud)))).toEqual({
     points: [[0.5, -1.25, 20]],
     colors: [9, 8, 7],
+    statedUnit: 'm',
   });
 });
 

@@ -79,5 +79,5 @@ export function* parsePly(bytes: Uint8Array): Task<ParsedScan> {
   const header = parsePlyHeader(bytes);
   checkPointCount(header.vertexElement.count);
   const readVertices = header.encoding === 'ascii' ? readAsciiVertices : readBinaryVertices;
-  return yield* readVertices(bytes, header);
+  return { ...(yield* readVertices(bytes, header)), statedUnit: header.statedUnit };
 }

@@ -1,11 +1,12 @@
 import type { ParsedScan } from '@/domain/pointCloud/types';
-import type { Task } from '@/domain/task';
+import { scaleProgress, type Task } from '@/domain/task';
 
 import { decodeAscii } from './ascii';
 import { detectTextLayout } from './detectTextLayout';
 import { checkFileSize } from './limits';
-import { parseLas } from './parseLas';
+import { parseLas, readLasUnits } from './parseLas';
 import { parsePly } from './parsePly';
+import { applyStatedUnits } from './statedUnits';
 import { readTextRecords } from './textRecords';
 
 const SIGNATURE_SIZE_BYTES = 8;
@@ -17,9 +18,12 @@ const PLY_SIGNATURE = /^(\xef\xbb\xbf)?ply\s/i;
 export function* parseScanFile(bytes: Uint8Array): Task<ParsedScan> {
   checkFileSize(bytes.length);
   const signature = decodeAscii(bytes.subarray(0, SIGNATURE_SIZE_BYTES));
-  if (LAS_SIGNATURE.test(signature)) return yield* parseLas(bytes);
   if (PLY_SIGNATURE.test(signature)) return yield* parsePly(bytes);
-  const { isInFeet, ...layout } = detectTextLayout(bytes);
+  if (LAS_SIGNATURE.test(signature)) {
+    const scan = yield* parseLas(bytes);
+    return yield* scaleProgress(applyStatedUnits(scan, readLasUnits(bytes)), 1, 1);
+  }
+  const { units, ...layout } = detectTextLayout(bytes);
   const scan = yield* readTextRecords(bytes, layout);
-  return { ...scan, isInFeet };
+  return yield* scaleProgress(applyStatedUnits(scan, units), 1, 1);
 }

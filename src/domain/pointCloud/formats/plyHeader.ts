@@ -1,11 +1,15 @@
+import type { ScanUnit } from '@/domain/pointCloud/normalise/orientation';
 import { ScanError } from '@/domain/pointCloud/scanError';
 
 import { decodeAscii } from './ascii';
 import type { ScalarType } from './binaryRecords';
+import { parseUnitName } from './statedUnits';
 
 const ENCODINGS = ['ascii', 'binary_little_endian', 'binary_big_endian'] as const;
 const MAX_HEADER_SIZE_BYTES = 16_384;
-const END_OF_HEADER = /^end_header[ \t]*\r?\n/m;
+const END_OF_HEADER = /^[ \t]*end_header[ \t]*\r?\n/im;
+/** Matches `comment units: mm` and the comment of a stored scan. */
+const UNIT_COMMENT = /^comment +(?:units?[ :=]+|windfirm scan \d+: )(\w+)/im;
 
 const SCALAR_TYPES: Record<string, ScalarType | undefined> = {
   char: 'Int8',
@@ -39,6 +43,7 @@ export interface PlyHeader {
   encoding: (typeof ENCODINGS)[number];
   sizeBytes: number;
   lineCount: number;
+  statedUnit?: ScanUnit;
   vertexElement: PlyElement;
   /** The elements whose records come before the vertices. */
   leadingElements: PlyElement[];
@@ -69,7 +74,8 @@ function parseElements(lines: string[]): PlyElement[] {
 }
 
 export function parsePlyHeader(bytes: Uint8Array): PlyHeader {
-  const text = decodeAscii(bytes.subarray(0, MAX_HEADER_SIZE_BYTES));
+  const rawText = decodeAscii(bytes.subarray(0, MAX_HEADER_SIZE_BYTES));
+  const text = /^ply\r(?!\n)/i.test(rawText) ? rawText.replaceAll('\r', '\n') : rawText;
   const endMatch = END_OF_HEADER.exec(text);
   if (!endMatch) {
     const code = bytes.length < MAX_HEADER_SIZE_BYTES ? 'truncated' : 'invalidHeader';
@@ -90,6 +96,7 @@ export function parsePlyHeader(bytes: Uint8Array): PlyHeader {
     encoding,
     sizeBytes: endMatch.index + endMatch[0].length,
     lineCount: lines.length,
+    statedUnit: parseUnitName(UNIT_COMMENT.exec(lines.join('\n'))?.[1]),
     vertexElement: elements[vertexIndex],
     leadingElements: elements.slice(0, vertexIndex).filter(({ count }) => count > 0),
   };

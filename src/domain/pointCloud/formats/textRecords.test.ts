@@ -4,6 +4,7 @@ it.each([
   ['spaces', '1.5 -2 3\n4 5 6.25\n'],
   ['aligned columns', '   1.5\t  -2   3 \n   4  \t   5   6.25'],
   ['commas and CRLF', '1.5, -2, 3\r\n4, 5, 6.25\r\n'],
+  ['a space after each comma, and colours', '1.5, -2.0, 3.0, 9, 8, 7\n4.0, 5.0, 6.25, 9, 8, 7\n'],
   ['semicolons and decimal commas', '1,5;-2;3\n4;5;6,25\n'],
   ['spaces and decimal commas', '1,5 -2,0 3,0\n4,0 5,0 6,25\n'],
   ['quoted decimal commas', '"1,5","-2","3"\n"4","5","6,25"\n'],
@@ -29,11 +30,17 @@ it('keeps the millimetres of map coordinates', () => {
 });
 
 it.each([
-  ['X (ft),Y (ft),Z (ft)', true],
-  ['x_ft,y_ft,z_ft', true],
-  ['X (m),Y (m),Z (m)', false],
-])('for the header %s, sets isInFeet to %s', (header, expected) => {
-  expect(readScanFile(`${header}\n1.5,2,3\n`).isInFeet).toBe(expected);
+  ['X (ft),Y (ft),Z (ft)', 'ft'],
+  ['Easting [US survey feet],Northing [US survey feet],Elevation', 'ft'],
+  ['x_mm,y_mm,z_mm', 'mm'],
+  ['X (m),Y (m),Z (m)', 'm'],
+  ['X,Y,Z,Range (ft)', undefined],
+])('for the header %s, sets statedUnit to %s', (header, expected) => {
+  expect(readScanFile(`${header}\n1.5,2,3\n`).statedUnit).toBe(expected);
+});
+
+it('converts heights in feet to the metres of x and y', () => {
+  expect(readScanFile('X (m) Y (m) Z (ft)\n1.5 2 10\n').points).toEqual([[1.5, 2, 3.048]]);
 });
 
 it('reads the colour that follows an intensity column', () => {

@@ -30,6 +30,8 @@ export interface TextLayout extends PointColumns {
 interface PointBlock {
   positions: Float64Array;
   colors: Uint8Array;
+  /** The rows that are not blank, including points without a return. */
+  recordCount: number;
 }
 
 /** Returns the index of the name that matches each pattern, or nothing unless all match. */
@@ -52,8 +54,10 @@ function readBlock(reader: RowReader, columns: PointColumns, rowCount: number): 
   const positions = new Float64Array(rowCount * 3);
   const colors = new Uint8Array(rowCount * channelCount);
   let index = 0;
+  let recordCount = 0;
   for (let row = 0; row < rowCount && hasNextRow(reader); row += 1) {
     const fieldCount = readRow(reader);
+    if (fieldCount > 0) recordCount += 1;
     let coordinateCount = 0;
     for (let axis = 0; axis < 3; axis += 1) {
       const column = positionColumns[axis];
@@ -67,7 +71,11 @@ function readBlock(reader: RowReader, columns: PointColumns, rowCount: number): 
     }
     index += 3;
   }
-  return { positions: positions.subarray(0, index), colors: colors.subarray(0, index) };
+  return {
+    positions: positions.subarray(0, index),
+    colors: colors.subarray(0, index),
+    recordCount,
+  };
 }
 
 function* joinBlocks(
@@ -100,18 +108,20 @@ export function* readTextRecords(bytes: Uint8Array, layout: TextLayout): Task<Pa
     if (reader.lineNumber % ROWS_PER_BLOCK === 0) yield 0;
   }
 
-  const maxPointCount = layout.pointCount ?? Infinity;
+  const maxRecordCount = layout.pointCount ?? Infinity;
   const blocks: PointBlock[] = [];
+  let recordCount = 0;
   let pointCount = 0;
-  while (pointCount < maxPointCount && hasNextRow(reader)) {
-    const block = readBlock(reader, layout, Math.min(ROWS_PER_BLOCK, maxPointCount - pointCount));
+  while (recordCount < maxRecordCount && hasNextRow(reader)) {
+    const block = readBlock(reader, layout, Math.min(ROWS_PER_BLOCK, maxRecordCount - recordCount));
     if (block.positions.length > 0) blocks.push(block);
+    recordCount += block.recordCount;
     pointCount += block.positions.length / 3;
     checkPointCount(pointCount);
     yield (READING_PROGRESS_SHARE * reader.byteOffset) / bytes.length;
   }
-  if (pointCount < (layout.pointCount ?? 0)) {
-    throw new ScanError('truncated', `expected ${layout.pointCount} points, got ${pointCount}`);
+  if (recordCount < (layout.pointCount ?? 0)) {
+    throw new ScanError('truncated', `expected ${layout.pointCount} points, got ${recordCount}`);
   }
   return yield* joinBlocks(blocks, pointCount, layout.colorColumns.length > 0);
 }

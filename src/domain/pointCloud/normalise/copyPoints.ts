@@ -33,3 +33,12 @@ export function* copyPoints(
   });
   return { positions, colors: cloud.colors && colors };
 }
+
+/** Returns `cloud`, or `maxPointCount` of its points at even intervals when it has more. */
+export function* limitPointCount(cloud: PointCloud, maxPointCount: number): Task<PointCloud> {
+  const stride = cloud.positions.length / 3 / maxPointCount;
+  if (stride <= 1) return cloud;
+  const pointIndices = new Uint32Array(maxPointCount);
+  for (let index = 0; index < maxPointCount; index++) pointIndices[index] = index * stride;
+  return yield* copyPoints(cloud, pointIndices, [0, 0, 0]);
+}

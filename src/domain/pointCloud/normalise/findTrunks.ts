@@ -20,15 +20,15 @@ import type { TerrainCell } from './findTerrain';
 
 /** One ring of a trunk, at breast height where the scan shows it there. */
 export interface Trunk extends StemNode {
-  /** Grows with the ring's size and coverage. It is 0 for loose points that show no ring. */
-  score: number;
+  /** The scanned fraction of the ring. It is 0 for loose points that show no ring. */
+  coverage: number;
 }
 
 function createRoughTrunk(positions: Vector3[]): Trunk {
   const center = computePlanMean(positions);
   const radiusM = computeOuterRadius(positions, center);
   const zM = median(positions, ([, , z]) => z) ?? 0;
-  return { centerM: [...center, zM], radiusM, outerRadiusM: radiusM, score: 0 };
+  return { centerM: [...center, zM], radiusM, outerRadiusM: radiusM, coverage: 0 };
 }
 
 /** Returns whatever stands `heightM` above the ground, the object with the most points first. */
@@ -50,12 +50,11 @@ function* findRingedTrunks(scan: IndexedCloud, objects: Trunk[]): Task<Trunk[]> 
     const { points } = cutSlice(scan, frame, outerRadiusM + TERRAIN.objectCellSizeM);
     for (const stem of yield* findStems(points)) {
       if (!(yield* findStemDirection(scan, stem, frame))) continue;
-      const node = createStemNode(stem, frame);
-      rings.push({ ...node, score: node.radiusM * stem.coverage ** 2 });
+      rings.push({ ...createStemNode(stem, frame), coverage: stem.coverage });
     }
   }
   const trunks: Trunk[] = [];
-  for (const ring of sort(rings, ({ score }) => -score)) {
+  for (const ring of sort(rings, ({ radiusM, coverage }) => -radiusM * coverage ** 2)) {
     const isKnown = trunks.some(
       (trunk) => computePlanDistance(trunk.centerM, ring.centerM) < trunk.outerRadiusM,
     );

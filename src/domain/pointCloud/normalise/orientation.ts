@@ -3,14 +3,25 @@ import type { PointCloud } from '@/domain/pointCloud/types';
 import type { Task } from '@/domain/task';
 import { METRES_PER_FOOT } from '@/domain/units';
 
-export const METRES_PER_SCAN_UNIT = { m: 1, cm: 0.01, mm: 0.001, ft: METRES_PER_FOOT };
-
-export type ScanUnit = keyof typeof METRES_PER_SCAN_UNIT;
+export type ScanUnit = 'm' | 'ft' | 'cm' | 'mm';
+export type UpAxis = 'z' | 'y';
 
 export interface ScanOrientation {
-  upAxis: 'z' | 'y';
+  upAxis: UpAxis;
   unit: ScanUnit;
 }
+
+export const SCAN_UNITS: ScanUnit[] = ['m', 'ft', 'cm', 'mm'];
+
+export const METRES_PER_SCAN_UNIT: Record<ScanUnit, number> = {
+  m: 1,
+  ft: METRES_PER_FOOT,
+  cm: 0.01,
+  mm: 0.001,
+};
+
+/** That of a stored scan, and of every cloud that the phone captures. */
+export const STORED_ORIENTATION: ScanOrientation = { upAxis: 'z', unit: 'm' };
 
 /** Returns `cloud` in metres and Z-up. Y-up is turned about x, so that nothing is mirrored. */
 export function* orientCloud(

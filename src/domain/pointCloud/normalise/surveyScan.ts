@@ -17,17 +17,22 @@ export interface ScanSurvey extends IndexedCloud {
   trunks: Trunk[];
 }
 
+export function checkFinitePointCount(cloud: PointCloud): void {
+  const pointCount = samplePositions(cloud, SAMPLE_COUNT).length;
+  if (pointCount >= MIN_POINT_COUNT) return;
+  throw new ScanError(
+    'tooFewPoints',
+    `cloud must have at least ${MIN_POINT_COUNT} finite points, got ${pointCount}`,
+  );
+}
+
 /** Orients `cloud` and finds its trunks. Throws `ScanError` when it has too few points. */
 export function* surveyScan(cloud: PointCloud, orientation: ScanOrientation): Task<ScanSurvey> {
+  checkFinitePointCount(cloud);
   const orientedCloud = yield* scaleProgress(orientCloud(cloud, orientation), 0, 0.2);
-  const positions = samplePositions(orientedCloud, SAMPLE_COUNT);
-  if (positions.length < MIN_POINT_COUNT) {
-    throw new ScanError(
-      'tooFewPoints',
-      `cloud must have at least ${MIN_POINT_COUNT} finite points, got ${positions.length}`,
-    );
-  }
   const scan = yield* scaleProgress(indexByHeight(orientedCloud), 0.2, 0.7);
+  const positions = samplePositions(orientedCloud, SAMPLE_COUNT);
+  yield 0.7;
   const terrain = yield* scaleProgress(findTerrain(positions), 0.7, 0.8);
   const trunks = yield* scaleProgress(findTrunks(scan, terrain), 0.8, 1);
   return { ...scan, trunks };

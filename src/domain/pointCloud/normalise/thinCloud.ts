@@ -1,6 +1,7 @@
 import { quantile, range } from 'd3-array';
 
 import type { Bounds } from '@/domain/geometry/types';
+import { clampNumber } from '@/domain/numbers';
 import { forEachChunk } from '@/domain/pointCloud/chunks';
 import { ORIENTATION, THINNING } from '@/domain/pointCloud/parameters';
 import { samplePositions } from '@/domain/pointCloud/samplePositions';
@@ -17,7 +18,9 @@ import { copyPoints } from './copyPoints';
  */
 const CELLS_PER_METRE = 1 / THINNING.trunkVoxelSizeM;
 const BOX_WIDTH = Math.round(2 * THINNING.maxDistanceM * CELLS_PER_METRE);
-const BOX_HEIGHT = Math.round((THINNING.maxDistanceM + ORIENTATION.maxHeightM) * CELLS_PER_METRE);
+const BOX_HEIGHT = Math.round(
+  (THINNING.maxDistanceM + ORIENTATION.heightLimitsM.max) * CELLS_PER_METRE,
+);
 const ZONE_HEIGHT_SHIFT = 6;
 const VOXEL_TABLE_BITS = 24;
 /** 2³² divided by the golden ratio, as a signed integer. */
@@ -54,9 +57,11 @@ function createTrunkZones(stemAxis: StemNode[], cornerM: Vector3): TrunkZone[] {
 function chooseCrownVoxelSize(cloud: PointCloud, baseM: Vector3): number {
   const sample = samplePositions(cloud, HEIGHT_SAMPLE_COUNT);
   const heightM = (quantile(sample, HEIGHT_QUANTILE, (position) => position[2]) ?? 0) - baseM[2];
-  const voxelSizeM =
-    Math.min(heightM, ORIENTATION.maxLikelyHeightM) / THINNING.crownVoxelsPerHeight;
-  return Math.max(voxelSizeM, THINNING.minCrownVoxelSizeM);
+  return clampNumber(
+    heightM / THINNING.crownVoxelsPerHeight,
+    THINNING.minCrownVoxelSizeM,
+    THINNING.maxCrownVoxelSizeM,
+  );
 }
 
 interface Selection {

@@ -59,13 +59,14 @@ export function createStem(loop: Polygon, spacingM: number): ExtractedStem | nul
     spacingM,
   );
   if (coverage < OUTLINE.minCoverage || findSelfIntersection(outline)) return null;
+  const minConfidentCoverage = roundCenter
+    ? OUTLINE.minConfidentCoverage
+    : OUTLINE.minConfidentIrregularCoverage;
   return {
     outline,
     coverage,
     inferredEdgeIndices: range(ring.length).filter((index) => ring[index].isInferred),
     needsReview:
-      coverage < OUTLINE.minConfidentCoverage ||
-      turnDeg > OUTLINE.maxConfidentTurnDeg ||
-      isHorseshoe(loop),
+      coverage < minConfidentCoverage || turnDeg > OUTLINE.maxConfidentTurnDeg || isHorseshoe(loop),
   };
 }

@@ -1,18 +1,23 @@
 import type { Polygon } from '@/domain/geometry/types';
-import { guessOrientation } from '@/domain/pointCloud/normalise/guessOrientation';
 import type { BaseChoice } from '@/domain/pointCloud/normalise/normaliseScan';
+import { STORED_ORIENTATION } from '@/domain/pointCloud/normalise/orientation';
 import { surveyScan } from '@/domain/pointCloud/normalise/surveyScan';
 import { prepareScan } from '@/domain/pointCloud/prepareScan';
 import { getPosition } from '@/domain/pointCloud/samplePositions';
 import type { PointCloud } from '@/domain/pointCloud/types';
 import { analyseSection } from '@/domain/statics/analyseSection';
 import { runTaskSync } from '@/domain/task';
-import { addVectors, scaleVector, type Vector3 } from '@/domain/vector3';
+import type { Vector3 } from '@/domain/vector3';
 import { sampleTrunk, type TrunkSamplingOptions } from '@dev/generators/sampleTrunk';
 import { createTrunkShape, getTrunkOutline, type TrunkOptions } from '@dev/generators/trunkShape';
 
+/** Enough points to trace a trunk, for tests that do not measure accuracy. */
+export const SMALL_SCAN = { barkPointCount: 4000, groundPointCount: 500 };
+
 export function createCloud(positions: Vector3[]): PointCloud {
-  return { positions: new Float32Array(positions.flat()), colors: null };
+  const coordinates = new Float32Array(positions.length * 3);
+  positions.forEach((position, index) => coordinates.set(position, index * 3));
+  return { positions: coordinates, colors: null };
 }
 
 export function listPositions(cloud: PointCloud) {
@@ -25,16 +30,28 @@ export function mapPositions(cloud: PointCloud, mapPosition: (position: Vector3)
   return createCloud(listPositions(cloud).map(mapPosition));
 }
 
-export function moveCloud(cloud: PointCloud, offset: Vector3) {
-  return mapPositions(cloud, (position) => addVectors(position, offset));
+export function cropCloud(
+  cloud: PointCloud,
+  isKept: (position: Vector3, index: number) => boolean,
+) {
+  return createCloud(listPositions(cloud).filter(isKept));
 }
 
-export function scaleCloud(cloud: PointCloud, scale: number) {
-  return mapPositions(cloud, (position) => scaleVector(position, scale));
+export function moveCloud({ positions }: PointCloud, offset: Vector3): PointCloud {
+  return { positions: positions.map((value, index) => value + offset[index % 3]), colors: null };
+}
+
+export function scaleCloud({ positions }: PointCloud, scale: number): PointCloud {
+  return { positions: positions.map((value) => value * scale), colors: null };
 }
 
 export function mergeClouds(...clouds: PointCloud[]) {
-  return createCloud(clouds.flatMap(listPositions));
+  return clouds.reduce((first, second) => {
+    const positions = new Float32Array(first.positions.length + second.positions.length);
+    positions.set(first.positions);
+    positions.set(second.positions, first.positions.length);
+    return { positions, colors: null };
+  });
 }
 
 /** Returns a small scan, up to 2.3 m, of a trunk that stands on the origin. */
@@ -61,10 +78,10 @@ export function createGroveCloud() {
 }
 
 export function surveyCloud(cloud: PointCloud) {
-  return runTaskSync(surveyScan(cloud, guessOrientation(cloud)));
+  return runTaskSync(surveyScan(cloud, STORED_ORIENTATION));
 }
 
-/** Runs everything that an import does after parsing. */
+/** Runs everything that an import does after finding the unit and the up axis. */
 export function prepareCloud(cloud: PointCloud, choice?: BaseChoice) {
   return runTaskSync(prepareScan(surveyCloud(cloud), choice));
 }

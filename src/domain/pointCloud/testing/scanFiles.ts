@@ -1,6 +1,7 @@
 import { encodeAscii } from '@/domain/pointCloud/formats/ascii';
 import { SCALAR_SIZES_BYTES, type ScalarType } from '@/domain/pointCloud/formats/binaryRecords';
 import { parseScanFile } from '@/domain/pointCloud/formats/parseScanFile';
+import type { PointCloud } from '@/domain/pointCloud/types';
 import { runTaskSync } from '@/domain/task';
 import { addVectors, type Vector3 } from '@/domain/vector3';
 
@@ -9,15 +10,27 @@ import { listPositions } from './clouds';
 /** Parses `content` and returns its points in the file's coordinates, to 0.1 mm. */
 export function readScanFile(content: Uint8Array | string) {
   const bytes = typeof content === 'string' ? encodeAscii(content) : content;
-  const { cloud, offset, isInFeet } = runTaskSync(parseScanFile(bytes));
+  const { cloud, offset, statedUnit } = runTaskSync(parseScanFile(bytes));
   const points = listPositions(cloud).map((position) =>
     addVectors(position, offset).map((value) => Number(value.toFixed(4))),
   );
-  return { points, colors: cloud.colors && Array.from(cloud.colors), isInFeet };
+  return { points, colors: cloud.colors && Array.from(cloud.colors), statedUnit };
 }
 
 export function createPlyHeader(encoding: string, lines: string[]) {
   return ['ply', `format ${encoding} 1.0`, ...lines, 'end_header\n'].join('\n');
+}
+
+/** Returns a binary PLY that, like most, does not state its unit. */
+export function createUnlabelledPly({ positions }: PointCloud) {
+  const header = createPlyHeader('binary_little_endian', [
+    `element vertex ${positions.length / 3}`,
+    ...['x', 'y', 'z'].map((axis) => `property float ${axis}`),
+  ]);
+  const bytes = new Uint8Array(header.length + positions.byteLength);
+  bytes.set(encodeAscii(header));
+  bytes.set(new Uint8Array(positions.buffer), header.length);
+  return bytes;
 }
 
 export function createBinaryPly(
