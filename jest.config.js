@@ -12,8 +12,6 @@ const ESM_PACKAGES = [
   'delaunator',
   'robust-predicates',
   'clipper2-ts',
-  'supercluster',
-  'kdbush',
 ];
 
 /** These use Flow or Expo's inlined constants, so they fall through to the preset's Babel. */
