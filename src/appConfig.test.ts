@@ -1,11 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
 
+import createConfig from '../app.config';
+
 jest.mock('expo/config-plugins', () => ({ withGradleProperties: (config: ExpoConfig) => config }));
 
 function loadConfig(nodeEnv: 'development' | 'production', apiUrl?: string): ExpoConfig {
-  jest.resetModules();
   jest.replaceProperty(process, 'env', { NODE_ENV: nodeEnv, EXPO_PUBLIC_API_URL: apiUrl });
-  return jest.requireActual('../app.config').default;
+  return createConfig();
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -1,4 +1,5 @@
 import type { Region } from '@/domain/geometry/types';
+import { STORED_ORIENTATION } from '@/domain/pointCloud/normalise/orientation';
 import { surveyScan } from '@/domain/pointCloud/normalise/surveyScan';
 import { prepareScan } from '@/domain/pointCloud/prepareScan';
 import type { PointCloud } from '@/domain/pointCloud/types';
@@ -13,7 +14,7 @@ function computeWeakestModulus(region: Region): number {
 
 /** Returns the relative error of each default section that the app extracts from `cloud`. */
 export function measureModulusErrors(cloud: PointCloud, truth: RenderedPhotoSet): number[] {
-  const survey = runTaskSync(surveyScan(cloud, { upAxis: 'z', unit: 'm' }));
+  const survey = runTaskSync(surveyScan(cloud, STORED_ORIENTATION));
   const { sections } = runTaskSync(prepareScan(survey)).findings;
   return truth.sections.map(({ outline }, index) => {
     const outlines = sections[index].stems.map((stem) => stem.outline);

@@ -1,4 +1,5 @@
 import type { Polygon } from '@/domain/geometry/types';
+import { STORED_ORIENTATION } from '@/domain/pointCloud/normalise/orientation';
 import { surveyScan } from '@/domain/pointCloud/normalise/surveyScan';
 import { prepareScan } from '@/domain/pointCloud/prepareScan';
 import { analyseSection } from '@/domain/statics/analyseSection';
@@ -33,7 +34,7 @@ it.each([
   const { bark, surroundings } = fuseWalk(shape, listViewpoints(360), 3 * COARSE_WIDTH_PX);
 
   const cloud = runTaskSync(convertRecordsToCloud([bark.getRecords(), surroundings.getRecords()]));
-  const survey = runTaskSync(surveyScan(cloud, { upAxis: 'z', unit: 'm' }));
+  const survey = runTaskSync(surveyScan(cloud, STORED_ORIENTATION));
   const { sections } = runTaskSync(prepareScan(survey)).findings;
 
   expect(sections).toHaveLength(3);

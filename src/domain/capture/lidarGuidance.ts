@@ -45,8 +45,7 @@ const TRACKING_GUIDANCE: Record<Exclude<TrackingState, 'normal'>, Guidance> = {
   },
   failed: {
     title: 'Scanner stopped',
-    message:
-      'Your points are kept. Allow location in the device settings, then open the scan again.',
+    message: 'Your points are kept. Check that location is allowed, then open the scan again.',
     isWarning: true,
   },
 };
