@@ -1,4 +1,8 @@
 import { registerTestClient, TEST_PASSWORD, TestClient } from '@dev/backend/testClient';
+import { createSimulatedConnectivity } from '@dev/standIns/connectivity/simulatedConnectivity';
+
+import * as accountRoutes from '@/services/api/accountRoutes';
+import { ApiClient } from '@/services/api/apiClient';
 
 import { describeContract, getError } from './support/describeContract';
 
@@ -6,10 +10,17 @@ const NEW_PASSWORD = 'battery staple';
 
 describeContract((getServer) => {
   let client: TestClient;
+  /** The app's own client. `client` makes the calls whose status is checked. */
+  let api: ApiClient;
   let email: string;
 
   beforeEach(async () => {
-    client = await registerTestClient(getServer().apiUrl);
+    const { apiUrl } = getServer();
+    client = await registerTestClient(apiUrl);
+    api = new ApiClient(
+      { apiUrl, connectivity: createSimulatedConnectivity() },
+      client.session.token,
+    );
     email = client.session.user.email;
   });
 
@@ -17,12 +28,8 @@ describeContract((getServer) => {
     return client.http.post('/auth/login', { email: typedEmail, password });
   }
 
-  function changePassword(currentPassword: string) {
-    return client.http.put('/me/password', { currentPassword, newPassword: NEW_PASSWORD });
-  }
-
   async function requestResetCode() {
-    await client.http.post('/auth/password-reset/request', { email });
+    await accountRoutes.requestPasswordReset(api, { email });
     return getServer().getResetCode(email);
   }
 
@@ -54,23 +61,28 @@ describeContract((getServer) => {
   });
 
   it('revokes the session on logout', async () => {
-    await client.http.post('/auth/logout');
+    await accountRoutes.logOut(api);
     expect(await getError(client.http.get('/sync/pull'))).toBe('401 sessionEnded');
   });
 
   it('needs the current password to change it', async () => {
-    expect(await getError(changePassword('wrong password'))).toBe('422 wrongPassword');
+    const change = { currentPassword: 'wrong password', newPassword: NEW_PASSWORD };
+    expect(await getError(client.http.put('/me/password', change))).toBe('422 wrongPassword');
   });
 
   it('ends only the other sessions when the password changes', async () => {
     const otherClient = new TestClient(getServer().apiUrl, (await logIn(TEST_PASSWORD)).data);
-    await changePassword(TEST_PASSWORD);
+    await accountRoutes.changePassword(api, {
+      currentPassword: TEST_PASSWORD,
+      newPassword: NEW_PASSWORD,
+    });
     expect((await client.http.get('/sync/pull')).status).toBe(200);
     expect(await getError(otherClient.http.get('/sync/pull'))).toBe('401 sessionEnded');
   });
 
   it('sets a new password with the mailed code', async () => {
-    await confirmReset(await requestResetCode());
+    const code = await requestResetCode();
+    await accountRoutes.confirmPasswordReset(api, { email, code, newPassword: NEW_PASSWORD });
     expect((await logIn(NEW_PASSWORD)).status).toBe(200);
   });
 
@@ -81,12 +93,12 @@ describeContract((getServer) => {
   });
 
   it('tells a session that its account was deleted', async () => {
-    await client.http.delete('/me');
+    await accountRoutes.deleteAccount(api);
     expect(await getError(client.http.get('/sync/pull'))).toBe('401 accountDeleted');
   });
 
   it('refuses the credentials of a deleted account', async () => {
-    await client.http.delete('/me');
+    await accountRoutes.deleteAccount(api);
     expect(await getError(logIn(TEST_PASSWORD))).toBe('401 invalidCredentials');
   });
 });

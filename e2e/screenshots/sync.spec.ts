@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
+import { range } from 'd3-array';
 
+import { getKeyPrefix } from '@/services/storage/database';
 import { openLocalStore, type LocalStore } from '@/services/storage/localStore';
 import { createTestAssessment, createTestTree } from '@/testing/records';
 import { createTestEnvironment } from '@/testing/testSession';
@@ -25,7 +27,7 @@ async function seedPhone(
 }
 
 function createLime({ user }: Account) {
-  return createTestTree({ ownerId: user.id, tag: 'T-014' });
+  return createTestTree({ ownerId: user.id, tag: 'ABBEY-PARK-NORTH-0014' });
 }
 
 test('sync: offline, unreachable and synced', async ({ page, account }) => {
@@ -72,9 +74,38 @@ test('sync: refused, rescued and conflicting work', async ({ page, account }) =>
   await captureScreen(page, 'sync-rename');
   await getButton(page, 'Close').click();
 
+  await getButton(page, 'Dismiss').hover();
+  await captureScreen(page, 'sync-problems-end');
+
   await getButton(page, 'Save').click();
   await getButton(page, 'Save tree').hover();
   await captureScreen(page, 'sync-save-rescued');
+});
+
+test('sync: damaged and invalid records', async ({ page, account }) => {
+  const lime = createLime(account);
+  await seedPhone(page, account, async (store) => {
+    await store.saveTrees([lime]);
+    await store.saveAssessment(createTestAssessment({ treeId: lime.id, state: 'final' }));
+  });
+  const damagedKey = getKeyPrefix(account.user.id, 'trees') + createTestTree().id;
+  await page.evaluate((key) => localStorage.setItem(key, '{'), damagedKey);
+  await signIn(page, account);
+  await getSyncPill(page, '2 to check').click();
+  await captureScreen(page, 'sync-damaged');
+
+  await getButton(page, 'Discard').click();
+  await captureScreen(page, 'sync-damaged-confirm');
+});
+
+test('sync: a large backlog', async ({ page, account }) => {
+  const trees = range(1250).map((index) => createTestTree({ tag: `T-${index}` }));
+  await seedPhone(page, account, (store) => store.saveTrees(trees));
+  await page.route('**/sync/push', () => undefined);
+  await signIn(page, account);
+  await getSyncPill(page, 'Syncing').click();
+  await getVisibleText(page, 'Your records').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'sync-backlog');
 });
 
 test('sync: uploads', async ({ page, account }) => {

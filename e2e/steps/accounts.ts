@@ -25,12 +25,6 @@ export async function signIn(page: Page, credentials: Credentials) {
   await expect(page.getByRole('tab', { name: 'Settings' })).toBeVisible();
 }
 
-export async function signOut(page: Page) {
-  await openTab(page, 'Settings');
-  await getButton(page, 'Sign out').click();
-  await answerDialog(page, 'Sign out');
-}
-
 export async function deleteAccount(page: Page) {
   await openTab(page, 'Settings');
   await getButton(page, 'Delete my account and data').click();

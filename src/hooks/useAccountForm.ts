@@ -8,6 +8,7 @@ import {
   type FieldValues,
   type Path,
 } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
 import type { z } from 'zod';
 
 import {
@@ -22,9 +23,13 @@ interface AccountFormOptions<Input, Output> {
   onSubmit: (values: Output) => Promise<void>;
 }
 
+type ReturnKeyProps = Pick<TextInputProps, 'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'>;
+
 interface AccountForm<Input extends FieldValues, Output> {
   control: Control<Input, unknown, Output>;
   getValues: () => Input;
+  /** Returns the props with which a field's return key moves to `nextFieldName`. */
+  getNextKeyProps: (nextFieldName: Path<Input>) => ReturnKeyProps;
   submitForm: () => void;
   isSubmitting: boolean;
   /** A failure that belongs to no single field. */
@@ -38,7 +43,7 @@ export function useAccountForm<Input extends FieldValues, Output extends FieldVa
   onSubmit,
 }: AccountFormOptions<Input, Output>): AccountForm<Input, Output> {
   const [formProblem, setFormProblem] = useState<FormProblem | null>(null);
-  const { control, getValues, handleSubmit, setError } = useForm<Input, unknown, Output>({
+  const { control, getValues, handleSubmit, setError, setFocus } = useForm<Input, unknown, Output>({
     defaultValues,
     resolver: zodResolver(schema, {
       error: ({ path, code }) => describeInvalidField(String(path?.[0]), code === 'too_big'),
@@ -62,5 +67,13 @@ export function useAccountForm<Input extends FieldValues, Output extends FieldVa
     void sendValues();
   }
 
-  return { control, getValues, submitForm, isSubmitting, formProblem };
+  function getNextKeyProps(nextFieldName: Path<Input>): ReturnKeyProps {
+    return {
+      returnKeyType: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => setFocus(nextFieldName),
+    };
+  }
+
+  return { control, getValues, getNextKeyProps, submitForm, isSubmitting, formProblem };
 }

@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { Tree } from '@/domain/records';
 import { createId } from '@/services/ids';
+import { discardUnreadableRecords } from '@/services/sync/discardUnreadableRecords';
 import { discardRescuedWork, restoreRescuedWork } from '@/services/sync/rescuedWork';
 
 import { useSession } from './useSession';
@@ -21,6 +22,11 @@ export function useRestoreRescuedWork(): UseMutationResult<void, Error, Tree> {
 export function useDiscardRescuedWork(): UseMutationResult<void, Error, string> {
   const { store } = useSession();
   return useMutation({ mutationFn: (treeId) => discardRescuedWork(store, treeId) });
+}
+
+export function useDiscardUnreadableRecords(): UseMutationResult<void, Error, void> {
+  const { store, sync } = useSession();
+  return useMutation({ mutationFn: () => discardUnreadableRecords(store, sync) });
 }
 
 export function useDismissConflict(): UseMutationResult<void, Error, string> {

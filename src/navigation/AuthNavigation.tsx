@@ -6,6 +6,7 @@ import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
 import { RegisterScreen } from '@/screens/auth/RegisterScreen';
 import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { StoredAccountsScreen } from '@/screens/auth/StoredAccountsScreen';
 
 import type { AuthParamList } from './authRoutes';
 import { STACK_SCREEN_OPTIONS } from './stackOptions';
@@ -20,6 +21,7 @@ export function AuthNavigation(): ReactElement {
         <Stack.Screen name="Register" component={RegisterScreen} />
         <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
         <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+        <Stack.Screen name="StoredAccounts" component={StoredAccountsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -6,6 +6,7 @@ export type AuthParamList = {
   Register: { email: string };
   ForgotPassword: { email: string };
   ResetPassword: { email: string };
+  StoredAccounts: undefined;
 };
 
 export type AuthScreenProps<Route extends keyof AuthParamList> = NativeStackScreenProps<

@@ -1,6 +1,7 @@
-import { act } from '@testing-library/react-native';
-import { AppState, View, type AppStateStatus } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AppState, Text, View, type AppStateStatus } from 'react-native';
 
+import { useFileUri } from '@/hooks/useFileUri';
 import { connectToStubServer } from '@/services/sync/testing/stubServer';
 import { createTestAssessment } from '@/testing/records';
 import { renderWithSession } from '@/testing/renderWithSession';
@@ -35,4 +36,17 @@ it('retries a failed draft save when the app goes to the background', async () =
   await changeAppState('background');
 
   expect(draft.state.getState().saveState).toBe('saved');
+});
+
+it('downloads an unavailable file after the next successful sync', async () => {
+  const DownloadStatus = () => <Text>{useFileUri('photo.jpg').status}</Text>;
+  const { session, server } = await connectToStubServer();
+  server.connectivity.setOnline(false);
+  await renderWithSession(<DownloadStatus />, { session });
+  await screen.findByText('error');
+
+  server.connectivity.setOnline(true);
+  await act(() => session.sync.synchronise());
+
+  expect(await screen.findByText('success')).toBeOnTheScreen();
 });

@@ -43,7 +43,7 @@ export function DefaultWindSpeedForm({ onSaved }: ProfileFormProps): ReactElemen
       <QuantityField
         label="Wind speed"
         quantity="windSpeed"
-        hint="The peak gust in open country. A tree's first assessment starts with it."
+        hint="The peak gust in open country. A tree’s first assessment starts with it."
         error={
           isValid
             ? undefined

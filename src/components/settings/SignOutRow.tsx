@@ -20,7 +20,7 @@ export function SignOutRow(): ReactElement {
       message:
         unsyncedCount > 0
           ? 'Your work stays on this phone, and syncs when you next sign in here.'
-          : 'You will need a signal to sign in again.',
+          : 'Your trees stay on this phone. You will need a signal to sign in again.',
       confirmLabel: 'Sign out',
     });
     if (!isConfirmed) return;

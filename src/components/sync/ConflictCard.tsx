@@ -25,7 +25,7 @@ function describeConflict({ kind, tree }: Conflict): { title: string; message: s
     case 'discardRefused':
       return {
         title: 'A discarded draft was kept',
-        message: `Another device had already finalised this assessment of ${tag}, so it stays in the tree's history.`,
+        message: `Another device had already finalised this assessment of ${tag}, so it stays in the tree’s history.`,
       };
   }
 }

@@ -6,7 +6,5 @@ import { useSyncStatus } from '@/hooks/useSyncStatus';
 /** Renders nothing while the device is online. */
 export function OfflineBanner(): ReactElement | null {
   if (useSyncStatus().isOnline) return null;
-  return (
-    <Banner icon="cloud-off-outline" message="You're offline. Your work is saved on this phone." />
-  );
+  return <Banner icon="cloud-off-outline" message="Offline. Work is saved on this phone." />;
 }

@@ -40,7 +40,7 @@ export function RescuedWorkCard({ work }: { work: RescuedWork }): ReactElement {
   async function handleDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Discard ${countText}?`,
-      message: "This work exists only on this phone. You can't get it back.",
+      message: 'This work exists only on this phone. You can’t get it back.',
       confirmLabel: 'Discard for good',
       isDestructive: true,
     });
@@ -52,7 +52,7 @@ export function RescuedWorkCard({ work }: { work: RescuedWork }): ReactElement {
       <ProblemCard
         icon="lifebuoy"
         tone="monitor"
-        title={`${countText} kept aside`}
+        title={`${countText} to save or discard`}
         message={describeRescue(work)}
       >
         <Button label="Discard" variant="outline" onPress={handleDiscard} />

@@ -7,6 +7,10 @@ import { StatCard } from '@/components/ui/StatCard';
 import { formatNumber } from '@/domain/numbers';
 import type { SyncActivity } from '@/services/sync/syncActivity';
 
+function createStat(count: number, noun: string): { label: string; value: string } {
+  return { label: count === 1 ? noun : `${noun}s`, value: formatNumber(count) };
+}
+
 /** What this phone holds, and how it reaches the user's other devices. */
 export function SyncOverview({ counts }: { counts: SyncActivity['storedCounts'] }): ReactElement {
   return (
@@ -14,9 +18,9 @@ export function SyncOverview({ counts }: { counts: SyncActivity['storedCounts'] 
       <GroupHeading title="Your records" />
       <StatCard
         stats={[
-          { label: 'Trees', value: formatNumber(counts.trees) },
-          { label: 'Assessments', value: formatNumber(counts.assessments) },
-          { label: 'Scans', value: formatNumber(counts.scans) },
+          createStat(counts.trees, 'Tree'),
+          createStat(counts.assessments, 'Assessment'),
+          createStat(counts.scans, 'Scan'),
         ]}
       />
       <GroupHeading title="How sync works" />
@@ -34,7 +38,7 @@ export function SyncOverview({ counts }: { counts: SyncActivity['storedCounts'] 
         <ListRow
           icon="cloud-download-outline"
           title="Files download when opened"
-          subtitle="Open another device's scan before you go on site to have it offline."
+          subtitle="Open another device’s scan before you go on site to have it offline."
         />
       </ListCard>
     </>

@@ -10,6 +10,7 @@ import { useRemoveLocalData } from '@/hooks/useAccountMutations';
 import { useExportCounts } from '@/hooks/useExportCounts';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useProfile } from '@/hooks/useProfile';
+import { REMOVAL_FAILED_MESSAGE } from '@/services/accounts/accountMessages';
 
 export function AccountRemovedScreen(): ReactElement {
   const { email } = useProfile();
@@ -28,7 +29,7 @@ export function AccountRemovedScreen(): ReactElement {
     });
     if (!isConfirmed) return;
     removal.mutate(undefined, {
-      onError: () => showToast('Some data could not be removed. Try again.', 'error'),
+      onError: () => showToast(REMOVAL_FAILED_MESSAGE, 'error'),
     });
   }
 

@@ -25,13 +25,14 @@ export function RegisterScreen({ route }: AuthScreenProps<'Register'>): ReactEle
       submitLabel="Create account"
       form={form}
     >
-      <EmailField control={form.control} name="email" />
+      <EmailField control={form.control} name="email" {...form.getNextKeyProps('password')} />
       <PasswordField
         control={form.control}
         name="password"
         label="Password"
         hint={PASSWORD_RULE}
         autoComplete="new-password"
+        {...form.getNextKeyProps('displayName')}
       />
       <FormTextField
         control={form.control}

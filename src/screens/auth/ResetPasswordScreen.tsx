@@ -33,6 +33,7 @@ export function ResetPasswordScreen({ route }: AuthScreenProps<'ResetPassword'>)
         icon="numeric"
         inputMode="numeric"
         autoComplete="one-time-code"
+        {...form.getNextKeyProps('newPassword')}
       />
       <PasswordField
         control={form.control}

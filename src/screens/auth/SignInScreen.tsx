@@ -13,6 +13,7 @@ import { colors, contentColumn, radii } from '@/constants/theme';
 import { useAccountForm } from '@/hooks/useAccountForm';
 import { useSignIn } from '@/hooks/useAccountMutations';
 import { useAuth } from '@/hooks/useAuth';
+import { useStoredAccounts } from '@/hooks/useStoredAccounts';
 import type { AuthScreenProps } from '@/navigation/authRoutes';
 import { signInSchema } from '@/services/accounts/accountSchemas';
 
@@ -22,12 +23,14 @@ const KEYBOARD_CLEARANCE = 140;
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
   const insets = useSafeAreaInsets();
   const auth = useAuth();
+  const hasStoredAccounts = useStoredAccounts().length > 0;
   const endedSessionEmail = 'email' in auth ? auth.email : null;
-  const { control, getValues, submitForm, isSubmitting, formProblem } = useAccountForm({
-    schema: signInSchema,
-    defaultValues: { email: endedSessionEmail ?? '', password: '' },
-    onSubmit: useSignIn().mutateAsync,
-  });
+  const { control, getValues, getNextKeyProps, submitForm, isSubmitting, formProblem } =
+    useAccountForm({
+      schema: signInSchema,
+      defaultValues: { email: endedSessionEmail ?? '', password: '' },
+      onSubmit: useSignIn().mutateAsync,
+    });
 
   return (
     <KeyboardAwareScrollView
@@ -42,7 +45,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
         {endedSessionEmail !== null && (
           <Banner message="Please sign in again" detail="Your work is still on this phone." />
         )}
-        <EmailField control={control} name="email" />
+        <EmailField control={control} name="email" {...getNextKeyProps('password')} />
         <PasswordField
           control={control}
           name="password"
@@ -64,6 +67,14 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
           variant="outline"
           onPress={() => navigation.navigate('Register', { email: getValues().email })}
         />
+        {hasStoredAccounts && (
+          <View style={styles.storedAccounts}>
+            <TextButton
+              label="Data on this phone"
+              onPress={() => navigation.navigate('StoredAccounts')}
+            />
+          </View>
+        )}
       </View>
     </KeyboardAwareScrollView>
   );
@@ -81,4 +92,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
   },
   forgotPassword: { alignSelf: 'flex-end', marginVertical: -10 },
+  storedAccounts: { marginTop: -6, marginBottom: -14 },
 });

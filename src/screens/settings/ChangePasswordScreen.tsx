@@ -36,6 +36,7 @@ export function ChangePasswordScreen(): ReactElement {
         name="currentPassword"
         label="Current password"
         autoComplete="current-password"
+        {...form.getNextKeyProps('newPassword')}
       />
       <PasswordField
         control={form.control}

@@ -54,7 +54,7 @@ export function DeleteAccountScreen(): ReactElement {
         <ListRow
           icon="tree-outline"
           tone="critical"
-          title={formatCount(trees.length, 'tree')}
+          title={trees.length > 0 ? formatCount(trees.length, 'tree') : 'Your trees'}
           subtitle="With every assessment, final or draft"
         />
         <ListRow
@@ -73,7 +73,7 @@ export function DeleteAccountScreen(): ReactElement {
       <Banner
         icon="file-export-outline"
         message="Need to keep your records?"
-        detail="Save a copy first. Files that you have already shared are not affected."
+        detail="Save a copy first. Files that you have shared stay as they are."
         action={{ label: 'Export', onPress: openExportTab }}
       />
     </Screen>

@@ -13,7 +13,7 @@ export function PrivacyScreen(): ReactElement {
       <Banner
         tone="primary"
         icon="shield-check-outline"
-        message="Your records are visible to your account only."
+        message="Only your account sees your records"
         detail="They are kept on this phone and on the Windfirm server. There are no adverts and no tracking."
       />
       <GroupHeading title="What is collected, and why" />
@@ -26,12 +26,12 @@ export function PrivacyScreen(): ReactElement {
         <ListRow
           icon="map-marker-outline"
           title="Tree positions"
-          subtitle="To put your trees on the map. Your own location is read only while the app is open, and is stored only as a tree's position."
+          subtitle="To put your trees on the map. Your own location is read only while the app is open, and is stored only as a tree’s position."
         />
         <ListRow
           icon="cube-scan"
           title="Measurements, scans and photos"
-          subtitle="To compute results, keep each tree's history and bring it to your other devices."
+          subtitle="To compute results, keep each tree’s history and bring it to your other devices."
         />
         <ListRow
           icon="bug-outline"
@@ -50,6 +50,11 @@ export function PrivacyScreen(): ReactElement {
           icon="file-export-outline"
           title="Take a copy"
           subtitle="The Export tab saves your trees and results as files."
+        />
+        <ListRow
+          icon="cellphone-remove"
+          title="Clear this phone"
+          subtitle="Sign out, then tap “Data on this phone” to remove the copy that stays here."
         />
         <ListRow
           icon="trash-can-outline"

@@ -56,7 +56,7 @@ export function SettingsScreen(): ReactElement {
       <ListCard>
         <ListRow
           icon="cloud-sync-outline"
-          tone={syncStatus.unsyncedCount > 0 ? 'monitor' : 'primary'}
+          tone={syncStatus.kind === 'synced' ? 'primary' : 'monitor'}
           title="Sync"
           subtitle={syncStatus.description}
           onPress={() => navigation.navigate('Sync')}
@@ -73,7 +73,7 @@ export function SettingsScreen(): ReactElement {
         <ListRow
           icon="account-outline"
           title="Name"
-          value={profile.displayName || 'Not set'}
+          subtitle={profile.displayName || 'Not set'}
           onPress={() => setOpenSheet('name')}
         />
         <ListRow

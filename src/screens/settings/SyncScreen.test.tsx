@@ -1,16 +1,14 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import { connectToStubServer } from '@/services/sync/testing/stubServer';
-import { createTestAssessment, createTestTree } from '@/testing/records';
+import { enterText, pressButton } from '@/testing/controls';
+import { createTestAssessment, createTestTree, TEST_USER_ID } from '@/testing/records';
 import { renderWithSession } from '@/testing/renderWithSession';
 
 import { SyncScreen } from './SyncScreen';
 
 const tree = createTestTree({ tag: 'T-001' });
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 it('lists a waiting change until Sync now has sent it', async () => {
   const { session, store } = await connectToStubServer();
@@ -33,6 +31,31 @@ it('dismisses a conflict notice', async () => {
   await waitFor(() => expect(screen.queryByText('Your edit was replaced')).not.toBeOnTheScreen());
 });
 
+it('says why Retry failed while other problems are listed', async () => {
+  const { session, database, server } = await connectToStubServer({ trees: [tree] });
+  await database.notices.write([{ kind: 'treeReplaced', recordId: tree.id, treeId: tree.id }]);
+  server.answerPull.mockRejectedValue(new AxiosError());
+  await renderWithSession(<SyncScreen />, { session });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Can’t reach the server')).toBeOnTheScreen();
+});
+
+it('discards a damaged record only after confirmation', async () => {
+  const { store, storage, restartApp } = await connectToStubServer();
+  const treeKey = `windfirm:v1:${TEST_USER_ID}:trees:${tree.id}`;
+  await store.saveTrees([tree]);
+  storage.entries.set(treeKey, '{');
+  await renderWithSession(<SyncScreen />, { session: await restartApp() });
+  await pressButton('Discard');
+  expect(storage.entries.has(treeKey)).toBe(true);
+
+  await pressButton('Discard for good');
+
+  expect(await screen.findByText('Synced')).toBeOnTheScreen();
+});
+
 describe('a duplicate tag', () => {
   async function renameRefusedTree(tag: string) {
     const { session, store, sync } = await connectToStubServer();
@@ -42,7 +65,7 @@ describe('a duplicate tag', () => {
     });
     await renderWithSession(<SyncScreen />, { session });
     await pressButton('Rename');
-    fireEvent.changeText(await screen.findByLabelText('Tag'), tag);
+    await enterText('Tag', tag);
     await pressButton('Save tag');
   }
 
@@ -86,8 +109,6 @@ describe('rescued work', () => {
 
     await pressButton('Discard for good');
 
-    await waitFor(() =>
-      expect(screen.queryByText('1 assessment kept aside')).not.toBeOnTheScreen(),
-    );
+    await waitFor(() => expect(screen.queryByText('Kept aside')).not.toBeOnTheScreen());
   });
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ConflictCard } from '@/components/sync/ConflictCard';
+import { DamagedRecordsCard } from '@/components/sync/DamagedRecordsCard';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { RefusedChangeCard } from '@/components/sync/RefusedChangeCard';
 import { RescuedWorkCard } from '@/components/sync/RescuedWorkCard';
@@ -14,7 +15,6 @@ import { Banner } from '@/components/ui/Banner';
 import { ListCard } from '@/components/ui/ListCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { formatCount } from '@/domain/numbers';
 import { useSyncActivity } from '@/hooks/useSyncActivity';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
@@ -37,18 +37,14 @@ export function SyncScreen(): ReactElement {
         <Banner message="Your work stays on this phone. Windfirm keeps trying to send it." />
       )}
       {activity.unreadableCount > 0 && (
-        <Banner
-          tone="critical"
-          message={`${formatCount(activity.unreadableCount, 'record')} on this phone can't be read`}
-          detail="Nothing has been removed. Retry fetches the server's copy, if it has one."
-        />
+        <DamagedRecordsCard recordCount={activity.unreadableCount} />
       )}
       <SyncSection title="Refused" {...refused}>
         {refused.items.map((change) => (
           <RefusedChangeCard key={change.recordId} change={change} />
         ))}
       </SyncSection>
-      <SyncSection title="Deleted on another device" items={rescuedWork}>
+      <SyncSection title="Kept aside" items={rescuedWork}>
         {rescuedWork.map((work) => (
           <RescuedWorkCard key={work.tree.id} work={work} />
         ))}
@@ -58,7 +54,7 @@ export function SyncScreen(): ReactElement {
           <ConflictCard key={conflict.recordId} conflict={conflict} />
         ))}
       </SyncSection>
-      <SyncSection title="Couldn't upload" {...failedUploads}>
+      <SyncSection title="Couldn’t upload" {...failedUploads}>
         <ListCard>
           {failedUploads.items.map((upload) => (
             <UploadRow key={upload.fileKey} upload={upload} />

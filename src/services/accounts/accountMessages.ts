@@ -11,6 +11,7 @@ export interface FormProblem {
 type AccountProblem = FormProblem & { fieldName?: string };
 
 export const PASSWORD_RULE = `Use at least ${MIN_PASSWORD_LENGTH} characters`;
+export const REMOVAL_FAILED_MESSAGE = 'Some data could not be removed. Try again.';
 
 const INVALID_FIELD_MESSAGES: Record<string, string | undefined> = {
   email: 'Enter a valid e-mail address',

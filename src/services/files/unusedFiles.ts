@@ -1,13 +1,19 @@
-import { listCheckpointKeys } from '@/domain/capture/checkpointKeys';
+import { getPendingScaleKey, listCheckpointKeys } from '@/domain/capture/checkpointKeys';
 import { listAssessmentFileKeys, listScanFileKeys } from '@/domain/fileKeys';
+import type { Scan } from '@/domain/records';
 import type { AssessmentSummary } from '@/domain/treeSummary';
-import { countUnreadableRecords, type Database } from '@/services/storage/database';
+import type { Database } from '@/services/storage/database';
 import type { RescuedAssessment } from '@/services/storage/types';
+import { countUnreadableRecords } from '@/services/storage/unreadableValues';
 
 import type { FileStore } from './fileStore';
 
 function listSummaryFileKeys({ id, isFinal, fileKeys }: AssessmentSummary): string[] {
   return isFinal ? fileKeys : [...fileKeys, ...listCheckpointKeys(id)];
+}
+
+function listLocalScanKeys(scan: Scan): string[] {
+  return [...listScanFileKeys(scan), getPendingScaleKey(scan.id)];
 }
 
 function listRescuedFileKeys({ assessment, scans }: RescuedAssessment): string[] {
@@ -21,7 +27,7 @@ function collectUsedFileKeys(database: Database): Set<string> {
   return new Set([
     ...neededUploads.map((upload) => upload.fileKey),
     ...assessments.summaries.list().flatMap(listSummaryFileKeys),
-    ...scans.list().flatMap(listScanFileKeys),
+    ...scans.list().flatMap(listLocalScanKeys),
     ...rescued.list().flatMap(listRescuedFileKeys),
   ]);
 }
@@ -51,7 +57,7 @@ export async function startFileCleanup(database: Database, files: FileStore): Pr
     scheduleCleanup(removed.flatMap(listSummaryFileKeys)),
   );
   database.scans.changes.subscribe(({ removed }) =>
-    scheduleCleanup(removed.flatMap(listScanFileKeys)),
+    scheduleCleanup(removed.flatMap(listLocalScanKeys)),
   );
   database.rescued.changes.subscribe(({ removed }) =>
     scheduleCleanup(removed.flatMap(listRescuedFileKeys)),

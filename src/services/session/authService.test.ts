@@ -65,6 +65,20 @@ describe('signOut', () => {
     expect(getSession(auth).store.listTrees()).toEqual([]);
   });
 
+  it('revokes the token', async () => {
+    const { auth, server } = await signInAndAddTree();
+    const request = new Promise((resolve) =>
+      server.answerRequest.mockImplementation(async (config) => resolve(config)),
+    );
+
+    await auth.signOut();
+
+    expect(await request).toMatchObject({
+      url: '/auth/logout',
+      headers: { Authorization: 'Bearer first' },
+    });
+  });
+
   it('revokes the token after a restart if the device was offline', async () => {
     const { auth, server, startApp } = await signInAndAddTree();
     server.connectivity.setOnline(false);
@@ -164,5 +178,52 @@ describe('deleteAccount', () => {
     await expect(auth.deleteAccount()).rejects.toMatchObject({ code: 'cantConnect' });
 
     expect(getSession(await startApp()).store.listTrees()).toHaveLength(1);
+  });
+});
+
+describe('a signed-out account', () => {
+  async function signOutWithPhoto() {
+    const context = await signInAndAddTree();
+    const { store, files } = getSession(context.auth);
+    await store.updateProfile({ units: 'imperial' });
+    await files.writeFile('photo.jpg', 'jpeg');
+    await context.auth.signOut();
+    await context.auth.revokeSignedOutTokens();
+    return context;
+  }
+
+  it('is listed with its unsynced work', async () => {
+    const { auth } = await signOutWithPhoto();
+
+    expect(await auth.listStoredAccounts()).toEqual([
+      { userId: user.id, email: user.email, treeCount: 1, unsyncedCount: 2 },
+    ]);
+  });
+
+  it('leaves no key or file once it is removed', async () => {
+    const { auth, environment } = await signOutWithPhoto();
+
+    await auth.removeStoredAccount(user.id);
+
+    expect(await environment.storage.getAllKeys()).toEqual([]);
+    expect(await environment.files.listFiles(user.id)).toEqual([]);
+  });
+
+  it("is removed without another account's data", async () => {
+    const { auth } = await signOutWithPhoto();
+    const otherUser = createTestUser({ id: randomUUID() });
+    await auth.startSession({ token: 'second', user: otherUser });
+    await getSession(auth).store.saveTrees([tree]);
+
+    await auth.removeStoredAccount(user.id);
+
+    expect(await auth.listStoredAccounts()).toMatchObject([{ userId: otherUser.id, treeCount: 1 }]);
+  });
+
+  it('cannot be removed once it has signed in again', async () => {
+    const { auth } = await signOutWithPhoto();
+    await auth.startSession({ token: 'second', user });
+
+    await expect(auth.removeStoredAccount(user.id)).rejects.toThrow('has an open session');
   });
 });

@@ -5,12 +5,15 @@ import { deleteAccount, logOut } from '@/services/api/accountRoutes';
 import { ApiClient } from '@/services/api/apiClient';
 import { getSessionEndReason, hasErrorCode, type SessionEndReason } from '@/services/api/apiError';
 import type { Environment } from '@/services/environment';
+import { FileStore } from '@/services/files/fileStore';
 import { CachedCollection } from '@/services/storage/collection';
+import { ROOT_KEY_PREFIX } from '@/services/storage/database';
 import {
-  deleteDatabase,
+  deleteAccountKeys,
   deleteUnusedDeviceKeys,
-  ROOT_KEY_PREFIX,
-} from '@/services/storage/database';
+  listStoredAccounts,
+  type StoredAccount,
+} from '@/services/storage/storedAccounts';
 
 import { openSession, stopSession, type Session } from './session';
 
@@ -88,20 +91,39 @@ export class AuthService {
 
   /** Wipes the open user's data. The login goes last, so an interrupted wipe is offered again. */
   async removeLocalData(): Promise<void> {
-    const { files, userId } = this.requireSession().session;
-    await files.deleteLocalFiles(await files.listLocalFileKeys());
-    await this.environment.files.deleteCachedFiles();
-    await deleteDatabase(this.environment.storage, userId);
+    const { userId } = this.requireSession().session;
+    await this.deleteUserData(userId);
     const userLogins = this.logins.list().filter((login) => login.user.id === userId);
     await this.logins.remove(userLogins.map((login) => login.token));
-    await deleteUnusedDeviceKeys(this.environment.storage);
     this.state.setState(SIGNED_OUT, true);
+  }
+
+  listStoredAccounts(): Promise<StoredAccount[]> {
+    return listStoredAccounts(this.environment.storage);
+  }
+
+  /** Wipes a signed-out user's data, unsynced work included. It needs no connection. */
+  async removeStoredAccount(userId: string): Promise<void> {
+    if (this.state.getState().session?.userId === userId) {
+      throw new Error(`userId ${userId} has an open session`);
+    }
+    await this.deleteUserData(userId);
   }
 
   /** Never rejects: a token that cannot be revoked now is kept for the next call. */
   async revokeSignedOutTokens(): Promise<void> {
     const signedOutLogins = this.logins.list().filter((login) => login.state === 'signedOut');
     await Promise.allSettled(signedOutLogins.map((login) => this.revokeToken(login.token)));
+  }
+
+  /** The files go first, so that an interrupted wipe leaves the account listed. */
+  private async deleteUserData(userId: string): Promise<void> {
+    const { files, storage } = this.environment;
+    const userFiles = new FileStore(files, this.anonymousApi, userId);
+    await userFiles.deleteLocalFiles(await userFiles.listLocalFileKeys());
+    await files.deleteCachedFiles();
+    await deleteAccountKeys(storage, userId);
+    await deleteUnusedDeviceKeys(storage);
   }
 
   private async revokeToken(token: string): Promise<void> {

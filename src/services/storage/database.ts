@@ -5,14 +5,12 @@ import type { Environment } from '@/services/environment';
 import { Mutex } from '@/services/mutex';
 
 import { AssessmentTable } from './assessmentTable';
-import { CachedCollection, type KeyValueStorage } from './collection';
+import { CachedCollection } from './collection';
 import { SyncQueue } from './syncQueue';
 import type { ConflictNotice, RescuedAssessment, Tombstone, Upload } from './types';
 
 const FORMAT_VERSION = 1;
 export const ROOT_KEY_PREFIX = `windfirm:v${FORMAT_VERSION}:`;
-/** The remembered instrument, the clinometer's zero and the species table belong to no user. */
-const DEVICE_KEY_PREFIX = 'device/';
 export const CURSOR_ID = 'since';
 
 /** One user's data on this device. An operation that spans collections holds `mutex`. */
@@ -32,25 +30,24 @@ export interface Database {
   cursor: CachedCollection<string>;
 }
 
-function getUserKeyPrefix(userId: string): string {
-  return `${ROOT_KEY_PREFIX}${userId}:`;
+export function getKeyPrefix(userId: string, collectionName: string): string {
+  return `${ROOT_KEY_PREFIX}${userId}:${collectionName}:`;
 }
 
 export async function loadDatabase(
   { storage, createId }: Pick<Environment, 'storage' | 'createId'>,
   userId: string,
 ): Promise<Database> {
-  const getKeyPrefix = (name: string): string => `${getUserKeyPrefix(userId)}${name}:`;
   const define = <Value>(name: string, getId: (value: Value) => string): CachedCollection<Value> =>
-    new CachedCollection(storage, getKeyPrefix(name), getId);
+    new CachedCollection(storage, getKeyPrefix(userId, name), getId);
 
   const summaries = define<AssessmentSummary>('summaries', (summary) => summary.id);
-  const assessments = new AssessmentTable(storage, getKeyPrefix('assessments'), summaries);
+  const assessments = new AssessmentTable(storage, getKeyPrefix(userId, 'assessments'), summaries);
   const cachedCollections = {
     users: define<User>('users', (user) => user.id),
     trees: define<Tree>('trees', (tree) => tree.id),
     scans: define<Scan>('scans', (scan) => scan.id),
-    queue: new SyncQueue(storage, getKeyPrefix('queue'), createId),
+    queue: new SyncQueue(storage, getKeyPrefix(userId, 'queue'), createId),
     tombstones: define<Tombstone>('tombstones', (tombstone) => tombstone.recordId),
     uploads: define<Upload>('uploads', (upload) => upload.fileKey),
     rescued: define<RescuedAssessment>('rescued', (rescued) => rescued.id),
@@ -64,24 +61,4 @@ export async function loadDatabase(
     await collection.load(storageKeys);
   }
   return { ...cachedCollections, assessments, mutex: new Mutex() };
-}
-
-/** Counts the records found damaged so far. An assessment is checked only when it is read. */
-export function countUnreadableRecords({ trees, assessments, scans, rescued }: Database): number {
-  const collections = [trees, assessments, assessments.summaries, scans, rescued];
-  return collections.reduce((count, collection) => count + collection.unreadableIds.size, 0);
-}
-
-/** Removes the device's settings, unless a user still has data on this device. */
-export async function deleteUnusedDeviceKeys(storage: KeyValueStorage): Promise<void> {
-  const storageKeys = await storage.getAllKeys();
-  const hasUserData = storageKeys.some((key) => key.startsWith(ROOT_KEY_PREFIX));
-  const deviceKeys = storageKeys.filter((key) => key.startsWith(DEVICE_KEY_PREFIX));
-  if (!hasUserData && deviceKeys.length > 0) await storage.multiRemove(deviceKeys);
-}
-
-export async function deleteDatabase(storage: KeyValueStorage, userId: string): Promise<void> {
-  const storageKeys = await storage.getAllKeys();
-  const userKeys = storageKeys.filter((key) => key.startsWith(getUserKeyPrefix(userId)));
-  if (userKeys.length > 0) await storage.multiRemove(userKeys);
 }

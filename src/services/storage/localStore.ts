@@ -1,14 +1,14 @@
 import { listScanFileKeys } from '@/domain/fileKeys';
 import type { Assessment, Scan, Tree, User } from '@/domain/records';
-import { runTask } from '@/domain/task';
 import { compareBySequence, summariseTree, type TreeSummary } from '@/domain/treeSummary';
 import { zUser } from '@/services/api/generated/zod.gen';
 import type { Environment } from '@/services/environment';
 
 import { loadDatabase, type Database } from './database';
 import { completeDeletions, listRecordIds } from './deletion';
-import { assertUniqueTags, parseTrees } from './treeValidation';
+import { assertUniqueTags, parseTree } from './treeValidation';
 import type { Table } from './types';
+import { rebuildDerivedValues } from './unreadableValues';
 
 export type ProfileChanges = Partial<Pick<User, 'displayName' | 'units' | 'defaultWindSpeed'>>;
 
@@ -62,7 +62,7 @@ export class LocalStore {
   saveTrees(editedTrees: readonly Tree[]): Promise<void> {
     const { mutex, queue, trees } = this.database;
     return mutex.runExclusive(async () => {
-      const parsedTrees = await runTask(parseTrees(editedTrees));
+      const parsedTrees = editedTrees.map(parseTree);
       assertUniqueTags(parsedTrees, trees);
       const treeIds = parsedTrees.map((tree) => tree.id);
       await queue.enqueue('trees', treeIds);
@@ -170,6 +170,7 @@ export async function openLocalStore(
 ): Promise<LocalStore> {
   const database = await loadDatabase(environment, user.id);
   const { assessments, queue, tombstones } = database;
+  await rebuildDerivedValues(database);
   const queuedAssessments = await assessments.read(listRecordIds(queue.list(), 'assessments'));
   await assessments.updateSummaries(queuedAssessments);
   await completeDeletions(database, tombstones.list());

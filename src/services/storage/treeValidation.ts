@@ -1,6 +1,5 @@
 import { normaliseTag } from '@/domain/inventory/tags';
 import type { Tree } from '@/domain/records';
-import type { Task } from '@/domain/task';
 import { zTree } from '@/services/api/generated/zod.gen';
 
 import type { CachedCollection } from './collection';
@@ -11,14 +10,9 @@ export class DuplicateTagError extends Error {
   }
 }
 
-/** Returns `trees` with trimmed tags and only the fields that the server accepts. */
-export function* parseTrees(trees: readonly Tree[]): Task<Tree[]> {
-  const parsedTrees: Tree[] = [];
-  for (const tree of trees) {
-    parsedTrees.push(zTree.parse({ ...tree, tag: tree.tag.trim() }));
-    yield parsedTrees.length / trees.length;
-  }
-  return parsedTrees;
+/** Returns `tree` with a trimmed tag and only the fields that the server accepts. */
+export function parseTree(tree: Tree): Tree {
+  return zTree.parse({ ...tree, tag: tree.tag.trim() });
 }
 
 /**

@@ -1,6 +1,7 @@
 import type { RefusedRecord, Tree } from '@/domain/records';
-import { countUnreadableRecords, type Database } from '@/services/storage/database';
+import type { Database } from '@/services/storage/database';
 import type { ConflictNotice, RecordRef, Upload } from '@/services/storage/types';
+import { countUnreadableRecords } from '@/services/storage/unreadableValues';
 
 import { findTreeId } from './pushResults';
 import type { SyncState } from './syncEngine';

@@ -5,7 +5,8 @@ import { ApiError, getSessionEndReason, type SessionEndReason } from '@/services
 import { Emitter } from '@/services/emitter';
 import type { Environment } from '@/services/environment';
 import { Mutex } from '@/services/mutex';
-import { countUnreadableRecords, CURSOR_ID } from '@/services/storage/database';
+import { CURSOR_ID } from '@/services/storage/database';
+import { countUnreadableRecords } from '@/services/storage/unreadableValues';
 
 import { computeBackoffDelayMs } from './backoff';
 import { connectLiveUpdates } from './liveUpdates';
@@ -115,6 +116,15 @@ export class SyncEngine {
     }
     await this.uploader.resetAttempts();
     await this.synchronise();
+  }
+
+  /** Pulls from the beginning. Unlike `synchronise`, it rejects on a failure. */
+  pullAllRecords(): Promise<void> {
+    const { database, api } = this.context;
+    return this.mutex.runExclusive(async () => {
+      await database.cursor.remove([CURSOR_ID]);
+      await pullChanges(database, api, this.abortController.signal);
+    });
   }
 
   /** Pushes and pulls. Returns whether uploads may follow. */

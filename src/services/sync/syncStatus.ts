@@ -1,6 +1,7 @@
 import { formatDateTime } from '@/domain/dates';
 import { formatCount, formatNumber } from '@/domain/numbers';
-import { countUnreadableRecords, type Database } from '@/services/storage/database';
+import type { Database } from '@/services/storage/database';
+import { countUnreadableRecords } from '@/services/storage/unreadableValues';
 
 import type { SyncFailure, SyncState } from './syncEngine';
 import { hasUploadFailed } from './uploader';
@@ -22,10 +23,10 @@ export interface SyncStatus extends SyncHeadline {
 }
 
 const FAILURE_DESCRIPTIONS: Record<SyncFailure, string> = {
-  cantConnect: "Can't connect to the server",
+  cantConnect: 'Can’t reach the server',
   serverError: 'The server has a problem',
   appOutdated: 'Update Windfirm to get new changes',
-  storageError: "Can't save on this phone",
+  storageError: 'Can’t save on this phone',
 };
 
 function countProblems(database: Database, { refusedRecords }: SyncState): number {
@@ -50,7 +51,10 @@ function getHeadline(database: Database, state: SyncState): SyncHeadline {
   const problemCount = countProblems(database, state);
   const backlog = describeBacklog(database);
   if (problemCount > 0) {
-    const description = 'Some of your work needs attention';
+    const failure = state.isOnline ? state.failure : null;
+    const description = failure
+      ? FAILURE_DESCRIPTIONS[failure]
+      : 'Some of your work needs attention';
     return { kind: 'needsAttention', label: `${formatNumber(problemCount)} to check`, description };
   }
   if (!state.isOnline) {
