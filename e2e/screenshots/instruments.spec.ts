@@ -21,6 +21,7 @@ const GUIDE_TITLES = {
   reduction: 'Crown reduction',
   method: 'The safety factor',
 };
+const LONG_GUIDE_IDS = ['height', 'crown', 'method'];
 
 test('instruments', async ({ page, account }) => {
   await openNewMeasurements(page, account);
@@ -86,8 +87,10 @@ test('field guides', async ({ page, account }) => {
   for (const [guideId, title] of Object.entries(GUIDE_TITLES)) {
     await getButton(page, new RegExp(`^${title},`)).click();
     await captureScreen(page, `guide-${guideId}`);
-    await getVisibleText(page, 'More guides').evaluate((text) => text.scrollIntoView(false));
-    await captureScreen(page, `guide-${guideId}-end`);
+    if (LONG_GUIDE_IDS.includes(guideId)) {
+      await getVisibleText(page, 'More guides').evaluate((text) => text.scrollIntoView(false));
+      await captureScreen(page, `guide-${guideId}-end`);
+    }
     await navigateBack(page);
   }
 });

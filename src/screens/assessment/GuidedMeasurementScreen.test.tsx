@@ -1,6 +1,8 @@
 // The simulated tree is 24.6 m tall, with crown widths of 16.4 m and 14.1 m.
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
 
+import { Button } from '@/components/ui/Button';
 import { createSession, listObservations } from '@/domain/instruments/routines/session';
 import type { Measurand } from '@/domain/measurements/fields';
 import { advanceTime, renderInField } from '@/screens/instruments/testing/renderInField';
@@ -11,9 +13,22 @@ import { GuidedMeasurementScreen } from './GuidedMeasurementScreen';
 
 const USE_RESULT = /^Use \d/;
 
+/** Back cannot remove the only screen of the test's stack, so this replaces it. */
+function LeaveButton() {
+  const navigation = useNavigation();
+  const action = StackActions.replace(useRoute().name);
+  return <Button label="Leave" onPress={() => navigation.dispatch(action)} />;
+}
+
 function renderRoutine(measurand: Measurand, conditions?: Partial<FieldConditions>) {
   const route = { params: { initialSession: createSession([measurand]) } };
-  return renderInField(<GuidedMeasurementScreen route={route} />, conditions);
+  return renderInField(
+    <>
+      <GuidedMeasurementScreen route={route} />
+      <LeaveButton />
+    </>,
+    conditions,
+  );
 }
 
 it.each([
@@ -69,6 +84,15 @@ describe('the saved routine', () => {
     const { routines } = await shootHeight();
 
     await pressButton(USE_RESULT);
+
+    expect(routines.list()).toEqual([]);
+  });
+
+  it('is removed when the user discards the shots', async () => {
+    const { routines } = await shootHeight();
+
+    await pressButton('Leave');
+    await pressButton('Discard');
 
     expect(routines.list()).toEqual([]);
   });

@@ -63,3 +63,12 @@ it('links to the device settings when the camera is denied', async () => {
 
   expect(await screen.findByRole('button', { name: 'Settings' })).toBeVisible();
 });
+
+it('says when an edit could not be saved', async () => {
+  const { session } = await renderHealth();
+  jest.spyOn(session.store, 'saveAssessment').mockRejectedValue(new Error('storage is full'));
+
+  await enterText('Notes', 'Bracket at the base');
+
+  expect(await screen.findByText('Your last change is not saved')).toBeVisible();
+});

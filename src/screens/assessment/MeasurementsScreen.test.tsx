@@ -56,6 +56,14 @@ it.each([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
+it('keeps a number and its unit on one line', async () => {
+  await renderStep(createMeasuredAssessment(LASER_HEIGHT));
+
+  const tag = screen.getByText('Range finder · ±0.3\u00A0m', { normalizer: (text) => text });
+
+  expect(tag).toBeOnTheScreen();
+});
+
 it('tags an overtyped value as manual', async () => {
   await renderStep(createMeasuredAssessment(LASER_HEIGHT));
 

@@ -134,6 +134,13 @@ it('times out a connection attempt after 15 s', async () => {
   expect(await attempt).toBe(false);
 });
 
+it('connects when the instrument cannot be stored', async () => {
+  const { source, instruments } = await startAndScan();
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('storage is full'));
+
+  expect(await source.connectInstrument(instruments[0])).toBe(true);
+});
+
 it('reconnects the remembered instrument after an app restart', async () => {
   await startAndConnect();
 

@@ -103,7 +103,8 @@ class BluetoothRangeFinder implements RangeFinderSource {
     const remembered = { ...instrument, capabilities };
     this.store.setState({ instrument: remembered, connectionStatus: 'connected' });
     runOnAbort(connection.signal, () => this.store.setState({ connectionStatus: 'lost' }));
-    await saveInstrument(remembered);
+    // With full storage the connection still works, and the next one saves it again.
+    await saveInstrument(remembered).catch(() => {});
     return true;
   }
 
