@@ -67,7 +67,7 @@ export function describeInputProblem(
     case 'noArea':
       return `${POLYGON_LABELS[problem.field]} must enclose some wood`;
     case 'selfIntersection':
-      return 'An outline must not cross itself';
+      return `${POLYGON_LABELS[problem.field]} must not cross itself`;
     case 'barkOutOfRange':
       return `Bark thickness must be ${formatLimits(problem.limits, 'diameter', units)}`;
     case 'decayOutsideOutline':

@@ -102,11 +102,22 @@ it.each<[string, Partial<CrossSection>, string]>([
     { decayPolygons: [createCircle(0.1, [0.25, 0])] },
     'A decay area must lie inside its outline',
   ],
+  [
+    'whose decay crosses itself',
+    { decayPolygons: [parsePolygon('0,0 0.1,0.1 0.1,0 0,0.1')] },
+    'A decay area must not cross itself',
+  ],
   ['with an empty decay polygon', { decayPolygons: [[]] }, 'A decay area needs at least 3 points'],
 ])('rejects a section %s', (_, overrides, expectedMessage) => {
   expect(listMessages({ crossSections: [createTestCrossSection(overrides)] })).toEqual([
     expectedMessage,
   ]);
+});
+
+it('accepts decay that only touches itself', () => {
+  const decayPolygons = [parsePolygon('0,0 0.2,0 0.2,0.1 0.1,0 0,0.1')];
+
+  expect(listMessages({ crossSections: [createTestCrossSection({ decayPolygons })] })).toEqual([]);
 });
 
 describe('a section at 1.3 m when the crown starts at 0.5 m', () => {

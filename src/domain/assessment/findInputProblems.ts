@@ -62,7 +62,7 @@ function findPendingChoices({ measurements = [] }: AssessmentInput): InputProble
 export function findSiteProblems(input: AssessmentInput): InputProblem[] {
   return assignStep('SiteAndWind', [
     checkRequiredField(input, 'windSpeed'),
-    input.exposure in EXPOSURE_FACTORS ? null : { code: 'missing', field: 'exposure' },
+    Object.hasOwn(EXPOSURE_FACTORS, input.exposure) ? null : { code: 'missing', field: 'exposure' },
     checkRequiredField(input, 'dragCoeff'),
     checkRequiredField(input, 'woodStrengthMPa'),
   ]);

@@ -1,7 +1,7 @@
-import { isPolygonInside } from '@/domain/geometry/clipping';
+import { computeEnclosedArea, isPolygonInside } from '@/domain/geometry/clipping';
 import { findSelfIntersection } from '@/domain/geometry/findSelfIntersection';
 import { computeArea, removeRepeatedVertices } from '@/domain/geometry/polygon';
-import type { Polygon } from '@/domain/geometry/types';
+import type { Point, Polygon } from '@/domain/geometry/types';
 import {
   getMaxBarkThicknessCm,
   getMaxSectionHeight,
@@ -15,6 +15,8 @@ import type { SectionViolation } from './inputProblem';
 
 export const MIN_VERTEX_COUNT = 3;
 const MIN_OUTLINE_AREA_M2 = 1e-6;
+/** Rounding a polygon's vertices to micrometres changes its area by less than this. */
+const AREA_TOLERANCE_M2 = 1e-5;
 
 /** Checks `sectionHeightM` against as much of the crown as has been measured. */
 export function findSectionHeightViolation(
@@ -50,6 +52,14 @@ function findBarkViolation({
   return { code: 'barkOutOfRange', field: 'barkThicknessCm', value: barkThicknessCm, limits };
 }
 
+/** Trimming can leave a polygon that touches itself. Unlike a crossing, that keeps its area. */
+function findDecayCrossing(polygon: Polygon): Point | null {
+  const position = findSelfIntersection(polygon);
+  if (!position) return null;
+  const areaErrorM2 = Math.abs(computeArea(polygon) - computeEnclosedArea(polygon));
+  return areaErrorM2 > AREA_TOLERANCE_M2 ? position : null;
+}
+
 function findDecayViolation({ outline, decayPolygons }: SectionGeometry): SectionViolation | null {
   const field = 'decayPolygons';
   for (const [polygonIndex, polygon] of decayPolygons.entries()) {
@@ -58,6 +68,8 @@ function findDecayViolation({ outline, decayPolygons }: SectionGeometry): Sectio
     if (!Number.isFinite(computeArea(polygon))) return { code: 'noArea', field };
     if (!isPolygonInside(polygon, outline))
       return { code: 'decayOutsideOutline', field, polygonIndex };
+    const position = findDecayCrossing(polygon);
+    if (position) return { code: 'selfIntersection', field, position };
   }
   return null;
 }

@@ -15,7 +15,7 @@ export type SectionViolation =
   | { code: 'sectionNotBelowLoad'; field: 'sectionHeightM'; loadHeightM: number }
   | { code: 'tooFewVertices'; field: 'outline' | 'decayPolygons'; vertexCount: number }
   | { code: 'noArea'; field: 'outline' | 'decayPolygons' }
-  | { code: 'selfIntersection'; field: 'outline'; position: Point }
+  | { code: 'selfIntersection'; field: 'outline' | 'decayPolygons'; position: Point }
   | { code: 'barkOutOfRange'; field: 'barkThicknessCm'; value: number; limits: Limits }
   | { code: 'decayOutsideOutline'; field: 'decayPolygons'; polygonIndex: number };
 

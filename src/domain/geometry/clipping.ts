@@ -1,7 +1,8 @@
 import { area, difference, FillRule, intersect, type Paths64, union } from 'clipper2-ts';
+import { sum } from 'd3-array';
 
 import { offsetRing } from './offsetRing';
-import { orientCounterClockwise } from './polygon';
+import { computeSignedArea, orientCounterClockwise } from './polygon';
 import type { Point, Polygon, Region } from './types';
 
 /** Clipper is robust because it works on integers. One unit is a micrometre. */
@@ -35,6 +36,11 @@ function runOperation(operation: PathOperation, subject: Region, clip: Region = 
 /** Returns the pieces that two polygons have in common. */
 export function intersectPolygons(first: Polygon, second: Polygon): Region {
   return runOperation(intersect, [first], [second]);
+}
+
+/** Returns the area that `polygon` encloses, in which a self-crossing loop counts once. */
+export function computeEnclosedArea(polygon: Polygon): number {
+  return sum(runOperation(union, [polygon]), computeSignedArea);
 }
 
 /** Returns `region` without the area covered by any of `polygons`, which may wind either way. */

@@ -53,6 +53,11 @@ export function computeBounds(points: Point[]): Bounds {
   return bounds;
 }
 
+/** Returns the longer side of `bounds`. */
+export function computeSpan({ minX, minY, maxX, maxY }: Bounds): number {
+  return Math.max(maxX - minX, maxY - minY);
+}
+
 /** Removes each vertex that equals the next one, including a repeated closing vertex. */
 export function removeRepeatedVertices(polygon: Polygon): Polygon {
   return polygon.filter((vertex, index) => {

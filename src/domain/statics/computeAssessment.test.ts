@@ -1,5 +1,7 @@
+import { InvalidInputError } from '@/domain/assessment/inputProblem';
 import { createCircle } from '@/domain/geometry/shapes';
-import type { Assessment } from '@/domain/records';
+import { parsePolygon } from '@/domain/geometry/testing/shapes';
+import type { Assessment, CrossSection } from '@/domain/records';
 import { createTestAssessment, createTestCrossSection } from '@/testing/records';
 
 import { computeAssessment } from './computeAssessment';
@@ -75,4 +77,50 @@ it('returns a safety factor of 0 when decay fills a section', () => {
 
 it('throws an error that names the invalid field and its value', () => {
   expect(() => computeTestAssessment({ windSpeed: 61 })).toThrow(/windSpeed.*61/);
+});
+
+it.each<Partial<Assessment>>([
+  { heightM: null },
+  { heightM: 0.9, crownBaseM: 0.5 },
+  { heightM: 121 },
+  { heightM: NaN },
+  { crownBaseM: null },
+  { crownBaseM: 20 },
+  { crownBaseM: 25 },
+  { crownBaseM: NaN },
+  { crownWidthXM: null },
+  { crownWidthYM: NaN },
+  { dbhCm: 4 },
+  { dbhCm: 1001 },
+  { windSpeed: 9 },
+  { windSpeed: -25 },
+  { windSpeed: Infinity },
+  { exposure: undefined },
+  { dragCoeff: undefined },
+  { woodStrengthMPa: 0 },
+  { crossSections: [] },
+])('rejects %o and names the first of those fields', (overrides) => {
+  expect(() => computeTestAssessment(overrides)).toThrow(`${Object.keys(overrides)[0]}: `);
+});
+
+it.each<[string, Partial<CrossSection>]>([
+  ['is below ground', { heightM: -0.1 }],
+  ['is above the load centre', { heightM: 14 }],
+  ['has two vertices', { outline: parsePolygon('0,0 1,0') }],
+  ['crosses itself', { outline: parsePolygon('0,0 1,1 1,0 0,0.5') }],
+  ['is traced twice', { outline: [...createCircle(0.3), ...createCircle(0.3)] }],
+  ['doubles back along an edge', { outline: parsePolygon('0,0 2,0 1,0 1,1 0,1') }],
+  ['has decay across its outline', { decayPolygons: [createCircle(0.1, [0.25, 0])] }],
+  ['has decay beside its outline', { decayPolygons: [createCircle(0.1, [1, 0])] }],
+  ['has decay around its outline', { decayPolygons: [createCircle(0.4)] }],
+  ['has decay with a NaN vertex', { decayPolygons: [parsePolygon('0,0 0.1,0 NaN,0.1')] }],
+  ['has decay that crosses itself', { decayPolygons: [parsePolygon('0,0 0.1,0.1 0.1,0 0,0.1')] }],
+  ['has decay that winds twice', { decayPolygons: [[...createCircle(0.2), ...createCircle(0.1)]] }],
+])('rejects a second section that %s', (_, overrides) => {
+  const crossSections = [
+    createTestCrossSection({ heightM: 0.3 }),
+    createTestCrossSection(overrides),
+  ];
+
+  expect(() => computeTestAssessment({ crossSections })).toThrow(InvalidInputError);
 });

@@ -23,7 +23,7 @@ export function DecayFigures({ section, onChange }: DecayFiguresProps): ReactEle
     if (violation.code !== 'decayOutsideOutline')
       return <Banner tone="critical" message={message} />;
     const trimmedSection = trimDecayToOutline(section);
-    return findGeometryViolation(trimmedSection) ? (
+    return findGeometryViolation(trimmedSection)?.code === 'decayOutsideOutline' ? (
       <Banner
         tone="critical"
         message={message}
