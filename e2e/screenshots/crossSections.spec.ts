@@ -8,14 +8,14 @@ import {
   createDraftRecords,
   createScannedDraftRecords,
   createTwinStemCloud,
-  openDraft,
+  openDraftRecords,
 } from '../steps/sectionDrafts';
 import { openStep } from '../steps/wizard';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
 test('typed and drawn outlines', async ({ page, account }) => {
-  await openDraft(page, account, createDraftRecords([]));
+  await openDraftRecords(page, account, createDraftRecords([]));
   await openStep(page, 'CrossSections');
   await captureScreen(page, 'sections-empty');
 
@@ -42,13 +42,13 @@ test('typed and drawn outlines', async ({ page, account }) => {
   await getOption(page, 'Blank').click();
   await getButton(page, 'Add section').click();
   await tapCanvas(page, [
-    [-70, -60],
-    [70, -60],
+    [-100, -50],
+    [100, -50],
   ]);
   await captureScreen(page, 'sections-blank');
   await tapCanvas(page, [
-    [-70, 55],
-    [50, 55],
+    [-100, 55],
+    [100, 55],
   ]);
   await getButton(page, 'Finish drawing').click();
   await captureScreen(page, 'sections-self-intersection');
@@ -56,7 +56,7 @@ test('typed and drawn outlines', async ({ page, account }) => {
 
 test('scanned outlines', async ({ page, account }) => {
   const cloud = sampleTrunk(createTrunkShape({ lobeDepth: 0.09, buttressFlare: 0.9 }));
-  await openDraft(page, account, createScannedDraftRecords(cloud));
+  await openDraftRecords(page, account, createScannedDraftRecords(cloud));
   await openStep(page, 'CrossSections');
 
   await openSectionForm(page);
@@ -77,7 +77,7 @@ test('scanned outlines', async ({ page, account }) => {
 });
 
 test('a partly scanned stem beside another', async ({ page, account }) => {
-  await openDraft(page, account, createScannedDraftRecords(createTwinStemCloud()));
+  await openDraftRecords(page, account, createScannedDraftRecords(createTwinStemCloud()));
   await openStep(page, 'CrossSections');
   await getOption(page, '1.3 m').click();
 
@@ -95,7 +95,7 @@ test('carried-over values', async ({ page, account }) => {
     decayMeasuredAt: TEST_TIMESTAMP,
     decayPolygons: [createTestCircle(0.14, [0.06, 0.04])],
   });
-  await openDraft(page, account, createDraftRecords([section]));
+  await openDraftRecords(page, account, createDraftRecords([section]));
   await openStep(page, 'CrossSections');
   await captureScreen(page, 'sections-carried-over');
 

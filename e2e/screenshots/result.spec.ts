@@ -95,6 +95,9 @@ test('result and the screens behind it', async ({ page, account }) => {
   await captureAt(page, 'Finalise', 'result');
   await getButton(page, /^About 1.5/).click();
   await captureAt(page, 'Add as recommendation', 'crown-reduction');
+  await getButton(page, 'Add as recommendation').click();
+  await getButton(page, /crown reduction recommended/).click();
+  await captureAt(page, 'Crown area', 'crown-reduction-saved');
   await navigateBack(page);
   await captureAt(page, 'Hurricane force', 'result-wind');
   await captureAt(page, 'DBH', 'result-inputs');
@@ -151,6 +154,30 @@ test('result of a section without sound wood', async ({ page, account }) => {
   await captureAt(page, 'Wind', 'result-no-sound-wood');
 });
 
+test('result of a giant with a long tag and many sections', async ({ page, account }) => {
+  const crossSections = [0.3, 1, 1.3, 2.25, 5, 10, 20].map((heightM) =>
+    createDecayedSection(heightM, 4.5 - heightM / 12, 2),
+  );
+  const final = createTestFinalAssessment({
+    heightM: 84,
+    crownBaseM: 40,
+    crownWidthXM: 33,
+    dbhCm: 880,
+    crossSections,
+    assessorName: 'Alexandra Featherstonehaugh-Cholmondeley',
+  });
+  final.health.priority = 'urgent';
+  await openTreeWithHistory(page, account, [final], { tag: 'GIANT-FOREST-NORTH-GROVE-000128' });
+  await getButton(page, /^Assessment 1,/).click();
+  await captureAt(page, 'Final result', 'final-result-giant');
+  await captureAt(page, '2.25 m', 'final-result-giant-sections');
+  await captureAt(page, 'Hurricane force', 'final-result-giant-wind');
+  await getButton(page, /Governing/).click();
+  await captureAt(page, '0.3 m', 'section-detail-giant');
+  await getButton(page, 'Follow the calculation').click();
+  await captureAt(page, 'Breaking moment', 'calculation-giant');
+});
+
 test('final result of a solid tree', async ({ page, account }) => {
   await openTreeWithHistory(page, account, [createTestFinalAssessment()]);
   await getButton(page, /^Assessment 1,/).click();
@@ -170,6 +197,7 @@ test('final result with tomograms, in imperial units', async ({ page, account })
   await captureAt(page, 'Weakest at 3.3 ft', 'final-result-imperial');
   await captureAt(page, 'Hurricane force', 'final-result-wind-imperial');
   await getButton(page, /Governing/).click();
+  await expect(page.getByRole('img', { name: /^Velocity from/ })).toBeVisible();
   await captureAt(page, 'Sources', 'section-detail-tomogram');
   await getButton(page, 'Follow the calculation').click();
   await captureAt(page, 'Breaking moment', 'calculation-imperial');

@@ -5,6 +5,7 @@ import {
   createHollowField,
   createTestTomographyFile,
   GRADUAL_FIELD,
+  omitCavity,
   sampleField,
 } from '@/domain/tomography/testing/tomograms';
 import { createTestCircle, createTestCrossSection } from '@/testing/records';
@@ -12,7 +13,7 @@ import { createTrunkShape, getTrunkOutline } from '@dev/generators/trunkShape';
 
 import { getButton, getField, getVisibleText } from '../steps/controls';
 import { getCanvas, getOption, importTomographyFile, tapCanvas } from '../steps/crossSections';
-import { createDraftRecords, openDraft } from '../steps/sectionDrafts';
+import { createDraftRecords, openDraftRecords } from '../steps/sectionDrafts';
 import { dragPointer } from '../steps/viewer';
 import { openStep } from '../steps/wizard';
 import { expect, test } from '../support/fixtures';
@@ -34,14 +35,14 @@ const CAVITY_POINTS = sampleField(getCavityVelocityMs, { radiusM: 0.36 }).filter
 );
 
 test('without a section', async ({ page, account }) => {
-  await openDraft(page, account, createDraftRecords([]));
+  await openDraftRecords(page, account, createDraftRecords([]));
   await openStep(page, 'Tomography');
   await captureScreen(page, 'tomography-no-section');
 });
 
 test('a tomogram whose file has not arrived', async ({ page, account }) => {
   const section = createSectionWithTomogram(createTestTomographyFile(getCavityVelocityMs));
-  await openDraft(page, account, createDraftRecords([section]));
+  await openDraftRecords(page, account, createDraftRecords([section]));
   await openStep(page, 'Tomography');
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'tomography-file-unavailable');
@@ -52,7 +53,7 @@ test('decay at the edge of a tomogram, on a circle that differs from the DBH', a
   account,
 }) => {
   const section = createTestCrossSection({ heightM: 1.3, outline: createTestCircle(0.32) });
-  await openDraft(page, account, createDraftRecords([section]));
+  await openDraftRecords(page, account, createDraftRecords([section]));
   await openStep(page, 'CrossSections');
   await expect(getButton(page, 'Use DBH')).toBeVisible();
   await captureScreen(page, 'cross-sections-circle-and-dbh');
@@ -68,7 +69,7 @@ test('decay at the edge of a tomogram, on a circle that differs from the DBH', a
 
 test.describe('with sections', () => {
   test.beforeEach(async ({ page, account }) => {
-    await openDraft(page, account, createDraftRecords(SECTIONS));
+    await openDraftRecords(page, account, createDraftRecords(SECTIONS));
     await openStep(page, 'Tomography');
   });
 
@@ -102,11 +103,25 @@ test.describe('with sections', () => {
     await captureScreen(page, 'tomography-overhang');
   });
 
-  test('a tomogram without readings at its centre', async ({ page }) => {
-    const points = sampleField(() => 1500).filter(({ xM, yM }) => Math.hypot(xM, yM) > 0.1);
-    await importTomographyFile(page, points);
-    await expect(getVisibleText(page, 'Readings missing')).toBeVisible();
+  test('a gap in the readings of a file with a long name', async ({ page }) => {
+    const points = omitCavity(
+      sampleField((xM, yM) => 1350 + 500 * Math.hypot(xM, yM)),
+      0.06,
+      [0.1, 0.05],
+    );
+    await importTomographyFile(
+      page,
+      points,
+      'Abbey Park north avenue T-014 100cm ArborSonic export (2).csv',
+    );
+    await expect(getVisibleText(page, 'No readings')).toBeVisible();
     await captureScreen(page, 'tomography-reading-gap');
+    await getButton(page, 'Choose').click();
+    await getButton(page, /^It is sound wood/).hover();
+    await captureScreen(page, 'tomography-choose-gap');
+    await getButton(page, /^It is a cavity/).click();
+    await getButton(page, 'Align').scrollIntoViewIfNeeded();
+    await captureScreen(page, 'tomography-gap-as-decay');
   });
 
   test('reference velocities', async ({ page }) => {
@@ -150,6 +165,16 @@ test.describe('with sections', () => {
     await captureScreen(page, 'decay-editor-outside');
     await getButton(page, 'Trim to outline').click();
     await captureScreen(page, 'decay-editor-open-cavity');
+
+    await getButton(page, 'Delete area').click();
+    await tapCanvas(page, [
+      [-40, -30],
+      [40, -30],
+      [-40, 45],
+      [40, 45],
+    ]);
+    await getButton(page, 'Finish drawing').click();
+    await captureScreen(page, 'decay-editor-self-intersection');
   });
 
   test('wall thicknesses', async ({ page }) => {
@@ -157,6 +182,7 @@ test.describe('with sections', () => {
     for (const [index, thicknessCm] of ['6', '11', '15', '40'].entries()) {
       await getField(page, `Sound wall ${index + 1}`).fill(thicknessCm);
     }
+    await page.getByRole('alert').scrollIntoViewIfNeeded();
     await captureScreen(page, 'wall-thickness-invalid');
     await getField(page, 'Sound wall 4').fill('9');
     await captureScreen(page, 'wall-thickness');

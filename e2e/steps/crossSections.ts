@@ -7,7 +7,7 @@ import { getButton, getField, pickFile } from './controls';
 import { openStep } from './wizard';
 
 export async function openSectionForm(page: Page) {
-  await getButton(page, 'Add height').click();
+  await getButton(page, /^Add (height|a cross-section)$/).click();
   await expect(getButton(page, 'Close')).toBeInViewport();
 }
 
@@ -25,10 +25,14 @@ export async function addCircularSection(
 }
 
 /** Imports or replaces the file of the section that the Tomography step shows. */
-export async function importTomographyFile(page: Page, content: VelocityPoint[] | string) {
+export async function importTomographyFile(
+  page: Page,
+  content: VelocityPoint[] | string,
+  fileName = 'lime-100cm.csv',
+) {
   const text = typeof content === 'string' ? content : formatTomographyCsv(content);
   await pickFile(getButton(page, /^(Import tomography|Replace) file/), {
-    name: 'lime-100cm.csv',
+    name: fileName,
     mimeType: 'text/csv',
     buffer: Buffer.from(text),
   });

@@ -67,7 +67,7 @@ export function createScannedDraftRecords(cloud: PointCloud): DemoRecords {
 }
 
 /** Stores `records` on the server, signs in and opens their draft in the wizard. */
-export async function openDraft(page: Page, account: Account, records: DemoRecords) {
+export async function openDraftRecords(page: Page, account: Account, records: DemoRecords) {
   await signInWithRecords(page, account, records);
   await openTree(page, records.trees[0].tag);
   await startAssessment(page);

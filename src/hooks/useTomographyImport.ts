@@ -28,6 +28,7 @@ export function useTomographyImport(sectionId: string): TomographyImport {
   const { editSections } = useDraftSections();
   const queryClient = useQueryClient();
   const [progress, setProgress] = useState<number | null>(null);
+  const mutationKey = ['tomographyImport', sectionId];
 
   async function importFile({ signal }: AbortController): Promise<void> {
     const document = await documentPicker.pickDocument();
@@ -58,13 +59,17 @@ export function useTomographyImport(sectionId: string): TomographyImport {
     variables: controller,
     error,
   } = useMutation({
+    mutationKey,
     mutationFn: importFile,
     onSettled: () => setProgress(null),
   });
   useEffect(() => () => controller?.abort(), [controller]);
 
   return {
-    startImport: () => mutate(new AbortController()),
+    startImport() {
+      // A second picker is refused while the first is open, and would abort the first import.
+      if (queryClient.isMutating({ mutationKey }) === 0) mutate(new AbortController());
+    },
     cancelImport: () => controller?.abort(),
     progress,
     error: error instanceof TaskCancelledError ? null : error,

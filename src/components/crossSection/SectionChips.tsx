@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { formatSectionHeight } from '@/domain/crossSection/describeSection';
+import { formatSectionTitle } from '@/domain/assessment/computedSections';
 import type { CrossSection } from '@/domain/records';
 import { useUnits } from '@/hooks/useUnits';
 
@@ -12,14 +12,16 @@ const MAX_SINGLE_ROW_COUNT = 3;
 interface SectionChipsProps extends PropsWithChildren {
   sections: CrossSection[];
   selectedId: string;
+  governingId?: string;
   /** A section that has something to fix or check gets an alert icon. */
-  needsAttention: (section: CrossSection) => boolean;
+  needsAttention?: (section: CrossSection) => boolean;
   onSelect: (sectionId: string) => void;
 }
 
 export function SectionChips({
   sections,
   selectedId,
+  governingId,
   needsAttention,
   onSelect,
   children,
@@ -30,8 +32,10 @@ export function SectionChips({
       {sections.map((section) => (
         <Chip
           key={section.id}
-          label={formatSectionHeight(section.heightM, units)}
-          icon={section.id !== selectedId && needsAttention(section) ? 'alert-outline' : undefined}
+          label={formatSectionTitle({ section, isGoverning: section.id === governingId }, units)}
+          icon={
+            section.id !== selectedId && needsAttention?.(section) ? 'alert-outline' : undefined
+          }
           isSelected={section.id === selectedId}
           onPress={() => onSelect(section.id)}
         />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { fitViewport } from '@/domain/crossSection/viewport';
-import { computeBounds } from '@/domain/geometry/polygon';
+import { computeBounds, computeSpan } from '@/domain/geometry/polygon';
 import { clampNumber } from '@/domain/numbers';
 import type { CrossSection } from '@/domain/records';
 
@@ -29,11 +29,7 @@ interface SectionDrawingProps {
 
 /** Returns the `spanM` that draws all of `sections` at one scale. */
 export function computeSharedSpanM(sections: Pick<CrossSection, 'outline'>[]): number {
-  const spansM = sections.map(({ outline }) => {
-    const { minX, minY, maxX, maxY } = computeBounds(outline);
-    return Math.max(maxX - minX, maxY - minY);
-  });
-  return Math.max(0, ...spansM);
+  return Math.max(0, ...sections.map(({ outline }) => computeSpan(computeBounds(outline))));
 }
 
 /** An outline with its hatched decay, north up. */

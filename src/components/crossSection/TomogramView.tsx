@@ -9,6 +9,8 @@ import { describeAbsentDecay, describeSectionDecay } from '@/domain/crossSection
 import { fitViewport, projectPoint, type Viewport } from '@/domain/crossSection/viewport';
 import { computeArea, computeBounds, computeCentroid } from '@/domain/geometry/polygon';
 import type { CrossSection } from '@/domain/records';
+import { placePolygon } from '@/domain/tomography/placement';
+import type { TomographyFile } from '@/domain/tomography/readTomographyFile';
 import { useTomographyFile } from '@/hooks/useTomographyFile';
 import { useUnits } from '@/hooks/useUnits';
 
@@ -19,6 +21,8 @@ import { TomogramLayers } from './layers/TomogramLayers';
 const PADDING = 24;
 /** In square points. On a smaller decay area the label would hide the heat map. */
 const MIN_LABELLED_AREA = 7000;
+/** Hangs the label below a gap, which it could otherwise hide. */
+const GAP_LABEL_OFFSET = 11;
 
 interface TomogramViewProps {
   section: CrossSection;
@@ -26,13 +30,19 @@ interface TomogramViewProps {
   height?: number;
 }
 
-function DecayLabel({
-  section,
-  viewport,
-}: {
+interface DecayLabelProps {
   section: CrossSection;
+  file: TomographyFile | undefined;
   viewport: Viewport;
-}): ReactElement | null {
+}
+
+function DecayLabel({ section, file, viewport }: DecayLabelProps): ReactElement | null {
+  const gap = greatest(file?.gaps ?? [], computeArea);
+  if (gap && section.tomogram?.hasReadingGap) {
+    const { minX, maxX, minY } = computeBounds(placePolygon(gap, section.tomogram));
+    const [x, y] = projectPoint([(minX + maxX) / 2, minY], viewport);
+    return <DiagramLabel text="No readings" x={x} y={y + GAP_LABEL_OFFSET} />;
+  }
   if (section.decayPolygons.length === 0) {
     const text = describeAbsentDecay(section);
     return <DiagramLabel text={text} x={viewport.width / 2} y={viewport.height / 2} />;
@@ -60,7 +70,7 @@ export function TomogramView({ section, height = 290 }: TomogramViewProps): Reac
           return (
             <SectionCanvas viewport={viewport}>
               <TomogramLayers section={section} file={file} viewport={viewport} />
-              <DecayLabel section={section} viewport={viewport} />
+              <DecayLabel section={section} file={file} viewport={viewport} />
             </SectionCanvas>
           );
         }}

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { findPendingReferenceSections } from '@/domain/assessment/finaliseAssessment';
+import { findPendingDecaySections } from '@/domain/assessment/finaliseAssessment';
 import { findUnprioritisedDefects } from '@/domain/health';
 import type { Priority } from '@/domain/records';
 import { getTreeStatus, TREE_STATUS_LABELS } from '@/domain/treeStatus';
@@ -65,9 +65,7 @@ export function FinaliseActions({ tree, assessment }: ResultProps): ReactElement
         <Button
           label="Finalise"
           icon="lock-check-outline"
-          isDisabled={
-            woodStrength.isOutdated || findPendingReferenceSections(assessment).length > 0
-          }
+          isDisabled={woodStrength.isOutdated || findPendingDecaySections(assessment).length > 0}
           isLoading={closeWizard.isPending && closeWizard.variables === 'finalise'}
           onPress={startFinalising}
         />

@@ -13,7 +13,7 @@ export function OutdatedStrengthBanner({ tree }: { tree: Tree }): ReactElement |
     <Banner
       tone="critical"
       message="Update the wood strength before you finalise"
-      detail={`This tree's species now gives ${units.formatQuantity('strength', defaultStrengthMPa)}.`}
+      detail={`This tree’s species now gives ${units.formatQuantity('strength', defaultStrengthMPa)}.`}
       action={{
         label: 'Update',
         accessibilityLabel: 'Update the wood strength',

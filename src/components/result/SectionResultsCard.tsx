@@ -31,14 +31,13 @@ export function SectionResultsCard({
         const { section, result } = computedSection;
         const title = formatSectionTitle(computedSection, units);
         const decay = summariseDecay(computedSection);
-        const modulus = units.formatQuantity('sectionModulus', result.sectionModulusM3);
         const status = TREE_STATUS_LABELS[getTreeStatus(result.safetyFactor)];
         return (
           <ListRow
             key={section.id}
             leading={<SectionDrawing section={section} size={THUMBNAIL_SIZE} />}
             title={title}
-            subtitle={`${decay} · ${modulus}`}
+            subtitle={decay}
             trailing={<SafetyFactorSummary safetyFactor={result.safetyFactor} />}
             accessibilityLabel={`Section at ${title}, ${decay}, factor ${formatSafetyFactor(result.safetyFactor)}, ${status}`}
             onPress={onSelect && (() => onSelect(section.id))}

@@ -10,6 +10,7 @@ import { DiagramCard } from '@/components/illustrations/DiagramCard';
 import { DiagramLabel } from '@/components/illustrations/DiagramLabel';
 import { colors } from '@/constants/theme';
 import type { Viewport } from '@/domain/crossSection/viewport';
+import { computeDistance } from '@/domain/geometry/points';
 import { computeCentroid } from '@/domain/geometry/polygon';
 import { getBearingVector } from '@/domain/geometry/transforms';
 import type { Polygon } from '@/domain/geometry/types';
@@ -32,7 +33,7 @@ const ARROW_PATH = `M0 ${-SECTION_RADIUS - 20}v15m-4 -5l4 5l4 -5`;
 /** Fits `outline` inside the circle that the arrows point at. */
 function fitInsideArrows(outline: Polygon, width: number): Viewport {
   const centerM = computeCentroid(outline);
-  const radiusM = Math.max(...outline.map(([x, y]) => Math.hypot(x - centerM[0], y - centerM[1])));
+  const radiusM = Math.max(...outline.map((vertex) => computeDistance(vertex, centerM)));
   return { width, height: DRAWING_HEIGHT, centerM, scale: SECTION_RADIUS / radiusM };
 }
 

@@ -92,7 +92,7 @@ export function listCalculationSteps(
   return [
     {
       title: 'Crown area',
-      formula: 'π/4 × wider crown width × (height − crown base)',
+      formula: 'π/4 × crown width × (height − crown base)',
       substitution: `π/4 × ${terms.crownWidth} × (${terms.height} − ${terms.crownBase})`,
       result: terms.crownArea,
     },
@@ -134,7 +134,7 @@ export function listCalculationSteps(
     },
     {
       title: 'Safety factor',
-      formula: 'Breaking moment ÷ bending moment, rounded down',
+      formula: 'Breaking ÷ bending moment, rounded down',
       substitution: `${terms.capacity} ÷ ${terms.moment}`,
       result: formatSafetyFactor(section.safetyFactor),
     },

@@ -38,7 +38,7 @@ export function getComputedSection(
 
 /** Returns a title such as "1.0 m · Governing". */
 export function formatSectionTitle(
-  { section, isGoverning }: ComputedSection,
+  { section, isGoverning }: Omit<ComputedSection, 'result'>,
   units: UnitFormatter,
 ): string {
   const height = formatSectionHeight(section.heightM, units);

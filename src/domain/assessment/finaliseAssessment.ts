@@ -1,3 +1,4 @@
+import { isDecayChoicePending } from '@/domain/crossSection/sectionAttention';
 import type { Assessment, CrossSection } from '@/domain/records';
 
 interface Signature {
@@ -5,9 +6,8 @@ interface Signature {
   finalisedAt: string;
 }
 
-/** Returns the sections whose tomogram awaits the choice of a reference velocity. */
-export function findPendingReferenceSections(assessment: Assessment): CrossSection[] {
-  return assessment.crossSections.filter(({ tomogram }) => tomogram?.isReferenceChoicePending);
+export function findPendingDecaySections(assessment: Assessment): CrossSection[] {
+  return assessment.crossSections.filter(isDecayChoicePending);
 }
 
 /** Returns `assessment` as a final. Throws unless it is computed and no choice is pending. */
@@ -15,9 +15,11 @@ export function finaliseAssessment(assessment: Assessment, signature: Signature)
   if (assessment.state !== 'computed') {
     throw new Error(`assessment.state must be computed, got ${assessment.state}`);
   }
-  const [pendingSection] = findPendingReferenceSections(assessment);
+  const [pendingSection] = findPendingDecaySections(assessment);
   if (pendingSection) {
-    throw new Error(`tomogram.isReferenceChoicePending is true for section ${pendingSection.id}`);
+    throw new Error(
+      `isReferenceChoicePending or hasReadingGap is true for section ${pendingSection.id}`,
+    );
   }
   return { ...assessment, ...signature, state: 'final' };
 }

@@ -44,12 +44,15 @@ it('finaliseAssessment rejects a draft', () => {
   expect(() => finaliseAssessment(createTestAssessment(), SIGNATURE)).toThrow('got draft');
 });
 
-it('finaliseAssessment rejects a pending choice of reference velocity', () => {
-  const tomogram = { isReferenceChoicePending: true } as Tomogram;
-  const assessment = {
-    ...createTestComputedAssessment(),
-    crossSections: [createTestCrossSection({ tomogram })],
-  };
+it.each<Partial<Tomogram>>([{ isReferenceChoicePending: true }, { hasReadingGap: true }])(
+  'finaliseAssessment rejects a tomogram with %j',
+  (flags) => {
+    const tomogram = flags as Tomogram;
+    const assessment = {
+      ...createTestComputedAssessment(),
+      crossSections: [createTestCrossSection({ tomogram })],
+    };
 
-  expect(() => finaliseAssessment(assessment, SIGNATURE)).toThrow('isReferenceChoicePending');
-});
+    expect(() => finaliseAssessment(assessment, SIGNATURE)).toThrow('isReferenceChoicePending');
+  },
+);

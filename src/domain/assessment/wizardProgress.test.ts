@@ -46,3 +46,16 @@ it('suggests Measurements while a value is carried over', () => {
 
   expect(getProgress({ measurements: [height] }).nextStep).toBe('Measurements');
 });
+
+it.each([
+  [[0.3, 1.25], '0.3 m, 1.25 m'],
+  [[0.3, 1, 1.3, 2], '4 sections'],
+])('summarises sections at %j m as "%s"', (heightsM, expected) => {
+  const crossSections = heightsM.map((heightM) => createTestCrossSection({ heightM }));
+
+  expect(getProgress({ crossSections }).steps.CrossSections.summary).toBe(expected);
+});
+
+it('keeps the decimal of the design wind speed', () => {
+  expect(getProgress({ windSpeed: 32.7 }).steps.SiteAndWind.summary).toContain('32.7 m/s');
+});

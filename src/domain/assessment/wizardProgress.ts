@@ -1,5 +1,6 @@
-import { min, sort } from 'd3-array';
+import { min } from 'd3-array';
 
+import { formatSectionHeight } from '@/domain/crossSection/describeSection';
 import { formatMonth } from '@/domain/dates';
 import { FIELD_NAMES } from '@/domain/measurements/fields';
 import { formatCount } from '@/domain/numbers';
@@ -8,7 +9,8 @@ import { formatSafetyFactor } from '@/domain/treeStatus';
 import type { UnitFormatter } from '@/domain/units';
 
 import { describeInputProblem } from './describeInputProblem';
-import { findPendingReferenceSections } from './finaliseAssessment';
+import { formatWindSpeed } from './describeInputs';
+import { findPendingDecaySections } from './finaliseAssessment';
 import { findInputProblems } from './findInputProblems';
 import type { InputProblem } from './inputProblem';
 
@@ -35,6 +37,8 @@ export interface WizardProgress {
   /** The first step that needs the user, or Result. */
   nextStep: WizardStep;
 }
+
+const MAX_LISTED_HEIGHT_COUNT = 3;
 
 const SCAN_METHOD_LABELS: Record<Scan['method'], string> = {
   lidar: 'LiDAR',
@@ -74,15 +78,16 @@ function getSectionsProgress({ crossSections }: Assessment, units: UnitFormatter
   const carriedOverTimestamps = crossSections
     .filter(({ isOutlineCarriedOver }) => isOutlineCarriedOver)
     .map(({ outlineMeasuredAt }) => outlineMeasuredAt);
-  const heights = sort(crossSections, ({ heightM }) => heightM).map(({ heightM }) =>
-    units.formatValue('length', heightM),
-  );
-  const summary = `At ${heights.join(', ')} ${units.getUnit('length').symbol}`;
+  const heights = crossSections.map(({ heightM }) => formatSectionHeight(heightM, units));
+  const summary =
+    heights.length > MAX_LISTED_HEIGHT_COUNT
+      ? formatCount(heights.length, 'section')
+      : heights.join(', ');
   return getCarriedOverProgress('Outlines', carriedOverTimestamps) ?? { state: 'done', summary };
 }
 
 function getTomographyProgress(assessment: Assessment): StepProgress {
-  if (findPendingReferenceSections(assessment).length > 0) {
+  if (findPendingDecaySections(assessment).length > 0) {
     return { state: 'invalid', summary: 'Choose the decay area' };
   }
   const sections = assessment.crossSections.filter(({ decayMeasuredAt }) => decayMeasuredAt);
@@ -96,7 +101,7 @@ function getTomographyProgress(assessment: Assessment): StepProgress {
 }
 
 function getSiteProgress(assessment: Assessment, units: UnitFormatter): StepProgress {
-  const windSpeed = units.formatQuantity('windSpeed', assessment.windSpeed);
+  const windSpeed = formatWindSpeed(assessment.windSpeed, units);
   const strength = units.formatQuantity('strength', assessment.woodStrengthMPa);
   return { state: 'done', summary: `${windSpeed} · ${strength}` };
 }

@@ -9,7 +9,13 @@ import {
 import { TomographyError } from '@/domain/tomography/tomographyError';
 
 import { updateReferenceChoice } from './referenceChoice';
-import { findDecayHull, removeTomogram, simplifyHull, updateTomogram } from './tomogramEdits';
+import {
+  findDecayHull,
+  findFileDecay,
+  removeTomogram,
+  simplifyHull,
+  updateTomogram,
+} from './tomogramEdits';
 
 /** Tomogram diameter over outline diameter. Beyond this it is another trunk or another unit. */
 const IMPORTABLE_SIZE_RATIO: Limits = { min: 0.2, max: 1.6 };
@@ -28,17 +34,16 @@ function createTomogram(section: CrossSection, file: TomographyFile, fileName: s
   const { percentile95Ms } = file.statistics;
   return {
     ...findInitialPlacement(extent, section.outline),
+    ...findFileDecay(file, referenceVelocityMs),
     reference,
     referenceVelocityMs,
     fileName: fileName.slice(0, MAX_FILE_NAME_LENGTH),
     pointCount: file.points.length,
     extent,
-    decayHull: findDecayHull(file, referenceVelocityMs),
     percentile95DecayHull: reference === 'median' ? findDecayHull(file, percentile95Ms) : null,
     decayPolygonCount: 0,
     isReferenceChoicePending: false,
     isSlowThroughout: percentile95Ms < SLOW_THROUGHOUT_VELOCITY_MS,
-    hasReadingGap: file.grid.hasReadingGap,
   };
 }
 

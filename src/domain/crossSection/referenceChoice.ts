@@ -15,7 +15,7 @@ function computeModulusM3(section: CrossSection, decayHull: Polygon | null): num
   return analyseSection({ ...section, decayPolygons }).sectionModulusM3;
 }
 
-/** Decides, for the current outline and bark, whether the user must choose the reference. */
+/** Decides, for the current outline, bark and alignment, whether the user must choose. */
 export function updateReferenceChoice(section: CrossSection): CrossSection {
   const { outline, tomogram } = section;
   if (!tomogram?.percentile95DecayHull || findOutlineViolation(outline)) return section;

@@ -18,11 +18,16 @@ export function doesOutlineNeedAttention(section: CrossSection, assessment: Asse
   );
 }
 
+/** True while the tomogram leaves the extent of the decay to the user, which blocks Finalise. */
+export function isDecayChoicePending({ tomogram }: CrossSection): boolean {
+  return tomogram !== null && (tomogram.isReferenceChoicePending || tomogram.hasReadingGap);
+}
+
 export function doesDecayNeedAttention(section: CrossSection): boolean {
   return Boolean(
     section.isDecayCarriedOver ||
     section.isDecayPositionUnconfirmed ||
-    section.tomogram?.isReferenceChoicePending ||
+    isDecayChoicePending(section) ||
     findGeometryViolation(section) ||
     findSizeMismatch(section) ||
     isTomogramOutsideOutline(section) ||

@@ -1,5 +1,6 @@
 import { findOutlineViolation } from '@/domain/assessment/findSectionViolations';
 import { normaliseBearing } from '@/domain/geometry/bearings';
+import { isPolygonInside } from '@/domain/geometry/clipping';
 import { addPoints } from '@/domain/geometry/points';
 import { computePerimeter } from '@/domain/geometry/polygon';
 import { simplifyPolygon } from '@/domain/geometry/simplifyPolygon';
@@ -54,6 +55,16 @@ export function findDecayHull(
   return hull && simplifyHull(hull);
 }
 
+/** Returns the file's decay, and whether a gap in its readings lies outside that decay. */
+export function findFileDecay(
+  file: TomographyFile,
+  referenceVelocityMs: number,
+): Pick<Tomogram, 'decayHull' | 'hasReadingGap'> {
+  const decayHull = findDecayHull(file, referenceVelocityMs);
+  const hasReadingGap = file.gaps.some((gap) => !decayHull || !isPolygonInside(gap, decayHull));
+  return { decayHull, hasReadingGap };
+}
+
 /** Applies the reference that the user chose. */
 export function setTomogramReference(
   section: CrossSection,
@@ -62,7 +73,7 @@ export function setTomogramReference(
 ): CrossSection {
   return updateTomogram(section, {
     ...reference,
-    decayHull: findDecayHull(file, reference.referenceVelocityMs),
+    ...findFileDecay(file, reference.referenceVelocityMs),
     percentile95DecayHull: null,
     isReferenceChoicePending: false,
   });

@@ -38,7 +38,10 @@ export function summariseReduction(
       return { title: EXCESSIVE_REDUCTION_MESSAGE, subtitle };
     case 'sufficient': {
       const height = units.formatQuantity('length', advice.reduction.heightReductionM);
-      return { title: `About ${MIN_STABLE_SAFETY_FACTOR} if reduced by ${height}`, subtitle };
+      return {
+        title: `About ${MIN_STABLE_SAFETY_FACTOR} if reduced by ${height}`,
+        subtitle: 'Try a crown reduction',
+      };
     }
   }
 }

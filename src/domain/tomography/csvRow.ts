@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { validate, z } from 'zod';
 
 import { hasSurplusCells, isBlankCell } from '@/domain/csv/cells';
 
@@ -29,8 +29,6 @@ function parseNumberCell(cell = ''): number {
 }
 
 function parseVelocityCell(cell = ''): number {
-  const velocityMs = Number(cell);
-  if (velocityMs >= VELOCITY_RANGE_MS.min) return velocityMs;
   return parseNumberCell(cell.replace(THOUSANDS_PATTERN, '$1'));
 }
 
@@ -76,11 +74,15 @@ export function parseCsvRow(
   }
   const xCell = cells[columnIndices.xM];
   const yCell = cells[columnIndices.yM];
+  const velocityCell = cells[columnIndices.velocityMs];
+  // `Number` alone reads most cells, several times faster than the functions that read the rest.
+  const plainVelocityMs = Number(velocityCell);
   const point = {
     xM: Number(xCell) || parseNumberCell(xCell),
     yM: Number(yCell) || parseNumberCell(yCell),
-    velocityMs: parseVelocityCell(cells[columnIndices.velocityMs]),
+    velocityMs:
+      plainVelocityMs >= VELOCITY_RANGE_MS.min ? plainVelocityMs : parseVelocityCell(velocityCell),
   };
-  if (z.validate(velocityPointSchema, point)) return point;
+  if (validate(velocityPointSchema, point)) return point;
   return cells.every(isBlankCell) ? null : parseNoDataRow(point, cells, header, rowNumber);
 }

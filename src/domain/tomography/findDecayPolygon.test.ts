@@ -1,5 +1,9 @@
+import { range } from 'd3-array';
 import { polygonArea, polygonCentroid, polygonHull } from 'd3-polygon';
+import { randomLcg, randomNormal } from 'd3-random';
 import fc from 'fast-check';
+
+import type { Point } from '@/domain/geometry/types';
 
 import { findDecayPolygon } from './findDecayPolygon';
 import { findPointHull } from './pointHull';
@@ -61,6 +65,15 @@ describe('findPointHull', () => {
         expect(findPointHull(points)).toEqual(polygonHull(positions));
       }),
       { seed: 1, numRuns: 40 },
+    );
+  });
+
+  it('loses no vertex of a file that is larger than its sample', () => {
+    const random = randomNormal.source(randomLcg(1))();
+    const positions = range(10_000).map((): Point => [random(), random()]);
+
+    expect(findPointHull(positions.map(([xM, yM]) => ({ xM, yM })))).toEqual(
+      polygonHull(positions),
     );
   });
 });

@@ -1,77 +1,64 @@
+import { extent } from 'd3-array';
 import { polygonHull } from 'd3-polygon';
 
 import { computeArea } from '@/domain/geometry/polygon';
-import type { Point, Polygon } from '@/domain/geometry/types';
+import type { Polygon } from '@/domain/geometry/types';
 
+import { samplePoints } from './samplePoints';
 import type { FilePosition } from './types';
 
-const STRIP_COUNT = 256;
+const STRIP_COUNT = 512;
+
+/** A sample of this size encloses about 90% of a larger file. */
+const SAMPLE_POINT_COUNT = 2000;
 
 /** Rounding gives collinear points a hull of about 1e-18 m². */
 const MIN_HULL_AREA_M2 = 1e-10;
 
-/** Returns, for each strip, the lowest value that both an earlier and a later strip reach. */
-function findEnclosingMinima(stripMinima: number[]): number[] {
-  return stripMinima.map((_, index) =>
-    Math.max(Math.min(...stripMinima.slice(0, index)), Math.min(...stripMinima.slice(index + 1))),
-  );
+/** Returns, for each index, the highest of the values before it. */
+function listPrecedingMaxima(values: number[]): number[] {
+  const maxima = [-Infinity];
+  values.slice(0, -1).forEach((value, index) => maxima.push(Math.max(maxima[index], value)));
+  return maxima;
 }
 
-function findRangeY(points: FilePosition[]): { minY: number; maxY: number } {
-  let minY = Infinity;
-  let maxY = -Infinity;
-  for (let index = 0; index < points.length; index++) {
-    const { yM } = points[index];
-    if (yM < minY) minY = yM;
-    if (yM > maxY) maxY = yM;
-  }
-  return { minY, maxY };
-}
-
-/** Sorts `points` into horizontal strips, and finds the lowest and highest x in each strip. */
-function measureStrips(points: FilePosition[]): {
-  stripIndices: Uint16Array;
-  minXs: number[];
-  maxXs: number[];
-} {
-  const { minY, maxY } = findRangeY(points);
-  const stripsPerMetre = maxY > minY ? (STRIP_COUNT - 1) / (maxY - minY) : 0;
-  const stripIndices = new Uint16Array(points.length);
-  const minXs = new Array<number>(STRIP_COUNT).fill(Infinity);
-  const maxXs = new Array<number>(STRIP_COUNT).fill(-Infinity);
-  for (let index = 0; index < points.length; index++) {
-    const { xM, yM } = points[index];
-    const stripIndex = Math.floor((yM - minY) * stripsPerMetre);
-    stripIndices[index] = stripIndex;
-    if (xM < minXs[stripIndex]) minXs[stripIndex] = xM;
-    if (xM > maxXs[stripIndex]) maxXs[stripIndex] = xM;
-  }
-  return { stripIndices, minXs, maxXs };
+/** Returns, for each strip, the highest value that both an earlier and a later strip reach. */
+function listEnclosingMaxima(stripMaxima: number[]): number[] {
+  const laterMaxima = listPrecedingMaxima(stripMaxima.toReversed()).reverse();
+  return listPrecedingMaxima(stripMaxima).map((max, index) => Math.min(max, laterMaxima[index]));
 }
 
 /**
- * Drops points that have another point in each of their four quadrants and so cannot be on the
- * hull. This takes linear time, and leaves the hull's sort a few percent of a large file.
+ * Drops the `points` that have one of `enclosingPoints` in each of their four quadrants, and so
+ * cannot be on the hull. Horizontal strips make this linear, unlike the hull's own sort.
  */
-function dropInteriorPoints(points: FilePosition[]): Point[] {
-  const { stripIndices, minXs, maxXs } = measureStrips(points);
-  const negateValue = (value: number): number => -value;
-  const interiorMinXs = findEnclosingMinima(minXs);
-  const interiorMaxXs = findEnclosingMinima(maxXs.map(negateValue)).map(negateValue);
+function dropEnclosedPoints(
+  points: FilePosition[],
+  enclosingPoints: FilePosition[],
+): FilePosition[] {
+  const [minY = 0, maxY = 0] = extent(enclosingPoints, ({ yM }) => yM);
+  const stripsPerMetre = maxY > minY ? (STRIP_COUNT - 1) / (maxY - minY) : 0;
+  const maxEastM = new Array<number>(STRIP_COUNT).fill(-Infinity);
+  const maxWestM = new Array<number>(STRIP_COUNT).fill(-Infinity);
+  enclosingPoints.forEach(({ xM, yM }) => {
+    const stripIndex = Math.floor((yM - minY) * stripsPerMetre);
+    if (xM > maxEastM[stripIndex]) maxEastM[stripIndex] = xM;
+    if (-xM > maxWestM[stripIndex]) maxWestM[stripIndex] = -xM;
+  });
 
-  const candidates: Point[] = [];
-  for (let index = 0; index < points.length; index++) {
-    const { xM } = points[index];
-    const stripIndex = stripIndices[index];
-    if (xM <= interiorMinXs[stripIndex] || xM >= interiorMaxXs[stripIndex]) {
-      candidates.push([xM, points[index].yM]);
-    }
-  }
-  return candidates;
+  const maxXs = listEnclosingMaxima(maxEastM);
+  const minXs = listEnclosingMaxima(maxWestM).map((westM) => -westM);
+  return points.filter(({ xM, yM }) => {
+    const stripIndex = Math.floor((yM - minY) * stripsPerMetre);
+    const isEnclosed = xM > minXs[stripIndex] && xM < maxXs[stripIndex];
+    return !isEnclosed;
+  });
 }
 
 /** Returns the convex hull of `points`, or null when they enclose no area. */
 export function findPointHull(points: FilePosition[]): Polygon | null {
-  const hull = polygonHull(dropInteriorPoints(points));
+  const outerPoints = dropEnclosedPoints(points, samplePoints(points, SAMPLE_POINT_COUNT));
+  const candidates = dropEnclosedPoints(outerPoints, outerPoints);
+  const hull = polygonHull(candidates.map(({ xM, yM }) => [xM, yM]));
   return hull && computeArea(hull) > MIN_HULL_AREA_M2 ? hull : null;
 }

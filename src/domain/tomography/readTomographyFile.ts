@@ -4,16 +4,23 @@ import { scaleProgress, type Task } from '@/domain/task';
 
 import { readVelocityPoints } from './parseTomographyCsv';
 import { findPointHull } from './pointHull';
+import { findReadingGaps } from './readingGaps';
 import { computeVelocityStatistics, type VelocityStatistics } from './referenceVelocity';
+import { samplePoints } from './samplePoints';
 import { TomographyError } from './tomographyError';
 import type { VelocityPoint } from './types';
 import { createVelocityGrid, type VelocityGrid } from './velocityGrid';
+
+/** Gives each cell of the heat map several points. The decay itself comes from every point. */
+const SAMPLE_POINT_COUNT = 12_000;
 
 /** What a tomography file holds, apart from any section. */
 export interface TomographyFile {
   points: VelocityPoint[];
   /** The convex hull of `points`. */
   extent: Polygon;
+  /** Areas that `points` surround but do not sample. */
+  gaps: Polygon[];
   statistics: VelocityStatistics;
   grid: VelocityGrid;
 }
@@ -26,5 +33,8 @@ export function* readTomographyFile(text: string): Task<TomographyFile> {
   yield 0.9;
   const statistics = computeVelocityStatistics(points);
   yield 0.95;
-  return { points, extent, statistics, grid: createVelocityGrid(points, computeBounds(extent)) };
+  const sample = samplePoints(points, SAMPLE_POINT_COUNT);
+  const bounds = computeBounds(extent);
+  const gaps = findReadingGaps(sample, bounds);
+  return { points, extent, gaps, statistics, grid: createVelocityGrid(sample, bounds) };
 }

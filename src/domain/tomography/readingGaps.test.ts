@@ -1,28 +1,67 @@
+import { cross, range } from 'd3-array';
+import { polygonCentroid } from 'd3-polygon';
 import { randomLcg } from 'd3-random';
 
-import { sampleField } from './testing/tomograms';
-import type { VelocityPoint } from './types';
-import { createVelocityGrid } from './velocityGrid';
+import { getBearingVector } from '@/domain/geometry/transforms';
+
+import { findReadingGaps } from './readingGaps';
+import { samplePoints } from './samplePoints';
+import { omitCavity, sampleField } from './testing/tomograms';
+import type { FilePosition } from './types';
 
 const BOUNDS = { minX: -0.3, minY: -0.3, maxX: 0.3, maxY: 0.3 };
+const GRID_POINTS = sampleField(() => 1500);
+const random = randomLcg(1);
 
-function hasGapAfterFilter(isKept: (point: VelocityPoint) => boolean) {
-  return createVelocityGrid(sampleField(() => 1500).filter(isKept), BOUNDS).hasReadingGap;
-}
+it('locates a 5 cm cavity whose rows are omitted', () => {
+  const gaps = findReadingGaps(omitCavity(GRID_POINTS, 0.025, [0.2, -0.1]), BOUNDS);
 
-it('finds a cavity whose rows were left out of the file', () => {
-  expect(hasGapAfterFilter(({ xM, yM }) => Math.hypot(xM, yM) > 0.1)).toBe(true);
+  expect(gaps.map(polygonCentroid)).toEqual([[expect.closeTo(0.2, 1), expect.closeTo(-0.1, 1)]]);
 });
 
-it('finds no gap between scattered points', () => {
-  const random = randomLcg(1);
+it('returns separate cavities as separate gaps', () => {
+  const points = omitCavity(omitCavity(GRID_POINTS, 0.05, [0.15, 0]), 0.05, [-0.15, 0]);
 
-  expect(hasGapAfterFilter(() => random() < 0.1)).toBe(false);
+  expect(findReadingGaps(points, BOUNDS)).toHaveLength(2);
 });
 
-it('does not take the flutes of a trunk for gaps', () => {
-  const isInsideTrunk = ({ xM, yM }: VelocityPoint) =>
-    Math.hypot(xM, yM) < 0.22 + 0.08 * Math.cos(5 * Math.atan2(yM, xM));
+it.each<[string, FilePosition[]]>([
+  ['a central cavity', omitCavity(GRID_POINTS, 0.1)],
+  ['a cavity inside a single ring of points', omitCavity(GRID_POINTS, 0.29)],
+  ['a cavity that is open to the bark', omitCavity(GRID_POINTS, 0.15, [0.2, 0])],
+])('finds %s', (_, points) => {
+  expect(findReadingGaps(points, BOUNDS)).toHaveLength(1);
+});
 
-  expect(hasGapAfterFilter(isInsideTrunk)).toBe(false);
+it.each<[string, FilePosition[]]>([
+  ['scattered points', GRID_POINTS.filter(() => random() < 0.1)],
+  [
+    'a coarse grid that lacks one point',
+    omitCavity(
+      sampleField(() => 1500, { stepM: 0.05 }),
+      0.01,
+    ),
+  ],
+  [
+    'a sample of a fine grid',
+    samplePoints(
+      sampleField(() => 1500, { stepM: 0.003 }),
+      12_000,
+    ),
+  ],
+  [
+    'a polar grid',
+    cross(range(0.03, 0.3, 0.03), range(0, 360, 15).map(getBearingVector), (radiusM, [x, y]) => ({
+      xM: radiusM * x,
+      yM: radiusM * y,
+    })),
+  ],
+  [
+    'a fluted trunk',
+    GRID_POINTS.filter(
+      ({ xM, yM }) => Math.hypot(xM, yM) < 0.22 + 0.08 * Math.cos(5 * Math.atan2(yM, xM)),
+    ),
+  ],
+])('finds no gap in %s', (_, points) => {
+  expect(findReadingGaps(points, BOUNDS)).toEqual([]);
 });

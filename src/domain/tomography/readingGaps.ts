@@ -1,35 +1,99 @@
 import { range } from 'd3-array';
+import { polygonHull } from 'd3-polygon';
+import Delaunator from 'delaunator';
 
-/** Scattered points leave single cells empty, so a gap cell needs empty cells this far around it. */
-const GAP_RADIUS_CELLS = 2;
-/** Of all cells. It is reached by a central hole of a quarter to a half of the diameter. */
-const MIN_GAP_CELL_FRACTION = 0.01;
+import { computeDistance } from '@/domain/geometry/points';
+import { computeSpan } from '@/domain/geometry/polygon';
+import type { Bounds, Point, Polygon } from '@/domain/geometry/types';
+
+import { computeQuantiles } from './quantiles';
+import type { FilePosition } from './types';
+
+/** Along each side. A gap under three cells wide can be missed. */
+const CELL_COUNT = 40;
 
 /**
- * Returns whether readings enclose a large area that has none, as when an export omits the rows of
- * a cavity. `pointCounts` holds the cells of a square grid with `size` cells along each side.
+ * A gap's circumradius exceeds this sum of multiples of all triangles' median and interquartile
+ * range. The first allows a grid to lack single points; the second allows for random scatter.
  */
-export function hasEnclosedGap(pointCounts: Uint32Array, size: number): boolean {
-  const isOccupied = (row: number, column: number): boolean => pointCounts[row * size + column] > 0;
-  const offsets = range(-GAP_RADIUS_CELLS, GAP_RADIUS_CELLS + 1);
+const GAP_RADIUS_FACTORS = { median: 1.9, interquartileRange: 2.5 };
 
-  function isInGap(row: number, column: number): boolean {
-    return offsets.every((rowOffset) =>
-      offsets.every((columnOffset) => !isOccupied(row + rowOffset, column + columnOffset)),
-    );
-  }
+/** A circumradius over this fraction of the file's width is a gap however sparse the points are. */
+const MAX_UNSAMPLED_RADIUS_FRACTION = 1 / 3;
 
-  function isEnclosed(row: number, column: number): boolean {
-    const listSides = (index: number): number[][] => [range(index), range(index + 1, size)];
-    return (
-      listSides(row).every((rows) => rows.some((other) => isOccupied(other, column))) &&
-      listSides(column).every((columns) => columns.some((other) => isOccupied(row, other)))
-    );
-  }
+interface Triangle {
+  vertices: Point[];
+  circumradiusM: number;
+  /** True when the circumcentre lies outside the triangle. */
+  isObtuse: boolean;
+}
 
-  const innerIndices = range(GAP_RADIUS_CELLS, size - GAP_RADIUS_CELLS);
-  const gapCells = innerIndices.flatMap((row) =>
-    innerIndices.filter((column) => isInGap(row, column) && isEnclosed(row, column)),
+/** Replaces the points of each grid cell by their mean, which bounds the triangulation's size. */
+function averageByCell(points: FilePosition[], bounds: Bounds): Point[] {
+  const { minX, minY } = bounds;
+  const cellSizeM = computeSpan(bounds) / (CELL_COUNT - 1);
+  const cells = range(CELL_COUNT ** 2).map(() => ({ sumX: 0, sumY: 0, count: 0 }));
+  points.forEach(({ xM, yM }) => {
+    const row = Math.round((yM - minY) / cellSizeM);
+    const cell = cells[row * CELL_COUNT + Math.round((xM - minX) / cellSizeM)];
+    cell.sumX += xM;
+    cell.sumY += yM;
+    cell.count += 1;
+  });
+  return cells
+    .filter(({ count }) => count > 0)
+    .map(({ sumX, sumY, count }) => [sumX / count, sumY / count]);
+}
+
+function measureTriangle(first: Point, second: Point, third: Point): Triangle {
+  const a = computeDistance(first, second);
+  const b = computeDistance(second, third);
+  const c = computeDistance(third, first);
+  const quadrupleArea = Math.sqrt(Math.abs((a + b + c) * (b + c - a) * (a + c - b) * (a + b - c)));
+  return {
+    vertices: [first, second, third],
+    circumradiusM: (a * b * c) / quadrupleArea,
+    // The margin keeps rounding from making the right angles of a grid obtuse.
+    isObtuse: 2 * Math.max(a, b, c) ** 2 > 1.001 * (a * a + b * b + c * c),
+  };
+}
+
+function computeMinGapRadiusM(triangles: Triangle[], bounds: Bounds): number {
+  const radiiM = triangles.map(({ circumradiusM }) => circumradiusM);
+  const [lowerM, medianM, upperM] = computeQuantiles(radiiM, [0.25, 0.5, 0.75]);
+  const { median, interquartileRange } = GAP_RADIUS_FACTORS;
+  return Math.min(
+    median * medianM + interquartileRange * (upperM - lowerM),
+    MAX_UNSAMPLED_RADIUS_FRACTION * computeSpan(bounds),
   );
-  return gapCells.length > MIN_GAP_CELL_FRACTION * size ** 2;
+}
+
+/**
+ * Returns the hull of each area that `points` surround but do not sample, as when an export omits
+ * the rows of a cavity. A gap is a connected set of oversized Delaunay triangles. Those that span
+ * a flute are all obtuse, because it widens outwards, so a gap must have one that is not.
+ */
+export function findReadingGaps(points: FilePosition[], bounds: Bounds): Polygon[] {
+  const positions = averageByCell(points, bounds);
+  const { triangles: vertexIndices, halfedges } = Delaunator.from(positions);
+  const getVertex = (edgeIndex: number): Point => positions[vertexIndices[edgeIndex]];
+  const triangles = range(0, vertexIndices.length, 3).map((edgeIndex) =>
+    measureTriangle(getVertex(edgeIndex), getVertex(edgeIndex + 1), getVertex(edgeIndex + 2)),
+  );
+  const minRadiusM = computeMinGapRadiusM(triangles, bounds);
+  const unvisitedIndices = new Set(
+    range(triangles.length).filter((index) => triangles[index].circumradiusM > minRadiusM),
+  );
+
+  function collectVertices(index: number): Point[] {
+    if (!unvisitedIndices.delete(index)) return [];
+    const oppositeEdgeIndices = [...halfedges.subarray(3 * index, 3 * index + 3)];
+    const neighbourIndices = oppositeEdgeIndices.map((edgeIndex) => Math.floor(edgeIndex / 3));
+    return [...triangles[index].vertices, ...neighbourIndices.flatMap(collectVertices)];
+  }
+
+  return [...unvisitedIndices]
+    .filter((index) => !triangles[index].isObtuse)
+    .map((index) => polygonHull(collectVertices(index)))
+    .filter((hull) => hull !== null);
 }

@@ -1,7 +1,6 @@
-import { quantileSorted } from 'd3-array';
-
 import type { Tomogram } from '@/domain/records';
 
+import { computeQuantiles } from './quantiles';
 import type { VelocityPoint } from './types';
 
 /** Wood is decayed where its velocity is below this fraction of the reference velocity. */
@@ -21,11 +20,9 @@ export interface VelocityStatistics {
 export type ReferenceVelocity = Pick<Tomogram, 'reference' | 'referenceVelocityMs'>;
 
 export function computeVelocityStatistics(points: VelocityPoint[]): VelocityStatistics {
-  // A typed array sorts natively, without a call to a comparator for each pair.
-  const velocities = Array.from(new Float64Array(points.map((point) => point.velocityMs)).sort());
-  const getQuantile = (probability: number): number =>
-    quantileSorted(velocities, probability) ?? NaN;
-  return { minMs: getQuantile(0), medianMs: getQuantile(0.5), percentile95Ms: getQuantile(0.95) };
+  const velocitiesMs = points.map(({ velocityMs }) => velocityMs);
+  const [minMs, medianMs, percentile95Ms] = computeQuantiles(velocitiesMs, [0, 0.5, 0.95]);
+  return { minMs, medianMs, percentile95Ms };
 }
 
 export function getDecayThresholdMs(referenceVelocityMs: number): number {

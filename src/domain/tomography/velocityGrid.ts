@@ -1,7 +1,7 @@
+import { computeSpan } from '@/domain/geometry/polygon';
 import type { Bounds } from '@/domain/geometry/types';
 import { clampNumber } from '@/domain/numbers';
 
-import { hasEnclosedGap } from './readingGaps';
 import type { VelocityPoint } from './types';
 
 const MIN_CELL_COUNT = 16;
@@ -18,8 +18,6 @@ export interface VelocityGrid {
   originXM: number;
   originYM: number;
   velocitiesMs: number[];
-  /** True when a large area inside the trunk is interpolated because it has no points. */
-  hasReadingGap: boolean;
 }
 
 /** Returns NaN when no neighbour of the cell at `index` has a velocity. */
@@ -56,23 +54,21 @@ export function createVelocityGrid(points: VelocityPoint[], bounds: Bounds): Vel
     MIN_CELL_COUNT,
     MAX_CELL_COUNT,
   );
-  const cellSizeM = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY) / cellCount;
+  const cellSizeM = computeSpan(bounds) / cellCount;
   const size = cellCount + 2 * MARGIN_CELL_COUNT;
   const originXM = (bounds.minX + bounds.maxX - size * cellSizeM) / 2;
   const originYM = (bounds.minY + bounds.maxY - size * cellSizeM) / 2;
 
   const sums = new Float64Array(size * size);
   const counts = new Uint32Array(size * size);
-  for (let pointIndex = 0; pointIndex < points.length; pointIndex++) {
-    const { xM, yM, velocityMs } = points[pointIndex];
+  points.forEach(({ xM, yM, velocityMs }) => {
     const index =
       Math.floor((yM - originYM) / cellSizeM) * size + Math.floor((xM - originXM) / cellSizeM);
     sums[index] += velocityMs;
     counts[index] += 1;
-  }
+  });
 
   const velocitiesMs = Array.from(sums, (sum, index) => sum / counts[index]);
   fillEmptyCells(velocitiesMs, size);
-  const hasReadingGap = hasEnclosedGap(counts, size);
-  return { size, cellSizeM, originXM, originYM, velocitiesMs, hasReadingGap };
+  return { size, cellSizeM, originXM, originYM, velocitiesMs };
 }

@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { SectionChips } from '@/components/crossSection/SectionChips';
 import { CalculationStepCard } from '@/components/result/CalculationStepCard';
 import { ResultLoader } from '@/components/result/ResultLoader';
 import { formatResultSubtitle, type ResultProps } from '@/components/result/resultProps';
-import { SectionChips } from '@/components/result/SectionChips';
 import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -36,7 +36,12 @@ function Calculation({
     <Screen
       header={<ScreenHeader title={TITLE} subtitle={formatResultSubtitle({ tree, assessment })} />}
     >
-      <SectionChips assessment={assessment} selectedId={section.id} onSelect={setSectionId} />
+      <SectionChips
+        sections={assessment.crossSections}
+        governingId={assessment.governingSectionId}
+        selectedId={section.id}
+        onSelect={setSectionId}
+      />
       {steps.map((step, index) => (
         <CalculationStepCard key={step.title} stepNumber={index + 1} step={step} />
       ))}

@@ -37,7 +37,7 @@ describe('adding a section', () => {
       user: { units: 'imperial' },
     });
 
-    await pressButton('Add height');
+    await pressButton('Add a cross-section');
     await enterText('Height above ground', '5');
     await enterText('Or girth', '62,832');
     await pressButton('Add section');
@@ -49,7 +49,7 @@ describe('adding a section', () => {
   it('lays the widest diameter of an ellipse on its bearing', async () => {
     const { getSections } = await renderSectionScreen(CrossSectionsScreen, []);
 
-    await pressButton('Add height');
+    await pressButton('Add a cross-section');
     await pressControl('radio', 'Ellipse');
     await enterText('Widest diameter', '80');
     await enterText('Narrowest diameter', '40');
@@ -65,11 +65,23 @@ describe('adding a section', () => {
   it('requires both diameters of an ellipse', async () => {
     await renderSectionScreen(CrossSectionsScreen, []);
 
-    await pressButton('Add height');
+    await pressButton('Add a cross-section');
     await pressControl('radio', 'Ellipse');
     await pressButton('Add section');
 
     expect(screen.getAllByText('Enter a number')).toHaveLength(2);
+  });
+
+  it('rejects swapped diameters, which would turn the ellipse by 90°', async () => {
+    await renderSectionScreen(CrossSectionsScreen, []);
+
+    await pressButton('Add a cross-section');
+    await pressControl('radio', 'Ellipse');
+    await enterText('Widest diameter', '40');
+    await enterText('Narrowest diameter', '80');
+    await pressButton('Add section');
+
+    expect(screen.getByText('More than the widest')).toBeOnTheScreen();
   });
 
   it('rejects a height that already has a section', async () => {

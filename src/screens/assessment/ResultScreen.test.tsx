@@ -9,6 +9,7 @@ import { createMeasurement } from '@/domain/measurements/createMeasurement';
 import { recordMeasurement } from '@/domain/measurements/recordMeasurement';
 import type { Assessment, Health } from '@/domain/records';
 import { createTestTomographyFile, GRADUAL_FIELD } from '@/domain/tomography/testing/tomograms';
+import { FinalResultScreen } from '@/screens/history/FinalResultScreen';
 import { pressButton } from '@/testing/controls';
 import { createTestAssessment, createTestTree, TEST_TIMESTAMP } from '@/testing/records';
 import { renderWithSession } from '@/testing/renderWithSession';
@@ -61,6 +62,16 @@ describe('before Compute', () => {
   });
 });
 
+it.each([
+  ['its scope', /does not cover uprooting, forks, branches, torsion, shell buckling/],
+  ['the factor in a hurricane', 'At 32.7 m/s'],
+  ['whether bark is deducted', 'Not deducted'],
+])('states %s with every result', async (_, expectedText) => {
+  await renderResult(createMonitorAssessment());
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 it('suggests a crown reduction in metres', async () => {
   await renderResult(createMonitorAssessment());
 
@@ -88,7 +99,9 @@ it("offers the current default when the tree's species no longer gives the wood 
 
 describe('Finalise', () => {
   it('is disabled while the decay area of a gradual tomogram is not chosen', async () => {
-    const crossSections = [createSectionWithTomogram(createTestTomographyFile(GRADUAL_FIELD))];
+    const crossSections = [
+      createSectionWithTomogram(createTestTomographyFile(GRADUAL_FIELD, { stepM: 0.02 })),
+    ];
 
     await renderResult(createTestComputedAssessment({ crossSections }));
 
@@ -130,4 +143,16 @@ it('does not promise a new status when a later assessment is already final', asy
   await pressButton('Finalise');
 
   expect(screen.getByText(/this one will not change its status/)).toBeOnTheScreen();
+});
+
+it('shows the stored figures of a final assessment without recomputing them', async () => {
+  const final = { ...createTestFinalAssessment(), safetyFactor: 4.56 };
+  const params = { treeId: final.treeId, assessmentId: final.id };
+
+  await renderWithSession(<FinalResultScreen route={{ params }} />, {
+    trees: [createTestTree({ id: final.treeId })],
+    assessments: [final],
+  });
+
+  expect(await screen.findByLabelText('Safety factor 4.56')).toBeOnTheScreen();
 });

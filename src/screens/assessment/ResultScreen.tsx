@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { ComputeStep } from '@/components/result/ComputeStep';
 import { FinaliseActions } from '@/components/result/FinaliseActions';
 import { OutdatedStrengthBanner } from '@/components/result/OutdatedStrengthBanner';
-import { PendingReferenceBanner } from '@/components/result/PendingReferenceBanner';
+import { PendingDecayBanner } from '@/components/result/PendingDecayBanner';
 import { ResultDetails } from '@/components/result/ResultDetails';
 import { ResultFrame } from '@/components/result/ResultFrame';
 import { DraftNotices } from '@/components/wizard/DraftNotices';
-import { findPendingReferenceSections } from '@/domain/assessment/finaliseAssessment';
+import { findPendingDecaySections } from '@/domain/assessment/finaliseAssessment';
 import { hasResult } from '@/domain/assessment/hasResult';
 import { useDraft } from '@/hooks/useDraft';
 import { type ResultLinks, useResultLinks } from '@/hooks/useResultLinks';
@@ -33,8 +33,8 @@ export function ResultScreen(): ReactElement {
     >
       <DraftNotices />
       <OutdatedStrengthBanner tree={tree} />
-      {findPendingReferenceSections(assessment).map((section) => (
-        <PendingReferenceBanner key={section.id} section={section} />
+      {findPendingDecaySections(assessment).map((section) => (
+        <PendingDecayBanner key={section.id} section={section} />
       ))}
       <ResultDetails assessment={assessment} links={links} />
     </ResultFrame>

@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { SectionChips } from '@/components/crossSection/SectionChips';
 import { TomogramView } from '@/components/crossSection/TomogramView';
 import { InputsCard } from '@/components/result/InputsCard';
 import { ResultLoader } from '@/components/result/ResultLoader';
 import { formatResultSubtitle, type ResultProps } from '@/components/result/resultProps';
-import { SectionChips } from '@/components/result/SectionChips';
 import { SectionFigures } from '@/components/result/SectionFigures';
 import { WindDirectionsCard } from '@/components/result/WindDirectionsCard';
 import { Button } from '@/components/ui/Button';
@@ -42,7 +42,12 @@ function SectionDetail({
     <Screen
       header={<ScreenHeader title={TITLE} subtitle={formatResultSubtitle({ tree, assessment })} />}
     >
-      <SectionChips assessment={assessment} selectedId={section.id} onSelect={setSectionId} />
+      <SectionChips
+        sections={assessment.crossSections}
+        governingId={assessment.governingSectionId}
+        selectedId={section.id}
+        onSelect={setSectionId}
+      />
       <WindDirectionsCard
         section={section}
         factors={listDirectionalFactors(result, assessment.woodStrengthMPa)}

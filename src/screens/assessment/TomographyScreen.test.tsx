@@ -8,6 +8,7 @@ import {
   createTestTomographyFile,
   formatTomographyCsv,
   GRADUAL_FIELD,
+  omitCavity,
   sampleField,
 } from '@/domain/tomography/testing/tomograms';
 import { pressButton, pressControl } from '@/testing/controls';
@@ -49,8 +50,33 @@ describe('TomographyScreen', () => {
     });
   });
 
+  it('counts a gap in the readings as decay once it is called a cavity', async () => {
+    const points = omitCavity(
+      sampleField(() => 1500, { stepM: 0.02 }),
+      0.05,
+    );
+    await replaceFile(createTestDocument('oak.csv', formatTomographyCsv(points)));
+
+    await pressButton('Choose');
+    await pressButton(/^It is a cavity/);
+
+    expect(screen.getByLabelText('Tomogram at 1.0 m with 1 decay area')).toBeOnTheScreen();
+  });
+
+  it('opens one picker for a double tap', async () => {
+    const { adapters } = await renderSectionScreen(TomographyScreen, [SOUND_SECTION]);
+    adapters.documentPicker.pickDocument.mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Replace file');
+    await pressButton('Replace file');
+
+    expect(adapters.documentPicker.pickDocument).toHaveBeenCalledTimes(1);
+  });
+
   it('does not offer to keep gradual decay as a drawing before its extent is chosen', async () => {
-    const section = createSectionWithTomogram(createTestTomographyFile(GRADUAL_FIELD));
+    const section = createSectionWithTomogram(
+      createTestTomographyFile(GRADUAL_FIELD, { stepM: 0.02 }),
+    );
     await renderSectionScreen(TomographyScreen, [section]);
 
     await pressButton('Remove file');
@@ -89,6 +115,14 @@ describe('TomographyScreen', () => {
     await screen.findByText(expectedCause);
 
     expect(getSections()).toEqual([SOUND_SECTION]);
+  });
+
+  it('shows "Tomography file not recognised" above the cause', async () => {
+    await replaceFile(createTestDocument('oak.csv', 'x_m,y_m,speed\n0,0,1200'));
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      /^Tomography file not recognised.*no velocity_ms column/,
+    );
   });
 
   it('leaves the section unchanged when the import is cancelled', async () => {

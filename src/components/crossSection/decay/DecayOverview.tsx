@@ -11,6 +11,7 @@ import { useTomographyImport } from '@/hooks/useTomographyImport';
 import { DecayFigures } from './DecayFigures';
 import { DecayNotices } from './DecayNotices';
 import { DecaySources } from './DecaySources';
+import { GapOptions } from './GapOptions';
 import { ImportStatus } from './ImportStatus';
 import { ReferenceForm } from './ReferenceForm';
 import { TomogramLegend } from './TomogramLegend';
@@ -25,13 +26,14 @@ export function DecayOverview({ section }: { section: CrossSection }): ReactElem
   const tomographyImport = useTomographyImport(section.id);
   const { data: file } = useTomographyFile(section.tomographyFileKey);
   const canvasSize = useCanvasSize(RESERVED_HEIGHT);
-  const [isReferenceSheetOpen, setReferenceSheetOpen] = useState(false);
-  const openReferenceSheet = (): void => setReferenceSheetOpen(true);
+  const [openSheet, setOpenSheet] = useState<'reference' | 'gap' | null>(null);
+  const openReferenceSheet = (): void => setOpenSheet('reference');
+  const closeSheet = (): void => setOpenSheet(null);
   const { tomogram } = section;
 
-  function saveReference(editedSection: CrossSection): void {
+  function saveChoice(editedSection: CrossSection): void {
     saveSection(editedSection);
-    setReferenceSheetOpen(false);
+    closeSheet();
   }
 
   return (
@@ -42,6 +44,7 @@ export function DecayOverview({ section }: { section: CrossSection }): ReactElem
           section={section}
           tomogram={tomogram}
           onChooseReference={openReferenceSheet}
+          onClassifyGap={() => setOpenSheet('gap')}
         />
       )}
       <TomogramView section={section} height={canvasSize.height} />
@@ -57,13 +60,16 @@ export function DecayOverview({ section }: { section: CrossSection }): ReactElem
           onChooseReference={openReferenceSheet}
         />
       )}
-      <Sheet
-        title="Sound-wood velocity"
-        isOpen={isReferenceSheetOpen}
-        onClose={() => setReferenceSheetOpen(false)}
-      >
+      <Sheet title="Sound-wood velocity" isOpen={openSheet === 'reference'} onClose={closeSheet}>
         {file && tomogram ? (
-          <ReferenceForm section={section} tomogram={tomogram} file={file} onSave={saveReference} />
+          <ReferenceForm section={section} tomogram={tomogram} file={file} onSave={saveChoice} />
+        ) : (
+          <TomogramLegend section={section} />
+        )}
+      </Sheet>
+      <Sheet title="What is in the gap?" isOpen={openSheet === 'gap'} onClose={closeSheet}>
+        {file ? (
+          <GapOptions section={section} file={file} onSave={saveChoice} />
         ) : (
           <TomogramLegend section={section} />
         )}

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { TextButton } from '@/components/ui/TextButton';
 import { canAddDrawnDecay } from '@/domain/crossSection/decayEdits';
 import { describeReference, describeTomogramFile } from '@/domain/crossSection/describeTomogram';
+import { isDecayChoicePending } from '@/domain/crossSection/sectionAttention';
 import { detachTomogram, removeTomogram } from '@/domain/crossSection/tomogramEdits';
 import type { CrossSection, Tomogram } from '@/domain/records';
 import { useUnits } from '@/hooks/useUnits';
@@ -38,7 +39,7 @@ function TomogramSettings({
     },
   ];
   // Detaching during a pending choice would settle it on the smaller area.
-  if (tomogram.decayPolygonCount > 0 && !tomogram.isReferenceChoicePending) {
+  if (tomogram.decayPolygonCount > 0 && !isDecayChoicePending(section)) {
     removeActions.push({
       title: 'Keep its decay as a drawn area',
       subtitle: 'You can then edit it point by point.',

@@ -14,7 +14,7 @@ import type { TomographyFile } from '@/domain/tomography/readTomographyFile';
 import { useDraft } from '@/hooks/useDraft';
 import { useUnits } from '@/hooks/useUnits';
 
-const DRAWING_SIZE = 68;
+export const OPTION_DRAWING_SIZE = 68;
 
 interface ReferenceOptionProps {
   section: CrossSection;
@@ -38,7 +38,7 @@ export function ReferenceOption({
   const { assessment } = useDraft();
   const label = REFERENCE_LABELS[reference];
   if (velocityMs === null) {
-    const icon = <IconTile icon="pencil-outline" size={DRAWING_SIZE} />;
+    const icon = <IconTile icon="pencil-outline" size={OPTION_DRAWING_SIZE} />;
     return (
       <OptionRow
         {...rowProps}
@@ -56,7 +56,7 @@ export function ReferenceOption({
       {...rowProps}
       label={describeReference(referenceVelocity, units)}
       description={describeDecayEffect(decayedSection, assessment)}
-      leading={<SectionDrawing section={decayedSection} size={DRAWING_SIZE} />}
+      leading={<SectionDrawing section={decayedSection} size={OPTION_DRAWING_SIZE} />}
     />
   );
 }

@@ -4,6 +4,7 @@ import { EditorToolbar } from '@/components/crossSection/editor/EditorToolbar';
 import { useCanvasSize } from '@/components/crossSection/useCanvasSize';
 import { NumberField } from '@/components/forms/NumberField';
 import { Card } from '@/components/ui/Card';
+import { updateReferenceChoice } from '@/domain/crossSection/referenceChoice';
 import { centreTomogram, moveTomogram } from '@/domain/crossSection/tomogramEdits';
 import type { CrossSection } from '@/domain/records';
 import { useSectionHistory } from '@/hooks/useSectionHistory';
@@ -16,12 +17,14 @@ const RESERVED_HEIGHT = 440;
 const ROTATION_STEP_DEG = 5;
 
 export function TomogramAlignment({ section }: { section: CrossSection }): ReactElement {
-  const { commit, undo, redo } = useSectionHistory(section);
+  const history = useSectionHistory(section);
   const canvasSize = useCanvasSize(RESERVED_HEIGHT);
   const [preview, setPreview] = useState<CrossSection | null>(null);
   const displayedSection = preview ?? section;
   const analysedSection = useDeferredValue(displayedSection);
   const rotationDeg = displayedSection.tomogram?.rotationDeg ?? 0;
+  const commit = (movedSection: CrossSection): void =>
+    history.commit(updateReferenceChoice(movedSection));
   const rotateBy = (angleDeg: number): void => commit(moveTomogram(section, [0, 0], angleDeg));
 
   function commitPreview(): void {
@@ -43,8 +46,8 @@ export function TomogramAlignment({ section }: { section: CrossSection }): React
         />
         <EditorToolbar
           tools={[
-            { label: 'Undo', icon: 'undo', onPress: undo },
-            { label: 'Redo', icon: 'redo', onPress: redo },
+            { label: 'Undo', icon: 'undo', onPress: history.undo },
+            { label: 'Redo', icon: 'redo', onPress: history.redo },
             {
               label: 'Left',
               accessibilityLabel: 'Turn left',

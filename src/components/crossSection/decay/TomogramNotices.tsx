@@ -14,6 +14,7 @@ interface TomogramNoticesProps {
   section: CrossSection;
   tomogram: Tomogram;
   onChooseReference: () => void;
+  onClassifyGap: () => void;
 }
 
 /** Why a tomogram's decay may be incomplete, and what the user can do about it. */
@@ -21,13 +22,13 @@ export function TomogramNotices({
   section,
   tomogram,
   onChooseReference,
+  onClassifyGap,
 }: TomogramNoticesProps): ReactElement {
   const units = useUnits();
   const navigation = useNavigation();
   const { data: file } = useTomographyFile(section.tomographyFileKey);
   const sectionId = section.id;
   const sizeMismatch = findSizeMismatch(section);
-  const openDecayEditor = (): void => navigation.navigate('DecayEditor', { sectionId });
   return (
     <>
       {sizeMismatch && (
@@ -54,7 +55,7 @@ export function TomogramNotices({
           action={{
             label: 'Draw',
             accessibilityLabel: 'Draw the opening',
-            onPress: openDecayEditor,
+            onPress: () => navigation.navigate('DecayEditor', { sectionId }),
           }}
         />
       )}
@@ -72,15 +73,11 @@ export function TomogramNotices({
           action={{ label: 'Type it', onPress: onChooseReference }}
         />
       )}
-      {tomogram.hasReadingGap && (
+      {tomogram.hasReadingGap && !tomogram.isReferenceChoicePending && (
         <Banner
           message="The readings have a gap"
-          detail="It is filled in from the wood around it. If it is a cavity, draw it as decay."
-          action={{
-            label: 'Draw',
-            accessibilityLabel: 'Draw the cavity',
-            onPress: openDecayEditor,
-          }}
+          detail="Say what it is to finalise."
+          action={{ label: 'Choose', onPress: onClassifyGap }}
         />
       )}
       {file && tomogram.reference === 'percentile95' && isMostlyDecayed(file.statistics) && (

@@ -59,13 +59,13 @@ export function VelocityLegend({ scale }: { scale: VelocityScale }): ReactElemen
       </MeasuredView>
       <View style={styles.labels}>
         <AppText variant="small" color={colors.textMuted}>
-          {minText}
+          {units.formatValue('soundVelocity', minMs)}
         </AppText>
         <AppText variant="badge" align="center" style={styles.threshold}>
-          Decay below {units.formatValue('soundVelocity', thresholdMs)}
+          Decay below {thresholdText}
         </AppText>
         <AppText variant="small" color={colors.textMuted}>
-          {maxText}
+          {units.formatValue('soundVelocity', maxMs)}
         </AppText>
       </View>
     </View>

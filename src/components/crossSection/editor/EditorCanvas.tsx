@@ -48,13 +48,17 @@ export function EditorCanvas({
       >
         <View collapsable={false} style={[styles.canvas, size]}>
           <View accessible role="img" aria-label={summary}>
-            <SectionCanvas viewport={viewport}>
+            <SectionCanvas
+              viewport={viewport}
+              overlay={
+                <HandleLayer
+                  {...displayed}
+                  highlightedIndex={editor.highlightedIndex}
+                  viewport={viewport}
+                />
+              }
+            >
               {children}
-              <HandleLayer
-                {...displayed}
-                highlightedIndex={editor.highlightedIndex}
-                viewport={viewport}
-              />
             </SectionCanvas>
           </View>
           {!isSketching &&
@@ -73,7 +77,9 @@ export function EditorCanvas({
             ))}
         </View>
       </GestureDetector>
-      <View style={styles.badge}>{displayedBadge && <Badge {...displayedBadge} />}</View>
+      <View style={styles.badge}>
+        {isFitted && displayedBadge && <Badge {...displayedBadge} />}
+      </View>
       <View style={styles.zoomButtons}>
         {!isFitted && (
           <IconButton
@@ -104,7 +110,7 @@ export function EditorCanvas({
 
 const styles = StyleSheet.create({
   canvas: { overflow: 'hidden' },
-  badge: { position: 'absolute', top: 14, right: 14, pointerEvents: 'none' },
+  badge: { position: 'absolute', top: 10, right: 10, pointerEvents: 'none' },
   zoomButtons: {
     position: 'absolute',
     right: 4,

@@ -4,17 +4,16 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import type { Size } from '@/components/ui/MeasuredView';
 import {
   type Camera,
-  fitViewport,
   panViewport,
   type Viewport,
   zoomViewport,
 } from '@/domain/crossSection/viewport';
-import type { Bounds, Point } from '@/domain/geometry/types';
+import type { Bounds, Point, Polygon } from '@/domain/geometry/types';
 import { clampNumber } from '@/domain/numbers';
 
 import { DRAG_ACTIVATION_DISTANCE } from './editorSizes';
+import { fitEditorViewport } from './fitEditorViewport';
 
-const PADDING = 30;
 /** A drag that starts on a handle activates before the canvas pans. */
 const PAN_ACTIVATION_DISTANCE = 2 * DRAG_ACTIVATION_DISTANCE;
 const ZOOM_LIMITS = { min: 0.125, max: 16 };
@@ -39,6 +38,7 @@ function needsRefit(fittedBounds: Bounds, bounds: Bounds): boolean {
 
 /** Pinch and pan. One finger pans only a zoomed drawing, so that it scrolls the screen otherwise. */
 export function useEditorViewport(
+  polygon: Polygon,
   bounds: Bounds,
   size: Size,
   isSketching: boolean,
@@ -47,7 +47,7 @@ export function useEditorViewport(
   const [cameras, setCameras] = useState<{ live?: Camera; settled?: Camera }>({});
   if (!isSketching && needsRefit(fittedBounds, bounds)) setFittedBounds(bounds);
 
-  const fittedViewport = fitViewport(fittedBounds, size, PADDING);
+  const fittedViewport = fitEditorViewport(fittedBounds, isSketching ? [] : polygon, size);
   const getViewport = (camera?: Camera): Viewport =>
     camera ? { ...camera, ...size } : fittedViewport;
   const limitScale = (scale: number): number =>

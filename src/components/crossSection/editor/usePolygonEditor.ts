@@ -61,7 +61,7 @@ export function usePolygonEditor(
   const [lastSelectedIndex, setSelectedIndex] = useState<number | null>(null);
   // Undo shortens a sketch and keeps it open. Any other change, such as trimming, ends it.
   const isSketching = isPrefix(polygon, openSketch);
-  const view = useEditorViewport(bounds, size, isSketching);
+  const view = useEditorViewport(polygon, bounds, size, isSketching);
 
   const handleIndices = useHandleIndices(polygon, view.settledViewport.scale, lastSelectedIndex);
   const editable = { polygon, handleIndices };

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
+import { tones } from '@/constants/theme';
 import { projectPoint, unprojectPoint, type Viewport } from '@/domain/crossSection/viewport';
 import { subtractPoints } from '@/domain/geometry/points';
 import type { Point } from '@/domain/geometry/types';
@@ -63,13 +64,20 @@ function VelocityBands({
   );
 }
 
-/** Colours the area that the file's points cover, and nothing beyond it. */
+/** Colours the area that the file's points cover, and nothing beyond it. Their gaps are grey. */
 export function HeatMapLayer({ file, tomogram, viewport }: HeatMapLayerProps): ReactElement {
   return (
     <ClippedGroup path={createPolygonPath(placePolygon(tomogram.extent, tomogram), viewport)}>
       <G transform={createBandTransform({ file, tomogram, viewport })}>
         <VelocityBands file={file} referenceVelocityMs={tomogram.referenceVelocityMs} />
       </G>
+      {file.gaps.map((gap, index) => (
+        <Path
+          key={index}
+          d={createPolygonPath(placePolygon(gap, tomogram), viewport)}
+          fill={tones.unassessed.fill}
+        />
+      ))}
     </ClippedGroup>
   );
 }

@@ -21,7 +21,7 @@ export function NoSectionsState({ onOpenForm, onAddSection }: NoSectionsStatePro
       title="No cross-sections yet"
       message="Add the trunk’s outline where it looks weakest. Cut it from a scan, type its diameter or girth, or draw it."
     >
-      <Button label="Add height" icon="plus" onPress={onOpenForm} />
+      <Button label="Add a cross-section" icon="plus" onPress={onOpenForm} />
       {dbhOutline && (
         <Button
           label="Use the DBH as a circle"

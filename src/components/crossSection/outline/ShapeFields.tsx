@@ -39,10 +39,18 @@ export function CircleFields({ form: { control, setValue } }: ShapeFieldsProps):
   );
 }
 
-export function EllipseFields({ form: { control, setValue } }: ShapeFieldsProps): ReactElement {
+export function EllipseFields({
+  form: { control, getValues, setValue },
+}: ShapeFieldsProps): ReactElement {
   const units = useUnits();
   const bearingDeg = useWatch({ control, name: 'bearingDeg' });
   const findError = (value: number): string | undefined => findDiameterError(value, units);
+
+  function findNarrowestError(value: number): string | undefined {
+    const isWider = value > (getValues('diameterCm') ?? Infinity);
+    return isWider ? 'More than the widest' : findError(value);
+  }
+
   return (
     <>
       <ButtonRow>
@@ -58,7 +66,7 @@ export function EllipseFields({ form: { control, setValue } }: ShapeFieldsProps)
           name="narrowestDiameterCm"
           label="Narrowest diameter"
           quantity="diameter"
-          findError={findError}
+          findError={findNarrowestError}
         />
       </ButtonRow>
       <NumberField

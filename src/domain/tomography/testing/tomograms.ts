@@ -33,6 +33,14 @@ export function sampleField(
   return points;
 }
 
+export function omitCavity(
+  points: VelocityPoint[],
+  cavityRadiusM: number,
+  [cavityX, cavityY] = [0, 0],
+): VelocityPoint[] {
+  return points.filter(({ xM, yM }) => Math.hypot(xM - cavityX, yM - cavityY) > cavityRadiusM);
+}
+
 export function formatTomographyCsv(points: VelocityPoint[]): string {
   const rows = points.map(
     ({ xM, yM, velocityMs }) => `${xM.toFixed(4)},${yM.toFixed(4)},${Math.round(velocityMs)}`,
@@ -40,8 +48,12 @@ export function formatTomographyCsv(points: VelocityPoint[]): string {
   return ['x_m,y_m,velocity_ms', ...rows, ''].join('\n');
 }
 
+export function readTestPoints(points: VelocityPoint[]): TomographyFile {
+  return runTaskSync(readTomographyFile(formatTomographyCsv(points)));
+}
+
 export function createTestTomographyFile(
   ...parameters: Parameters<typeof sampleField>
 ): TomographyFile {
-  return runTaskSync(readTomographyFile(formatTomographyCsv(sampleField(...parameters))));
+  return readTestPoints(sampleField(...parameters));
 }

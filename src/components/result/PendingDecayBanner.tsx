@@ -6,14 +6,17 @@ import { formatSectionHeight } from '@/domain/crossSection/describeSection';
 import type { CrossSection } from '@/domain/records';
 import { useUnits } from '@/hooks/useUnits';
 
-export function PendingReferenceBanner({ section }: { section: CrossSection }): ReactElement {
+export function PendingDecayBanner({ section }: { section: CrossSection }): ReactElement {
   const navigation = useNavigation();
   const height = formatSectionHeight(section.heightM, useUnits());
+  const cause = section.tomogram?.isReferenceChoicePending
+    ? 'Its decay is gradual'
+    : 'Its readings have a gap';
   return (
     <Banner
       tone="critical"
       message={`Choose the decay area at ${height} before you finalise`}
-      detail="Its decay is gradual, so this factor may be too high."
+      detail={`${cause}, so this factor may be too high.`}
       action={{
         label: 'Choose',
         accessibilityLabel: `Choose the decay area at ${height}`,
