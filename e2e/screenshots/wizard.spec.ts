@@ -1,14 +1,14 @@
 import { createTestCrossSection } from '@/testing/records';
 
 import { getButton, getField, getVisibleText } from '../steps/controls';
-import { createDraftRecords, openDraft } from '../steps/sectionDrafts';
+import { createDraftRecords, openDraftRecords } from '../steps/sectionDrafts';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
 test('a draft with its health and notices', async ({ page, account }) => {
   const records = createDraftRecords([createTestCrossSection()]);
   records.trees[0].speciesName = 'Weeping purple-leaved European beech, grafted form';
-  await openDraft(page, account, records);
+  await openDraftRecords(page, account, records);
   await captureScreen(page, 'wizard-ready');
 
   await getButton(page, 'More').click();
