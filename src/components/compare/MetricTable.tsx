@@ -24,7 +24,7 @@ function MetricRow({ comparison }: { comparison: MetricComparison }): ReactEleme
   return (
     <View accessible role="group" aria-label={describeComparison(comparison)} style={styles.row}>
       <AppText variant="caption" style={styles.label}>
-        {label}
+        {label.replace(', ', ',\u00a0')}
       </AppText>
       <AppText variant="caption" color={colors.textMuted} align="right" style={styles.value}>
         {earlierText ?? '–'}
@@ -55,6 +55,6 @@ export function MetricTable({ title, comparisons }: MetricGroup): ReactElement {
 const styles = StyleSheet.create({
   row: { minHeight: 40, flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 6 },
   label: { flex: 1 },
-  value: { minWidth: 52 },
-  change: { minWidth: 66, alignItems: 'flex-end' },
+  value: { minWidth: 54, paddingLeft: 4 },
+  change: { minWidth: 64, alignItems: 'flex-end' },
 });

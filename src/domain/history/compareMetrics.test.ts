@@ -39,20 +39,23 @@ it('gives a relative change below 1% a decimal', () => {
   expect(findComparison('Wind load, kN', {}, { crownWidthXM: 10.04 })?.change?.text).toBe('+0.4%');
 });
 
-it('gives the decayed area of the weakest section, not of a wider and more decayed one', () => {
-  const crossSections = [
-    createTestCrossSection({
-      outline: createTestCircle(0.3),
-      decayPolygons: [createTestCircle(0.15)],
-    }),
-    createTestCrossSection({
-      heightM: 0.3,
-      outline: createTestCircle(0.5),
-      decayPolygons: [createTestCircle(0.3)],
-    }),
-  ];
+it('compares decay at one height when the weakest section has moved', () => {
+  const createSection = (heightM: number, cavityRadiusM: number) =>
+    createTestCrossSection({ heightM, decayPolygons: [createTestCircle(cavityRadiusM)] });
+  const comparison = findComparison(
+    'Decayed area',
+    { crossSections: [createSection(1, 0.15), createSection(1.3, 0.21)] },
+    { crossSections: [createSection(1, 0.24), createSection(1.3, 0.21)] },
+  );
 
-  expect(findComparison('Decayed area', {}, { crossSections })?.laterText).toBe('25%');
+  // (0.15 / 0.3)² and (0.24 / 0.3)²
+  expect(comparison).toMatchObject({ earlierText: '25%', laterText: '64%' });
+});
+
+it('has no earlier modulus for a section that was not measured before', () => {
+  const crossSections = [createTestCrossSection({ heightM: 0.3 })];
+
+  expect(findComparison('Modulus, m³', {}, { crossSections })?.earlierText).toBeNull();
 });
 
 it('reports a load as a relative change', () => {

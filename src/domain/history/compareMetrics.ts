@@ -1,11 +1,14 @@
-import { getComputedSection } from '@/domain/assessment/computedSections';
+import { type ComputedSection, getComputedSection } from '@/domain/assessment/computedSections';
 import { isAssumedSolid, roundCriticalWind } from '@/domain/assessment/describeInputs';
 import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
+import { formatSectionHeight } from '@/domain/crossSection/describeSection';
 import { PRIORITIES, PRIORITY_LABELS, VITALITIES, VITALITY_LABELS } from '@/domain/health';
 import { formatNumber, formatPercent } from '@/domain/numbers';
 import { EXPOSURE_FACTORS } from '@/domain/statics/windLoad';
 import { formatSafetyFactor, roundSafetyFactor } from '@/domain/treeStatus';
 import type { Quantity, UnitFormatter } from '@/domain/units';
+
+import { matchSections } from './matchSections';
 
 /** What a change means for the tree. */
 export type Trend = 'better' | 'worse' | 'neutral';
@@ -79,17 +82,9 @@ function createQuantityMetric(
   return createMetric(`${name}, ${symbol}`, getValue, formatValue, { formatChange, ...overrides });
 }
 
-function getGoverningModulus(assessment: AssessmentWithResult): number {
-  return getComputedSection(assessment).result.sectionModulusM3;
-}
-
-function getGoverningDecayFraction(assessment: AssessmentWithResult): number | null {
-  const { section, result } = getComputedSection(assessment);
-  return isAssumedSolid(section) ? null : result.decayFraction;
-}
+const LOAD_OVERRIDES = { trendOfIncrease: 'worse', formatChange: formatRelativeChange } as const;
 
 function listResultMetrics(units: UnitFormatter): Metric[] {
-  const load = { trendOfIncrease: 'worse', formatChange: formatRelativeChange } as const;
   return [
     createMetric(
       'Safety factor',
@@ -100,17 +95,6 @@ function listResultMetrics(units: UnitFormatter): Metric[] {
         formatChange: (earlier, later) => formatSigned(later - earlier, formatCoefficient),
       },
     ),
-    createMetric('Decayed area', getGoverningDecayFraction, formatPercent, {
-      trendOfIncrease: 'worse',
-      formatChange: (earlier, later) =>
-        `${formatSigned(Math.round(later * 100) - Math.round(earlier * 100), formatNumber)} pts`,
-    }),
-    createQuantityMetric(units, 'Modulus', 'sectionModulus', getGoverningModulus, {
-      trendOfIncrease: 'better',
-      formatChange: formatRelativeChange,
-    }),
-    createQuantityMetric(units, 'Wind load', 'force', ({ result }) => result.windLoadN, load),
-    createQuantityMetric(units, 'Moment', 'moment', ({ result }) => result.bendingMomentNm, load),
     createQuantityMetric(
       units,
       'Critical wind',
@@ -118,6 +102,46 @@ function listResultMetrics(units: UnitFormatter): Metric[] {
       ({ result }) =>
         units.convertToStored('windSpeed', roundCriticalWind(result.criticalWindSpeed, units)),
       { trendOfIncrease: 'better' },
+    ),
+    createQuantityMetric(
+      units,
+      'Wind load',
+      'force',
+      ({ result }) => result.windLoadN,
+      LOAD_OVERRIDES,
+    ),
+  ];
+}
+
+/** `getSection` returns undefined for an assessment without a section at the compared height. */
+function listSectionMetrics(
+  units: UnitFormatter,
+  getSection: (assessment: AssessmentWithResult) => ComputedSection | undefined,
+): Metric[] {
+  function getDecayFraction(assessment: AssessmentWithResult): number | null {
+    const computed = getSection(assessment);
+    return computed && !isAssumedSolid(computed.section) ? computed.result.decayFraction : null;
+  }
+
+  return [
+    createMetric('Decayed area', getDecayFraction, formatPercent, {
+      trendOfIncrease: 'worse',
+      formatChange: (earlier, later) =>
+        `${formatSigned(Math.round(later * 100) - Math.round(earlier * 100), formatNumber)} pts`,
+    }),
+    createQuantityMetric(
+      units,
+      'Modulus',
+      'sectionModulus',
+      (assessment) => getSection(assessment)?.result.sectionModulusM3 ?? null,
+      { trendOfIncrease: 'better', formatChange: formatRelativeChange },
+    ),
+    createQuantityMetric(
+      units,
+      'Moment',
+      'moment',
+      (assessment) => getSection(assessment)?.result.bendingMomentNm ?? null,
+      LOAD_OVERRIDES,
     ),
   ];
 }
@@ -200,8 +224,17 @@ export function compareMetrics(
   later: AssessmentWithResult,
   units: UnitFormatter,
 ): MetricGroup[] {
+  // One height for both: the weakest section of `earlier` may be another one.
+  const laterSection = getComputedSection(later);
+  const earlierSection = matchSections(earlier, later).find(
+    (pair) => pair.later?.isGoverning,
+  )?.earlier;
+  const sectionTitle = `Section at ${formatSectionHeight(laterSection.section.heightM, units)}`;
   const metricsByTitle = {
-    'At the weakest section': listResultMetrics(units),
+    Result: listResultMetrics(units),
+    [sectionTitle]: listSectionMetrics(units, (assessment) =>
+      assessment === later ? laterSection : earlierSection,
+    ),
     Size: listSizeMetrics(units),
     Health: HEALTH_METRICS,
     Assumptions: listAssumptionMetrics(units),

@@ -27,7 +27,7 @@ export function findGoverningSection(assessment: Assessment): CrossSection | und
 }
 
 /** Returns the largest decayed share among the sections, or null if all were assumed solid. */
-export function findMaxDecayFraction(assessment: AssessmentWithResult): number | null {
+function findMaxDecayFraction(assessment: AssessmentWithResult): number | null {
   const examined = listComputedSections(assessment).filter(
     ({ section }) => !isAssumedSolid(section),
   );
