@@ -5,6 +5,7 @@ import { useRef, useState } from 'react';
 import type { TreeFields } from '@/domain/inventory/createTree';
 import { formatCount } from '@/domain/numbers';
 import { TaskCancelledError } from '@/domain/task';
+import { createId } from '@/services/ids';
 import { DuplicateTagError } from '@/services/storage/treeValidation';
 import { importTrees } from '@/services/trees/importTrees';
 
@@ -36,7 +37,7 @@ export function useTreeImport(onDuplicateTag: () => void): TreeImport {
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
     setProgress(0);
-    return importTrees(store, treeFields, { signal, onProgress: setProgress });
+    return importTrees({ store, createId }, treeFields, { signal, onProgress: setProgress });
   }
 
   function reportSuccess(treeCount: number): void {
@@ -47,7 +48,7 @@ export function useTreeImport(onDuplicateTag: () => void): TreeImport {
 
   function reportFailure(error: Error): void {
     if (error instanceof TaskCancelledError) {
-      showToast('Import cancelled. No trees were added.', 'info');
+      showToast('Cancelled. No trees were added.', 'info');
     } else if (error instanceof DuplicateTagError) {
       showToast('Your trees have changed. Check the rows and import again.', 'error');
       onDuplicateTag();

@@ -13,6 +13,8 @@ import {
 } from '@/domain/inventory/testing/testTaxa';
 import { getDefaultWoodStrength } from '@/domain/inventory/woodStrength';
 import { runTaskSync } from '@/domain/task';
+import { zTree } from '@/services/api/generated/zod.gen';
+import { createTestTree } from '@/testing/records';
 
 import { checkImportRows } from './checkImportRows';
 
@@ -53,6 +55,22 @@ describe('refused rows', () => {
 
     expect(previewImport(text).refusedRows).toMatchObject([{ tag: 'T-2' }]);
   });
+});
+
+it("accepts exactly the rows that the server's schema accepts", () => {
+  const createText = (maxLength: number) =>
+    fc.constantFrom(0, 1, maxLength, maxLength + 1).map((length) => 'a'.repeat(length));
+  const fieldsArbitrary = fc.record({
+    tag: createText(60),
+    lat: fc.constantFrom(-90.1, -90, 0, 52.6, 90, 90.1),
+    lon: fc.constantFrom(-180.1, -180, 0, 151.2, 180, 180.1),
+    siteName: createText(200),
+  });
+  const property = fc.property(fieldsArbitrary, (fields) => {
+    const { acceptedTrees } = previewImport(`tag,lat,lon,site\n${Object.values(fields).join()}`);
+    expect(acceptedTrees.length === 1).toBe(zTree.safeParse(createTestTree(fields)).success);
+  });
+  fc.assert(property, { seed: 1, numRuns: 200 });
 });
 
 describe('species', () => {

@@ -7,35 +7,43 @@ import {
   TaskCancelledError,
   type TaskOptions,
 } from '@/domain/task';
-import { zTree } from '@/services/api/generated/zod.gen';
-import { createId } from '@/services/ids';
 import type { LocalStore } from '@/services/storage/localStore';
 import { assertUniqueTags } from '@/services/storage/treeValidation';
 
-/** The progress at which the records are ready and the two writes start. */
-const WRITE_START_PROGRESS = 0.8;
+interface ImportContext {
+  store: LocalStore;
+  createId: () => string;
+}
 
-function* createTrees(treeFields: readonly TreeFields[], ownerId: string): Task<Tree[]> {
+/** The progress at which the records are ready and the two writes start. */
+const WRITE_START_PROGRESS = 0.4;
+
+function* createTrees(
+  { store, createId }: ImportContext,
+  treeFields: readonly TreeFields[],
+): Task<Tree[]> {
+  const ownerId = store.getProfile().id;
   const createdAt = new Date().toISOString();
   const trees: Tree[] = [];
   for (const fields of treeFields) {
-    trees.push(zTree.parse(createTree(fields, { id: createId(), ownerId, createdAt })));
+    trees.push(createTree(fields, { id: createId(), ownerId, createdAt }));
     yield trees.length / treeFields.length;
   }
   return trees;
 }
 
 /**
- * Adds a tree for each of `treeFields`, or none if it rejects: with `DuplicateTagError`, with
- * `TaskCancelledError` once `signal` is aborted, or with a storage error.
+ * Adds a tree for each of `treeFields`, which `checkImportRows` has validated. It adds none if it
+ * rejects: with `DuplicateTagError`, with `TaskCancelledError` once `signal` is aborted, or with a
+ * storage error.
  */
 export async function importTrees(
-  store: LocalStore,
+  context: ImportContext,
   treeFields: readonly TreeFields[],
   options: TaskOptions = {},
 ): Promise<void> {
-  const { mutex, queue, trees } = store.database;
-  const task = createTrees(treeFields, store.getProfile().id);
+  const { mutex, queue, trees } = context.store.database;
+  const task = createTrees(context, treeFields);
   const newTrees = await runTask(scaleProgress(task, 0, WRITE_START_PROGRESS), options);
   const treeIds = newTrees.map((tree) => tree.id);
 

@@ -12,7 +12,7 @@ import { runTask, type TaskOptions } from '@/domain/task';
 export const CSV_FORMAT_NAME = '“CSV\u00a0UTF\u20118”';
 
 const MAX_FILE_SIZE_MB = 50;
-const SAVE_ADVICE = `In your spreadsheet, save it as ${CSV_FORMAT_NAME} and choose it again.`;
+const SAVE_ADVICE = `Save it from your spreadsheet as ${CSV_FORMAT_NAME} and choose it again.`;
 
 export async function readTreeTable(
   document: PickedDocument,
