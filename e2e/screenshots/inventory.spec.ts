@@ -72,6 +72,10 @@ test('tree list and map', async ({ page, account }) => {
   await captureScreen(page, 'tree-list');
   await openTab(page, 'Map');
   await captureScreen(page, 'map');
+  await getButton(page, /^Group of \d\d trees/)
+    .first()
+    .click();
+  await captureScreen(page, 'map-expanded');
 
   await openTab(page, 'Trees');
   await getButton(page, 'Sort and filter').click();
@@ -138,7 +142,10 @@ test('import of a large survey', async ({ page, account }) => {
 test('import in progress', async ({ page, account }) => {
   await signIn(page, account);
   await getButton(page, 'Import a tree list').click();
-  await chooseTreeList(page, ['Tag,Lat,Lon', ...range(5000).map((index) => `${index},52.6,-1.1`)]);
+  await chooseTreeList(page, [
+    'Tag,Lat,Lon',
+    ...range(5000).map((index) => `T-${index + 1},52.6,-1.1`),
+  ]);
   await slowDownTasks(page);
   await getButton(page, 'Import 5,000 trees').click();
   await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /\d\d/);

@@ -60,7 +60,7 @@ export function HistoryCard({ finals, onOpenAssessment }: HistoryCardProps): Rea
         <View style={[styles.chart, styles.empty]}>
           <IconTile icon="chart-line" tone="unassessed" />
           <AppText color={colors.textMuted} align="center">
-            {METRIC_NAMES[metric]} has not been measured in a final assessment.
+            No final assessment has measured this yet.
           </AppText>
         </View>
       ) : (

@@ -41,7 +41,7 @@ export function TreeHero({
         </View>
         {lastAssessedAt !== null && (
           <AppText variant="caption" color={colors.textMutedOnPrimary}>
-            Safety factor · {formatDate(lastAssessedAt)}
+            Safety factor · {formatDate(lastAssessedAt).replaceAll(' ', '\u00a0')}
           </AppText>
         )}
       </View>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { FileRow } from '@/components/export/FileRow';
 import { ShareFileButton } from '@/components/export/ShareFileButton';
@@ -8,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
+import { colors } from '@/constants/theme';
 import { formatCount } from '@/domain/numbers';
 
 import { useReportFile } from './useReportFile';
@@ -45,7 +47,11 @@ function ReportStatus({ tree, assessment, onClose }: ReportProps): ReactElement 
   if (!report) {
     return (
       <>
-        <ListRow icon={REPORT_ICON} title="Laying out the pages…" />
+        <ListRow
+          icon={REPORT_ICON}
+          title="Making the report…"
+          trailing={<ActivityIndicator aria-hidden color={colors.primary} />}
+        />
         <ProgressBar label="Report" progress={progress} />
         <Button label="Cancel" variant="outline" onPress={onClose} />
       </>

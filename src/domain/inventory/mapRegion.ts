@@ -21,7 +21,7 @@ const CLOSE_SPAN_DEG = 0.002;
 /** In a taller region than this, about 1 km, single trees cannot be told apart. */
 const MAX_CLOSE_SPAN_DEG = 0.01;
 /** Keeps the outermost pins clear of the map's edges and controls. */
-const FIT_MARGIN_FACTOR = 1.5;
+const FIT_MARGIN_FACTOR = 2;
 const MAX_LAT_SPAN_DEG = 160;
 const MAX_LON_SPAN_DEG = 350;
 const MAX_MERCATOR_LAT_DEG = 85;

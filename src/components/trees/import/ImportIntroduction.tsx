@@ -15,9 +15,9 @@ import { CSV_FORMAT_NAME } from '@/services/trees/readTreeTable';
 
 const EXAMPLE_COLUMNS = [
   ['Tag', 'T-001', 'T-002', 'T-003'],
-  ['Species', 'English oak', 'Tilia cordata', 'Silver birch'],
-  ['Latitude', '52.6447', '52.6451', '52.6439'],
-  ['Longitude', '-1.1339', '-1.1346', '-1.1328'],
+  ['Species', 'English oak', 'Tilia sp.', 'Silver birch'],
+  ['Lat', '52.6447', '52.6451', '52.6439'],
+  ['Long', '-1.1339', '-1.1346', '-1.1328'],
 ];
 
 function ExampleSpreadsheet(): ReactElement {
@@ -79,7 +79,7 @@ export function ImportIntroduction({ onChooseFile }: { onChooseFile: () => void 
         <ListRow
           icon="table-check"
           title="You check it first"
-          subtitle="Nothing is saved until you confirm. Trees that you already have stay as they are."
+          subtitle="Nothing is saved until you confirm. Your existing trees are kept."
         />
       </ListCard>
     </Screen>

@@ -22,11 +22,12 @@ function renderRefusedRow({ rowNumber, tag, reason }: RefusedRow): ReactElement 
 }
 
 export function PreviewRows({ acceptedTrees, refusedRows }: ImportPreview): ReactElement {
+  const rowCount = acceptedTrees.length + refusedRows.length;
   return (
     <>
       <StatCard
         stats={[
-          { label: 'Rows', value: formatNumber(acceptedTrees.length + refusedRows.length) },
+          { label: rowCount === 1 ? 'Row' : 'Rows', value: formatNumber(rowCount) },
           { label: 'Ready', value: formatNumber(acceptedTrees.length) },
           { label: 'Refused', value: formatNumber(refusedRows.length) },
         ]}

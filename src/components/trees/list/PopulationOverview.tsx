@@ -35,15 +35,15 @@ export function PopulationOverview({ counts }: { counts: StatusCounts }): ReactE
               onPress={() => updateFilter({ status: isSelected ? null : status })}
               style={[styles.figure, isSelected && styles.selectedFigure]}
             >
-              <AppText variant="subtitle" color={colors.textOnPrimary}>
-                {formatNumber(counts[status])}
-              </AppText>
-              <View style={styles.legend}>
+              <View style={styles.count}>
                 <View style={[styles.dot, { backgroundColor: tones[status].fill }]} />
-                <AppText variant="caption" color={colors.textMutedOnPrimary}>
-                  {TREE_STATUS_LABELS[status]}
+                <AppText variant="subtitle" color={colors.textOnPrimary}>
+                  {formatNumber(counts[status])}
                 </AppText>
               </View>
+              <AppText variant="caption" color={colors.textMutedOnPrimary}>
+                {TREE_STATUS_LABELS[status]}
+              </AppText>
             </Touchable>
           );
         })}
@@ -59,17 +59,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    marginHorizontal: -8,
+    marginHorizontal: -6,
     marginBottom: -6,
     marginTop: -2,
   },
   figure: {
     minHeight: sizes.touchTarget,
-    paddingHorizontal: 6,
+    paddingHorizontal: 5,
     paddingVertical: 3,
     borderRadius: radii.badge,
   },
   selectedFigure: { backgroundColor: colors.highlightOnDark },
-  legend: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  count: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 8, height: 8, borderRadius: radii.pill },
 });

@@ -10,7 +10,7 @@ import { useTreeListOptions } from '@/hooks/useTreeListOptions';
 type SortKey = TreeSort['key'];
 
 const SORT_OPTIONS: Option<SortKey>[] = [
-  { value: 'safetyFactor', label: 'Safety factor' },
+  { value: 'safetyFactor', label: 'Safety' },
   { value: 'date', label: 'Date' },
   { value: 'tag', label: 'Tag' },
   { value: 'distance', label: 'Distance' },
