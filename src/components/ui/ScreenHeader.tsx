@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '@/constants/theme';
 
-import { AppText } from './AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from './AppText';
 import { HeaderSurface, type HeaderVariant } from './HeaderSurface';
 import { IconButton, type IconButtonProps } from './IconButton';
 
@@ -37,6 +37,7 @@ export function ScreenHeader({
             color={colors.textOnPrimary}
             align="center"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {title}
           </AppText>
@@ -46,6 +47,7 @@ export function ScreenHeader({
               color={colors.textMutedOnPrimary}
               align="center"
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {subtitle}
             </AppText>

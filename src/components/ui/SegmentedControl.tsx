@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
   },
   darkTrack: { backgroundColor: colors.decorationOnDark },
   touchTarget: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: 4 },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 8, borderRadius: 11 },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 7, borderRadius: 11 },
   selected: { backgroundColor: colors.surface, boxShadow: shadows.raised },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '@/components/ui/AppText';
 import { colors, radii } from '@/constants/theme';
 import type { Stage } from '@/domain/instruments/routines/stages';
 import { formatMeasurand } from '@/domain/measurements/describeMeasurement';
@@ -41,10 +41,17 @@ export function StageProgress({ stages, activeMeasurand }: StageProgressProps): 
               color={colors.textMutedOnPrimary}
               align="center"
               numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {SHORT_LABELS[measurand]}
             </AppText>
-            <AppText variant="bodyStrong" color={colors.textOnPrimary} align="center">
+            <AppText
+              variant="bodyStrong"
+              color={colors.textOnPrimary}
+              align="center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {value ?? '–'}
             </AppText>
           </View>
