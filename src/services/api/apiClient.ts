@@ -1,5 +1,5 @@
 import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 
 import type { Environment } from '@/services/environment';
 
@@ -53,7 +53,7 @@ export class ApiClient {
    */
   async fetchJson<Reply>(schema: ZodType<Reply>, request: AxiosRequestConfig): Promise<Reply> {
     const reply = parseJsonReply(await this.sendRequest(request), request.url);
-    if (!schema.safeParse(reply).success) {
+    if (!z.validate(schema, reply)) {
       throw new ApiError('schemaMismatch', `reply from ${request.url} does not match its schema`);
     }
     return reply as Reply;

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { ApiClient } from '@/services/api/apiClient';
 import { zPullReply } from '@/services/api/generated/zod.gen';
 import type { Database } from '@/services/storage/database';
@@ -8,6 +10,9 @@ import { applyServerChanges, rescueAssessmentsInUse } from './applyServerChanges
 
 /** A page can hold megabytes, and the connection can be slow. */
 const PULL_TIMEOUT_MS = 60_000;
+
+/** Uncompiled, validation is most of the time that a pull takes. */
+const pullReplySchema = z.compile(zPullReply);
 
 /**
  * Returns those of `scanIds` that an unsynced assessment uses. They are pushed again after that
@@ -50,7 +55,7 @@ export async function pullChanges(
   while (hasMore) {
     const [since] = cursor.list();
     const request = { url: '/sync/pull', params: { since }, timeout: PULL_TIMEOUT_MS, signal };
-    const page = await api.fetchJson(zPullReply, request);
+    const page = await api.fetchJson(pullReplySchema, request);
     await mutex.runExclusive(async () => {
       await storePulledChanges(database, page.changes);
       if (page.nextSince !== since) await cursor.write([page.nextSince]);

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { RefusedRecord } from '@/domain/records';
 import type { ApiClient } from '@/services/api/apiClient';
 import { ApiError, hasErrorCode } from '@/services/api/apiError';
@@ -25,6 +27,8 @@ const PUSH_ORDER: readonly { table: Table; batchSize: number }[] = [
 ];
 
 const PUSH_TIMEOUT_MS = 120_000;
+
+const pushReplySchema = z.compile(zPushReply);
 
 /** U+0000 and unpaired surrogates. They come from pasted text, device names and truncation. */
 const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
@@ -75,7 +79,7 @@ async function sendBatch(
   items: PushItem[],
   signal: AbortSignal,
 ): Promise<void> {
-  const { results } = await api.fetchJson(zPushReply, {
+  const { results } = await api.fetchJson(pushReplySchema, {
     method: 'POST',
     url: '/sync/push',
     headers: { 'Content-Type': 'application/json' },
