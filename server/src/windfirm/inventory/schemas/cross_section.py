@@ -46,7 +46,10 @@ class Tomogram(ApiModel):
     reference_velocity_ms: float
     is_reference_choice_pending: bool = Field(description="Blocks Finalise while true.")
     is_slow_throughout: bool
-    has_reading_gap: bool = Field(description="Its points enclose a large area that has none.")
+    has_reading_gap: bool = Field(
+        description="Its points enclose an unsampled area that the user has not classified. "
+        "Blocks Finalise while true."
+    )
 
 
 class CrossSection(ApiModel):
