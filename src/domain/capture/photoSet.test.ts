@@ -1,4 +1,6 @@
-import { computePhoneAttitude } from './photoSet';
+import { UNIT_FORMATTERS } from '@/domain/units';
+
+import { computePhoneAttitude, getPhotoGuidance } from './photoSet';
 
 const UPRIGHT = { x: 0, y: -9.8, z: 0 };
 
@@ -22,4 +24,16 @@ it.each([
 
 it('is not steady while the samples differ by 6°', () => {
   expect(computePhoneAttitude([UPRIGHT, { ...UPRIGHT, z: 1 }])?.isSteady).toBe(false);
+});
+
+it.each([
+  ['Start north of the trunk', 0, 0],
+  ['Half a step to the right', 29, 29],
+  ['Retake photo 12', 29, 11],
+  ['Back where you started?', 30, 30],
+  ['The set is full', 48, 48],
+])('says "%s" for photoCount %d and nextPhotoIndex %d', (expected, photoCount, nextPhotoIndex) => {
+  const status = { photoCount, nextPhotoIndex, attitude: null };
+
+  expect(getPhotoGuidance(status, UNIT_FORMATTERS.metric).title).toBe(expected);
 });
