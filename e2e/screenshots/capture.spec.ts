@@ -12,6 +12,7 @@ import { createUpsert, TestClient } from '@dev/backend/testClient';
 import {
   CAPTURE_TIMEOUT,
   createLazFile,
+  startLidarScan,
   submitGirth,
   takePhotos,
   waitForCompleteRing,
@@ -24,14 +25,15 @@ import {
   navigateBack,
   pressDevControls,
 } from '../steps/controls';
-import { openDraft } from '../steps/result';
+import { openTreeWithHistory } from '../steps/history';
 import { pickScanFile } from '../steps/scans';
-import { openStep } from '../steps/wizard';
+import { openStep, startAssessment } from '../steps/wizard';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 import { getServices } from '../support/services';
 
 const DRAFT = createTestAssessment({ crossSections: [] });
+const LONG_FILE_NAME = 'abbey_park_north_avenue_lime_0147_registered_2027-01-09.laz';
 
 const JOB_STATES = [
   { name: 'unfinished', text: 'Unfinished', fields: { photoSet: createPhotoSet(12, null) } },
@@ -63,7 +65,8 @@ async function captureWithText(page: Page, text: string, name: string) {
 
 test.beforeEach(async ({ page, account }) => {
   test.slow();
-  await openDraft(page, account, DRAFT);
+  await openTreeWithHistory(page, account, [DRAFT], { tag: 'T-20270109000000147' });
+  await startAssessment(page);
 });
 
 test('LiDAR scan', async ({ page }) => {
@@ -92,8 +95,31 @@ test('LiDAR scan', async ({ page }) => {
   await getButton(page, 'Resume').click();
   await waitForCompleteRing(page);
   await captureScreen(page, 'capture-lidar-complete');
-  await getButton(page, 'Finish scan').click();
+  await navigateBack(page);
+  await captureWithText(page, 'Check the scan', 'lidar-saved-closed');
+  await getButton(page, 'Check the scan').click();
   await captureWithText(page, 'Use this scan', 'lidar-review');
+});
+
+test('LiDAR storage failures', async ({ page }) => {
+  await openStep(page, 'GeometryScan');
+  await pressDevControls(page, 'Stop halfway');
+  await startLidarScan(page);
+  await waitForHalfRing(page);
+  await page.evaluate(() => {
+    Cache.prototype.put = () => Promise.reject(new Error('no space left'));
+  });
+  await captureWithText(page, 'The points are not saved', 'lidar-not-saved');
+
+  await navigateBack(page);
+  await getButton(page, 'Discard').click();
+  await captureWithText(page, 'Discard this scan?', 'lidar-discard');
+  await answerDialog(page, 'Cancel');
+  await page.evaluate(() => {
+    Cache.prototype.match = () => Promise.reject(new Error('cannot read'));
+  });
+  await getButton(page, 'Continue scan').click();
+  await captureWithText(page, 'Can’t open the saved scan', 'lidar-unreadable');
 });
 
 test('scanner failure', async ({ page }) => {
@@ -110,11 +136,18 @@ test('photo set', async ({ page }) => {
   await expect(getButton(page, 'Take photo')).toBeEnabled();
   await captureScreen(page, 'capture-photo-first');
   await takePhotos(page, 1, 14);
+  await pressDevControls(page, 'Shaky hand');
+  await captureWithText(page, 'Hold still', 'photo-shaking');
+  await pressDevControls(page, 'Shaky hand');
+  await getButton(page, 'Finish set').click();
+  await captureWithText(page, 'The ring is not closed', 'photo-refused');
+  await answerDialog(page, 'Keep going');
   await captureScreen(page, 'capture-photo-ring');
   await getButton(page, 'Retake photo 12').click();
   await captureWithText(page, 'Keep it', 'photo-retake');
   await getButton(page, 'Retake').click();
   await takePhotos(page, 15, 30);
+  await captureWithText(page, 'Back where you started?', 'photo-enough');
 
   await getButton(page, 'Finish set').click();
   await page.getByRole('radio', { name: 'Range finder' }).click();
@@ -162,7 +195,7 @@ test('job states', async ({ page, account }) => {
 });
 
 test('LAZ file', async ({ page }) => {
-  await pickScanFile(page, createLazFile(createTrunkCloud()));
+  await pickScanFile(page, { ...createLazFile(createTrunkCloud()), name: LONG_FILE_NAME });
   await captureWithText(page, 'Send it to the server', 'laz');
   await getButton(page, 'Send it to the server').click();
   await captureWithText(page, 'Check the model', 'laz-ready');

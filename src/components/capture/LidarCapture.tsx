@@ -74,7 +74,8 @@ export function LidarCapture({ recorder }: { recorder: LidarRecorder }): ReactEl
         {state.hasSaveFailed && (
           <Banner
             tone="critical"
-            message="The points are not saved. Free some space on this phone."
+            message="The points are not saved"
+            detail="Free some space on this phone."
           />
         )}
         <GuidanceRow ring={describeLidarRing(coverage)} guidance={getLidarGuidance(state, units)} />

@@ -15,9 +15,9 @@ import { describeLidarRing } from './describeLidarRing';
 import { GuidanceRow } from './GuidanceRow';
 
 function getAdvice({ coverage, canContinue }: UnfinishedLidarScan): string {
-  if (isRingClosed(coverage)) return 'Check it to take its outlines.';
+  if (isRingClosed(coverage)) return 'The ring is closed. Check the scan to use its outlines.';
   if (canContinue) return 'Continue at the tree to close the ring.';
-  return 'The phone cannot find its position in it again, so discard it and start afresh.';
+  return 'It stopped too soon to be continued. Discard it and start afresh.';
 }
 
 export function UnfinishedLidarCard({ scan }: { scan: UnfinishedLidarScan }): ReactElement {
@@ -25,7 +25,7 @@ export function UnfinishedLidarCard({ scan }: { scan: UnfinishedLidarScan }): Re
   const { requestConfirmation } = useFeedback();
   const discardScan = useDiscardLidarScan();
   const isClosed = isRingClosed(scan.coverage);
-  const facts = `${formatCount(scan.pointCount, 'point')} from ${formatDate(scan.capturedAt)}.`;
+  const facts = `${formatCount(scan.pointCount, 'point')} · ${formatDate(scan.capturedAt)}`;
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -41,7 +41,7 @@ export function UnfinishedLidarCard({ scan }: { scan: UnfinishedLidarScan }): Re
     <Card variant="dark">
       <GuidanceRow
         ring={describeLidarRing({ ...scan.coverage, currentSectorIndex: null })}
-        guidance={{ title: 'LiDAR scan saved', message: `${facts} ${getAdvice(scan)}` }}
+        guidance={{ title: 'LiDAR scan saved', message: `${facts}\n${getAdvice(scan)}` }}
       />
       <ButtonRow>
         <Button label="Discard" variant="onDark" onPress={confirmDiscard} />

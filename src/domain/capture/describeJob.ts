@@ -28,12 +28,12 @@ const STATUS_DESCRIPTIONS: Record<Exclude<JobStatus, 'failed'>, JobDescription> 
     message: `The model is built on the server, so this continues by itself once you are online. ${CARRY_ON}`,
   },
   uploading: {
-    title: 'Sending it to the server',
-    message: `Keep Windfirm open on the phone that it came from. ${CARRY_ON}`,
+    title: 'Sending to the server',
+    message: `Keep Windfirm open on the phone that is sending. ${CARRY_ON}`,
   },
   uploadFailed: {
-    title: 'It could not be sent',
-    message: 'It is safe on this phone. Try again where the signal is better.',
+    title: 'The upload did not finish',
+    message: 'Everything is safe on this phone. Try again where the signal is better.',
     action: 'retryUpload',
   },
   queued: { title: 'Waiting for its turn', message: `The server has everything. ${CARRY_ON}` },

@@ -40,12 +40,12 @@ const TRACKING_GUIDANCE: Record<Exclude<TrackingState, 'normal'>, Guidance> = {
   excessiveMotion: SLOW_DOWN,
   lost: {
     title: 'Tracking lost',
-    message: 'Your points are kept. Go back and aim at bark that you have scanned.',
+    message: 'Your points are kept. Aim at bark that you have already scanned.',
     isWarning: true,
   },
   failed: {
     title: 'Scanner stopped',
-    message: 'Your points are kept. Check that location is allowed, then open the scan again.',
+    message: 'Nothing is lost. Check that location is allowed, then open the scan again.',
     isWarning: true,
   },
 };

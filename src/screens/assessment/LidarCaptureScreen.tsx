@@ -36,7 +36,7 @@ export function LidarCaptureScreen(): ReactElement {
         <EmptyState
           icon="file-alert-outline"
           tone="critical"
-          title="The saved scan could not be opened"
+          title="Can’t open the saved scan"
           message="Close other apps and try again, or discard it and scan afresh."
           isOnDark
         >
