@@ -58,7 +58,7 @@ test('empty inventory', async ({ page, account }) => {
     await route.abort();
   });
   await signIn(page, account);
-  await expect(getVisibleText(page, "Can't connect to the server")).toBeVisible();
+  await expect(getVisibleText(page, 'Can’t reach the server')).toBeVisible();
   await captureScreen(page, 'tree-list-error');
 
   await pressDevControls(page, 'Airplane mode');

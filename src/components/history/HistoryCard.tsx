@@ -60,7 +60,7 @@ export function HistoryCard({ finals, onOpenAssessment }: HistoryCardProps): Rea
         <View style={[styles.chart, styles.empty]}>
           <IconTile icon="chart-line" tone="unassessed" />
           <AppText color={colors.textMuted} align="center">
-            No final assessment has measured this yet.
+            Not measured in a final result.
           </AppText>
         </View>
       ) : (

@@ -53,3 +53,14 @@ it('shares the report when printing succeeds on a retry', async () => {
 
   expect(onShare.mock.calls).toEqual([['T-001-assessment-1.pdf']]);
 });
+
+it('says so when the share sheet does not open', async () => {
+  const { onShare } = await openSheet({ hasLocalPhoto: false });
+  onShare.mockImplementation(() => {
+    throw new Error('sharing is unavailable');
+  });
+
+  await pressButton('Share report');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^The share sheet did not open/);
+});

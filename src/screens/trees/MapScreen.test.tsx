@@ -32,6 +32,13 @@ it('moves to the first tree when it is added out of view', async () => {
   expect(await screen.findByRole('button', { name: /^Pin T-001/ })).toBeOnTheScreen();
 });
 
+it('zooms to the pins of a cluster that is tapped', async () => {
+  const trees = [...TREES, createTestTree({ tag: 'T-3', lat: 52.8 })];
+  await renderWithSession(<MapScreen />, { trees });
+  fireEvent.press(screen.getByRole('button', { name: /^Group of 2 trees/ }));
+  expect(await screen.findAllByRole('button', { name: /^Pin T-[12]/ })).toHaveLength(2);
+});
+
 it('lists trees that share one position when their cluster is tapped', async () => {
   const trees = [STABLE_TREE, { ...CRITICAL_TREE, lat: STABLE_TREE.lat }];
   await renderWithSession(<MapScreen />, { trees });
