@@ -16,11 +16,9 @@ import {
 import { openStep } from './steps/wizard';
 import { expect, test } from './support/fixtures';
 
-const TRUNK_X = 120;
-/** The browser renders in software, at a cost for each point and pixel. */
+const TRUNK_X = 140;
+/** The browser renders in software, at a cost for each point. */
 const TRUNK_CLOUD = createTrunkCloud({}, SMALL_SCAN);
-
-test.use({ viewport: { width: 360, height: 640 } });
 
 /** Counts calls to a WebGL method from now on. Returns a function that reads the count. */
 async function countGlCalls(
@@ -98,7 +96,7 @@ test('the viewer uses the GPU only while it has something to draw', async ({ pag
 test('a plane dragged up a scanned trunk is added to the draft', async ({ page }) => {
   await openViewer(page);
   const startY = await getPlaneY(page, '1.3 m');
-  await dragPointer(page, [TRUNK_X, startY], [TRUNK_X, startY - 60]);
+  await dragPointer(page, [TRUNK_X, startY], [TRUNK_X, startY - 100]);
   const title = await getVisibleText(page, /^Slice at 1\.[6-9]\sm$/).innerText();
   const heightText = title.replace('Slice at ', '');
   await getButton(page, 'Add as section').click();

@@ -9,6 +9,7 @@ import { signIn } from '../steps/accounts';
 import { getButton, getVisibleText, pickFile } from '../steps/controls';
 import { signInWithRecords } from '../steps/demo';
 import { createScanFile, pickScanFile } from '../steps/scans';
+import { createScannedDraftRecords } from '../steps/sectionDrafts';
 import { addTree, openTree } from '../steps/trees';
 import { openStep, startAssessment } from '../steps/wizard';
 import { expect, test } from '../support/fixtures';
@@ -110,11 +111,21 @@ test('a carried-over scan that must be downloaded', async ({ page, account }) =>
     { times: 1 },
   );
   await openStep(page, 'GeometryScan');
-  await expect(getVisibleText(page, 'This scan isn’t on this phone')).toBeVisible();
+  await expect(getVisibleText(page, 'Not downloaded yet')).toBeVisible();
   await captureScreen(page, 'scan-unavailable');
 
   await page.unroute(SCAN_FILE_ROUTE);
   await getButton(page, 'Try again').click();
   await expect(page.getByRole('img', { name: /^Side view of the scan/ })).toBeVisible();
   await captureScreen(page, 'scan-carried-over');
+});
+
+test('a stored scan whose file is truncated', async ({ page, account }) => {
+  await page.route(SCAN_FILE_ROUTE, (route) => route.fulfill({ body: 'ply\n' }));
+  await signInWithRecords(page, account, createScannedDraftRecords(createTrunkCloud()));
+  await openTree(page, 'T-014');
+  await startAssessment(page);
+  await openStep(page, 'GeometryScan');
+  await expect(getVisibleText(page, 'Can’t open this scan')).toBeVisible();
+  await captureScreen(page, 'scan-unreadable');
 });

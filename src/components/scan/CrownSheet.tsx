@@ -61,7 +61,8 @@ export function CrownSheet({
       {...sheetProps}
     >
       <AppText color={colors.textMuted}>
-        A missing {isCropped ? 'top' : 'top or side'} makes the tree seem safer than it is.
+        If {isCropped ? 'the top' : 'the top or a side'} is missing, the tree will seem safer than
+        it really is.
       </AppText>
       <CrownPicture crown={crown} preview={preview} />
       <View>

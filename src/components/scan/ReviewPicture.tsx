@@ -28,7 +28,7 @@ export function ReviewPicture({ review }: { review: ScanReview }): ReactElement 
         <Banner
           tone="primary"
           icon="gesture-tap"
-          message={`${survey.trunks.length} trunks found. Tap the one you are assessing.`}
+          message={`${survey.trunks.length} trunks found. Tap the one to assess.`}
         />
       )}
       <View style={styles.card}>

@@ -45,5 +45,5 @@ export function ScalePicture({ sketch }: { sketch: Sketch }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: 124, height: 140, marginVertical: 5, borderRadius: radii.control },
+  frame: { width: 120, height: 140, borderRadius: radii.control },
 });

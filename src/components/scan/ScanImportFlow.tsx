@@ -93,7 +93,7 @@ export function ScanImportFlow({
         <ProgressState
           icon="cube-scan"
           title={STAGE_TITLES[state.status]}
-          message="You can check the result before anything changes."
+          message="Nothing changes until you confirm it."
           progress={state.progress}
         />
       </Screen>
@@ -117,8 +117,8 @@ export function ScanImportFlow({
       }
     >
       <ReviewPicture review={review} />
-      <ScanLimitNotice findings={preview.findings} />
       <ScanFigures findings={preview.findings} />
+      <ScanLimitNotice findings={preview.findings} />
       <ScanCorrections review={review} isOrientationKnown={source.method !== 'import'} />
       <ScanOutlines sections={preview.findings.sections} />
       {crown && (

@@ -20,7 +20,7 @@ export function ScanLimitNotice({ findings }: { findings: ScanFindings }): React
       <Banner
         tone="primary"
         message="The scan doesn’t reach the treetop"
-        detail="Enter the height and crown in Measurements."
+        detail="Height and crown come from the Measurements step."
       />
     );
   }
@@ -28,7 +28,7 @@ export function ScanLimitNotice({ findings }: { findings: ScanFindings }): React
     return (
       <Banner
         message="The scan cuts off part of the crown"
-        detail="Enter the crown widths in Measurements."
+        detail="Its widths come from Measurements."
       />
     );
   }

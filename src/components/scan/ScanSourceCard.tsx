@@ -28,7 +28,7 @@ export function ScanSourceCard({ scan }: { scan: Scan | null }): ReactElement {
       title: 'Remove this scan?',
       message: isCarriedOver
         ? 'It stays with the earlier assessment. The carried-over outlines and measurements stay here.'
-        : 'Its measurements and outlines go too. Sections that you edited, or gave bark or decay, stay.',
+        : 'Its measurements and outlines go too. Sections with your edits, bark or decay stay.',
       confirmLabel: 'Remove',
       isDestructive: true,
     });

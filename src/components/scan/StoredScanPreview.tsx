@@ -16,8 +16,8 @@ const FAILURE_STATES = {
   unavailable: {
     icon: 'cloud-off-outline',
     tone: 'monitor',
-    title: 'This scan isn’t on this phone',
-    message: 'It downloads when you have signal.',
+    title: 'Not downloaded yet',
+    message: 'The scan downloads when you have signal.',
   },
   unreadable: {
     icon: 'file-alert-outline',
@@ -52,8 +52,8 @@ export function StoredScanPreview({ scanId }: { scanId: string }): ReactElement 
   return (
     <>
       <SidePicture preview={preview} />
-      <ScanLimitNotice findings={findings} />
       <ScanFigures findings={findings} />
+      <ScanLimitNotice findings={findings} />
       <ScanOutlines sections={findings.sections} />
     </>
   );

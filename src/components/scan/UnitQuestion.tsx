@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { ListCard } from '@/components/ui/ListCard';
-import { ListRow } from '@/components/ui/ListRow';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { colors } from '@/constants/theme';
 import type { ScanOrientation, ScanUnit } from '@/domain/pointCloud/normalise/orientation';
 import type { CandidatePreview } from '@/domain/scan/previews';
-import type { UnitFormatter } from '@/domain/units';
 import { useUnits } from '@/hooks/useUnits';
 
 import { ScalePicture } from './ScalePicture';
@@ -19,10 +19,33 @@ const UNIT_NAMES: Record<ScanUnit, string> = {
   mm: 'Millimetres',
 };
 
-function describeSize({ heightM, diameterCm }: CandidatePreview, units: UnitFormatter): string {
-  const height = `${units.formatQuantity('length', heightM)} tall`;
-  if (diameterCm === null) return height;
-  return `${height}\n${units.formatQuantity('diameter', diameterCm)} thick`;
+interface UnitCardProps {
+  candidate: CandidatePreview;
+  onPress: () => void;
+}
+
+function UnitCard({ candidate, onPress }: UnitCardProps): ReactElement {
+  const units = useUnits();
+  const { orientation, heightM, diameterCm, sketch } = candidate;
+  const name = UNIT_NAMES[orientation.unit];
+  const sizes = [`${units.formatQuantity('length', heightM)} tall`];
+  if (diameterCm !== null) sizes.push(`${units.formatQuantity('diameter', diameterCm)} thick`);
+  return (
+    <Touchable aria-label={[name, ...sizes].join(', ')} onPress={onPress}>
+      <Card style={styles.card}>
+        <ScalePicture sketch={sketch} />
+        <View style={styles.texts}>
+          <AppText variant="heading" color={colors.primary}>
+            {name}
+          </AppText>
+          {sizes.map((size) => (
+            <AppText key={size}>{size}</AppText>
+          ))}
+        </View>
+        <Icon name="chevron-right" color={colors.iconMuted} />
+      </Card>
+    </Touchable>
+  );
 }
 
 interface UnitQuestionProps {
@@ -32,7 +55,6 @@ interface UnitQuestionProps {
 
 /** Has the user say which unit a file is in. No answer is suggested, since the file gives none. */
 export function UnitQuestion({ candidates, onSelect }: UnitQuestionProps): ReactElement {
-  const units = useUnits();
   return (
     <>
       <View style={styles.question}>
@@ -45,14 +67,11 @@ export function UnitQuestion({ candidates, onSelect }: UnitQuestionProps): React
         </AppText>
       </View>
       {candidates.map((candidate) => (
-        <ListCard key={candidate.orientation.unit}>
-          <ListRow
-            leading={<ScalePicture sketch={candidate.sketch} />}
-            title={UNIT_NAMES[candidate.orientation.unit]}
-            subtitle={describeSize(candidate, units)}
-            onPress={() => onSelect(candidate.orientation)}
-          />
-        </ListCard>
+        <UnitCard
+          key={candidate.orientation.unit}
+          candidate={candidate}
+          onPress={() => onSelect(candidate.orientation)}
+        />
       ))}
     </>
   );
@@ -60,4 +79,6 @@ export function UnitQuestion({ candidates, onSelect }: UnitQuestionProps): React
 
 const styles = StyleSheet.create({
   question: { gap: 4, padding: 8 },
+  card: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1, gap: 3 },
 });

@@ -1,11 +1,9 @@
-import { range } from 'd3-array';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { colors, sizes } from '@/constants/theme';
 import { formatSectionHeight } from '@/domain/crossSection/describeSection';
 import type { Assessment, CrossSection } from '@/domain/records';
@@ -23,17 +21,15 @@ interface PreviewControlsProps {
   preview: SlicePreview;
   section: CrossSection;
   onMove: (heightM: number) => void;
-  onSelectStem: (stemIndex: number) => void;
   onAdded: (sectionId: string) => void;
 }
 
-/** The panel's content while a slice is previewed: move it, pick its stem, add it or close it. */
+/** The panel's content while a slice is previewed: move it, add it or close it. */
 export function PreviewControls({
   assessment,
   preview,
   section,
   onMove,
-  onSelectStem,
   onAdded,
 }: PreviewControlsProps): ReactElement {
   const units = useUnits();
@@ -43,7 +39,6 @@ export function PreviewControls({
   const heightM = preview.heightM ?? section.heightM;
   const isExtracting = heightM !== section.heightM;
   const heightText = formatSectionHeight(heightM, units);
-  const stemCount = section.extraction?.stemCount ?? 0;
   const refusal = describeAddRefusal(section, assessment, units);
 
   function addSection(): void {
@@ -65,15 +60,6 @@ export function PreviewControls({
       >
         <IconButton icon="close" label="Close the slice" variant="onDark" onPress={preview.close} />
       </SectionRow>
-      {stemCount > 1 && (
-        <SegmentedControl
-          label="Stem"
-          options={range(stemCount).map((value) => ({ value, label: `Stem ${value + 1}` }))}
-          value={preview.stemIndex}
-          onChange={onSelectStem}
-          isOnDark
-        />
-      )}
       <View style={styles.actions}>
         <IconButton
           icon="arrow-down"

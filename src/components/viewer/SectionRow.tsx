@@ -13,7 +13,7 @@ interface SectionRowProps extends PropsWithChildren {
   caption: string;
 }
 
-const DRAWING_SIZE = 64;
+const DRAWING_SIZE = 54;
 
 /** A section's drawing and description on the dark panel. Its children go on the right. */
 export function SectionRow({ section, title, caption, children }: SectionRowProps): ReactElement {

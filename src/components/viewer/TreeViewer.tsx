@@ -21,6 +21,7 @@ import { useSlicePreview } from '@/hooks/useSlicePreview';
 import type { DragTarget } from './OrbitGestureArea';
 import { PreviewControls } from './PreviewControls';
 import { SelectedSection } from './SelectedSection';
+import { StemPicker } from './StemPicker';
 import { TreeScene } from './TreeScene';
 import { ViewerFrame } from './ViewerFrame';
 import { ToolButton, ToolHint, ViewerPanel } from './ViewerPanel';
@@ -117,6 +118,13 @@ export function TreeViewer({
     };
   }
 
+  const stemCount = preview.section?.extraction?.stemCount ?? 0;
+  const previewTools =
+    stemCount > 1 ? (
+      <StemPicker stemCount={stemCount} stemIndex={preview.stemIndex} onSelect={selectStem} />
+    ) : (
+      <ToolHint text="Drag the white plane along the trunk" />
+    );
   const scanTools = (
     <>
       <ToolButton icon="layers-plus" label="Slice the trunk" onPress={openPreview} />
@@ -148,13 +156,12 @@ export function TreeViewer({
       }
     >
       {preview.section ? (
-        <ViewerPanel tools={<ToolHint text="Drag the white plane along the trunk" />}>
+        <ViewerPanel tools={previewTools}>
           <PreviewControls
             assessment={assessment}
             preview={preview}
             section={preview.section}
             onMove={movePreviewIntoView}
-            onSelectStem={selectStem}
             onAdded={selectSection}
           />
         </ViewerPanel>

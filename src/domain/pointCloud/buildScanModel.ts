@@ -37,11 +37,11 @@ export function* buildScanModel(cloud: PointCloud): Task<ScanModel> {
   const scan = yield* scaleProgress(indexByHeight(cloud), 0, 0.3);
   const seed = yield* scaleProgress(findSeedNode(scan), 0.3, 0.4);
   if (!seed) return { ...scan, stemAxis: [] };
-  const { groundPlane, stemAxis, footLevelM } = yield* scaleProgress(
+  const { groundPlane, stemAxis, footLevelM, isGroundOvergrown } = yield* scaleProgress(
     traceStemToGround(scan, seed),
     0.4,
     1,
   );
   const isBaseUncertain = footLevelM !== null && footLevelM > STEM_FOOT.maxHeightM;
-  return { ...scan, groundPlane, stemAxis, isBaseUncertain };
+  return { ...scan, groundPlane, stemAxis, isBaseUncertain, isGroundOvergrown };
 }

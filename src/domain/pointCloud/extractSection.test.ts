@@ -1,9 +1,14 @@
+import { cross, range } from 'd3-array';
+
 import { computeArea } from '@/domain/geometry/polygon';
 import { runTaskSync } from '@/domain/task';
+import type { Vector3 } from '@/domain/vector3';
+import { createRandomSource } from '@/domain/viewer/randomSource';
 
 import { buildScanModel } from './buildScanModel';
 import { extractSection } from './extractSection';
 import {
+  createCloud,
   createTrunkCloud,
   cropCloud,
   measureModulusErrors,
@@ -96,6 +101,32 @@ describe('needsReview', () => {
     );
 
     expect(cutCloud(cloud, 1).stems[0].needsReview).toBe(true);
+  });
+
+  it('is true when ivy leaves hide a third of the bark', () => {
+    const bark = createTrunkCloud({ radiusM: 0.6 }, { ...SMALL_SCAN, scannedArcDeg: 240 });
+    const leaves = cross(range(14), range(0, 2.3, 0.015), (index, z): Vector3 => {
+      const distanceM = index % 2 === 0 ? 0.64 : 0.68;
+      const angleRad = -0.15 * (index + 0.5);
+      return [distanceM * Math.cos(angleRad), distanceM * Math.sin(angleRad), z];
+    });
+
+    expect(cutCloud(mergeClouds(bark, createCloud(leaves)), 1).stems[0].needsReview).toBe(true);
+  });
+
+  it('is true in the root flare alone when long grass hides the soil', () => {
+    const { sampleUniform } = createRandomSource(1);
+    const grass = range(4000)
+      .map((): Vector3 => [sampleUniform(-2, 2), sampleUniform(-2, 2), sampleUniform(0, 0.2)])
+      .filter(([x, y]) => Math.hypot(x, y) > 0.4);
+    const model = runTaskSync(
+      buildScanModel(mergeClouds(createTrunkCloud({}, WITHOUT_GROUND), createCloud(grass))),
+    );
+
+    expect([0.3, 1].map((heightM) => extractSection(model, heightM).stems[0].needsReview)).toEqual([
+      true,
+      false,
+    ]);
   });
 
   it('is true when most of the stem ends 30 cm above its lowest point', () => {

@@ -12,7 +12,7 @@ import { findSiblingStems } from './findSiblingStems';
 import { createStemNode, findStems } from './findStems';
 import { checkStem } from './outline/checkStem';
 import { chooseNodeSpacing, traceStems } from './outline/traceStems';
-import { SIBLINGS } from './parameters';
+import { GROUND, SIBLINGS } from './parameters';
 import { sampleItems } from './samplePositions';
 import { getAxisFrame, getSearchRadius, isSameStem, sortByHeightDistance, UP } from './stemAxis';
 import type { ExtractedSection, ExtractedStem, ScanModel } from './types';
@@ -21,9 +21,13 @@ const MAX_DISPLAYED_POINT_COUNT = 1500;
 
 type SliceContent = Pick<ExtractedSection, 'slicePoints' | 'stems'>;
 
+function markForReview(stem: ExtractedStem): ExtractedStem {
+  return { ...stem, needsReview: true };
+}
+
 /** Without a traced stem to compare with, any ring near the axis is only a suggestion. */
 function* suggestStems(slicePoints: Point[]): Task<SliceContent> {
-  const stems = (yield* findStems(slicePoints)).map((stem) => ({ ...stem, needsReview: true }));
+  const stems = (yield* findStems(slicePoints)).map(markForReview);
   const getOffsetM = ({ outline }: ExtractedStem): number =>
     Math.hypot(...computeCentroid(outline));
   return { slicePoints, stems: sort(stems, getOffsetM) };
@@ -45,10 +49,12 @@ function* traceSlice(model: ScanModel, frame: PlaneFrame): Task<SliceContent> {
 
   const checkedStem = yield* checkStem(mainStem, points);
   const isPartlyBuried = mainStem.coverage < 1 && isRingBuried(model, frame, radiusM);
-  const needsReview = checkedStem.needsReview || isPartlyBuried || Boolean(model.isBaseUncertain);
   yield 0;
   const siblings = yield* findSiblingStems(model, frame, slicePoints, mainStem);
-  return { slicePoints, stems: [{ ...mainStem, needsReview }, ...siblings] };
+  const isHeightUncertain =
+    model.isBaseUncertain || (model.isGroundOvergrown && frame.origin[2] < GROUND.flareHeightM);
+  const stems = [isPartlyBuried ? markForReview(checkedStem) : checkedStem, ...siblings];
+  return { slicePoints, stems: isHeightUncertain ? stems.map(markForReview) : stems };
 }
 
 /** Cuts the scan square to the stem, where its axis is `heightM` above the base. */

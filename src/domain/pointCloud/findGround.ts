@@ -1,4 +1,4 @@
-import { least, min } from 'd3-array';
+import { least, median, min } from 'd3-array';
 
 import type { Point } from '@/domain/geometry/types';
 import { convertToScenePosition, type PlaneFrame } from '@/domain/planeFrame';
@@ -45,6 +45,8 @@ function findGroundPlane(
 export interface Ground {
   /** Null when the scan shows no ground round the stem, as after cutting a tree out. */
   groundPlane: Plane | null;
+  /** True when most of that ground lies under plants, so that the plane may be too high. */
+  isGroundOvergrown: boolean;
   lowestZM: number;
 }
 
@@ -64,12 +66,17 @@ export function* findGround(scan: IndexedCloud, seed: StemNode): Task<Ground> {
   const isNearStem = (floor: Vector3): boolean =>
     computePlanDistance(floor, centerM) <= GROUND.footRadiusFactor * innerRadiusM;
   // Each cell is ordered from the lowest layer up, so its middle point has the median height.
-  const clearFloors = floors.filter((floor, index) => {
-    const medianZM = cells[index][Math.floor(cells[index].length / 2)][2];
-    return medianZM - floor[2] <= GROUND.toleranceM || !isNearStem(floor);
-  });
+  const middles = cells.map((cell) => cell[Math.floor(cell.length / 2)]);
+  const clearFloors = floors.filter(
+    (floor, index) => middles[index][2] - floor[2] <= GROUND.toleranceM || !isNearStem(floor),
+  );
+  const groundPlane = findGroundPlane(floors, new Set(clearFloors), centerM, innerRadiusM);
+  const coverHeightM =
+    groundPlane &&
+    median(middles.filter(isNearStem), (middle) => middle[2] - getPlaneZ(groundPlane, middle));
   return {
-    groundPlane: findGroundPlane(floors, new Set(clearFloors), centerM, innerRadiusM),
+    groundPlane,
+    isGroundOvergrown: (coverHeightM ?? 0) > GROUND.clearanceM,
     lowestZM: min(floors.filter(isNearStem), (floor) => floor[2]) ?? centerM[2],
   };
 }

@@ -123,6 +123,10 @@ export const OUTLINE = {
   /** At its median node, bark turns by up to about 20°, and a loop of leaves by 30° to 65°. */
   maxTurnDeg: 30,
   maxConfidentTurnDeg: 25,
+  /** Along bark the turn changes gradually. From leaf to leaf it changes by more than this, */
+  minJaggedTurnChangeDeg: 50,
+  /** and over this share of the perimeter the leaves add 7% or more to the modulus. */
+  maxJaggedFraction: 0.15,
   /** As many as can be edited with a finger. */
   maxVertexCount: 128,
 };
@@ -214,7 +218,9 @@ export const GROUND = {
   searchDepthM: 3.5,
   /** Roots rise above the ground for this far beyond the bark at breast height. */
   flareMarginM: 0.25,
-  /** Plank buttresses run out this many times farther. */
+  /** Below this height, a ground level that is 15 cm too high lowers the modulus by about 10%. */
+  flareHeightM: 0.6,
+  /** Plank buttresses run out this many times farther than those roots. */
   footRadiusFactor: 2.5,
   /** Litter and grass stand this high above the plane. */
   clearanceM: 0.06,

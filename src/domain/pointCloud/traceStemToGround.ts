@@ -18,13 +18,13 @@ export function* traceStemToGround(
   seed: StemNode,
   stepFactor = 1,
 ): Task<GroundedStem> {
-  const { groundPlane, lowestZM } = yield* scaleProgress(findGround(scan, seed), 0, 0.15);
+  const { groundPlane, ...ground } = yield* scaleProgress(findGround(scan, seed), 0, 0.15);
   const stemAxis = yield* scaleProgress(
     traceStemAxis({ ...scan, groundPlane }, seed, stepFactor),
     0.15,
     0.95,
   );
-  if (groundPlane) return { stemAxis, groundPlane, lowestZM, footLevelM: null };
+  if (groundPlane) return { ...ground, stemAxis, groundPlane, footLevelM: null };
 
   yield 0.95;
   const foot = findStemFoot(scan, stemAxis, seed);
@@ -34,9 +34,9 @@ export function* traceStemToGround(
   const isBuried = ({ centerM, outerRadiusM }: StemNode): boolean =>
     isRingBuried(groundedScan, getAxisFrame(stemAxis, centerM[2]), outerRadiusM);
   return {
+    ...ground,
     stemAxis: stemAxis.filter((node) => node === seed || !isBuried(node)),
     groundPlane: foot.plane,
-    lowestZM,
     footLevelM: foot.levelM,
   };
 }

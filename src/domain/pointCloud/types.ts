@@ -48,6 +48,8 @@ export interface ScanModel extends IndexedCloud {
   stemAxis: StemNode[];
   /** True when the scan shows no ground and most of the stem ends well above the origin. */
   isBaseUncertain?: boolean;
+  /** True when plants cover the ground, so that the origin may lie above the soil. */
+  isGroundOvergrown?: boolean;
 }
 
 export interface ExtractedStem {

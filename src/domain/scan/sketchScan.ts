@@ -84,7 +84,9 @@ export function* sketchFromSide(model: ScanModel): Task<SideSketches> {
   const { lowZM, highZM, minHalfWidthM, maxHalfWidthM } = BASE_VIEW;
   const middleNode = getNearestNode(model.stemAxis, (lowZM + highZM) / 2);
   const halfWidthM = clampNumber(1.3 * getSearchRadius(middleNode), minHalfWidthM, maxHalfWidthM);
-  const basePositions = sampleBetween(model, lowZM, highZM, 2 * DOT_COUNT).filter(
+  // A wide trunk is drawn smaller, so more of its height fits the view.
+  const topZM = Math.max(highZM, 3 * halfWidthM);
+  const basePositions = sampleBetween(model, lowZM, topZM, 2 * DOT_COUNT).filter(
     (position) => computePlanDistance(position, middleNode.centerM) <= maxHalfWidthM,
   );
   yield 0.2;

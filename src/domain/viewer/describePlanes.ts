@@ -32,7 +32,7 @@ export function describeSectionPlane(
   return `${name}, safety factor ${formatSafetyFactor(safetyFactor)}, ${statusLabel}`;
 }
 
-/** Returns text such as "68 cm across · 100% scanned". */
+/** Returns text such as "68 cm across · 100% seen". */
 export function describePreview(
   { outline, extraction }: CrossSection,
   units: UnitFormatter,
@@ -42,5 +42,5 @@ export function describePreview(
   const summary = extraction.needsReview
     ? 'Uncertain'
     : `${units.formatQuantity('diameter', diameterCm)} across`;
-  return `${summary} · ${formatPercent(extraction.coverage)}\u00A0scanned`;
+  return `${summary} · ${formatPercent(extraction.coverage)}\u00A0seen`;
 }

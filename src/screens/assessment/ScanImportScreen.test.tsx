@@ -107,11 +107,9 @@ describe('a file in feet that does not state its unit', () => {
 
   it('shows the size that each unit means', () => {
     expect(
-      screen.getByRole('button', { name: /^Metres, 7\.6.m tall.19\d.cm thick/s }),
+      screen.getByRole('button', { name: /^Metres, 7\.6 m tall, 19\d cm thick/ }),
     ).toBeOnTheScreen();
-    expect(
-      screen.getByRole('button', { name: /^Feet, 2\.3.m tall.60.cm thick/s }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Feet, 2.3 m tall, 60 cm thick' })).toBeOnTheScreen();
   });
 
   it('follows a correction of the unit in the preview', async () => {

@@ -5,6 +5,12 @@ import {
   createTestFinalAssessment,
 } from '@/domain/assessment/testing/assessments';
 import { writeStoredPly } from '@/domain/pointCloud/formats/writeStoredPly';
+import {
+  createTrunkCloud,
+  mergeClouds,
+  moveCloud,
+  SMALL_SCAN,
+} from '@/domain/pointCloud/testing/clouds';
 import type { Assessment } from '@/domain/records';
 import { runTaskSync } from '@/domain/task';
 import { createTestScan } from '@/services/sync/testing/records';
@@ -16,20 +22,19 @@ import {
 } from '@/testing/records';
 import { renderWithSession } from '@/testing/renderWithSession';
 import type { TestData } from '@/testing/testSession';
-import { sampleTrunk } from '@dev/generators/sampleTrunk';
-import { createTrunkShape } from '@dev/generators/trunkShape';
 
 import { ViewerScreen } from './ViewerScreen';
 
 // Unlike Metro, Jest ignores the package's `react-native` field.
 jest.mock('@react-three/fiber', () => jest.requireActual('@react-three/fiber/native'));
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: () => true,
+}));
 
 const LOAD_TIMEOUT = { timeout: 20_000 };
-const trunkCloud = sampleTrunk(createTrunkShape({ radiusM: 0.3, taperPerM: 0 }), {
-  barkPointCount: 15_000,
-  groundPointCount: 2000,
-  noiseM: 0.002,
-});
+const trunkCloud = createTrunkCloud({ radiusM: 0.3, taperPerM: 0 }, SMALL_SCAN);
 const trunkPly = runTaskSync(writeStoredPly(trunkCloud));
 
 function renderViewer(assessment: Assessment, data: TestData = {}) {
@@ -89,7 +94,24 @@ describe('with a scan', () => {
   it('previews the diameter and coverage of a slice', async () => {
     await renderViewer(createTestAssessment(scannedFields), scanData);
     await pressButton('Slice the trunk');
-    expect(await findText('60 cm across · 100% scanned')).toBeOnTheScreen();
+    expect(await findText('60 cm across · 100% seen')).toBeOnTheScreen();
+  });
+
+  it('brings a picked second stem into view', async () => {
+    const secondStem = moveCloud(createTrunkCloud({ radiusM: 0.2 }, SMALL_SCAN), [-1.25, 0, 0]);
+    const ply = runTaskSync(writeStoredPly(mergeClouds(trunkCloud, secondStem)));
+    await renderViewer(createTestAssessment(scannedFields), {
+      scans: [scan],
+      files: { [scan.fileKey]: ply },
+    });
+    await pressButton('Slice the trunk');
+
+    await userEvent.press(await screen.findByRole('radio', { name: 'Stem 2' }, LOAD_TIMEOUT));
+
+    // A plane has a label only while its centre is on the screen.
+    expect(
+      await screen.findByRole('radio', { name: 'Slice at 1.4 m' }, LOAD_TIMEOUT),
+    ).toBeChecked();
   });
 
   it('returns a computed assessment to draft when a slice is added', async () => {

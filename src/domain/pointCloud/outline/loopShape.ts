@@ -1,4 +1,4 @@
-import { median } from 'd3-array';
+import { median, sum } from 'd3-array';
 import { polygonContains, polygonHull } from 'd3-polygon';
 
 import { computeArea, computeCentroid, computePerimeter } from '@/domain/geometry/polygon';
@@ -9,16 +9,32 @@ import { sampleItems } from '@/domain/pointCloud/samplePositions';
 
 import { computeEdgeLengths } from './tourEdges';
 
-/** Returns the median angle in degrees by which `ring` turns at a vertex. */
-export function computeMedianTurn(ring: Polygon): number {
+/** Returns the counter-clockwise turn in degrees at the end of each edge of `ring`. */
+function computeTurns(ring: Polygon): number[] {
   const headingsRad = ring.map((start, index) => {
     const end = ring[(index + 1) % ring.length];
     return Math.atan2(end[1] - start[1], end[0] - start[0]);
   });
-  const turnsRad = headingsRad.map((headingRad, index) =>
-    Math.acos(Math.cos(headingsRad[(index + 1) % ring.length] - headingRad)),
-  );
-  return convertToDegrees(median(turnsRad) ?? 0);
+  return headingsRad.map((headingRad, index) => {
+    const turnRad = headingsRad[(index + 1) % ring.length] - headingRad;
+    return convertToDegrees(Math.atan2(Math.sin(turnRad), Math.cos(turnRad)));
+  });
+}
+
+/** Returns the median angle in degrees by which `ring` turns at a vertex. */
+export function computeMedianTurn(ring: Polygon): number {
+  return median(computeTurns(ring).map(Math.abs)) ?? 0;
+}
+
+/** Returns whether part of `ring` zigzags, as it does over ivy leaves that hide the bark. */
+export function isJagged(ring: Polygon): boolean {
+  const turnsDeg = computeTurns(ring);
+  const lengthsM = computeEdgeLengths(ring);
+  const jaggedLengthsM = lengthsM.filter((_, index) => {
+    const previousTurnDeg = turnsDeg[(index + ring.length - 1) % ring.length];
+    return Math.abs(turnsDeg[index] - previousTurnDeg) > OUTLINE.minJaggedTurnChangeDeg;
+  });
+  return sum(jaggedLengthsM) > OUTLINE.maxJaggedFraction * sum(lengthsM);
 }
 
 function computeSolidity(loop: Polygon): number {
