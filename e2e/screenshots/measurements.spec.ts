@@ -142,6 +142,22 @@ test('distance-only laser', async ({ page, account }) => {
   await captureScreen(page, 'guided-width-in-line');
   await chooseOption(page, 'Below');
   await captureScreen(page, 'guided-width-below');
+  await pressDevControls(page, 'Shaky hand');
+  await expect(getVisibleText(page, 'Hold still')).toBeVisible();
+  await pressDevControls(page, 'West edge');
+  await captureScreen(page, 'guided-phone-moving');
+});
+
+test('a laser in feet, on a phone without sensors', async ({ page, account }) => {
+  await openNewMeasurements(page, account);
+  await pressDevControls(page, 'No sensors', 'Display in feet');
+  await connectInstrument(page, 'Leica DISTO');
+  await getButton(page, 'Change').click();
+  await captureScreen(page, 'instruments-no-sensors');
+  await navigateBack(page);
+  await getButton(page, /^Add a distance/).click();
+  await pressDevControls(page, 'Trunk');
+  await captureScreen(page, 'guided-unconfirmed-unit');
 });
 
 test('phone sensors', async ({ page, account }) => {

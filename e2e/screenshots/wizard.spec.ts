@@ -1,7 +1,9 @@
 import { createTestCrossSection } from '@/testing/records';
 
-import { getButton, getField, getVisibleText } from '../steps/controls';
+import { signIn } from '../steps/accounts';
+import { answerDialog, getButton, getField, getVisibleText } from '../steps/controls';
 import { createDraftRecords, openDraftRecords } from '../steps/sectionDrafts';
+import { openTree } from '../steps/trees';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -38,4 +40,18 @@ test('a draft with its health and notices', async ({ page, account }) => {
   await getVisibleText(page, 'Take the steps in any order.').scrollIntoViewIfNeeded();
   await getButton(page, 'Retry').click();
   await captureScreen(page, 'wizard-not-saved');
+});
+
+test('a draft whose tree is deleted on another device', async ({ page, secondPage, account }) => {
+  const records = createDraftRecords([]);
+  await openDraftRecords(page, account, records);
+
+  await signIn(secondPage, account);
+  await openTree(secondPage, records.trees[0].tag);
+  await getButton(secondPage, 'More').click();
+  await getButton(secondPage, /^Delete tree/).click();
+  await answerDialog(secondPage, 'Delete');
+
+  await expect(getVisibleText(page, 'This tree was deleted on another device')).toBeVisible();
+  await captureScreen(page, 'wizard-tree-deleted');
 });

@@ -13,8 +13,7 @@ const height: Guide = {
   title: 'Tree height',
   subtitle: 'Laser, clinometer or barometer',
   icon: 'arrow-expand-vertical',
-  caution:
-    'Reading low is the unsafe mistake. A height 5% short makes a typical tree look 12% safer.',
+  caution: 'Reading low is the unsafe mistake: 5% short makes a typical tree look 12% safer.',
   getSections: (units) => [
     {
       heading: 'Two shots, with a laser',
