@@ -33,6 +33,7 @@ test('typed and drawn outlines', async ({ page, account }) => {
 
   await getButton(page, 'Add section').click();
   await getButton(page, /^Bark deducted/).click();
+  await expect(getButton(page, 'Save')).toBeInViewport();
   await getField(page, 'Bark thickness').fill('2');
   await captureScreen(page, 'sections-bark');
   await getButton(page, 'Save').click();

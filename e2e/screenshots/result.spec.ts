@@ -76,6 +76,7 @@ test('site and wind', async ({ page, account }) => {
   await openStep(page, 'SiteAndWind');
   await captureScreen(page, 'site-and-wind');
   await getButton(page, 'From a wind map').click();
+  await expect(getButton(page, 'Use this gust')).toBeInViewport();
   await getField(page, 'Basic wind speed').fill('22');
   await getButton(page, 'Use this gust').hover();
   await captureScreen(page, 'site-and-wind-map');
@@ -167,7 +168,7 @@ test('result of a giant with a long tag and many sections', async ({ page, accou
     assessorName: 'Alexandra Featherstonehaugh-Cholmondeley',
   });
   final.health.priority = 'urgent';
-  await openTreeWithHistory(page, account, [final], { tag: 'GIANT-FOREST-NORTH-GROVE-000128' });
+  await openTreeWithHistory(page, account, [final], { tag: 'T-20260312000128000457000931' });
   await getButton(page, /^Assessment 1,/).click();
   await captureAt(page, 'Final result', 'final-result-giant');
   await captureAt(page, '2.25 m', 'final-result-giant-sections');

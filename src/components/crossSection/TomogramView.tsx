@@ -3,22 +3,18 @@ import type { ReactElement } from 'react';
 
 import { DiagramLabel } from '@/components/illustrations/DiagramLabel';
 import { Card } from '@/components/ui/Card';
-import { MeasuredView } from '@/components/ui/MeasuredView';
 import { getImportedDecay } from '@/domain/crossSection/decayEdits';
-import { describeAbsentDecay, describeSectionDecay } from '@/domain/crossSection/describeSection';
-import { fitViewport, projectPoint, type Viewport } from '@/domain/crossSection/viewport';
+import { describeAbsentDecay } from '@/domain/crossSection/describeSection';
+import { projectPoint, type Viewport } from '@/domain/crossSection/viewport';
 import { computeArea, computeBounds, computeCentroid } from '@/domain/geometry/polygon';
 import type { CrossSection } from '@/domain/records';
 import { placePolygon } from '@/domain/tomography/placement';
 import type { TomographyFile } from '@/domain/tomography/readTomographyFile';
 import { useTomographyFile } from '@/hooks/useTomographyFile';
-import { useUnits } from '@/hooks/useUnits';
 
 import { TomogramLegend } from './decay/TomogramLegend';
-import { SectionCanvas } from './layers/SectionCanvas';
-import { TomogramLayers } from './layers/TomogramLayers';
+import { DecayDrawing } from './DecayDrawing';
 
-const PADDING = 24;
 /** In square points. On a smaller decay area the label would hide the heat map. */
 const MIN_LABELLED_AREA = 7000;
 /** Hangs the label below a gap, which it could otherwise hide. */
@@ -53,28 +49,14 @@ function DecayLabel({ section, file, viewport }: DecayLabelProps): ReactElement 
   return <DiagramLabel text="Decay" x={x} y={y} />;
 }
 
-/** A read-only card of a section's decay, over its velocity heat map where it has one. */
+/** A read-only card of a section's decay, with the legend of its heat map. */
 export function TomogramView({ section, height = 290 }: TomogramViewProps): ReactElement {
-  const units = useUnits();
   const { data: file } = useTomographyFile(section.tomographyFileKey);
   return (
     <Card variant="flush">
-      <MeasuredView
-        accessible
-        role="img"
-        aria-label={describeSectionDecay(section, units)}
-        style={{ height }}
-      >
-        {(size) => {
-          const viewport = fitViewport(computeBounds(section.outline), size, PADDING);
-          return (
-            <SectionCanvas viewport={viewport}>
-              <TomogramLayers section={section} file={file} viewport={viewport} />
-              <DecayLabel section={section} file={file} viewport={viewport} />
-            </SectionCanvas>
-          );
-        }}
-      </MeasuredView>
+      <DecayDrawing section={section} height={height}>
+        {(viewport) => <DecayLabel section={section} file={file} viewport={viewport} />}
+      </DecayDrawing>
       <TomogramLegend section={section} />
     </Card>
   );

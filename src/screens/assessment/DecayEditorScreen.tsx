@@ -2,20 +2,21 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { DecayEditor } from '@/components/crossSection/decay/DecayEditor';
+import { DraftSectionLoader } from '@/components/crossSection/DraftSectionLoader';
 import { SectionScreen } from '@/components/crossSection/SectionScreen';
-import { RecordFallbackScreen } from '@/components/ui/RecordFallbackScreen';
-import { useDraftSections } from '@/hooks/useDraftSections';
 
 const TITLE = 'Draw decay';
 
 export function DecayEditorScreen({
   route,
 }: StaticScreenProps<{ sectionId: string }>): ReactElement {
-  const section = useDraftSections().sections.find(({ id }) => id === route.params.sectionId);
-  if (!section) return <RecordFallbackScreen title={TITLE} recordName="section" queries={[]} />;
   return (
-    <SectionScreen title={TITLE} section={section}>
-      <DecayEditor section={section} />
-    </SectionScreen>
+    <DraftSectionLoader title={TITLE} sectionId={route.params.sectionId}>
+      {(section) => (
+        <SectionScreen title={TITLE} section={section}>
+          <DecayEditor section={section} />
+        </SectionScreen>
+      )}
+    </DraftSectionLoader>
   );
 }

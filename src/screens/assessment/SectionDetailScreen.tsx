@@ -1,53 +1,35 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { SectionChips } from '@/components/crossSection/SectionChips';
 import { TomogramView } from '@/components/crossSection/TomogramView';
 import { InputsCard } from '@/components/result/InputsCard';
-import { ResultLoader } from '@/components/result/ResultLoader';
-import { formatResultSubtitle, type ResultProps } from '@/components/result/resultProps';
+import {
+  type ResultSectionProps,
+  ResultSectionScreen,
+} from '@/components/result/ResultSectionScreen';
 import { SectionFigures } from '@/components/result/SectionFigures';
 import { WindDirectionsCard } from '@/components/result/WindDirectionsCard';
 import { Button } from '@/components/ui/Button';
 import { GroupHeading } from '@/components/ui/GroupHeading';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { getComputedSection } from '@/domain/assessment/computedSections';
 import { describeSectionInputs } from '@/domain/assessment/describeInputs';
 import { listDirectionalFactors } from '@/domain/statics/windDirections';
 import { type SectionRef, useResultLinks } from '@/hooks/useResultLinks';
 import { useUnits } from '@/hooks/useUnits';
 
-const TITLE = 'Section';
-
 export function SectionDetailScreen({ route }: StaticScreenProps<SectionRef>): ReactElement {
   return (
-    <ResultLoader title={TITLE} assessmentRef={route.params}>
-      {(props) => <SectionDetail {...props} initialSectionId={route.params.sectionId} />}
-    </ResultLoader>
+    <ResultSectionScreen title="Section" sectionRef={route.params}>
+      {(props) => <SectionDetail {...props} />}
+    </ResultSectionScreen>
   );
 }
 
-function SectionDetail({
-  tree,
-  assessment,
-  initialSectionId,
-}: ResultProps & { initialSectionId: string }): ReactElement {
+function SectionDetail({ assessment, computedSection }: ResultSectionProps): ReactElement {
   const units = useUnits();
   const { openCalculation } = useResultLinks(assessment);
-  const [sectionId, setSectionId] = useState(initialSectionId);
-  const computedSection = getComputedSection(assessment, sectionId);
   const { section, result } = computedSection;
   return (
-    <Screen
-      header={<ScreenHeader title={TITLE} subtitle={formatResultSubtitle({ tree, assessment })} />}
-    >
-      <SectionChips
-        sections={assessment.crossSections}
-        governingId={assessment.governingSectionId}
-        selectedId={section.id}
-        onSelect={setSectionId}
-      />
+    <>
       <WindDirectionsCard
         section={section}
         factors={listDirectionalFactors(result, assessment.woodStrengthMPa)}
@@ -67,6 +49,6 @@ function SectionDetail({
         variant="outline"
         onPress={() => openCalculation(section.id)}
       />
-    </Screen>
+    </>
   );
 }

@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 
 import { WallPreview } from '@/components/crossSection/decay/WallPreview';
 import { WallReadingHeader, WallReadingRow } from '@/components/crossSection/decay/WallReadingRow';
+import { DraftSectionLoader } from '@/components/crossSection/DraftSectionLoader';
 import { SectionScreen } from '@/components/crossSection/SectionScreen';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { RecordFallbackScreen } from '@/components/ui/RecordFallbackScreen';
 import { colors } from '@/constants/theme';
 import { getDrawnDecay, setDrawnDecay } from '@/domain/crossSection/decayEdits';
 import {
@@ -27,9 +27,11 @@ const TITLE = 'Wall thicknesses';
 export function WallThicknessScreen({
   route,
 }: StaticScreenProps<{ sectionId: string }>): ReactElement {
-  const section = useDraftSections().sections.find(({ id }) => id === route.params.sectionId);
-  if (!section) return <RecordFallbackScreen title={TITLE} recordName="section" queries={[]} />;
-  return <WallThicknessForm section={section} />;
+  return (
+    <DraftSectionLoader title={TITLE} sectionId={route.params.sectionId}>
+      {(section) => <WallThicknessForm section={section} />}
+    </DraftSectionLoader>
+  );
 }
 
 function WallThicknessForm({ section }: { section: CrossSection }): ReactElement {

@@ -30,6 +30,7 @@ export function DecayOverview({ section }: { section: CrossSection }): ReactElem
   const openReferenceSheet = (): void => setOpenSheet('reference');
   const closeSheet = (): void => setOpenSheet(null);
   const { tomogram } = section;
+  const hasFigures = section.decayPolygons.length > 0 || (tomogram !== null && !tomogram.hasReadingGap);
 
   function saveChoice(editedSection: CrossSection): void {
     saveSection(editedSection);
@@ -48,7 +49,7 @@ export function DecayOverview({ section }: { section: CrossSection }): ReactElem
         />
       )}
       <TomogramView section={section} height={canvasSize.height} />
-      {(tomogram !== null || section.decayPolygons.length > 0) && (
+      {hasFigures && (
         <DecayFigures section={section} onChange={saveSection} />
       )}
       <ImportStatus {...tomographyImport} />

@@ -69,16 +69,16 @@ export function HandleLayer({
   const intersection = findSelfIntersection(polygon);
   return (
     <G>
-      <Path d={dotsPath} stroke={colors.primary} strokeWidth={12} strokeLinecap="round" />
-      <Path d={dotsPath} stroke={colors.surface} strokeWidth={8} strokeLinecap="round" />
-      {highlightedIndex !== null && (
-        <HighlightedHandle position={projectPoint(polygon[highlightedIndex], viewport)} />
-      )}
       {intersection && (
         <IntersectionMarker
           position={projectPoint(intersection, viewport)}
           width={viewport.width}
         />
+      )}
+      <Path d={dotsPath} stroke={colors.primary} strokeWidth={12} strokeLinecap="round" />
+      <Path d={dotsPath} stroke={colors.surface} strokeWidth={8} strokeLinecap="round" />
+      {highlightedIndex !== null && (
+        <HighlightedHandle position={projectPoint(polygon[highlightedIndex], viewport)} />
       )}
     </G>
   );
