@@ -75,11 +75,11 @@ export function parseCsvRow(
   const xCell = cells[columnIndices.xM];
   const yCell = cells[columnIndices.yM];
   const velocityCell = cells[columnIndices.velocityMs];
-  // `Number` alone reads most cells, several times faster than the functions that read the rest.
-  const plainVelocityMs = Number(velocityCell);
+  // Unary plus reads most cells, several times faster than the functions that read the rest.
+  const plainVelocityMs = +velocityCell;
   const point = {
-    xM: Number(xCell) || parseNumberCell(xCell),
-    yM: Number(yCell) || parseNumberCell(yCell),
+    xM: +xCell || parseNumberCell(xCell),
+    yM: +yCell || parseNumberCell(yCell),
     velocityMs:
       plainVelocityMs >= VELOCITY_RANGE_MS.min ? plainVelocityMs : parseVelocityCell(velocityCell),
   };

@@ -9,7 +9,6 @@ import { computeVelocityStatistics, type VelocityStatistics } from './referenceV
 import { samplePoints } from './samplePoints';
 import { TomographyError } from './tomographyError';
 import type { VelocityPoint } from './types';
-import { createVelocityGrid, type VelocityGrid } from './velocityGrid';
 
 /** Gives each cell of the heat map several points. The decay itself comes from every point. */
 const SAMPLE_POINT_COUNT = 12_000;
@@ -17,12 +16,13 @@ const SAMPLE_POINT_COUNT = 12_000;
 /** What a tomography file holds, apart from any section. */
 export interface TomographyFile {
   points: VelocityPoint[];
+  /** An even selection of `points`, for the heat map. */
+  sample: VelocityPoint[];
   /** The convex hull of `points`. */
   extent: Polygon;
   /** Areas that `points` surround but do not sample. */
   gaps: Polygon[];
   statistics: VelocityStatistics;
-  grid: VelocityGrid;
 }
 
 /** Throws `TomographyError` when `text` is malformed. */
@@ -34,7 +34,6 @@ export function* readTomographyFile(text: string): Task<TomographyFile> {
   const statistics = computeVelocityStatistics(points);
   yield 0.95;
   const sample = samplePoints(points, SAMPLE_POINT_COUNT);
-  const bounds = computeBounds(extent);
-  const gaps = findReadingGaps(sample, bounds);
-  return { points, extent, gaps, statistics, grid: createVelocityGrid(sample, bounds) };
+  const gaps = findReadingGaps(sample, computeBounds(extent));
+  return { points, sample, extent, gaps, statistics };
 }

@@ -1,11 +1,12 @@
 import { range } from 'd3-array';
 import { contours } from 'd3-contour';
 
-import { computeArea } from '@/domain/geometry/polygon';
+import { computeArea, computeBounds } from '@/domain/geometry/polygon';
 import { simplifyPolygon } from '@/domain/geometry/simplifyPolygon';
 import type { Point, Polygon } from '@/domain/geometry/types';
 
-import type { VelocityGrid } from './velocityGrid';
+import type { TomographyFile } from './readTomographyFile';
+import { createVelocityGrid, type VelocityGrid } from './velocityGrid';
 
 const BAND_COUNT = 32;
 const SIMPLIFY_TOLERANCE_CELLS = 0.04;
@@ -32,7 +33,11 @@ function convertRings(cellRings: Polygon[], grid: VelocityGrid): Polygon[] {
 }
 
 /** Returns bands in the file's coordinates, in painting order. The first covers the whole grid. */
-export function computeVelocityBands(grid: VelocityGrid): VelocityBand[] {
+export function computeVelocityBands({
+  sample,
+  extent,
+}: Pick<TomographyFile, 'sample' | 'extent'>): VelocityBand[] {
+  const grid = createVelocityGrid(sample, computeBounds(extent));
   const maxMs = Math.max(...grid.velocitiesMs);
   const stepMs = (maxMs - Math.min(...grid.velocitiesMs)) / BAND_COUNT;
   // d3-contour outlines the values at or above a level.

@@ -30,7 +30,8 @@ export function DecayOverview({ section }: { section: CrossSection }): ReactElem
   const openReferenceSheet = (): void => setOpenSheet('reference');
   const closeSheet = (): void => setOpenSheet(null);
   const { tomogram } = section;
-  const hasFigures = section.decayPolygons.length > 0 || (tomogram !== null && !tomogram.hasReadingGap);
+  const hasFigures =
+    section.decayPolygons.length > 0 || (tomogram !== null && !tomogram.hasReadingGap);
 
   function saveChoice(editedSection: CrossSection): void {
     saveSection(editedSection);
@@ -49,9 +50,7 @@ export function DecayOverview({ section }: { section: CrossSection }): ReactElem
         />
       )}
       <TomogramView section={section} height={canvasSize.height} />
-      {hasFigures && (
-        <DecayFigures section={section} onChange={saveSection} />
-      )}
+      {hasFigures && <DecayFigures section={section} onChange={saveSection} />}
       <ImportStatus {...tomographyImport} />
       {tomographyImport.progress === null && (
         <DecaySources

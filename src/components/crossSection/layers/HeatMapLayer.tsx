@@ -2,8 +2,14 @@ import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { tones } from '@/constants/theme';
-import { projectPoint, unprojectPoint, type Viewport } from '@/domain/crossSection/viewport';
+import {
+  fitViewport,
+  projectPoint,
+  unprojectPoint,
+  type Viewport,
+} from '@/domain/crossSection/viewport';
 import { subtractPoints } from '@/domain/geometry/points';
+import { computeBounds } from '@/domain/geometry/polygon';
 import type { Point } from '@/domain/geometry/types';
 import type { Tomogram } from '@/domain/records';
 import { placePolygon } from '@/domain/tomography/placement';
@@ -14,7 +20,7 @@ import { ClippedGroup } from './ClippedGroup';
 import { createPolygonPath } from './svgPaths';
 import { createVelocityScale } from './velocityScale';
 
-const PATH_UNITS_PER_CELL = 10;
+const BAND_FRAME_SIZE = 560;
 const BASIS_POINTS: Point[] = [
   [0, 0],
   [1, 0],
@@ -28,13 +34,14 @@ interface HeatMapLayerProps {
 }
 
 /** Band paths are written once in this fixed frame; zooming and aligning only change a matrix. */
-function getBandFrame({ grid }: TomographyFile): Viewport {
-  const scale = PATH_UNITS_PER_CELL / grid.cellSizeM;
-  return { centerM: [grid.originXM, grid.originYM], scale, width: 0, height: 0 };
+function getBandFrame({ extent }: TomographyFile): Viewport {
+  const size = { width: BAND_FRAME_SIZE, height: BAND_FRAME_SIZE };
+  return fitViewport(computeBounds(extent), size, 0);
 }
 
 function createBandTransform({ file, tomogram, viewport }: HeatMapLayerProps): string {
-  const filePoints = BASIS_POINTS.map((point) => unprojectPoint(point, getBandFrame(file)));
+  const frame = getBandFrame(file);
+  const filePoints = BASIS_POINTS.map((point) => unprojectPoint(point, frame));
   const [origin, unitX, unitY] = placePolygon(filePoints, tomogram).map((point) =>
     projectPoint(point, viewport),
   );
@@ -52,7 +59,7 @@ function VelocityBands({
   const frame = getBandFrame(file);
   return (
     <>
-      {computeVelocityBands(file.grid).map(({ velocityMs, rings }) => (
+      {computeVelocityBands(file).map(({ velocityMs, rings }) => (
         <Path
           key={velocityMs}
           d={rings.map((ring) => createPolygonPath(ring, frame)).join('')}
