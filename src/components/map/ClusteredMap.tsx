@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { MapViewProps } from '@/adapters/map/mapAdapter';
 import type { Coordinates } from '@/domain/inventory/coordinates';
+import { widenRegion } from '@/domain/inventory/mapRegion';
 import {
   clusterTrees,
   findExpansionRegion,
@@ -32,11 +33,13 @@ export function ClusteredMap({
 }: ClusteredMapProps): ReactElement {
   const navigation = useNavigation();
   const { haptics } = useAdapters();
-  const { width: widthPx } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  // Until the map reports its first region, `region` is only the one that was requested.
+  const viewport = { region: widenRegion(region, width / height), widthPx: width };
   // The list shares the filter, and a search there must not redraw the hidden map.
   const shownTrees = useFocusedValue(trees);
   const [listedTrees, setListedTrees] = useState<TreeSummary[]>([]);
-  const content = clusterTrees(shownTrees, { region, widthPx });
+  const content = clusterTrees(shownTrees, viewport);
 
   function openTree(tree: TreeSummary): void {
     setListedTrees([]);
@@ -44,7 +47,7 @@ export function ClusteredMap({
   }
 
   function openCluster(cluster: TreeCluster): void {
-    const expansionRegion = findExpansionRegion(cluster, { region, widthPx });
+    const expansionRegion = findExpansionRegion(cluster, viewport);
     if (expansionRegion) showRegion(expansionRegion);
     else setListedTrees(cluster.trees);
   }

@@ -1,4 +1,4 @@
-import { fitRegion, getRegionZoom, isInsideRegion } from './mapRegion';
+import { fitRegion, getRegionZoom, isInsideRegion, widenRegion } from './mapRegion';
 
 const LEICESTER = { lat: 52.6447, lon: -1.1339 };
 const EDINBURGH = { lat: 55.9533, lon: -3.1883 };
@@ -20,4 +20,9 @@ it('shows Great Britain when there is no position', () => {
 
 it('gives zoom 1 when the whole world is 512 px wide', () => {
   expect(getRegionZoom({ lat: 0, lon: 0, latSpanDeg: 170, lonSpanDeg: 360 }, 512)).toBe(1);
+});
+
+it('widens a narrow region at 60° to twice its latitude span on a square map', () => {
+  const region = widenRegion({ lat: 60, lon: 0, latSpanDeg: 1, lonSpanDeg: 0.002 }, 1);
+  expect(region.lonSpanDeg).toBeCloseTo(2, 10);
 });

@@ -71,6 +71,15 @@ export function isCloseView(position: Coordinates, region: MapRegion): boolean {
   return isInsideRegion(position, region) && region.latSpanDeg <= MAX_CLOSE_SPAN_DEG;
 }
 
+/** Widens a tall, narrow `region` as a map of `aspectRatio`, width over height, does to show it. */
+export function widenRegion(region: MapRegion, aspectRatio: number): MapRegion {
+  const minLonSpanDeg = (region.latSpanDeg * aspectRatio) / Math.cos(convertToRadians(region.lat));
+  return {
+    ...region,
+    lonSpanDeg: Math.max(region.lonSpanDeg, Math.min(minLonSpanDeg, MAX_LON_SPAN_DEG)),
+  };
+}
+
 /** Returns the fractional Web Mercator zoom of `region` on a map that is `mapWidthPx` wide. */
 export function getRegionZoom(region: MapRegion, mapWidthPx: number): number {
   return Math.log2((360 * mapWidthPx) / (TILE_SIZE_PX * region.lonSpanDeg));

@@ -63,11 +63,7 @@ export function EmptyInventory(): ReactElement {
   return (
     <>
       {kind === 'failing' && (
-        <Banner
-          tone="critical"
-          message={description}
-          detail="Trees from your other devices appear once syncing works."
-        />
+        <Banner tone="critical" message={description} detail="Synced trees may be missing." />
       )}
       <EmptyState
         illustration={<GroveIllustration />}
