@@ -8,38 +8,41 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { colors, contentColumn } from '@/constants/theme';
 
+/** The glow fills the parent, so that it continues beside the sheet on a tablet. */
 export function WelcomeHero(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View style={styles.hero}>
+    <>
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
-          <RadialGradient id="welcomeGlow" cx="62%" cy="62%" r="65%">
+          <RadialGradient id="welcomeGlow" cx="62%" cy="32%" r="50%">
             <Stop offset="0" stopColor={colors.glowDark} />
             <Stop offset="1" stopColor={colors.backgroundDark} />
           </RadialGradient>
         </Defs>
         <Rect width="100%" height="100%" fill="url(#welcomeGlow)" />
       </Svg>
-      <View style={[styles.content, { marginTop: insets.top }]}>
-        <Image
-          source={require('../../../assets/images/welcome-tree.png')}
-          accessibilityLabel="A laser scan of a tree"
-          contentFit="contain"
-          contentPosition="right bottom"
-          style={styles.tree}
-        />
-        <View style={styles.brand}>
-          <Icon name="weather-windy" size={28} color={colors.accent} />
-          <AppText role="heading" variant="subtitle" color={colors.textOnPrimary}>
-            Windfirm
+      <View style={styles.hero}>
+        <View style={[styles.content, { marginTop: insets.top }]}>
+          <Image
+            source={require('../../../assets/images/welcome-tree.png')}
+            accessibilityLabel="A laser scan of a tree"
+            contentFit="contain"
+            contentPosition="right bottom"
+            style={styles.tree}
+          />
+          <View style={styles.brand}>
+            <Icon name="weather-windy" size={28} color={colors.accent} />
+            <AppText role="heading" variant="subtitle" color={colors.textOnPrimary}>
+              Windfirm
+            </AppText>
+          </View>
+          <AppText variant="title" color={colors.textOnPrimary} allowFontScaling={false}>
+            {'Measure\nbefore you fell.'}
           </AppText>
         </View>
-        <AppText variant="title" color={colors.textOnPrimary} allowFontScaling={false}>
-          {'Measure\nbefore you fell.'}
-        </AppText>
       </View>
-    </View>
+    </>
   );
 }
 

@@ -13,7 +13,7 @@ export function PrivacyScreen(): ReactElement {
       <Banner
         tone="primary"
         icon="shield-check-outline"
-        message="Only your account sees your records"
+        message="No other account sees your records"
         detail="They are kept on this phone and on the Windfirm server. There are no adverts and no tracking."
       />
       <GroupHeading title="What is collected, and why" />

@@ -52,9 +52,7 @@ function getHeadline(database: Database, state: SyncState): SyncHeadline {
   const backlog = describeBacklog(database);
   if (problemCount > 0) {
     const failure = state.isOnline ? state.failure : null;
-    const description = failure
-      ? FAILURE_DESCRIPTIONS[failure]
-      : 'Some of your work needs attention';
+    const description = failure ? FAILURE_DESCRIPTIONS[failure] : 'Some work needs attention';
     return { kind: 'needsAttention', label: `${formatNumber(problemCount)} to check`, description };
   }
   if (!state.isOnline) {
