@@ -112,6 +112,8 @@ test('LiDAR storage failures', async ({ page }) => {
   await captureWithText(page, 'The points are not saved', 'lidar-not-saved');
 
   await navigateBack(page);
+  await captureWithText(page, 'Discard your changes?', 'lidar-leave-unsaved');
+  await answerDialog(page, 'Discard');
   await getButton(page, 'Discard').click();
   await captureWithText(page, 'Discard this scan?', 'lidar-discard');
   await answerDialog(page, 'Cancel');

@@ -15,6 +15,7 @@ import { useDraft } from '@/hooks/useDraft';
 import { useLidarSession } from '@/hooks/useLidarSession';
 import { useTree } from '@/hooks/useTree';
 import { useUnits } from '@/hooks/useUnits';
+import { useUnsavedEditGuard } from '@/hooks/useUnsavedEditGuard';
 import type { LidarRecorder } from '@/services/capture/lidarRecorder';
 
 import { CaptureNote } from './CaptureNote';
@@ -37,6 +38,7 @@ export function LidarCapture({ recorder }: { recorder: LidarRecorder }): ReactEl
   const units = useUnits();
   const guideAction = useGuideAction('scan');
   const state = useLidarSession(recorder);
+  const { allowNavigation } = useUnsavedEditGuard(state.hasSaveFailed);
   const { phase, coverage } = state;
   const pointCount = state.barkVoxelCount + state.surroundingsVoxelCount;
   const resumeScan = (): void => recorder.resumeScan();
@@ -46,6 +48,7 @@ export function LidarCapture({ recorder }: { recorder: LidarRecorder }): ReactEl
     if (!isSaved) return;
     if (isRingClosed(coverage)) {
       const lidarCapturedAt = new Date().toISOString();
+      allowNavigation();
       navigation.dispatch(StackActions.replace('CaptureReview', { lidarCapturedAt }));
       return;
     }

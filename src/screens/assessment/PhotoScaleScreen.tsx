@@ -65,7 +65,7 @@ export function PhotoScaleScreen({ route }: StaticScreenProps<{ scanId: string }
 
   return (
     <Screen
-      header={<ScreenHeader title="Scale the photos" subtitle="One measurement sets the size" />}
+      header={<ScreenHeader title="Scale the photos" subtitle="By one measurement" />}
       footer={
         <Button
           label="Build the model"
