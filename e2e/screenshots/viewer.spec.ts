@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { createTrunkCloud } from '@/domain/pointCloud/testing/clouds';
 import { buildFeaturedTree } from '@dev/demo/buildDemoRecords';
 
 import { getButton, getVisibleText, navigateBack, pressDevControls } from '../steps/controls';
@@ -61,6 +62,18 @@ test('a slice through two stems', async ({ page, account }) => {
   await secondStem.click();
   await expect(secondStem).toBeChecked();
   await captureScreen(page, 'viewer-pick-stem');
+});
+
+test('a scan that is too sparse for sections', async ({ page, account }) => {
+  const cloud = createTrunkCloud({}, { barkPointCount: 50 });
+  await openFeaturedTree(page, account, createScannedDraftRecords(cloud));
+  await openViewerFromWizard(page);
+  await expect(getVisibleText(page, 'No cross-sections yet')).toBeVisible();
+  await selectView(page, 'Trunk');
+  await captureScreen(page, 'viewer-no-sections');
+  await getButton(page, 'Slice the trunk').click();
+  await expect(getVisibleText(page, 'Too few points for an outline')).toBeVisible();
+  await captureScreen(page, 'viewer-slice-sparse');
 });
 
 test('a scan that is not on the phone', async ({ page, account }) => {

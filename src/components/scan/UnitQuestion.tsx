@@ -62,8 +62,7 @@ export function UnitQuestion({ candidates, onSelect }: UnitQuestionProps): React
           Which unit is this scan in?
         </AppText>
         <AppText color={colors.textMuted} align="center">
-          The file doesn’t say, and the safety factor depends on it. Pick the size that matches what
-          was scanned.
+          The file doesn’t say, and the safety factor depends on it. Pick the true size.
         </AppText>
       </View>
       {candidates.map((candidate) => (

@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SegmentedControl, type Option } from '@/components/ui/SegmentedControl';
 import type { Assessment, CrossSection } from '@/domain/records';
 import { convertDragToHeightM } from '@/domain/viewer/planePicking';
 import type { ViewerScene } from '@/domain/viewer/prepareScene';
-import type { Viewport } from '@/domain/viewer/projection';
 import {
   createSectionPlane,
   getPlanePosition,
@@ -23,6 +21,7 @@ import { PreviewControls } from './PreviewControls';
 import { SelectedSection } from './SelectedSection';
 import { StemPicker } from './StemPicker';
 import { TreeScene } from './TreeScene';
+import { useViewport } from './useViewport';
 import { ViewerFrame } from './ViewerFrame';
 import { ToolButton, ToolHint, ViewerPanel } from './ViewerPanel';
 
@@ -46,16 +45,6 @@ const VIEW_OPTIONS: Option<ViewName>[] = [
   { value: 'fromAbove', label: 'From above' },
 ];
 
-const HEADER_HEIGHT = 66;
-/** A constant, so that the scene holds still under a finger when the panel's content changes. */
-const PANEL_HEIGHT = 214;
-
-function useViewport(): Viewport {
-  const { width, height } = useSafeAreaFrame();
-  const { top, bottom } = useSafeAreaInsets();
-  return { width, height, topInset: top + HEADER_HEIGHT, bottomInset: bottom + PANEL_HEIGHT };
-}
-
 export function TreeViewer({
   treeTag,
   assessment,
@@ -64,7 +53,7 @@ export function TreeViewer({
   scene,
   scan,
 }: TreeViewerProps): ReactElement {
-  const viewport = useViewport();
+  const { viewport, handlePanelLayout } = useViewport();
   const createPlane = (section: CrossSection): SectionPlane =>
     createSectionPlane(section, scene.stemAxis, scan?.record.id);
   const sectionPlanes = listDrawableSections(assessment.crossSections).map(createPlane);
@@ -156,7 +145,7 @@ export function TreeViewer({
       }
     >
       {preview.section ? (
-        <ViewerPanel tools={previewTools}>
+        <ViewerPanel tools={previewTools} onLayout={handlePanelLayout}>
           <PreviewControls
             assessment={assessment}
             preview={preview}
@@ -168,6 +157,7 @@ export function TreeViewer({
       ) : (
         <ViewerPanel
           tools={scan ? scanTools : <ToolHint text="Limbs and leaves are illustrative" />}
+          onLayout={handlePanelLayout}
         >
           <SegmentedControl
             label="View"

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,14 +9,19 @@ import { colors, contentColumn, radii, sizes, spacing } from '@/constants/theme'
 
 const PANEL_MARGIN = 12;
 
+interface ViewerPanelProps extends PropsWithChildren {
+  tools: ReactNode;
+  onLayout?: ViewProps['onLayout'];
+}
+
 /** The dark card at the bottom of the viewer. `tools` float above it. */
-export function ViewerPanel({
-  tools,
-  children,
-}: PropsWithChildren<{ tools: ReactNode }>): ReactElement {
+export function ViewerPanel({ tools, onLayout, children }: ViewerPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.column, { paddingBottom: Math.max(insets.bottom, PANEL_MARGIN) }]}>
+    <View
+      onLayout={onLayout}
+      style={[styles.column, { paddingBottom: Math.max(insets.bottom, PANEL_MARGIN) }]}
+    >
       <View style={styles.tools}>{tools}</View>
       <View style={styles.card}>{children}</View>
     </View>
@@ -34,7 +39,7 @@ export function ToolButton({ icon, label, onPress }: ToolButtonProps): ReactElem
     <Touchable aria-label={label} onPress={onPress} style={styles.touchTarget}>
       <View style={styles.pill}>
         <Icon name={icon} size={18} color={colors.accent} />
-        <AppText variant="label" color={colors.textOnPrimary}>
+        <AppText variant="label" color={colors.textOnPrimary} style={styles.toolLabel}>
           {label}
         </AppText>
       </View>
@@ -67,14 +72,13 @@ const styles = StyleSheet.create({
   },
   tools: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: 8,
     marginBottom: 4,
     pointerEvents: 'box-none',
   },
   card: { ...darkSurface, gap: 12, padding: spacing.insideCard, borderRadius: radii.card },
-  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  touchTarget: { flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
   pill: {
     ...darkSurface,
     minHeight: 38,
@@ -84,6 +88,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radii.pill,
   },
+  toolLabel: { flexShrink: 1, paddingVertical: 3 },
   hint: {
     marginBottom: 6,
     paddingHorizontal: 12,
