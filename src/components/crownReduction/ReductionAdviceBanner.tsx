@@ -44,8 +44,8 @@ export function ReductionAdviceBanner({
     return (
       <Banner
         tone="stable"
-        message={`${formatPercent(advice.reduction.fraction)} is the smallest reduction that reaches ${MIN_STABLE_SAFETY_FACTOR}`}
-        detail={`It takes ${describeReduction(advice.reduction, units)}.`}
+        message={`${formatPercent(advice.reduction.fraction)} is the least that reaches ${MIN_STABLE_SAFETY_FACTOR}`}
+        detail={`That reduction takes ${describeReduction(advice.reduction, units)}.`}
       />
     );
   }
