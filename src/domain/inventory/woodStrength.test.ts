@@ -17,22 +17,33 @@ it.each(['Common lime', ' COMMON  LIME ', 'Tilia × europaea', 'tilia europaea']
   },
 );
 
-it.each(['Quercus', 'Quercus spp.', 'Quercus petraea', "Quercus robur 'Fastigiata'", 'Oak'])(
-  'uses the lowest strength in the genus for "%s"',
-  (speciesName) => {
-    expect(getStrength(speciesName)).toEqual([19, 'genus']);
-  },
-);
+it.each([
+  'Quercus',
+  'Quercus spp.',
+  'Quercus petraea',
+  "Quercus robur 'Fastigiata'",
+  'Quercus robur f. fastigiata',
+  'Oak',
+])('uses the lowest strength in the genus for "%s"', (speciesName) => {
+  expect(getStrength(speciesName)).toEqual([19, 'genus']);
+});
 
 it.each([
   ['no name', ''],
   ['a name shared by two genera', 'Sycamore'],
   ['a misspelt name', 'Englsh oak'],
-  ['a name inside other text', 'Quercus or Tilia'],
+  ['a name inside other text', 'Quercus or Acer'],
   ['a genus without measurements', 'Ginkgo'],
 ])('uses the fallback of 14 MPa for %s', (_, speciesName) => {
   expect(getStrength(speciesName)).toEqual([14, 'fallback']);
 });
+
+it.each(['Tilia cordata Mill.', 'Basswood, pollarded', 'Quercus or Tilia'])(
+  'lowers the fallback to the weakest genus that "%s" mentions',
+  (speciesName) => {
+    expect(getStrength(speciesName)).toEqual([12, 'fallback']);
+  },
+);
 
 it('uses the name when taxonId is not in the table', () => {
   expect(getStrength('English oak', 999)).toEqual([23, 'species']);
