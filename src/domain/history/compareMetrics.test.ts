@@ -75,6 +75,17 @@ it('shows a change of wind speed below 1 m/s', () => {
   expect(findComparison('Wind speed, m/s', {}, { windSpeed: 25.4 })?.change?.text).toBe('+0.4');
 });
 
+it('reports the difference between the displayed wind speeds', () => {
+  expect(
+    findComparison(
+      'Wind speed, mph',
+      { windSpeed: 28 },
+      { windSpeed: 29 },
+      UNIT_FORMATTERS.imperial,
+    ),
+  ).toMatchObject({ earlierText: '62.6', laterText: '64.9', change: { text: '+2.3' } });
+});
+
 it('reports no change when one assessment lacks the metric', () => {
   expect(findComparison('DBH, cm', { dbhCm: null }, {})?.change).toBeNull();
 });

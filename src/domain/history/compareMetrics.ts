@@ -63,6 +63,20 @@ function createMetric(
   };
 }
 
+/** The change is the difference of the displayed values, so that the row adds up. */
+function createChangeFormatter(
+  units: UnitFormatter,
+  quantity: Quantity,
+  decimalCount: number,
+): Metric['formatChange'] {
+  const roundToDisplay = (value: number): number =>
+    Number(units.convertToDisplay(quantity, value).toFixed(decimalCount));
+  return (earlierValue, laterValue) =>
+    formatSigned(roundToDisplay(laterValue) - roundToDisplay(earlierValue), (magnitude) =>
+      formatNumber(magnitude, decimalCount),
+    );
+}
+
 function createQuantityMetric(
   units: UnitFormatter,
   name: string,
@@ -72,13 +86,7 @@ function createQuantityMetric(
 ): Metric {
   const { symbol, decimalCount } = units.getUnit(quantity);
   const formatValue = (value: number): string => units.formatValue(quantity, value);
-  const roundToDisplay = (value: number): number =>
-    Number(units.convertToDisplay(quantity, value).toFixed(decimalCount));
-  // The difference of the displayed values, so that the row adds up.
-  const formatChange = (earlierValue: number, laterValue: number): string =>
-    formatSigned(roundToDisplay(laterValue) - roundToDisplay(earlierValue), (magnitude) =>
-      formatNumber(magnitude, decimalCount),
-    );
+  const formatChange = createChangeFormatter(units, quantity, decimalCount);
   return createMetric(`${name}, ${symbol}`, getValue, formatValue, { formatChange, ...overrides });
 }
 
@@ -166,6 +174,7 @@ function listAssumptionMetrics(units: UnitFormatter): Metric[] {
       `Wind speed, ${units.getUnit('windSpeed').symbol}`,
       ({ windSpeed }) => windSpeed,
       (windSpeed) => units.formatValue('windSpeed', windSpeed, 1),
+      { formatChange: createChangeFormatter(units, 'windSpeed', 1) },
     ),
     createMetric('Exposure', ({ exposure }) => EXPOSURE_FACTORS[exposure], formatCoefficient),
     createMetric('Drag coefficient', ({ dragCoeff }) => dragCoeff, formatCoefficient),

@@ -10,10 +10,11 @@ function setSection(overrides: Partial<CrossSection>) {
   return { crossSections: [createTestCrossSection(overrides)] };
 }
 
-function setDecay(radiusM: number) {
+function setDecay(radiusM: number, overrides: Partial<CrossSection> = {}) {
   return setSection({
     decayPolygons: [createTestCircle(radiusM)],
     decayMeasuredAt: TEST_TIMESTAMP,
+    ...overrides,
   });
 }
 
@@ -35,6 +36,23 @@ it.each<[string, Partial<Assessment>, Partial<Assessment>]>([
   ['unmatchedSection', {}, setSection({ heightM: 0.3 })],
 ])('returns %s when only that changed', (expected, earlier, later) => {
   expect(findCause(earlier, later)?.cause).toBe(expected);
+});
+
+it.each<[string, Partial<CrossSection>]>([
+  ['trunkSize', { outline: createTestCircle(0.32) }],
+  ['bark', { barkThicknessCm: 2 }],
+])('returns %s when it changed the wall around an unchanged cavity', (expected, overrides) => {
+  expect(findCause(setDecay(0.27), setDecay(0.27, overrides))?.cause).toBe(expected);
+});
+
+it('returns decay when the cavity grew faster than the trunk', () => {
+  const later = setDecay(0.29, { outline: createTestCircle(0.32) });
+
+  expect(findCause(setDecay(0.24), later)).toMatchObject({ cause: 'decay', direction: 'drop' });
+});
+
+it('returns crownSource when the wider axis was not measured before', () => {
+  expect(findCause({}, { crownWidthYM: 14 })?.cause).toBe('crownSource');
 });
 
 it('returns null when the factor moved by less than 1%', () => {

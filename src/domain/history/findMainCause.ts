@@ -50,24 +50,43 @@ function listEffects<Subject>(earlier: Subject, later: Subject, terms: Term<Subj
   }));
 }
 
+/** Attributes to `cause` the part of `ratio` that `effects` do not explain. */
+function computeRemainder(cause: Cause, ratio: number, effects: Effect[]): Effect {
+  return { cause, logRatio: Math.log(ratio) - sum(effects, ({ logRatio }) => logRatio) };
+}
+
 /** Returns the share of a round section's modulus that remains under its bark. */
 function computeBarkTerm({ section, result }: ComputedSection): number {
   const radiusM = computeEquivalentRadius(result.outlineAreaM2);
   return (1 - section.barkThicknessCm / CM_PER_METRE / radiusM) ** 3;
 }
 
+/**
+ * Returns how many times more a change of radius moves the modulus around a fixed cavity than that
+ * of a solid stem. A ring's modulus is proportional to (R⁴ − r⁴) / R, and it has lost (r / R)⁴.
+ */
+function computeHollowSensitivity({ earlier, later }: Required<SectionPair>): number {
+  const lossFraction =
+    (earlier.result.strengthLossFraction + later.result.strengthLossFraction) / 2;
+  return (4 / (1 - lossFraction) - 1) / 3;
+}
+
 /** A term whose method of measurement changed is attributed to the method, and not to growth. */
-function listSectionEffects({ earlier, later }: Required<SectionPair>): Effect[] {
+function listSectionEffects(pair: Required<SectionPair>): Effect[] {
+  const { earlier, later } = pair;
   const isDecayComparable = isAssumedSolid(earlier.section) === isAssumedSolid(later.section);
   const isOutlineComparable = earlier.section.outlineSource === later.section.outlineSource;
-  return listEffects(earlier, later, [
-    [isDecayComparable ? 'decay' : 'decayData', ({ result }) => 1 - result.strengthLossFraction],
+  const sensitivity = computeHollowSensitivity(pair);
+  const radiusEffects = listEffects(earlier, later, [
     [
       isOutlineComparable ? 'trunkSize' : 'outlineSource',
       (section) => section.result.solidSectionModulusM3 / computeBarkTerm(section),
     ],
     ['bark', computeBarkTerm],
-  ]);
+  ]).map(({ cause, logRatio }) => ({ cause, logRatio: logRatio * sensitivity }));
+  const modulusRatio = later.result.sectionModulusM3 / earlier.result.sectionModulusM3;
+  const decayCause = isDecayComparable ? 'decay' : 'decayData';
+  return [computeRemainder(decayCause, modulusRatio, radiusEffects), ...radiusEffects];
 }
 
 /** Lists the effects of the inputs that every section shares. */
@@ -125,12 +144,11 @@ export function findMainCause(
     ...listSharedEffects(earlier, later, pairHeightM),
   ];
   // What those effects do not explain comes from a section that only one assessment has.
-  const remainder: Effect = {
-    cause: 'unmatchedSection',
-    logRatio:
-      Math.log(later.safetyFactor / earlier.safetyFactor) -
-      sum(effects, ({ logRatio }) => logRatio),
-  };
+  const remainder = computeRemainder(
+    'unmatchedSection',
+    later.safetyFactor / earlier.safetyFactor,
+    effects,
+  );
   const { cause } =
     greatest([...effects, remainder], ({ logRatio }) => logRatio * Math.sign(change)) ?? remainder;
   return {

@@ -27,6 +27,10 @@ it('pairs metric and imperial breast height', () => {
   expect(matchHeights([1.3], [1.3716])).toEqual([[1.3, 1.3716]]);
 });
 
+it('pairs heights that are exactly 0.1 m apart', () => {
+  expect(matchHeights([1], [1.1])).toEqual([[1, 1.1]]);
+});
+
 it('pairs a section only with its closest counterpart', () => {
   expect(matchHeights([1], [1.08, 1.02])).toEqual([
     [undefined, 1.08],

@@ -3,8 +3,11 @@ import { cross, sort } from 'd3-array';
 import { type ComputedSection, listComputedSections } from '@/domain/assessment/computedSections';
 import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
 
-/** Sections this close are the same section: 4.5 ft is 1.37 m, against 1.3 m. */
-const MAX_HEIGHT_DIFFERENCE_M = 0.1;
+/**
+ * Sections this close are the same section: 4.5 ft is 1.37 m, against 1.3 m. The margin is for
+ * floating-point error, by which 1.1 − 1.0 exceeds 0.1.
+ */
+const MAX_HEIGHT_DIFFERENCE_M = 0.1 + 1e-9;
 
 /** The sections of two assessments at one height. Either may lack one. */
 export interface SectionPair {

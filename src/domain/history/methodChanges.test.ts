@@ -59,3 +59,9 @@ it('flags a changed bark deduction', () => {
     'The bark deducted at 1.0 m changed from 0.0 cm to 2.0 cm.',
   ]);
 });
+
+it('flags a section that was measured at another height', () => {
+  expect(describeSectionChange({ heightM: 0.9 })).toEqual([
+    'The section at 0.9 m was measured at 1.0 m before.',
+  ]);
+});

@@ -32,6 +32,13 @@ export function describeSourceChange(
   laterAssessment: Assessment,
   fieldName: FieldName,
 ): string | null {
+  // The wider axis loads the crown, so measuring a second one can widen it without any growth.
+  const isMeasuredOnce =
+    (earlierAssessment[fieldName] === null) !== (laterAssessment[fieldName] === null);
+  if (isMeasuredOnce && MEASURANDS[fieldName].kind === 'crownWidth') {
+    return 'only one of the assessments measured it';
+  }
+
   const earlier = getSelectedMeasurement(earlierAssessment, fieldName);
   const later = getSelectedMeasurement(laterAssessment, fieldName);
   if (!earlier || !later) return null;
@@ -63,8 +70,12 @@ export function describeSectionMethodChanges(pair: SectionPair, units: UnitForma
   const earlier = pair.earlier.section;
   const later = pair.later.section;
   const height = formatSectionHeight(pair.heightM, units);
+  const earlierHeight = formatSectionHeight(earlier.heightM, units);
 
   const sentences = [];
+  if (earlierHeight !== height) {
+    sentences.push(`The section at ${height} was measured at ${earlierHeight} before.`);
+  }
   if (earlier.outlineSource !== later.outlineSource) {
     const from = OUTLINE_SOURCE_NAMES[earlier.outlineSource];
     const to = OUTLINE_SOURCE_NAMES[later.outlineSource];
