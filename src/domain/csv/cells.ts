@@ -1,4 +1,5 @@
-const MAX_ABBREVIATED_LENGTH = 24;
+/** Counts code points, so that a surrogate pair is not split. */
+const LONG_CELL_PATTERN = /^(.{24}).+/su;
 
 export function isBlankCell(cell: string): boolean {
   return cell.trim() === '';
@@ -11,5 +12,5 @@ export function hasSurplusCells(cells: readonly string[], columnCount: number): 
 
 /** Shortens `cell` for quoting in a message. */
 export function abbreviateCell(cell: string): string {
-  return cell.length > MAX_ABBREVIATED_LENGTH ? `${cell.slice(0, MAX_ABBREVIATED_LENGTH)}…` : cell;
+  return cell.replace(LONG_CELL_PATTERN, '$1…');
 }

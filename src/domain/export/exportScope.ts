@@ -32,6 +32,13 @@ export function selectTrees<Item extends Tree>(trees: readonly Item[], scope: Ex
   return trees.filter((tree) => isInScope(tree, scope));
 }
 
+/** Returns `scope` with its tree's current tag, or null once none of `trees` is in it. */
+export function refreshScope(scope: ExportScope, trees: readonly Tree[]): ExportScope | null {
+  const tree = trees.find((candidate) => isInScope(candidate, scope));
+  if (!tree) return null;
+  return scope.kind === 'tree' ? { ...scope, tag: tree.tag } : scope;
+}
+
 export function describeScope(scope: ExportScope): string {
   switch (scope.kind) {
     case 'all':

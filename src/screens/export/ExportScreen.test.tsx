@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
 
 import { createTestFinalAssessment } from '@/domain/assessment/testing/assessments';
@@ -53,6 +53,16 @@ it('disables the export until a site is chosen', async () => {
   await pressControl('radio', 'Site');
 
   expect(screen.getByRole('button', { name: 'Choose a site' })).toBeDisabled();
+});
+
+it('keeps the chosen tree selected after its tag is edited', async () => {
+  const { session } = await renderScreen();
+  await pressControl('radio', 'One tree');
+  await pressControl('radio', /^T-1,/);
+
+  await act(() => session.store.saveTrees([{ ...trees[0], tag: 'T-0' }]));
+
+  expect(await screen.findByRole('radio', { name: /^T-0,/ })).toBeChecked();
 });
 
 describe('with 3,001 results', () => {

@@ -14,8 +14,9 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl, type Option } from '@/components/ui/SegmentedControl';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { MAX_IMAGE_COUNT, type ExportScope } from '@/domain/export/exportScope';
+import { MAX_IMAGE_COUNT, refreshScope, type ExportScope } from '@/domain/export/exportScope';
 import { formatCount, formatNumber } from '@/domain/numbers';
+import type { Tree } from '@/domain/records';
 import { useExportCounts } from '@/hooks/useExportCounts';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useTrees } from '@/hooks/useTrees';
@@ -34,16 +35,17 @@ export function ExportScreen(): ReactElement {
   return (
     // The tab bar already keeps the footer clear of the home indicator.
     <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
-      {trees.length === 0 ? <EmptyExport /> : <ExportForm />}
+      {trees.length === 0 ? <EmptyExport /> : <ExportForm trees={trees} />}
     </SafeAreaInsetsContext>
   );
 }
 
-function ExportForm(): ReactElement {
+function ExportForm({ trees }: { trees: readonly Tree[] }): ReactElement {
   const navigation = useNavigation();
   const { isAwaitingFirstPull } = useSyncStatus();
   const [kind, setKind] = useState<ExportScope['kind']>('all');
-  const [scope, setScope] = useState<ExportScope | null>({ kind: 'all' });
+  const [chosenScope, setChosenScope] = useState<ExportScope | null>({ kind: 'all' });
+  const scope = chosenScope && refreshScope(chosenScope, trees);
   const [includesImages, setIncludesImages] = useState(true);
   const { treeCount, assessmentCount, resultCount } = useExportCounts(scope);
   // On a small phone the overview and the footer would leave no room for the search results.
@@ -53,7 +55,7 @@ function ExportForm(): ReactElement {
 
   function selectKind(selectedKind: ExportScope['kind']): void {
     setKind(selectedKind);
-    setScope(selectedKind === 'all' ? { kind: 'all' } : null);
+    setChosenScope(selectedKind === 'all' ? { kind: 'all' } : null);
   }
 
   const exportButton = (
@@ -102,7 +104,9 @@ function ExportForm(): ReactElement {
         value={kind}
         onChange={selectKind}
       />
-      {kind !== 'all' && <ScopePicker key={kind} kind={kind} scope={scope} onChange={setScope} />}
+      {kind !== 'all' && (
+        <ScopePicker key={kind} kind={kind} scope={scope} onChange={setChosenScope} />
+      )}
       <GroupHeading title="In the ZIP" />
       <ExportContents
         includesImages={includesImages}

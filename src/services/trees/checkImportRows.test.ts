@@ -34,6 +34,10 @@ describe('refused rows', () => {
     ['T-2,305600,458600', 'Latitude reads “305600”. Enter degrees from −90 to 90.'],
     [`${'7'.repeat(61)},52,-1`, `Tag reads “${'7'.repeat(24)}…”. Use at most 60 characters.`],
     ['Ch\ufffdne,52,-1', 'Tag reads “Ch\ufffdne”. Save the file as “CSV\u00a0UTF\u20118”.'],
+    [
+      `T-2,52,a${'🌳'.repeat(30)}`,
+      `Longitude reads “a${'🌳'.repeat(23)}…”. Enter degrees, such as -1.1339.`,
+    ],
     ['T-2,52,181', 'Longitude reads “181”. Enter degrees from −180 to 180.'],
     [' t-1 ,52,-1', 'Row 2 has the same tag.'],
     ['old-1,52,-1', 'You already have a tree with this tag.'],
@@ -101,6 +105,12 @@ describe('species', () => {
     const tree = importSpecies('Red oak', 'Carnarvonia araliifolia');
 
     expect(getDefaultWoodStrength(TEST_TAXON_INDEX, tree).woodStrengthBasis).toBe('fallback');
+  });
+
+  it('gives a cultivar the lowest strength of a genus that has no taxon of its own', () => {
+    const tree = importSpecies('Cypress oak', "Quercus robur 'Fastigiata'");
+
+    expect(getDefaultWoodStrength(TEST_TAXON_INDEX, tree).woodStrengthMPa).toBe(19);
   });
 
   it('takes the scientific name when there is no other', () => {
