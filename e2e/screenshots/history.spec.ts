@@ -64,6 +64,29 @@ test('compare with changed methods', async ({ page, account }) => {
   await captureScreen(page, 'compare-changed-methods');
 });
 
+test('carried-over values and a corrected species', async ({ page, account }) => {
+  const measuredAt = '2021-05-04T12:00:00.000Z';
+  const section = createTestCrossSection({
+    outlineMeasuredAt: measuredAt,
+    decayPolygons: [createTestCircle(0.25)],
+    decayMeasuredAt: measuredAt,
+  });
+  const carriedSection = { ...section, isOutlineCarriedOver: true, isDecayCarriedOver: true };
+  const oakStrength = { woodStrengthMPa: 22.6, woodStrengthBasis: 'species' } as const;
+  await openTreeWithHistory(page, account, [
+    createTestFinalAssessment({
+      ...oakStrength,
+      crossSections: [section],
+      finalisedAt: measuredAt,
+    }),
+    createTestFinalAssessment({ ...oakStrength, crossSections: [carriedSection], sequence: 2 }),
+  ]);
+  await captureScreen(page, 'tree-detail-outdated');
+  await getButton(page, 'Compare').click();
+  await getVisibleText(page, /^Decay at/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'compare-carried-over');
+});
+
 test('wizard overview and health', async ({ page, account }) => {
   await page.waitForLoadState('networkidle');
   const buffer = await page.getByAltText('A laser scan of a tree').screenshot({ type: 'jpeg' });

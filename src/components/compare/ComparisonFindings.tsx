@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
+import { listCarriedOverWarnings } from '@/domain/history/carriedOverWarnings';
 import { compareMetrics } from '@/domain/history/compareMetrics';
 import { describeMainCause } from '@/domain/history/describeMainCause';
 import { findMainCause } from '@/domain/history/findMainCause';
@@ -10,9 +11,10 @@ import {
   describeSectionMethodChanges,
   describeSourceChanges,
 } from '@/domain/history/methodChanges';
+import { describeWarning } from '@/domain/statics/describeWarning';
 import { useUnits } from '@/hooks/useUnits';
 
-import { MethodChanges } from './MethodChanges';
+import { CaveatCard } from './CaveatCard';
 import { MetricTable } from './MetricTable';
 
 const DIRECTION_APPEARANCES = {
@@ -33,6 +35,9 @@ export function ComparisonFindings({ earlier, later }: ComparisonFindingsProps):
     ...describeSourceChanges(earlier, later),
     ...matchSections(earlier, later).flatMap((pair) => describeSectionMethodChanges(pair, units)),
   ];
+  const [earlierCarriedOver, laterCarriedOver] = [earlier, later].map((assessment) =>
+    listCarriedOverWarnings(assessment).map((warning) => describeWarning(warning, units)),
+  );
 
   return (
     <>
@@ -40,7 +45,24 @@ export function ComparisonFindings({ earlier, later }: ComparisonFindingsProps):
         {...DIRECTION_APPEARANCES[mainCause?.direction ?? 'none']}
         message={describeMainCause(mainCause, units)}
       />
-      {methodChanges.length > 0 && <MethodChanges sentences={methodChanges} />}
+      <CaveatCard
+        icon="ruler"
+        title="Measured differently"
+        subtitle="A change may come from the method and not from the tree."
+        sentences={methodChanges}
+      />
+      <CaveatCard
+        icon="history"
+        title={`Not measured in assessment ${later.sequence}`}
+        subtitle="The tree may have changed more than these figures show."
+        sentences={laterCarriedOver}
+      />
+      <CaveatCard
+        icon="history"
+        title={`Not measured in assessment ${earlier.sequence}`}
+        subtitle="A change may have begun before that assessment."
+        sentences={earlierCarriedOver.filter((sentence) => !laterCarriedOver.includes(sentence))}
+      />
       {compareMetrics(earlier, later, units).map((group) => (
         <MetricTable key={group.title} {...group} />
       ))}

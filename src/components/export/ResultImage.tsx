@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { StrengthChangeBanner } from '@/components/history/StrengthChangeBanner';
 import { ResultDetails } from '@/components/result/ResultDetails';
 import type { ResultProps } from '@/components/result/resultProps';
 import { ResultSummary } from '@/components/result/ResultSummary';
@@ -33,6 +34,7 @@ export function ResultImage({ tree, assessment }: ResultProps): ReactElement {
         ) : (
           <Banner icon="pencil-outline" message="Draft: this assessment is not final" />
         )}
+        <StrengthChangeBanner tree={tree} assessment={assessment} />
         <ResultDetails assessment={{ ...assessment, health }} />
       </View>
     </View>

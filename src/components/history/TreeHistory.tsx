@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { min } from 'd3-array';
 import type { ReactElement } from 'react';
 
 import { HealthSummaryCard } from '@/components/health/HealthSummaryCard';
+import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupHeading } from '@/components/ui/GroupHeading';
@@ -10,6 +12,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { StatCard, type Stat } from '@/components/ui/StatCard';
 import { listFinals, sortBySequence } from '@/domain/assessment/assessmentHistory';
 import { hasResult, type AssessmentWithResult } from '@/domain/assessment/hasResult';
+import { formatMonth } from '@/domain/dates';
+import { listCarriedOverWarnings } from '@/domain/history/carriedOverWarnings';
 import { readMetric } from '@/domain/history/historySeries';
 import type { Assessment } from '@/domain/records';
 import { describeReduction } from '@/domain/statics/describeReduction';
@@ -28,6 +32,16 @@ function listStats(assessment: AssessmentWithResult, units: UnitFormatter): Stat
     { label: 'Crown width', value: units.formatQuantity('length', assessment.result.crownWidthM) },
     { label: 'Decay', value: readMetric(assessment, 'decay', units)?.text ?? NOT_MEASURED },
   ];
+}
+
+function CarriedOverBanner({
+  assessment,
+}: {
+  assessment: AssessmentWithResult;
+}): ReactElement | null {
+  const oldestTimestamp = min(listCarriedOverWarnings(assessment), ({ measuredAt }) => measuredAt);
+  if (!oldestTimestamp) return null;
+  return <Banner icon="history" message={`Includes values from ${formatMonth(oldestTimestamp)}`} />;
 }
 
 interface TreeHistoryProps {
@@ -58,6 +72,7 @@ export function TreeHistory({ treeId, assessments, onOpenDraft }: TreeHistoryPro
       {latestFinal ? (
         <>
           <StatCard stats={listStats(latestFinal, units)} />
+          <CarriedOverBanner assessment={latestFinal} />
           <HistoryCard finals={finals} onOpenAssessment={openAssessment} />
         </>
       ) : (

@@ -15,6 +15,7 @@ function layOutDates(timestamps: string[], getValue = (_index: number) => 2) {
     date: new Date(timestamp),
     value: getValue(index),
     text: getValue(index).toFixed(2),
+    carriedOverFrom: null,
   }));
   return layOutHistoryChart(series, 'safetyFactor', AREA);
 }

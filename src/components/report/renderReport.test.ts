@@ -29,6 +29,7 @@ function renderMarkup(overrides: Partial<ReportData> = {}) {
     scientificName: 'Tilia cordata',
     assessorName: 'Robin Ash',
     finals: [FIRST, SECOND],
+    defaultStrengthMPa: 20,
     photos: [],
     units: UNIT_FORMATTERS.metric,
     ...overrides,
@@ -76,6 +77,24 @@ it('does not mark a final assessment as a draft', () => {
 
 it('names the assessment that supersedes an earlier one', () => {
   expect(renderText({ assessment: FIRST })).toContain('Superseded by assessment 2 of 20 Nov 2026');
+});
+
+it('states that the species now gives another wood strength', () => {
+  const assessment = createTestFinalAssessment({ woodStrengthBasis: 'species' });
+
+  // Half of the 6.71 that 40 MPa gives.
+  expect(renderText({ assessment })).toContain('now gives 20.0 MPa, which makes the factor 3.35');
+});
+
+it('dates a carried-over value in the history table', () => {
+  const section = createTestCrossSection({
+    decayPolygons: [createTestCircle(0.15)],
+    decayMeasuredAt: '2021-05-04T12:00:00.000Z',
+    isDecayCarriedOver: true,
+  });
+  const assessment = createTestFinalAssessment({ sequence: 3, crossSections: [section] });
+
+  expect(renderText({ assessment })).toContain('25% from May 2021');
 });
 
 it('has no metric quantity in imperial units', () => {

@@ -7,11 +7,17 @@ import { renderHistory } from './reportHistory';
 import { renderCalculation, renderInputs, renderMethod } from './reportMethod';
 import { renderSections } from './reportSections';
 import { renderStyles } from './reportStyles';
-import { renderHeader, renderResult, renderStateNotice } from './reportSummary';
+import {
+  renderHeader,
+  renderResult,
+  renderStateNotice,
+  renderStrengthNotice,
+} from './reportSummary';
 
 const PART_RENDERERS = [
   renderHeader,
   renderStateNotice,
+  renderStrengthNotice,
   renderResult,
   renderRecommendation,
   renderCondition,

@@ -10,6 +10,8 @@ export interface ReportPhoto extends HealthPhoto {
 
 export interface ReportData extends ResultProps {
   scientificName: string | null;
+  /** What the tree's current species gives. */
+  defaultStrengthMPa: number;
   assessorName: string;
   /** Every final assessment of the tree, oldest first. */
   finals: AssessmentWithResult[];

@@ -3,6 +3,7 @@ import { getComputedSection } from '@/domain/assessment/computedSections';
 import { formatCriticalWind, formatWindSpeed } from '@/domain/assessment/describeInputs';
 import { formatSectionHeight } from '@/domain/crossSection/describeSection';
 import { formatDate } from '@/domain/dates';
+import { describeStrengthChange } from '@/domain/history/describeStrengthChange';
 import { formatPosition } from '@/domain/inventory/coordinates';
 import { formatTreeTitle } from '@/domain/inventory/describeTree';
 import { describeWarning } from '@/domain/statics/describeWarning';
@@ -47,6 +48,18 @@ export function renderStateNotice({ assessment, finals }: ReportData): HtmlConte
   if (!latest || latest.sequence <= assessment.sequence) return null;
   const successor = `assessment ${latest.sequence} of ${formatDate(getAssessmentDate(latest))}`;
   return html`<p class="notice monitor"><b>Superseded</b> by ${successor}.</p>`;
+}
+
+export function renderStrengthNotice({
+  assessment,
+  defaultStrengthMPa,
+  units,
+}: ReportData): HtmlContent {
+  const description = describeStrengthChange(assessment, defaultStrengthMPa, units);
+  if (!description) return null;
+  return html`<p class="notice critical">
+    <b>Wood strength is out of date.</b> ${joinUnitsToNumbers(description)}
+  </p>`;
 }
 
 export function renderResult({ assessment, units }: ReportData): Html {

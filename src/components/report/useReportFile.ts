@@ -6,6 +6,7 @@ import { listFinals } from '@/domain/assessment/assessmentHistory';
 import { formatResultName } from '@/domain/export/fileNames';
 import { TaskCancelledError, type TaskOptions } from '@/domain/task';
 import { useAdapters } from '@/hooks/useAdapters';
+import { useDefaultWoodStrength } from '@/hooks/useDefaultWoodStrength';
 import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
 import { useTaskQuery, type TaskQueryResult } from '@/hooks/useTaskQuery';
@@ -27,6 +28,7 @@ export function useReportFile({ tree, assessment }: ResultProps): TaskQueryResul
   const { store, files } = useSession();
   const { displayName, email } = useProfile();
   const taxon = useTaxon(tree.taxonId);
+  const defaultStrengthMPa = useDefaultWoodStrength(tree).woodStrengthMPa;
   const units = useUnits();
 
   async function readDataUri(fileKey: string, signal: AbortSignal): Promise<string | null> {
@@ -55,6 +57,7 @@ export function useReportFile({ tree, assessment }: ResultProps): TaskQueryResul
       tree,
       assessment,
       scientificName: taxon?.scientificName ?? null,
+      defaultStrengthMPa,
       assessorName: assessment.state === 'final' ? assessment.assessorName : displayName || email,
       finals: listFinals(await store.readTreeAssessments(tree.id)),
       photos,

@@ -1,4 +1,5 @@
 import { createTestFinalAssessment } from '@/domain/assessment/testing/assessments';
+import { createTestMeasurement } from '@/domain/measurements/testing/measurements';
 import { UNIT_FORMATTERS } from '@/domain/units';
 import { createTestCircle, createTestCrossSection, TEST_TIMESTAMP } from '@/testing/records';
 
@@ -48,4 +49,44 @@ it('plots the decay of a section that does not govern', () => {
 
 it('does not plot a section that was assumed solid as zero decay', () => {
   expect(buildHistorySeries([createTestFinalAssessment()], 'decay', metric)).toEqual([]);
+});
+
+describe('a carried-over value', () => {
+  function createHollowFinal(cavityRadiusM: number, isDecayCarriedOver: boolean) {
+    const section = createTestCrossSection({
+      decayPolygons: [createTestCircle(cavityRadiusM)],
+      decayMeasuredAt: TEST_TIMESTAMP,
+      isDecayCarriedOver,
+    });
+    return createTestFinalAssessment({ crossSections: [section] });
+  }
+
+  it('adds no point of DBH', () => {
+    const finals = [false, true].map((isCarriedOver) =>
+      createTestFinalAssessment({
+        measurements: [{ ...createTestMeasurement('dbhCm', 60), isSelected: true, isCarriedOver }],
+      }),
+    );
+
+    expect(buildHistorySeries(finals, 'dbh', metric)).toMatchObject([
+      { assessment: { id: finals[0].id } },
+    ]);
+  });
+
+  it('adds no point of decay', () => {
+    const finals = [createHollowFinal(0.15, false), createHollowFinal(0.15, true)];
+
+    expect(buildHistorySeries(finals, 'decay', metric)).toMatchObject([
+      { assessment: { id: finals[0].id } },
+    ]);
+  });
+
+  it('adds a point of decay that was enlarged without being confirmed', () => {
+    const finals = [createHollowFinal(0.15, false), createHollowFinal(0.24, true)];
+
+    expect(buildHistorySeries(finals, 'decay', metric)).toMatchObject([
+      { text: '25%' },
+      { text: '64%' },
+    ]);
+  });
 });

@@ -2,14 +2,19 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestFinalAssessment } from '@/domain/assessment/testing/assessments';
 import { pressButton, pressControl } from '@/testing/controls';
-import { createTestTree } from '@/testing/records';
+import { createTestCrossSection, createTestTree } from '@/testing/records';
 import { renderWithSession } from '@/testing/renderWithSession';
 
 import { CompareScreen } from './CompareScreen';
 
 const tree = createTestTree();
 const assessments = [3, 2, 1.5].map((safetyFactor, index) =>
-  createTestFinalAssessment({ treeId: tree.id, safetyFactor, sequence: index + 1 }),
+  createTestFinalAssessment({
+    treeId: tree.id,
+    safetyFactor,
+    sequence: index + 1,
+    crossSections: [createTestCrossSection({ isOutlineCarriedOver: index > 0 })],
+  }),
 );
 
 beforeEach(async () => {
@@ -28,6 +33,12 @@ it('compares any two assessments', async () => {
   await pressButton(/^Assessment 1,/);
 
   expect(screen.getByLabelText('Safety factor: from 3.00 to 1.50, −1.50')).toBeOnTheScreen();
+});
+
+it('lists a value that both assessments carried over once', async () => {
+  expect(
+    await screen.findAllByText('The outline at 1.0 m is carried over from 12 Mar 2026.'),
+  ).toHaveLength(1);
 });
 
 it('overlays the earlier section on the later one', async () => {

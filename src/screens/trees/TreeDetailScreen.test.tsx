@@ -3,7 +3,7 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createTestFinalAssessment } from '@/domain/assessment/testing/assessments';
 import type { Assessment, User } from '@/domain/records';
 import { pressButton } from '@/testing/controls';
-import { createTestAssessment, createTestTree } from '@/testing/records';
+import { createTestAssessment, createTestCrossSection, createTestTree } from '@/testing/records';
 import { renderWithSession } from '@/testing/renderWithSession';
 
 import { TreeDetailScreen } from './TreeDetailScreen';
@@ -66,6 +66,27 @@ it("summarises the latest final assessment in the user's units", async () => {
   );
 
   expect(await screen.findByLabelText('Height: 65.6 ft')).toBeOnTheScreen();
+});
+
+it('dates the carried-over values of the latest result', async () => {
+  const crossSections = [createTestCrossSection({ isOutlineCarriedOver: true })];
+  await renderTreeDetail([createTestFinalAssessment({ treeId, crossSections })]);
+
+  expect(await screen.findByText('Includes values from Mar 2026')).toBeOnTheScreen();
+});
+
+it('warns when the species no longer gives the wood strength of the latest result', async () => {
+  await renderTreeDetail([createTestFinalAssessment({ treeId, woodStrengthBasis: 'species' })]);
+
+  expect(await screen.findByText(/used 40.0 MPa.*now gives 12.5 MPa/)).toBeOnTheScreen();
+});
+
+it('does not question a wood strength that the assessor set', async () => {
+  await renderTreeDetail([createTestFinalAssessment({ treeId, woodStrengthBasis: 'override' })]);
+
+  await screen.findByText('Assessments');
+
+  expect(screen.queryByText(/now gives/)).toBeNull();
 });
 
 it('opens the assessment of a chart point', async () => {

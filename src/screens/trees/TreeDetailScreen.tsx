@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
+import { StrengthChangeBanner } from '@/components/history/StrengthChangeBanner';
 import { TreeFactsCard } from '@/components/history/TreeFactsCard';
 import { TreeHero } from '@/components/history/TreeHero';
 import { TreeHistory } from '@/components/history/TreeHistory';
@@ -70,6 +71,7 @@ function TreeDetail({ tree, assessments }: TreeDetailProps): ReactElement {
         />
       }
     >
+      {latestFinal && <StrengthChangeBanner tree={tree} assessment={latestFinal} />}
       <TreeHistory treeId={treeId} assessments={assessments} onOpenDraft={assessmentStart.mutate} />
       <GroupHeading
         title="Tree"
