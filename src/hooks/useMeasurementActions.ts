@@ -7,6 +7,7 @@ import type { FieldName } from '@/domain/measurements/fields';
 import * as edits from '@/domain/measurements/recordMeasurement';
 import type { Measurement } from '@/domain/records';
 import { createId } from '@/services/ids';
+import type { AssessmentUpdate } from '@/services/session/draftStore';
 
 import { useDraft } from './useDraft';
 
@@ -25,16 +26,24 @@ function createIdentity(): Pick<Measurement, 'id' | 'measuredAt'> {
 /** Edits the measurements of the open draft. */
 export function useMeasurementActions(): MeasurementActions {
   const { editInputs } = useDraft();
+
+  function editFields(edit: AssessmentUpdate): void {
+    editInputs((assessment) => {
+      const edited = edit(assessment);
+      return edited.heightM === assessment.heightM ? edited : edits.recheckTypedDbh(edited);
+    });
+  }
+
   return {
     typeValue(fieldName, value, method) {
-      editInputs((assessment) => {
+      editFields((assessment) => {
         if (value === null) return edits.clearField(assessment, fieldName);
         const details = { ...createIdentity(), value, source: 'manual' as const, method };
         return edits.overtypeField(assessment, fieldName, createMeasurement(fieldName, details));
       });
     },
     selectMeasurement(measurement) {
-      editInputs((assessment) => edits.recordMeasurement(assessment, measurement));
+      editFields((assessment) => edits.recordMeasurement(assessment, measurement));
     },
     confirmMeasurements(measurements) {
       const confirmedAt = new Date().toISOString();
@@ -45,7 +54,7 @@ export function useMeasurementActions(): MeasurementActions {
     },
     submitStages(stages) {
       const measurements = stages.map((stage) => createStageMeasurement(stage, createIdentity()));
-      editInputs((assessment) => measurements.reduce(edits.submitMeasurement, assessment));
+      editFields((assessment) => measurements.reduce(edits.submitMeasurement, assessment));
     },
   };
 }

@@ -26,6 +26,7 @@ const CONVERSION_QUESTIONS: Record<Implausibility['code'], string> = {
   feetAsMetres: 'Unusually large. Was it read in feet?',
   metresAsFeet: 'Unusually small. Was it read in metres?',
   girthAsDiameter: 'Unusually large. Is it the girth?',
+  diameterAsGirth: 'Unusually small. Is it the diameter?',
   inchesAsCentimetres: 'Unusually small. Was it read in inches?',
   centimetresAsInches: 'Unusually large. Was it read in centimetres?',
 };

@@ -33,6 +33,33 @@ it('returns null for a height of 65 m that the previous assessment supports', ()
   ).toBeNull();
 });
 
+it.each([
+  { heightM: 20, dbhCm: 100, method: 'direct', expected: undefined },
+  { heightM: 20, dbhCm: 101, method: 'direct', expected: 'girthAsDiameter' },
+  { heightM: 20, dbhCm: 101, method: 'girth', expected: undefined },
+  { heightM: null, dbhCm: 150, method: 'direct', expected: undefined },
+  { heightM: null, dbhCm: 151, method: 'direct', expected: 'girthAsDiameter' },
+] as const)(
+  'returns $expected for a first $method DBH of $dbhCm at heightM $heightM',
+  (testCase) => {
+    const { heightM, dbhCm, method, expected } = testCase;
+    const assessment = { ...createMeasuredAssessment(), heightM };
+    const measurement = createTestMeasurement('dbhCm', dbhCm, { method });
+
+    expect(findImplausibility(assessment, measurement)?.code).toBe(expected);
+  },
+);
+
+it('returns diameterAsGirth for a girth of 70 cm beside a DBH of 70 cm', () => {
+  const scanned = createMeasuredAssessment(createTestMeasurement('dbhCm', 70, { source: 'scan' }));
+  const measurement = createTestMeasurement('dbhCm', 70 / Math.PI, { method: 'girth' });
+
+  expect(findImplausibility(scanned, measurement)).toEqual({
+    code: 'diameterAsGirth',
+    correctedValue: expect.closeTo(70),
+  });
+});
+
 it('returns null for an ordinary height', () => {
   const measurement = createTestMeasurement('heightM', 24.6);
 

@@ -89,6 +89,16 @@ export function submitMeasurement(assessment: Assessment, measurement: Measureme
     : recordMeasurement(assessment, measurement);
 }
 
+/**
+ * Submits a typed DBH again if it is the field's only value, because the tree's height then decides
+ * whether it is plausible. Call this after `heightM` changes.
+ */
+export function recheckTypedDbh(assessment: Assessment): Assessment {
+  const [dbh, ...others] = getMeasurements(assessment, 'dbhCm');
+  if (dbh?.source !== 'manual' || dbh.isCarriedOver || others.length > 0) return assessment;
+  return overtypeField(assessment, 'dbhCm', dbh);
+}
+
 /** Empties a field. Values from instruments, scans and earlier visits stay as alternatives. */
 export function clearField(assessment: Assessment, fieldName: FieldName): Assessment {
   const alternatives = getMeasurements(assessment, fieldName)

@@ -45,6 +45,28 @@ it('stores a typed girth as a diameter', async () => {
   ]);
 });
 
+describe('a DBH that is typed before the height', () => {
+  it('is questioned as a girth once the height makes it implausible', async () => {
+    const getDraft = await renderStep();
+
+    await enterText('DBH', '130');
+    await enterText('Total height', '20');
+    await pressButton('Use 41 cm, Converted');
+
+    expect(getDraft()?.dbhCm).toBeCloseTo(41.38);
+  });
+
+  it('stays in use if only the first digit of the height made it implausible', async () => {
+    const getDraft = await renderStep();
+
+    await enterText('DBH', '60');
+    await enterText('Total height', '2');
+    await enterText('Total height', '20');
+
+    expect(getDraft()?.dbhCm).toBe(60);
+  });
+});
+
 it.each([
   ['Crown base', '25', 'Crown base must be less than the height (20.0 m)'],
   ['Total height', '121', 'Height must be between 1 and 120 m'],
