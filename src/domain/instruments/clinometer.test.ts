@@ -2,6 +2,7 @@ import {
   appendSample,
   computeInclinationDeg,
   computeZeroOffsetDeg,
+  isSteadyAt,
   summariseSamples,
 } from './clinometer';
 
@@ -33,6 +34,15 @@ it.each([
   ['too few samples', [40, 40]],
 ])('is not steady with %s', (_description, anglesDeg) => {
   expect(summariseSamples(createSamples(anglesDeg))?.isSteady).toBe(false);
+});
+
+it.each([
+  { timeMs: 300, expected: true },
+  { timeMs: 1000, expected: false },
+])('returns $expected from isSteadyAt $timeMs ms if the samples end at 200 ms', (testCase) => {
+  const reading = summariseSamples(createSamples([40, 40, 40]))!;
+
+  expect(isSteadyAt(reading, testCase.timeMs)).toBe(testCase.expected);
 });
 
 it('drops samples that are older than the averaging window', () => {

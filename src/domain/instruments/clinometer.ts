@@ -22,6 +22,8 @@ export interface ClinometerReading {
   /** From 0 (moving) to 1 (steady). */
   steadiness: number;
   isSteady: boolean;
+  /** The time of the latest sample. */
+  timeMs: number;
 }
 
 const AVERAGING_WINDOW_MS = 700;
@@ -49,9 +51,17 @@ export function summariseSamples(samples: InclinationSample[]): ClinometerReadin
   const anglesDeg = samples.map(({ inclinationDeg }) => inclinationDeg);
   const inclinationDeg = mean(anglesDeg);
   if (inclinationDeg === undefined) return null;
-  if (samples.length < MIN_SAMPLE_COUNT) return { inclinationDeg, steadiness: 0, isSteady: false };
-  const steadiness = Math.min(1, MAX_STEADY_DEVIATION_DEG / (deviation(anglesDeg) ?? 0));
-  return { inclinationDeg, steadiness, isSteady: steadiness === 1 };
+  const steadiness =
+    samples.length < MIN_SAMPLE_COUNT
+      ? 0
+      : Math.min(1, MAX_STEADY_DEVIATION_DEG / (deviation(anglesDeg) ?? 0));
+  const { timeMs } = samples[samples.length - 1];
+  return { inclinationDeg, steadiness, isSteady: steadiness === 1, timeMs };
+}
+
+/** On a locked Android phone the motion sensor stops, while Bluetooth readings still arrive. */
+export function isSteadyAt(reading: ClinometerReading, timeMs: number): boolean {
+  return reading.isSteady && timeMs - reading.timeMs <= AVERAGING_WINDOW_MS;
 }
 
 export function hasMovedFrom(earlierDeg: number, reading: ClinometerReading): boolean {

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { colors } from '@/constants/theme';
+import { isSteadyAt } from '@/domain/instruments/clinometer';
 import { useClinometer } from '@/hooks/useClinometer';
 import { useInstrumentReadings } from '@/hooks/useInstrumentReadings';
 import type { ReadingListener } from '@/services/instruments/drivers/instrumentDriver';
@@ -15,14 +16,18 @@ export function PairedLaserInput({ onReading }: { onReading: ReadingListener }):
   const [wasUnsteady, setWasUnsteady] = useState(false);
 
   useInstrumentReadings((reading) => {
-    setWasUnsteady(!angle?.isSteady);
-    if (angle?.isSteady) onReading({ ...reading, inclinationDeg: angle.inclinationDeg });
+    const isSteady = angle !== null && isSteadyAt(angle, Date.now());
+    setWasUnsteady(!isSteady);
+    if (isSteady) onReading({ ...reading, inclinationDeg: angle.inclinationDeg });
   });
 
   return (
     <>
       {wasUnsteady && (
-        <Banner message="The phone was moving" detail="Hold both still and fire again." />
+        <Banner
+          message="The phone was moving"
+          detail="Hold both still with the screen on, and fire again."
+        />
       )}
       <Card variant="dark">
         <AngleReadout reading={angle} />
