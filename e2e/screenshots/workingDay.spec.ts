@@ -6,6 +6,7 @@ import { createHollowField, sampleField } from '@/domain/tomography/testing/tomo
 import { deleteAccount, registerAccount, signIn } from '../steps/accounts';
 import {
   getButton,
+  getField,
   getVisibleText,
   navigateBack,
   openTab,
@@ -142,6 +143,9 @@ for (const [unitSystem, foreignUnitPattern] of Object.entries(FOREIGN_UNIT_PATTE
 
     await deleteAccount(page);
     await expect(page.getByRole('status')).toHaveText(/have been deleted/);
+    const toastBox = await page.getByRole('status').boundingBox();
+    const emailBox = await getField(page, 'E-mail').boundingBox();
+    expect(toastBox!.y + toastBox!.height).toBeLessThan(emailBox!.y);
     await captureStage(page, 'account-deleted');
   });
 }

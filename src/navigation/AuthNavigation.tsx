@@ -1,7 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
+import { authNavigationPresence } from '@/components/ui/presence';
 import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
 import { RegisterScreen } from '@/screens/auth/RegisterScreen';
 import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen';
@@ -14,6 +15,7 @@ import { STACK_SCREEN_OPTIONS } from './stackOptions';
 const Stack = createNativeStackNavigator<AuthParamList>();
 
 export function AuthNavigation(): ReactElement {
+  useEffect(() => authNavigationPresence.register(), []);
   return (
     <NavigationContainer>
       <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>

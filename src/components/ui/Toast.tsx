@@ -10,7 +10,7 @@ import type { ToastKind } from '@/hooks/useFeedback';
 import { AppText } from './AppText';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { Icon, type IconName } from './Icon';
-import { floatingButtonPresence, useIsPresent } from './presence';
+import { authNavigationPresence, floatingButtonPresence, useIsPresent } from './presence';
 
 const FOOTER_CLEARANCE = sizes.button + 2 * spacing.screenEdge;
 
@@ -25,15 +25,23 @@ export interface ToastProps {
   kind: ToastKind;
 }
 
-/** Floats above the footer or the tab bar with its floating button, and rises with the keyboard. */
+/**
+ * Floats above the footer or the tab bar with its floating button, and rises with the keyboard.
+ * While signed out it is at the top, because the sign-in form fills the bottom of the screen.
+ */
 export function Toast({ message, kind }: ToastProps): ReactElement {
   const insets = useSafeAreaInsets();
   const hasFloatingButton = useIsPresent(floatingButtonPresence);
+  const isAtTop = useIsPresent(authNavigationPresence);
   const clearance = hasFloatingButton ? sizes.tabBar + FLOATING_BUTTON_CLEARANCE : FOOTER_CLEARANCE;
+  const position = isAtTop
+    ? { top: insets.top + spacing.screenEdge }
+    : { bottom: insets.bottom + clearance };
   return (
     <KeyboardStickyView
+      enabled={!isAtTop}
       offset={{ opened: insets.bottom }}
-      style={[styles.layer, { bottom: insets.bottom + clearance }]}
+      style={[styles.layer, position]}
     >
       <Animated.View role="status" entering={FadeIn.duration(150)} style={styles.toast}>
         <Icon {...ICONS[kind]} />

@@ -20,6 +20,7 @@ function createPresence(): Presence {
 
 export const sheetPresence = createPresence();
 export const floatingButtonPresence = createPresence();
+export const authNavigationPresence = createPresence();
 
 export function useIsPresent({ countStore }: Presence): boolean {
   return useStore(countStore, (count) => count > 0);
