@@ -13,7 +13,7 @@ import { useBackButton } from '@/hooks/useBackButton';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { sheetPresence } from './presence';
+import { sheetPresence, useIsPresent } from './presence';
 import { SheetScrollView } from './SheetScrollView';
 
 const HANDLE_AREA_HEIGHT = 18;
@@ -65,22 +65,32 @@ function PresentedSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>
       onDismiss={handleDismiss}
     >
       <SheetScrollView minTop={topInset + HANDLE_AREA_HEIGHT}>
-        <View
-          role="dialog"
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={styles.content}
-        >
-          <View style={styles.titleRow}>
-            <AppText role="heading" variant="figure" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
-          </View>
+        <SheetContent title={title} onClose={onClose}>
           {children}
-        </View>
+        </SheetContent>
       </SheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+function SheetContent({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): ReactElement {
+  // The portal keeps its last handlers during the closing animation, where a double tap would run them again.
+  const isClosing = !useIsPresent(sheetPresence);
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[styles.content, isClosing && styles.closingContent]}
+    >
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="figure" style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
+      </View>
+      {children}
+    </View>
   );
 }
 
@@ -126,6 +136,7 @@ const styles = StyleSheet.create({
   handleArea: { height: HANDLE_AREA_HEIGHT, alignItems: 'center', paddingTop: 10 },
   handle: { width: 40, height: 4, backgroundColor: colors.border, borderRadius: radii.pill },
   content: { ...contentColumn, gap: 12, paddingHorizontal: spacing.screenEdge },
+  closingContent: { pointerEvents: 'box-only' },
   titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -10, marginBottom: -6 },
   title: { flex: 1 },
 });
