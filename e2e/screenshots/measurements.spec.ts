@@ -39,6 +39,10 @@ test('typed measurements', async ({ page, account }) => {
   await getMeasurementField(page, 'crownBaseM').fill('25');
   await captureScreen(page, 'measurements-invalid');
 
+  await getMeasurementField(page, 'dbhCm').fill('223');
+  await getButton(page, /^Use 71 cm/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'measurements-girth-as-dbh');
+
   await getButton(page, 'Measure DBH').click();
   await getButton(page, 'Type reading').click();
   await getField(page, 'Girth').fill('223');
@@ -99,10 +103,10 @@ test('range finder', async ({ page, account }) => {
   await pressDevControls(page, 'East edge', 'South edge', 'North edge');
   await captureScreen(page, 'guided-whole-tree-done');
   await getButton(page, 'Use 4 values').click();
-  await getButton(page, /^Use 16.4 m/).scrollIntoViewIfNeeded();
+  await getButton(page, /^Use 16.5 m/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'measurements-disagreement');
 
-  await getButton(page, /^Use 16.4 m/).click();
+  await getButton(page, /^Use 16.5 m/).click();
   await getMeasurementField(page, 'dbhCm').fill('71');
   await getButton(page, 'Change').evaluate((button) => button.scrollIntoView({ block: 'end' }));
   await captureScreen(page, 'measurements');
@@ -120,6 +124,12 @@ test('a routine after a restart', async ({ page, account }) => {
   await captureScreen(page, 'measurements-unfinished');
   await getButton(page, /^Measure whole tree/).click();
   await captureScreen(page, 'measurements-start-again');
+
+  await answerDialog(page, 'Resume');
+  await expect(getVisibleText(page, 'TruPulse 360i · Connected')).toBeVisible();
+  await pressDevControls(page, 'Close by', 'West edge', 'East edge');
+  await getButton(page, 'Redo').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'guided-too-close');
 });
 
 test('a repeated shot at another target', async ({ page, account }) => {
@@ -192,6 +202,16 @@ test('phone sensors', async ({ page, account }) => {
   await getButton(page, 'Take angle').click();
   await expect(getVisibleText(page, /^\d+\.\d°$/)).toBeVisible();
   await captureScreen(page, 'clinometer-camera-denied');
+});
+
+test('a silent altimeter', async ({ page, account }) => {
+  await openNewMeasurements(page, account);
+  await connectInstrument(page, 'Bluetooth altimeter');
+  await getButton(page, 'Measure Total height').click();
+  await pressDevControls(page, 'Instrument off');
+  await getButton(page, 'Read pressure').click();
+  await getButton(page, 'Try again').click({ trial: true });
+  await captureScreen(page, 'barometer-silent');
 });
 
 test('re-evaluation in imperial units', async ({ page, account }) => {

@@ -2,8 +2,10 @@ import { createTestCrossSection } from '@/testing/records';
 
 import { signIn } from '../steps/accounts';
 import { answerDialog, getButton, getField, getVisibleText } from '../steps/controls';
+import { computeResult, finaliseResult } from '../steps/result';
 import { createDraftRecords, openDraftRecords } from '../steps/sectionDrafts';
 import { openTree } from '../steps/trees';
+import { startAssessment } from '../steps/wizard';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -40,6 +42,20 @@ test('a draft with its health and notices', async ({ page, account }) => {
   await getVisibleText(page, 'Take the steps in any order.').scrollIntoViewIfNeeded();
   await getButton(page, 'Retry').click();
   await captureScreen(page, 'wizard-not-saved');
+});
+
+test('a draft that is finalised on another device', async ({ page, secondPage, account }) => {
+  const records = createDraftRecords([createTestCrossSection()]);
+  await openDraftRecords(page, account, records);
+
+  await signIn(secondPage, account);
+  await openTree(secondPage, records.trees[0].tag);
+  await startAssessment(secondPage);
+  await computeResult(secondPage);
+  await finaliseResult(secondPage);
+
+  await expect(getVisibleText(page, /^This assessment is final/)).toBeVisible();
+  await captureScreen(page, 'wizard-final');
 });
 
 test('a draft whose tree is deleted on another device', async ({ page, secondPage, account }) => {

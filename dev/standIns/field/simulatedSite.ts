@@ -23,6 +23,7 @@ export const STATIONS = {
   Downhill: getEyePosition(0, -30),
   Uphill: getEyePosition(0, 30),
   West: getEyePosition(-30, 0),
+  'Close by': getEyePosition(0, -14),
   'Under the crown': getEyePosition(0.4, 0.4),
 } satisfies Record<string, Position>;
 
@@ -51,9 +52,31 @@ export interface SightLine {
   heightM: number;
 }
 
-export function computeSightLine({ station, target }: Aim): SightLine {
-  const [eastM, northM, upM] = TARGETS[target].map(
-    (coordinate, axisIndex) => coordinate - STATIONS[station][axisIndex],
+/** A shot at the crown's left or right edge hits the point where its sight line is a tangent. */
+function computeHitPosition({ station, target }: Aim): Position {
+  const radiusEastM = SIMULATED_TREE.crownWidthXM / 2;
+  const radiusNorthM = SIMULATED_TREE.crownWidthYM / 2;
+  const scaleToUnitCircle = ([eastM, northM]: Position) => [
+    eastM / radiusEastM,
+    northM / radiusNorthM,
+  ];
+  const [eyeX, eyeY] = scaleToUnitCircle(STATIONS[station]);
+  const [edgeX, edgeY] = scaleToUnitCircle(TARGETS[target]);
+  const isSideEdge = target.endsWith('edge') && eyeX * edgeX + eyeY * edgeY === 0;
+  if (!isSideEdge) return TARGETS[target];
+
+  const eyeWeight = 1 / (eyeX ** 2 + eyeY ** 2);
+  const edgeWeight = Math.sqrt(1 - eyeWeight);
+  return [
+    (eyeWeight * eyeX + edgeWeight * edgeX) * radiusEastM,
+    (eyeWeight * eyeY + edgeWeight * edgeY) * radiusNorthM,
+    WIDEST_LEVEL_M,
+  ];
+}
+
+export function computeSightLine(aim: Aim): SightLine {
+  const [eastM, northM, upM] = computeHitPosition(aim).map(
+    (coordinate, axisIndex) => coordinate - STATIONS[aim.station][axisIndex],
   );
   const horizontalDistanceM = Math.hypot(eastM, northM);
   return {
@@ -61,6 +84,6 @@ export function computeSightLine({ station, target }: Aim): SightLine {
     horizontalDistanceM,
     inclinationDeg: convertToDegrees(Math.atan2(upM, horizontalDistanceM)),
     azimuthDeg: (convertToDegrees(Math.atan2(eastM, northM)) + 360) % 360,
-    heightM: TARGETS[target][2],
+    heightM: TARGETS[aim.target][2],
   };
 }

@@ -73,7 +73,7 @@ const crown: Guide = {
       },
       points: [
         'Walk round the tree to find the widest spread. The second width is at right angles to it.',
-        'With a compass laser, shoot both edges from one spot. Stand well back: from close by, the crown hides its own edges.',
+        'With a compass laser, shoot the outermost twig that you see on each side, from one spot. Stand at least one and a half crown widths from the trunk.',
         'Without a compass, stand in line with both edges: outside the crown, or below it beside the trunk.',
       ],
     },

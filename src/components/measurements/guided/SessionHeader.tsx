@@ -26,7 +26,7 @@ interface SessionHeaderProps {
 }
 
 export function SessionHeader({ guided, rangeFinder }: SessionHeaderProps): ReactElement {
-  const { session, stages, position } = guided;
+  const { session, stages, usableStages, position } = guided;
   const { measurand, equipment } = position?.stage ?? stages[0];
   const guideAction = useGuideAction(GUIDE_IDS[measurand]);
   const isChain = stages.length > 1;
@@ -38,7 +38,13 @@ export function SessionHeader({ guided, rangeFinder }: SessionHeaderProps): Reac
       subtitle={[equipment.name, status].filter(Boolean).join(' · ')}
       action={guideAction}
     >
-      {isChain && <StageProgress stages={stages} activeMeasurand={position?.stage.measurand} />}
+      {isChain && (
+        <StageProgress
+          measurands={session.measurands}
+          usableStages={usableStages}
+          activeMeasurand={position?.stage.measurand}
+        />
+      )}
     </ScreenHeader>
   );
 }

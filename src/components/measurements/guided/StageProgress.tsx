@@ -3,23 +3,29 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, MAX_COMPACT_FONT_SCALE } from '@/components/ui/AppText';
 import { colors, radii } from '@/constants/theme';
-import type { Stage } from '@/domain/instruments/routines/stages';
+import type { FinishedStage } from '@/domain/instruments/routines/stageResult';
 import { formatMeasurand } from '@/domain/measurements/describeMeasurement';
 import { type Measurand, MEASURANDS } from '@/domain/measurements/fields';
 import { SHORT_LABELS } from '@/domain/measurements/labels';
 import { useUnits } from '@/hooks/useUnits';
 
 interface StageProgressProps {
-  stages: Stage[];
+  measurands: readonly Measurand[];
+  usableStages: FinishedStage[];
   activeMeasurand?: Measurand;
 }
 
 /** The results so far of a chain of routines, for the screen header. */
-export function StageProgress({ stages, activeMeasurand }: StageProgressProps): ReactElement {
+export function StageProgress({
+  measurands,
+  usableStages,
+  activeMeasurand,
+}: StageProgressProps): ReactElement {
   const units = useUnits();
   return (
     <View style={styles.row}>
-      {stages.map(({ measurand, estimate }) => {
+      {measurands.map((measurand) => {
+        const estimate = usableStages.find((stage) => stage.measurand === measurand)?.estimate;
         const value = estimate && formatMeasurand(measurand, estimate.value, units);
         return (
           <View

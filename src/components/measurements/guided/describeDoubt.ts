@@ -20,6 +20,17 @@ export function describeDoubt(
         message: `${MEASURANDS[measurand].label} can’t be ${value}`,
         detail: 'Check each reading and redo the wrong one.',
       };
+    case 'tooClose':
+      return {
+        message: 'Too close to see the crown’s edges',
+        detail: 'Stand one and a half crown widths from the trunk, or more.',
+      };
+    case 'baseAboveEye':
+      return {
+        message: 'Is the trunk base above your eyes?',
+        detail:
+          'If you aimed down at it, its angle needs a minus. Without one the tree reads short.',
+      };
     case 'aboveTop':
       return {
         message: `A crown base of ${value} is above the top`,

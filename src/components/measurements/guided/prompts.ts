@@ -61,7 +61,7 @@ const SIGHTED_PROMPTS = {
   crownWidthXM: {
     ...getWidthPrompts('along the widest spread'),
     edgeShots: [
-      { title: 'Aim at the left edge', hint: 'The outermost twig of the widest spread.' },
+      { title: 'Aim at the left edge', hint: 'Stand well back, facing the widest spread.' },
       { title: 'Now aim at the right edge', hint: 'Stay on the same spot.' },
     ],
   },

@@ -107,19 +107,26 @@ describe('barometric height', () => {
 
 describe('crown width', () => {
   it.each([
-    { method: 'edgeShots', shots: [createShot(12, 9, 315), createShot(5, 2, 45)], expectedM: 13 },
+    { method: 'edgeShots', shots: [createShot(23, 9, 45), createShot(36, 2, 45)], expectedM: 13 },
     { method: 'edgeSum', shots: [createShot(7, 10), createShot(9, 6)], expectedM: 16 },
     { method: 'edgeDifference', shots: [createShot(23, 10), createShot(37, 6)], expectedM: 14 },
   ] as const)('is $expectedM m by $method', ({ method, shots, expectedM }) => {
     expect(runRoutine('crownWidthXM', method, ...shots).estimate.value).toBeCloseTo(expectedM);
   });
 
+  it('is the diameter of a round crown whose visible edges are shot by compass', () => {
+    // From 25 m the tangents to a radius of 7 m are 24 m long, at asin(7 / 25) = 16.26°.
+    const shots = [createShot(24, 9, 343.74), createShot(24, 6, 16.26)];
+
+    expect(runRoutine('crownWidthXM', 'edgeShots', ...shots).estimate.value).toBeCloseTo(14);
+  });
+
   it('takes the median of azimuths on either side of north', () => {
-    const shots = [createShot(12, 0, 359), createShot(5, 0, 90)];
+    const shots = [createShot(23, 0, 359), createShot(36, 0, 0)];
     const finished = addReadings(createSession(['crownWidthXM']), ...shots);
     const firstEdge = getStages(finished)[0].steps[0];
 
-    const repeated = addReadings(focusStep(finished, firstEdge), createShot(12, 0, 1));
+    const repeated = addReadings(focusStep(finished, firstEdge), createShot(23, 0, 1));
 
     expect(getStages(repeated)[0].estimate?.value).toBeCloseTo(13);
   });

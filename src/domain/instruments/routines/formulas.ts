@@ -5,7 +5,7 @@ import {
   PRESSURE_DIFFERENCE_UNCERTAINTY_HPA,
   TAPE_UNCERTAINTY_FRACTION,
 } from '@/domain/instruments/accuracy';
-import { convertToRadians } from '@/domain/numbers';
+import { convertToDegrees, convertToRadians } from '@/domain/numbers';
 
 import { type Estimate, propagateUncertainty, selectMedian } from './estimate';
 import type { Observation } from './observation';
@@ -137,13 +137,21 @@ function selectMedianAzimuthRad(observations: Observation[]): Estimate {
   );
 }
 
+/** Returns the angle between the bearings of two edges, from 0° to 180°. */
+export function computeSubtendedAngleDeg(edges: Observation[][]): number {
+  const [first, second] = edges.map(selectMedianAzimuthRad);
+  return convertToDegrees(Math.acos(Math.cos(second.value - first.value)));
+}
+
+/**
+ * Sight lines to the visible edges are tangents, which touch the crown in front of its widest axis.
+ * The result is their chord divided by the cosine of half the subtended angle, which is the
+ * diameter of a round crown.
+ */
 export function computeCompassWidth([first, second]: Observation[][]): Estimate {
   return propagateUncertainty(
     (firstM, secondM, firstRad, secondRad) =>
-      Math.hypot(
-        secondM * Math.sin(secondRad) - firstM * Math.sin(firstRad),
-        secondM * Math.cos(secondRad) - firstM * Math.cos(firstRad),
-      ),
+      Math.hypot((firstM + secondM) * Math.tan((secondRad - firstRad) / 2), secondM - firstM),
     computeDistance(first),
     computeDistance(second),
     selectMedianAzimuthRad(first),

@@ -12,6 +12,7 @@ import {
   chooseMethod,
   createSession,
   receiveReading,
+  redoStage,
   redoStep,
   swapLastSteps,
   WHOLE_TREE_MEASURANDS,
@@ -55,6 +56,14 @@ describe('a whole-tree session', () => {
     const redone = addReadings(redoStep(session, getStages(session)[0].steps[1]), TOP);
 
     expect(getPosition(redone)?.step.target).toBe('firstEdge');
+  });
+
+  it('asks for both edges again after redoStage', () => {
+    const session = addReadings(WHOLE_TREE, BASE, TOP, CROWN_BASE, ...EDGES);
+
+    const redone = addReadings(redoStage(session, getStages(session)[2]), EDGES[0]);
+
+    expect(getPosition(redone)?.step.key).toBe('crownWidthXM/edgeShots/1');
   });
 
   it('starts the second crown width with the method of the first', () => {

@@ -134,6 +134,11 @@ export function redoStep(session: RoutineSession, step: Step): RoutineSession {
   return focusStep(setObservations(session, step, []), step);
 }
 
+/** Clears every step of `stage`, and makes its first step take the next reading. */
+export function redoStage(session: RoutineSession, stage: Stage): RoutineSession {
+  return focusStep(stage.steps.reduce(redoStep, session), stage.steps[0]);
+}
+
 /** Exchanges the readings of a stage's last two steps, which were shot in the wrong order. */
 export function swapLastSteps(session: RoutineSession, stage: Stage): RoutineSession {
   const [first, second] = stage.steps.slice(-2);

@@ -3,10 +3,11 @@ import {
   createShot,
   getStages,
   runRoutine,
+  TEST_LASER,
 } from '@/domain/instruments/testing/sessions';
 import { createTestAssessment, TEST_TIMESTAMP } from '@/testing/records';
 
-import { createSession, WHOLE_TREE_MEASURANDS } from './session';
+import { createSession, receiveReading, WHOLE_TREE_MEASURANDS } from './session';
 import { computeRepeatValues, createStageMeasurement, reviewStages } from './stageResult';
 
 const BASE = createShot(20, -1.6);
@@ -88,6 +89,36 @@ it('doubts a crown width from two shots at the same edge', () => {
   );
 
   expect(reviewStages([stage], createTestAssessment()).doubts[0].doubt).toBe('smallCrown');
+});
+
+it.each([
+  { firstDeg: 338, secondDeg: 22, usableCount: 1 },
+  { firstDeg: 337, secondDeg: 23, usableCount: 0 },
+  { firstDeg: 270, secondDeg: 90, usableCount: 0 },
+])('counts $usableCount usable widths between $firstDeg° and $secondDeg°', (testCase) => {
+  const shots = [createShot(15, 9, testCase.firstDeg), createShot(15, 9, testCase.secondDeg)];
+  const stage = runRoutine('crownWidthXM', 'edgeShots', ...shots);
+
+  const { usableStages } = reviewStages([stage], createTestAssessment());
+
+  expect(usableStages).toHaveLength(testCase.usableCount);
+});
+
+it.each([
+  { inputMode: 'typed', baseRiseM: 1.6, expected: ['baseAboveEye'] },
+  { inputMode: 'typed', baseRiseM: -1.6, expected: [] },
+  { inputMode: 'laser', baseRiseM: 1.6, expected: [] },
+] as const)('finds $expected for a $inputMode base at $baseRiseM m', (testCase) => {
+  const started = receiveReading(createSession(WHOLE_TREE_MEASURANDS), TEST_LASER, {
+    reading: createShot(20, testCase.baseRiseM),
+    inputMode: testCase.inputMode,
+    takenAt: TEST_TIMESTAMP,
+  });
+  const stages = getStages(addReadings(started, TOP, createShot(20, 4)));
+
+  const { doubts } = reviewStages(stages, createTestAssessment());
+
+  expect(doubts.map(({ doubt }) => doubt)).toEqual(testCase.expected);
 });
 
 it('does not count a top below the base as usable', () => {

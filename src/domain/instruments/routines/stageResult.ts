@@ -3,8 +3,9 @@ import { type FieldValues, MEASURANDS } from '@/domain/measurements/fields';
 import type { Measurement, MeasurementSource, Shot } from '@/domain/records';
 import { INPUT_LIMITS, isWithinLimits } from '@/domain/statics/inputLimits';
 
+import { TYPED_EQUIPMENT } from './equipment';
 import type { Estimate } from './estimate';
-import { computeTopOffsetM } from './formulas';
+import { computeSubtendedAngleDeg, computeTopOffsetM } from './formulas';
 import { getObservations, type Stage, type Step } from './stages';
 
 export type FinishedStage = Stage & { estimate: Estimate };
@@ -13,24 +14,28 @@ export type FinishedStage = Stage & { estimate: Estimate };
 export type Doubt =
   | 'belowBase'
   | 'outOfRange'
+  | 'tooClose'
   | 'aboveTop'
   | 'smallCrown'
   | 'unconfirmedUnit'
   | 'scatteredReadings'
-  | 'distantTop';
+  | 'distantTop'
+  | 'baseAboveEye';
 
 const STORED_DECIMAL_COUNT = 2;
 const MAX_REPEAT_RANGE_FRACTION = 0.2;
 const MAX_TOP_OFFSET_FRACTION = 0.5;
 /** Of the tree's height. */
 const MIN_CROWN_SIZE_FRACTION = 0.1;
+/** Beyond this angle over 8% of a compass width rests on the assumption of a round crown. */
+const MAX_SUBTENDED_ANGLE_DEG = 45;
 
 export function isFinished(stage: Stage): stage is FinishedStage {
   return stage.estimate !== null;
 }
 
 export function isBlocking(doubt: Doubt): boolean {
-  return doubt === 'belowBase' || doubt === 'outOfRange';
+  return doubt === 'belowBase' || doubt === 'outOfRange' || doubt === 'tooClose';
 }
 
 /** Finds a median that includes a shot at another target. Top shots are meant to differ. */
@@ -56,7 +61,26 @@ function hasSmallCrown({ measurand, estimate }: FinishedStage, heightM: number):
   return MEASURANDS[measurand].kind === 'crownWidth' && estimate.value < minSizeM;
 }
 
-function findBlockingDoubt({ measurand, estimate }: FinishedStage): Doubt | null {
+/** Finds a downward angle that was typed without its sign, which shortens the tree. */
+function hasTypedBaseAboveEye({ steps }: Stage): boolean {
+  return steps
+    .filter(({ target }) => target === 'base')
+    .flatMap(({ observations }) => observations)
+    .some(
+      ({ instrumentName, reading: { inclinationDeg = 0 } }) =>
+        instrumentName === TYPED_EQUIPMENT.name && inclinationDeg > 0,
+    );
+}
+
+function isTooClose({ routine, steps }: Stage): boolean {
+  if (routine.method !== 'edgeShots') return false;
+  const angleDeg = computeSubtendedAngleDeg(steps.map(({ observations }) => observations));
+  return angleDeg > MAX_SUBTENDED_ANGLE_DEG;
+}
+
+function findBlockingDoubt(stage: FinishedStage): Doubt | null {
+  const { measurand, estimate } = stage;
+  if (isTooClose(stage)) return 'tooClose';
   if (estimate.value < 0) return 'belowBase';
   const isInRange =
     measurand === 'distance' || isWithinLimits(estimate.value, INPUT_LIMITS[measurand]);
@@ -100,6 +124,9 @@ export function reviewStages(stages: Stage[], currentValues: FieldValues): Stage
   const doubts = finishedStages.flatMap((stage) =>
     findDoubts(stage, values.heightM).map((doubt) => ({ stage, doubt })),
   );
+  // Height and crown base share their base reading, so one answer covers both.
+  const uphillStage = usableStages.find(hasTypedBaseAboveEye);
+  if (uphillStage) doubts.unshift({ stage: uphillStage, doubt: 'baseAboveEye' });
   // The unit is a setting of the instrument, so one answer covers every stage.
   const unconfirmedStage = finishedStages.find(hasUnconfirmedUnit);
   if (unconfirmedStage) doubts.unshift({ stage: unconfirmedStage, doubt: 'unconfirmedUnit' });
