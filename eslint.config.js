@@ -17,6 +17,12 @@ const APIS_MISSING_ON_PHONES = [
   { property: 'throwIfAborted', message: 'React Native lacks it.' },
 ];
 
+const IMPORTS_BROKEN_ON_PHONES = {
+  name: 'd3-array',
+  importNames: ['median', 'quantile'],
+  message: 'It returns undefined on Hermes; use @/domain/statistics.',
+};
+
 /** Returns a config that stops the source files under `directory` from importing `patterns`. */
 function restrictImports(directory, patterns) {
   return {
@@ -25,7 +31,10 @@ function restrictImports(directory, patterns) {
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [DEV_IMPORTS, REAL_ADAPTER_IMPORTS, PARENT_IMPORTS, ...patterns] },
+        {
+          paths: [IMPORTS_BROKEN_ON_PHONES],
+          patterns: [DEV_IMPORTS, REAL_ADAPTER_IMPORTS, PARENT_IMPORTS, ...patterns],
+        },
       ],
     },
   };

@@ -33,12 +33,13 @@ const sharedOptions = {
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
   // Global lookups through Jest's sandbox dominate numeric loops.
   sandboxInjectedGlobals: ['Math'],
+  setupFiles: ['<rootDir>/src/testing/setupHermesLimits.ts'],
 };
 
 const nativeOptions = {
   ...sharedOptions,
   resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFiles: [...sharedOptions.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setupJest.ts'],
 };
 

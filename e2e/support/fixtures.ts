@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test as base, expect, type Page } from '@playwright/test';
 
 import type { AuthSession, Credentials } from '@/domain/records';
+import { forbidTypedArraysFromIterators } from '@/testing/hermesLimits';
 import { DEV_SETTINGS_KEY, type DevSettings } from '@dev/devSettings';
 
 import { getServices } from './services';
@@ -45,6 +46,7 @@ async function runDevice(
     ([key, value]) => localStorage.setItem(key, localStorage.getItem(key) ?? value),
     [DEV_SETTINGS_KEY, JSON.stringify({ state: { apiUrl, ...devSettings }, version: 0 })],
   );
+  await page.addInitScript(forbidTypedArraysFromIterators);
   await emulateSafeArea(page);
   await page.goto(appUrl);
   await runTest(page);

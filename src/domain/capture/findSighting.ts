@@ -1,9 +1,10 @@
-import { extent, least, max, median } from 'd3-array';
+import { extent, least, max } from 'd3-array';
 
 import type { Point } from '@/domain/geometry/types';
 import { computePlanDistance, computePlanMean, groupByCell } from '@/domain/pointCloud/planGrid';
 import { samplePositions } from '@/domain/pointCloud/samplePositions';
 import type { PointCloud } from '@/domain/pointCloud/types';
+import { computeMedian } from '@/domain/statistics';
 import type { Vector3 } from '@/domain/vector3';
 
 import type { SensorPose } from './depthFrame';
@@ -60,7 +61,7 @@ function findGroundZ(levelPositions: Vector3[], barkM: Point, sensorM: Vector3):
     );
   });
   if (footPositions.length < FOOT.minSampleCount) return null;
-  return median(footPositions, getZ) ?? null;
+  return computeMedian(footPositions.map(getZ)) ?? null;
 }
 
 /** Finds the trunk in one frame's `cloud`. The first sighting decides which trunk that is. */

@@ -1,7 +1,8 @@
-import { least, median, min } from 'd3-array';
+import { least, min } from 'd3-array';
 
 import type { Point } from '@/domain/geometry/types';
 import { convertToScenePosition, type PlaneFrame } from '@/domain/planeFrame';
+import { computeMedian } from '@/domain/statistics';
 import type { Task } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
 
@@ -73,7 +74,9 @@ export function* findGround(scan: IndexedCloud, seed: StemNode): Task<Ground> {
   const groundPlane = findGroundPlane(floors, new Set(clearFloors), centerM, innerRadiusM);
   const coverHeightM =
     groundPlane &&
-    median(middles.filter(isNearStem), (middle) => middle[2] - getPlaneZ(groundPlane, middle));
+    computeMedian(
+      middles.filter(isNearStem).map((middle) => middle[2] - getPlaneZ(groundPlane, middle)),
+    );
   return {
     groundPlane,
     isGroundOvergrown: (coverHeightM ?? 0) > GROUND.clearanceM,

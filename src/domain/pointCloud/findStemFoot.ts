@@ -1,5 +1,6 @@
-import { group, least, median } from 'd3-array';
+import { group, least } from 'd3-array';
 
+import { computeMedian } from '@/domain/statistics';
 import { addScaledVector, type Vector3 } from '@/domain/vector3';
 
 import type { Plane } from './fitPlane';
@@ -53,6 +54,6 @@ export function findStemFoot(scan: IndexedCloud, stemAxis: StemNode[], seed: Ste
   const isPlanar = fit && fit.inliers.length >= minInlierCount;
   return {
     plane: isPlanar ? fit.plane : null,
-    levelM: median(edge, (position) => position[2]) ?? stemAxis[0].centerM[2],
+    levelM: computeMedian(edge.map((position) => position[2])) ?? stemAxis[0].centerM[2],
   };
 }

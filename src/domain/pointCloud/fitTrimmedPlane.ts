@@ -1,5 +1,4 @@
-import { median } from 'd3-array';
-
+import { computeMedian } from '@/domain/statistics';
 import type { Vector3 } from '@/domain/vector3';
 
 import { fitPlane, getPlaneZ, type Plane } from './fitPlane';
@@ -20,7 +19,7 @@ export function fitTrimmedPlane(
   let plane = fitPlane(positions);
   for (let round = 0; plane && round < TRIMMING_ROUND_COUNT; round += 1) {
     const residualsM = computeResiduals(plane, positions);
-    const limitM = Math.max(toleranceM, TRIMMING_FACTOR * (median(residualsM) ?? 0));
+    const limitM = Math.max(toleranceM, TRIMMING_FACTOR * (computeMedian(residualsM) ?? 0));
     plane = fitPlane(positions.filter((_, index) => residualsM[index] <= limitM));
   }
   if (!plane) return null;

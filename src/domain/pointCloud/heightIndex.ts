@@ -1,6 +1,7 @@
-import { cumsum, median } from 'd3-array';
+import { cumsum } from 'd3-array';
 
 import { clampNumber } from '@/domain/numbers';
+import { computeMedian } from '@/domain/statistics';
 import { scaleProgress, type Task } from '@/domain/task';
 
 import { forEachChunk } from './chunks';
@@ -49,7 +50,8 @@ function sortPoints(
 /** Groups the points into horizontal layers with a counting sort. */
 export function* indexByHeight(cloud: PointCloud): Task<IndexedCloud> {
   const pointCount = cloud.positions.length / 3;
-  const medianZM = median(samplePositions(cloud, MEDIAN_SAMPLE_COUNT), ([, , z]) => z) ?? 0;
+  const medianZM =
+    computeMedian(samplePositions(cloud, MEDIAN_SAMPLE_COUNT).map(([, , z]) => z)) ?? 0;
   const minZM = Math.round(medianZM) - HALF_RANGE_M;
   const pointIndices = new Uint32Array(pointCount);
   const counters = new Uint32Array(LAYER_COUNT);

@@ -1,6 +1,7 @@
-import { median, sort } from 'd3-array';
+import { sort } from 'd3-array';
 
 import { createPlaneFrame, type PlaneFrame } from '@/domain/planeFrame';
+import { computeMedian } from '@/domain/statistics';
 import { normaliseVector, type Vector3 } from '@/domain/vector3';
 
 import { STEM_AXIS } from './parameters';
@@ -21,8 +22,9 @@ function fitCoordinate(
   const slopes = centers.flatMap((first, index) =>
     centers.slice(index + 1).map((second) => (second[axis] - first[axis]) / (second[2] - first[2])),
   );
-  const slope = centers.length < MIN_LEAN_NODE_COUNT ? 0 : (median(slopes) ?? 0);
-  const value = median(centers, (center) => center[axis] + slope * (zM - center[2])) ?? 0;
+  const slope = centers.length < MIN_LEAN_NODE_COUNT ? 0 : (computeMedian(slopes) ?? 0);
+  const value =
+    computeMedian(centers.map((center) => center[axis] + slope * (zM - center[2]))) ?? 0;
   return { value, slope };
 }
 

@@ -1,5 +1,3 @@
-import { quantile } from 'd3-array';
-
 import { computeBounds } from '@/domain/geometry/polygon';
 import type { Bounds, Point } from '@/domain/geometry/types';
 import { clampNumber } from '@/domain/numbers';
@@ -16,6 +14,7 @@ import {
 } from '@/domain/pointCloud/samplePositions';
 import { getNearestNode, getSearchRadius } from '@/domain/pointCloud/stemAxis';
 import type { IndexedCloud, PointCloud, ScanModel, StemNode } from '@/domain/pointCloud/types';
+import { computeQuantile } from '@/domain/statistics';
 import type { Task } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
 
@@ -51,7 +50,7 @@ function findBounds(dots: Dot[]): Bounds {
   const [[minX, maxX], [minY, maxY]] = [0, 1].map((axis) => {
     const values = dots.map(({ point }) => point[axis]);
     return [OUTLIER_FRACTION, 1 - OUTLIER_FRACTION].map(
-      (fraction) => quantile(values, fraction) ?? 0,
+      (fraction) => computeQuantile(values, fraction) ?? 0,
     );
   });
   return { minX, minY, maxX, maxY };

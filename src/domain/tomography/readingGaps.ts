@@ -5,8 +5,8 @@ import Delaunator from 'delaunator';
 import { computeDistance } from '@/domain/geometry/points';
 import { computeSpan } from '@/domain/geometry/polygon';
 import type { Bounds, Point, Polygon } from '@/domain/geometry/types';
+import { computeQuantiles } from '@/domain/statistics';
 
-import { computeQuantiles } from './quantiles';
 import type { FilePosition } from './types';
 
 /** Along each side. A gap under three cells wide can be missed. */

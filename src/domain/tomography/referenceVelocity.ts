@@ -1,6 +1,6 @@
 import type { Tomogram } from '@/domain/records';
+import { computeQuantiles } from '@/domain/statistics';
 
-import { computeQuantiles } from './quantiles';
 import type { VelocityPoint } from './types';
 
 /** Wood is decayed where its velocity is below this fraction of the reference velocity. */

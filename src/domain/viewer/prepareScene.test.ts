@@ -1,8 +1,9 @@
-import { median, range } from 'd3-array';
+import { range } from 'd3-array';
 
 import { convertToDegrees } from '@/domain/numbers';
 import { getPosition } from '@/domain/pointCloud/samplePositions';
 import type { PointCloud, StemNode } from '@/domain/pointCloud/types';
+import { computeMedian } from '@/domain/statistics';
 import { runTaskSync } from '@/domain/task';
 import { computeDotProduct, normaliseVector } from '@/domain/vector3';
 import { sampleTrunk } from '@dev/generators/sampleTrunk';
@@ -60,7 +61,9 @@ it.each([2000, 40_000])(
       groundPointCount: 0,
     });
     const scene = createScene(cloud);
-    expect(median(range(1000), (index) => getAngleFromRadialDeg(scene, index))).toBeLessThan(10);
+    expect(
+      computeMedian(range(1000).map((index) => getAngleFromRadialDeg(scene, index))),
+    ).toBeLessThan(10);
   },
 );
 

@@ -1,6 +1,5 @@
-import { median } from 'd3-array';
-
 import type { InstrumentReading } from '@/domain/instruments/reading';
+import { computeMedian } from '@/domain/statistics';
 
 import { waitUnlessAborted } from './abortSignals';
 import type { ReadingListener } from './drivers/instrumentDriver';
@@ -28,7 +27,7 @@ export async function samplePressure(
 
   if (samples.length < MIN_SAMPLE_COUNT) return null;
   return {
-    pressureHpa: median(samples, ({ pressureHpa }) => pressureHpa),
-    temperatureC: median(samples, ({ temperatureC }) => temperatureC),
+    pressureHpa: computeMedian(samples.map(({ pressureHpa }) => pressureHpa)),
+    temperatureC: computeMedian(samples.map(({ temperatureC }) => temperatureC)),
   };
 }

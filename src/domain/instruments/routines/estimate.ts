@@ -1,4 +1,6 @@
-import { deviation, greatest, max, median } from 'd3-array';
+import { deviation, greatest, max } from 'd3-array';
+
+import { computeMedian } from '@/domain/statistics';
 
 export interface Estimate {
   value: number;
@@ -26,7 +28,7 @@ export function propagateUncertainty(
 export function selectMedian(estimates: Estimate[]): Estimate {
   const scatter = deviation(estimates, ({ value }) => value) ?? 0;
   return {
-    value: median(estimates, ({ value }) => value) ?? NaN,
+    value: computeMedian(estimates.map(({ value }) => value)) ?? NaN,
     uncertainty: Math.max(scatter, max(estimates, ({ uncertainty }) => uncertainty) ?? NaN),
   };
 }

@@ -1,4 +1,4 @@
-import { greatest, median } from 'd3-array';
+import { greatest } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
 import {
@@ -6,6 +6,7 @@ import {
   TAPE_UNCERTAINTY_FRACTION,
 } from '@/domain/instruments/accuracy';
 import { convertToDegrees, convertToRadians } from '@/domain/numbers';
+import { computeMedian } from '@/domain/statistics';
 
 import { type Estimate, propagateUncertainty, selectMedian } from './estimate';
 import type { Observation } from './observation';
@@ -93,13 +94,13 @@ export function computeHypsometerHeight([observations]: Observation[][]): Estima
 
 function summarisePressure(observations: Observation[]): { pressureHpa: number; timeMs: number } {
   return {
-    pressureHpa: median(observations, ({ reading }) => reading.pressureHpa) ?? NaN,
-    timeMs: median(observations, ({ takenAt }) => Date.parse(takenAt)) ?? NaN,
+    pressureHpa: computeMedian(observations.map(({ reading }) => reading.pressureHpa)) ?? NaN,
+    timeMs: computeMedian(observations.map(({ takenAt }) => Date.parse(takenAt))) ?? NaN,
   };
 }
 
 function getTemperatureC(observations: Observation[]): Estimate {
-  const value = median(observations, ({ reading }) => reading.temperatureC);
+  const value = computeMedian(observations.map(({ reading }) => reading.temperatureC));
   if (value === undefined) return ASSUMED_TEMPERATURE_C;
   return { value, uncertainty: MEASURED_TEMPERATURE_UNCERTAINTY_C };
 }

@@ -1,4 +1,4 @@
-import { greatest, median, min, quantile, sum } from 'd3-array';
+import { greatest, min, sum } from 'd3-array';
 
 import { TERRAIN } from '@/domain/pointCloud/parameters';
 import {
@@ -6,6 +6,7 @@ import {
   getNeighbourKeys,
   groupByCell,
 } from '@/domain/pointCloud/planGrid';
+import { computeMedian, computeQuantile } from '@/domain/statistics';
 import type { Task } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
 
@@ -17,7 +18,8 @@ export interface TerrainCell {
 }
 
 function findLowZ(positions: Vector3[]): number {
-  return quantile(positions, TERRAIN.lowOutlierFraction, (position) => position[2]) ?? 0;
+  const levelsM = positions.map((position) => position[2]);
+  return computeQuantile(levelsM, TERRAIN.lowOutlierFraction) ?? 0;
 }
 
 /**
@@ -52,9 +54,10 @@ export function* findTerrain(positions: Vector3[]): Task<TerrainCell[]> {
 
   // The median also gives a floor to a cell that has outliers, or that a leaning stem overhangs.
   return [...cells.keys()].flatMap((key) => {
-    const floorZM = median(
-      getNeighbourKeys(key).filter((other) => groundKeys.has(other)),
-      getFloorZ,
+    const floorZM = computeMedian(
+      getNeighbourKeys(key)
+        .filter((other) => groundKeys.has(other))
+        .map(getFloorZ),
     );
     return floorZM === undefined ? [] : { floorZM, positions: getPositions(key) };
   });

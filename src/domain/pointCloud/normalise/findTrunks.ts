@@ -1,4 +1,4 @@
-import { least, median, sort } from 'd3-array';
+import { least, sort } from 'd3-array';
 
 import { createPlaneFrame } from '@/domain/planeFrame';
 import { cutSlice } from '@/domain/pointCloud/cutSlice';
@@ -13,6 +13,7 @@ import {
 } from '@/domain/pointCloud/planGrid';
 import { UP } from '@/domain/pointCloud/stemAxis';
 import type { IndexedCloud, StemNode } from '@/domain/pointCloud/types';
+import { computeMedian } from '@/domain/statistics';
 import type { Task } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
 
@@ -27,7 +28,7 @@ export interface Trunk extends StemNode {
 function createRoughTrunk(positions: Vector3[]): Trunk {
   const center = computePlanMean(positions);
   const radiusM = computeOuterRadius(positions, center);
-  const zM = median(positions, ([, , z]) => z) ?? 0;
+  const zM = computeMedian(positions.map(([, , z]) => z)) ?? 0;
   return { centerM: [...center, zM], radiusM, outerRadiusM: radiusM, coverage: 0 };
 }
 

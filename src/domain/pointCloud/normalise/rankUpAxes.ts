@@ -1,9 +1,10 @@
-import { group, median, min, quantile, range } from 'd3-array';
+import { group, min, range } from 'd3-array';
 
 import { ORIENTATION } from '@/domain/pointCloud/parameters';
 import { computePlanDistance, computePlanMean } from '@/domain/pointCloud/planGrid';
 import { samplePositions } from '@/domain/pointCloud/samplePositions';
 import type { PointCloud } from '@/domain/pointCloud/types';
+import { computeMedian, computeQuantile } from '@/domain/statistics';
 import type { Vector3 } from '@/domain/vector3';
 
 import type { UpAxis } from './orientation';
@@ -29,15 +30,16 @@ export interface AxisProfile {
 function measureRadius(stretch: Vector3[]): number | undefined {
   if (stretch.length < MIN_STRETCH_POINT_COUNT) return undefined;
   const center = computePlanMean(stretch);
-  return quantile(stretch, WAIST_RADIUS_QUANTILE, (position) =>
-    computePlanDistance(position, center),
+  return computeQuantile(
+    stretch.map((position) => computePlanDistance(position, center)),
+    WAIST_RADIUS_QUANTILE,
   );
 }
 
 function measureProfile(sample: Vector3[], upAxis: UpAxis): AxisProfile {
   const positions = upAxis === 'z' ? sample : sample.map(([x, y, z]): Vector3 => [x, z, y]);
   const levels = positions.map((position) => position[2]);
-  const [bottom, top] = HEIGHT_QUANTILES.map((fraction) => quantile(levels, fraction) ?? 0);
+  const [bottom, top] = HEIGHT_QUANTILES.map((fraction) => computeQuantile(levels, fraction) ?? 0);
   const height = top - bottom;
   const positionsByLayer = group(positions, (position) =>
     Math.floor((LAYER_COUNT * (position[2] - bottom)) / height),
@@ -47,7 +49,7 @@ function measureProfile(sample: Vector3[], upAxis: UpAxis): AxisProfile {
   const radii = range(0, LAYER_COUNT - stretchLength + 1, stretchLength / 2).flatMap(
     (start) => measureRadius(layers.slice(start, start + stretchLength).flat()) ?? [],
   );
-  const medianRadius = median(radii) ?? Infinity;
+  const medianRadius = computeMedian(radii) ?? Infinity;
   const minRadius = Math.max(min(radii) ?? 0, ORIENTATION.minRelativeWaistRadius * medianRadius);
   return { upAxis, height, waistRadius: Math.sqrt(minRadius * medianRadius) };
 }

@@ -1,4 +1,4 @@
-import { quantile, range } from 'd3-array';
+import { range } from 'd3-array';
 
 import type { Bounds } from '@/domain/geometry/types';
 import { clampNumber } from '@/domain/numbers';
@@ -7,6 +7,7 @@ import { ORIENTATION, THINNING } from '@/domain/pointCloud/parameters';
 import { samplePositions } from '@/domain/pointCloud/samplePositions';
 import { getNearestNode, getSearchRadius } from '@/domain/pointCloud/stemAxis';
 import type { PointCloud, StemNode } from '@/domain/pointCloud/types';
+import { computeQuantile } from '@/domain/statistics';
 import { scaleProgress, type Task } from '@/domain/task';
 import { addScaledVector, subtractVectors, type Vector3 } from '@/domain/vector3';
 
@@ -56,7 +57,8 @@ function createTrunkZones(stemAxis: StemNode[], cornerM: Vector3): TrunkZone[] {
 
 function chooseCrownVoxelSize(cloud: PointCloud, baseM: Vector3): number {
   const sample = samplePositions(cloud, HEIGHT_SAMPLE_COUNT);
-  const heightM = (quantile(sample, HEIGHT_QUANTILE, (position) => position[2]) ?? 0) - baseM[2];
+  const levelsM = sample.map((position) => position[2]);
+  const heightM = (computeQuantile(levelsM, HEIGHT_QUANTILE) ?? 0) - baseM[2];
   return clampNumber(
     heightM / THINNING.crownVoxelsPerHeight,
     THINNING.minCrownVoxelSizeM,

@@ -1,4 +1,4 @@
-import { min, quantile } from 'd3-array';
+import { min } from 'd3-array';
 
 import { computeDistanceToEdge } from '@/domain/geometry/distances';
 import { listEdges } from '@/domain/geometry/edges';
@@ -7,6 +7,7 @@ import type { Point, Polygon } from '@/domain/geometry/types';
 import { SCATTER } from '@/domain/pointCloud/parameters';
 import { createRadiusSearch } from '@/domain/pointCloud/planGrid';
 import { sampleItems } from '@/domain/pointCloud/samplePositions';
+import { computeQuantile } from '@/domain/statistics';
 
 const SAMPLE_COUNT = 400;
 
@@ -17,8 +18,11 @@ export function isBlurred(outline: Polygon, points: Point[]): boolean {
   const edges = listEdges(outline);
   const vertices = outline.map(([x, y], index): IndexedVertex => [x, y, index]);
   const findNearbyVertices = createRadiusSearch(vertices, SCATTER.maxDistanceM);
-  const scatterM = quantile(sampleItems(points, SAMPLE_COUNT), SCATTER.quantile, (point) =>
-    min(findNearbyVertices(point), (vertex) => computeDistanceToEdge(point, edges[vertex[2]])),
+  const scatterM = computeQuantile(
+    sampleItems(points, SAMPLE_COUNT).map((point) =>
+      min(findNearbyVertices(point), (vertex) => computeDistanceToEdge(point, edges[vertex[2]])),
+    ),
+    SCATTER.quantile,
   );
   return (scatterM ?? 0) > SCATTER.maxPerRadius * computeEquivalentRadius(computeArea(outline));
 }

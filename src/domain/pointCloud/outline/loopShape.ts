@@ -1,4 +1,4 @@
-import { median, sum } from 'd3-array';
+import { sum } from 'd3-array';
 import { polygonContains, polygonHull } from 'd3-polygon';
 
 import { computeArea, computeCentroid, computePerimeter } from '@/domain/geometry/polygon';
@@ -6,6 +6,7 @@ import type { Polygon } from '@/domain/geometry/types';
 import { convertToDegrees } from '@/domain/numbers';
 import { CLUTTER, OUTLINE, PLANKS } from '@/domain/pointCloud/parameters';
 import { sampleItems } from '@/domain/pointCloud/samplePositions';
+import { computeMedian } from '@/domain/statistics';
 
 import { computeEdgeLengths } from './tourEdges';
 
@@ -23,7 +24,7 @@ function computeTurns(ring: Polygon): number[] {
 
 /** Returns the median angle in degrees by which `ring` turns at a vertex. */
 export function computeMedianTurn(ring: Polygon): number {
-  return median(computeTurns(ring).map(Math.abs)) ?? 0;
+  return computeMedian(computeTurns(ring).map(Math.abs)) ?? 0;
 }
 
 /** Returns whether part of `ring` zigzags, as it does over ivy leaves that hide the bark. */

@@ -1,0 +1,3 @@
+import { forbidTypedArraysFromIterators } from './hermesLimits';
+
+forbidTypedArraysFromIterators();
