@@ -8,6 +8,8 @@ import { widenRegion } from '@/domain/inventory/mapRegion';
 import {
   clusterTrees,
   findExpansionRegion,
+  type ProjectedTree,
+  projectTrees,
   type TreeCluster,
 } from '@/domain/inventory/treeClusters';
 import type { TreeSummary } from '@/domain/treeSummary';
@@ -24,6 +26,13 @@ interface ClusteredMapProps extends Pick<MapViewProps, 'isSatellite' | 'showsUse
   regionControl: MapRegionControl;
 }
 
+/** A hook of its own, so that React Compiler keeps its result across moves of the map. */
+function useProjectedTrees(trees: readonly TreeSummary[]): ProjectedTree[] {
+  // The list shares the filter, and a search there must not redraw the hidden map.
+  const shownTrees = useFocusedValue(trees);
+  return projectTrees(shownTrees);
+}
+
 /** Pins and clusters of `trees`. A pin opens its tree, and a long press adds one. */
 export function ClusteredMap({
   MapView,
@@ -36,10 +45,9 @@ export function ClusteredMap({
   const { width, height } = useWindowDimensions();
   // Until the map reports its first region, `region` is only the one that was requested.
   const viewport = { region: widenRegion(region, width / height), widthPx: width };
-  // The list shares the filter, and a search there must not redraw the hidden map.
-  const shownTrees = useFocusedValue(trees);
+  const projectedTrees = useProjectedTrees(trees);
   const [listedTrees, setListedTrees] = useState<TreeSummary[]>([]);
-  const content = clusterTrees(shownTrees, viewport);
+  const content = clusterTrees(projectedTrees, viewport);
 
   function openTree(tree: TreeSummary): void {
     setListedTrees([]);

@@ -14,7 +14,7 @@ import { Banner } from '@/components/ui/Banner';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/FloatingButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { colors, contentColumn, spacing } from '@/constants/theme';
-import { createCloseRegion, fitRegion, isInsideRegion } from '@/domain/inventory/mapRegion';
+import { createCloseRegion, createRegionPredicate, fitRegion } from '@/domain/inventory/mapRegion';
 import type { TreeSummary } from '@/domain/treeSummary';
 import { useDeviceLocation } from '@/hooks/useDeviceLocation';
 import { useFilteredTrees } from '@/hooks/useFilteredTrees';
@@ -58,7 +58,7 @@ export function TreeMap({ MapView, trees }: TreeMapProps): ReactElement {
   }, []);
 
   const showTreesIfOutOfView = useEffectEvent(() => {
-    const isAnyVisible = matchingTrees.some((tree) => isInsideRegion(tree, regionControl.region));
+    const isAnyVisible = matchingTrees.some(createRegionPredicate(regionControl.region));
     if (matchCount > 0 && !isAnyVisible) showMatchingTrees();
   });
   useEffect(() => {

@@ -59,12 +59,21 @@ export function fitRegion(
   };
 }
 
-export function isInsideRegion({ lat, lon }: Coordinates, region: MapRegion): boolean {
-  const lonDifferenceDeg = Math.abs(lon - region.lon);
-  return (
-    Math.abs(lat - region.lat) <= region.latSpanDeg / 2 &&
-    Math.min(lonDifferenceDeg, 360 - lonDifferenceDeg) <= region.lonSpanDeg / 2
-  );
+/** Returns `isInsideRegion` for one `region`, with its edges computed once. */
+export function createRegionPredicate(region: MapRegion): (position: Coordinates) => boolean {
+  const south = region.lat - region.latSpanDeg / 2;
+  const north = region.lat + region.latSpanDeg / 2;
+  const west = region.lon - region.lonSpanDeg / 2;
+  const east = region.lon + region.lonSpanDeg / 2;
+  // An edge beyond ±180° continues on the other side of the antimeridian.
+  return ({ lat, lon }) =>
+    lat >= south &&
+    lat <= north &&
+    ((lon >= west && lon <= east) || lon >= west + 360 || lon <= east - 360);
+}
+
+export function isInsideRegion(position: Coordinates, region: MapRegion): boolean {
+  return createRegionPredicate(region)(position);
 }
 
 export function isCloseView(position: Coordinates, region: MapRegion): boolean {

@@ -5,7 +5,13 @@ import type { TreeSummary } from '@/domain/treeSummary';
 
 import type { Coordinates } from './coordinates';
 import { createTestTreeSummary } from './testing/createTestTreeSummary';
-import { abbreviateCount, clusterTrees, findExpansionRegion } from './treeClusters';
+import {
+  abbreviateCount,
+  clusterTrees,
+  findExpansionRegion,
+  type MapViewport,
+  projectTrees,
+} from './treeClusters';
 
 const CENTRE = { lat: 52.6447, lon: -1.1339 };
 const POSITION_33_M_NORTH = { lat: 52.645, lon: -1.1339 };
@@ -22,13 +28,17 @@ function createTrees(...trees: Partial<TreeSummary>[]) {
   return trees.map((tree) => createTestTreeSummary({ ...CENTRE, ...tree }));
 }
 
+function projectAndCluster(trees: TreeSummary[], viewport: MapViewport) {
+  return clusterTrees(projectTrees(trees), viewport);
+}
+
 it('gives a cluster the worst status of its trees', () => {
   const trees = createTrees(
     { status: 'stable' },
     { status: 'critical', ...POSITION_33_M_NORTH },
     { status: 'monitor' },
   );
-  expect(clusterTrees(trees, CITY_VIEWPORT)).toMatchObject({
+  expect(projectAndCluster(trees, CITY_VIEWPORT)).toMatchObject({
     trees: [],
     clusters: [{ trees, worstStatus: 'critical' }],
   });
@@ -36,30 +46,30 @@ it('gives a cluster the worst status of its trees', () => {
 
 it('marks a cluster that holds an urgent tree', () => {
   const trees = createTrees({ priority: 'none' }, { priority: 'urgent' });
-  expect(clusterTrees(trees, CITY_VIEWPORT).clusters[0].hasUrgentTree).toBe(true);
+  expect(projectAndCluster(trees, CITY_VIEWPORT).clusters[0].hasUrgentTree).toBe(true);
 });
 
 it('puts a cluster at the mean position of its trees', () => {
   const trees = createTrees(CENTRE, CENTRE, POSITION_33_M_NORTH);
-  expect(clusterTrees(trees, CITY_VIEWPORT).clusters).toMatchObject([
+  expect(projectAndCluster(trees, CITY_VIEWPORT).clusters).toMatchObject([
     { lat: expect.closeTo(52.6448, 6), lon: expect.closeTo(-1.1339, 6) },
   ]);
 });
 
 it('omits trees outside the region', () => {
   const trees = createTrees({ tag: 'inside' }, { tag: 'outside', lat: 52.7 });
-  expect(clusterTrees(trees, STREET_VIEWPORT).trees).toMatchObject([{ tag: 'inside' }]);
+  expect(projectAndCluster(trees, STREET_VIEWPORT).trees).toMatchObject([{ tag: 'inside' }]);
 });
 
-it('includes trees across the antimeridian', () => {
-  const viewport = createViewport(0.1, { lat: -16.8, lon: 179.99 });
-  expect(clusterTrees(createTrees({ lat: -16.8, lon: -179.99 }), viewport).trees).toHaveLength(1);
+it.each([179.99, -179.99])('includes trees across the antimeridian from %d°', (lon) => {
+  const viewport = createViewport(0.1, { lat: -16.8, lon });
+  expect(projectAndCluster(createTrees({ lat: -16.8, lon: -lon }), viewport).trees).toHaveLength(1);
 });
 
 describe('scattered trees on the equator', () => {
   const random = randomLcg(1);
   const trees = createTrees(...range(90).map(() => ({ lat: random() - 0.5, lon: random() - 0.5 })));
-  const content = clusterTrees(trees, createViewport(1, { lat: 0, lon: 0 }));
+  const content = projectAndCluster(trees, createViewport(1, { lat: 0, lon: 0 }));
 
   function getCentrePx({ lat, lon }: Coordinates, centreHeightPx: number) {
     return { x: lon * WIDTH_PX, y: lat * WIDTH_PX + centreHeightPx };
@@ -82,26 +92,26 @@ describe('scattered trees on the equator', () => {
   });
 
   it('keep their markers during a short pan', () => {
-    expect(clusterTrees(trees, createViewport(1, { lat: 0.13, lon: -0.07 }))).toEqual(content);
+    expect(projectAndCluster(trees, createViewport(1, { lat: 0.13, lon: -0.07 }))).toEqual(content);
   });
 });
 
 it('shows separate pins in the expansion region of a cluster', () => {
   const trees = createTrees(CENTRE, POSITION_33_M_NORTH);
-  const [cluster] = clusterTrees(trees, CITY_VIEWPORT).clusters;
+  const [cluster] = projectAndCluster(trees, CITY_VIEWPORT).clusters;
   const region = findExpansionRegion(cluster, CITY_VIEWPORT)!;
-  expect(clusterTrees(trees, { ...CITY_VIEWPORT, region }).trees).toHaveLength(2);
+  expect(projectAndCluster(trees, { ...CITY_VIEWPORT, region }).trees).toHaveLength(2);
 });
 
 describe('trees at one position', () => {
   const trees = createTrees(...Array(12).fill(CENTRE));
 
   it('stay one cluster at any zoom', () => {
-    expect(clusterTrees(trees, createViewport(0.000001)).clusters).toMatchObject([{ trees }]);
+    expect(projectAndCluster(trees, createViewport(0.000001)).clusters).toMatchObject([{ trees }]);
   });
 
   it('have no expansion region', () => {
-    const [cluster] = clusterTrees(trees, CITY_VIEWPORT).clusters;
+    const [cluster] = projectAndCluster(trees, CITY_VIEWPORT).clusters;
     expect(findExpansionRegion(cluster, CITY_VIEWPORT)).toBeNull();
   });
 });

@@ -10,9 +10,9 @@ import type { TreeSummary } from '@/domain/treeSummary';
 
 import type { Coordinates } from './coordinates';
 import {
+  createRegionPredicate,
   fitRegion,
   getRegionZoom,
-  isInsideRegion,
   type MapRegion,
   projectToWorld,
   scaleRegion,
@@ -38,6 +38,13 @@ export interface MapViewport {
   widthPx: number;
 }
 
+/** A tree with its result of `projectToWorld`, which no move of the map changes. */
+export interface ProjectedTree extends Coordinates {
+  tree: TreeSummary;
+  worldX: number;
+  worldY: number;
+}
+
 /** The trees of one marker, with their mean position in pixels from the world's north-west corner. */
 interface Marker {
   trees: TreeSummary[];
@@ -58,14 +65,20 @@ const MAX_EXPANSION_ZOOM = 19.2;
 /** Markers just outside the region are included, so that a short pan shows no gap. */
 const REGION_MARGIN_FACTOR = 1.4;
 
+export function projectTrees(trees: readonly TreeSummary[]): ProjectedTree[] {
+  return trees.map((tree) => {
+    const worldPoint = projectToWorld(tree);
+    return { tree, lat: tree.lat, lon: tree.lon, worldX: worldPoint[0], worldY: worldPoint[1] };
+  });
+}
+
 /** Returns a marker for each occupied grid cell, which bounds the work of `mergeOverlaps`. */
-function groupByCell(trees: readonly TreeSummary[], worldSizePx: number): Marker[] {
+function groupByCell(trees: readonly ProjectedTree[], worldSizePx: number): Marker[] {
   const rowCount = Math.ceil(worldSizePx / CELL_SIZE_PX);
   const markersByCellIndex = new Map<number, Marker>();
-  for (const tree of trees) {
-    const worldPoint = projectToWorld(tree);
-    const x = worldPoint[0] * worldSizePx;
-    const y = worldPoint[1] * worldSizePx;
+  for (const { tree, worldX, worldY } of trees) {
+    const x = worldX * worldSizePx;
+    const y = worldY * worldSizePx;
     const cellIndex = Math.floor(x / CELL_SIZE_PX) * rowCount + Math.floor(y / CELL_SIZE_PX);
     const marker = markersByCellIndex.get(cellIndex);
     if (marker) {
@@ -83,10 +96,18 @@ function getCentreY({ trees, y }: Marker): number {
   return trees.length === 1 ? y - PIN_CENTRE_HEIGHT_PX : y;
 }
 
-function isOverlapping(first: Marker, second: Marker): boolean {
-  const deltaX = first.x - second.x;
-  if (Math.abs(deltaX) >= MIN_MARKER_DISTANCE_PX) return false;
-  return Math.hypot(deltaX, getCentreY(first) - getCentreY(second)) < MIN_MARKER_DISTANCE_PX;
+/** Returns the index of the first of `markers` that `marker` overlaps, or -1. */
+function findOverlapIndex(markers: readonly Marker[], marker: Marker): number {
+  const minX = marker.x - MIN_MARKER_DISTANCE_PX;
+  const maxX = marker.x + MIN_MARKER_DISTANCE_PX;
+  // Most markers fail the test of x, which needs no function call. Calls dominate in Hermes.
+  for (let index = 0; index < markers.length; index += 1) {
+    const other = markers[index];
+    if (other.x <= minX || other.x >= maxX) continue;
+    const distancePx = Math.hypot(other.x - marker.x, getCentreY(other) - getCentreY(marker));
+    if (distancePx < MIN_MARKER_DISTANCE_PX) return index;
+  }
+  return -1;
 }
 
 function mergeMarkers(first: Marker, second: Marker): Marker {
@@ -105,7 +126,7 @@ function mergeOverlaps(markers: readonly Marker[]): Marker[] {
   const placedMarkers: Marker[] = [];
   while (pendingMarkers.length > 0) {
     const [marker] = pendingMarkers.splice(-1);
-    const overlapIndex = placedMarkers.findIndex((placed) => isOverlapping(placed, marker));
+    const overlapIndex = findOverlapIndex(placedMarkers, marker);
     if (overlapIndex < 0) {
       placedMarkers.push(marker);
     } else {
@@ -129,13 +150,13 @@ function createCluster({ trees, x, y }: Marker, worldSizePx: number): TreeCluste
 
 /** Divides the trees in and near the viewport into pins and clusters, none of which overlap. */
 export function clusterTrees(
-  trees: readonly TreeSummary[],
+  trees: readonly ProjectedTree[],
   { region, widthPx }: MapViewport,
 ): MapContent {
   const zoom = Math.floor(getRegionZoom(region, widthPx) / ZOOM_STEP) * ZOOM_STEP;
   const worldSizePx = TILE_SIZE_PX * 2 ** zoom;
   const paddedRegion = scaleRegion(region, region, REGION_MARGIN_FACTOR);
-  const nearbyTrees = trees.filter((tree) => isInsideRegion(tree, paddedRegion));
+  const nearbyTrees = trees.filter(createRegionPredicate(paddedRegion));
   const markers = mergeOverlaps(groupByCell(nearbyTrees, worldSizePx));
   return {
     trees: markers.flatMap((marker) => (marker.trees.length === 1 ? marker.trees : [])),
@@ -157,7 +178,10 @@ export function findExpansionRegion(
     2 ** (getRegionZoom(region, widthPx) - MAX_EXPANSION_ZOOM),
   );
   const expansionRegion = scaleRegion(region, bounds, spanFactor);
-  const { trees, clusters } = clusterTrees(cluster.trees, { region: expansionRegion, widthPx });
+  const { trees, clusters } = clusterTrees(projectTrees(cluster.trees), {
+    region: expansionRegion,
+    widthPx,
+  });
   return spanFactor < 1 && trees.length + clusters.length > 1 ? expansionRegion : null;
 }
 
