@@ -56,3 +56,11 @@ it('labels the latest of thirty falling points beside its marker', () => {
   expect(point).toMatchObject({ text: '0.88', y });
   expect(x).toBeGreaterThan(point.x);
 });
+
+it('puts the latest label beside its point after a steep drop', () => {
+  const { labels, points } = layOutDates(['2021-05-04', '2027-01-08', '2027-01-09'], (index) =>
+    index < 2 ? 1.95 : 1.3,
+  );
+
+  expect(labels[0]).toMatchObject({ point: points[2], y: points[2].y });
+});

@@ -95,6 +95,22 @@ function coversMarker(label: PointLabel, points: PlacedPoint[]): boolean {
   );
 }
 
+/** Returns whether the line from `point` to `neighbour` runs through the label above `point`. */
+function crossesLabelAbove(point: PlacedPoint, neighbour: PlacedPoint): boolean {
+  const rise = point.y - neighbour.y;
+  const run = Math.abs(neighbour.x - point.x);
+  return rise > LABEL_OFFSET && (run / rise) * LABEL_OFFSET < getLabelWidth(point) / 2;
+}
+
+function hasRoomAbove(points: PlacedPoint[], index: number): boolean {
+  const point = points[index];
+  const neighbours = [points[index - 1], points[index + 1]].filter(Boolean);
+  return (
+    !coversMarker(placeLabelAbove(point), points) &&
+    !neighbours.some((neighbour) => crossesLabelAbove(point, neighbour))
+  );
+}
+
 function isTooClose(first: PointLabel, second: PointLabel): boolean {
   const meanWidth = (getLabelWidth(first.point) + getLabelWidth(second.point)) / 2;
   return (
@@ -106,10 +122,9 @@ function isTooClose(first: PointLabel, second: PointLabel): boolean {
 /** Returns `latestLabel` and, from later to earlier, the other labels that fit above their points. */
 function selectLabels(points: PlacedPoint[], latestLabel: PointLabel): PointLabel[] {
   const labels = [latestLabel];
-  for (const label of points.slice(0, -1).reverse().map(placeLabelAbove)) {
-    const isClear =
-      !coversMarker(label, points) && !labels.some((other) => isTooClose(other, label));
-    if (isClear) labels.push(label);
+  const candidates = points.slice(0, -1).filter((_, index) => hasRoomAbove(points, index));
+  for (const label of candidates.reverse().map(placeLabelAbove)) {
+    if (!labels.some((other) => isTooClose(other, label))) labels.push(label);
   }
   return labels;
 }
@@ -142,7 +157,7 @@ export function layOutHistoryChart(
 
   // Where the latest label has no room above its point, the axis ends early to leave room beside it.
   const trialPoints = placePoints(createScaleX(HORIZONTAL_INSET));
-  const fitsAbove = !coversMarker(placeLabelAbove(trialPoints[latestIndex]), trialPoints);
+  const fitsAbove = hasRoomAbove(trialPoints, latestIndex);
   const besideInset = getLabelWidth(series[latestIndex]) + 2 * MARKER_RADIUS;
   const scaleX = createScaleX(fitsAbove ? HORIZONTAL_INSET : besideInset);
   const placeLatestLabel = fitsAbove ? placeLabelAbove : placeLabelBeside;
