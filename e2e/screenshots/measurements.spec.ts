@@ -128,7 +128,7 @@ test('a routine after a restart', async ({ page, account }) => {
   await answerDialog(page, 'Resume');
   await expect(getVisibleText(page, 'TruPulse 360i · Connected')).toBeVisible();
   await pressDevControls(page, 'Close by', 'West edge', 'East edge');
-  await getButton(page, 'Redo').scrollIntoViewIfNeeded();
+  await getVisibleText(page, /^Step back/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'guided-too-close');
 });
 

@@ -15,7 +15,7 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
   unassessed: 'information-outline',
 };
 
-export interface BannerProps {
+interface BannerProps {
   message: string;
   /** A second, lighter line, such as the cause of an error. */
   detail?: string;

@@ -20,6 +20,10 @@ const REJECTION_TEXTS: Record<Rejection, { message: string; detail: string }> = 
     message: 'That angle is too steep',
     detail: 'Stand further back and redo each reading.',
   },
+  tooClose: {
+    message: 'You’re too close to the crown',
+    detail: 'Step back a crown’s width from its edge and shoot both sides again.',
+  },
   inconsistentVector: {
     message: 'That shot’s distance and angle don’t fit together',
     detail: 'Send a single shot, or choose Hypsometer for a height.',

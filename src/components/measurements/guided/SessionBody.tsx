@@ -7,7 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { GroupHeading } from '@/components/ui/GroupHeading';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { isLaserMode } from '@/domain/instruments/routines/equipment';
-import { chooseMethod } from '@/domain/instruments/routines/session';
+import { chooseMethod, swapLastSteps } from '@/domain/instruments/routines/session';
 import { isBlocking, isFinished } from '@/domain/instruments/routines/stageResult';
 import type { Stage, Step } from '@/domain/instruments/routines/stages';
 import { MEASURANDS } from '@/domain/measurements/fields';
@@ -90,7 +90,7 @@ export function SessionBody({
         <DoubtBanner
           key={`${entry.stage.measurand}/${entry.doubt}`}
           {...entry}
-          updateSession={updateSession}
+          onSwap={() => updateSession((session) => swapLastSteps(session, entry.stage))}
         />
       ))}
       {stage && <StepList steps={stage.steps} guided={guided} onType={onType} />}

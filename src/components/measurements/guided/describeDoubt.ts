@@ -20,11 +20,6 @@ export function describeDoubt(
         message: `${MEASURANDS[measurand].label} can’t be ${value}`,
         detail: 'Check each reading and redo the wrong one.',
       };
-    case 'tooClose':
-      return {
-        message: 'Too close to see the crown’s edges',
-        detail: 'Stand one and a half crown widths from the trunk, or more.',
-      };
     case 'baseAboveEye':
       return {
         message: 'Is the trunk base above your eyes?',

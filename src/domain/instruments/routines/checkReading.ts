@@ -18,6 +18,7 @@ export type Rejection =
   | 'noInclination'
   | 'noAzimuth'
   | 'tooSteep'
+  | 'tooClose'
   | 'inconsistentVector'
   | 'unexpectedHeight'
   | 'heightOfDiameter'

@@ -3,6 +3,7 @@ import { CROWN_FIELD_NAMES, type Measurand, MEASURANDS } from '@/domain/measurem
 
 import { checkReading, type Verdict } from './checkReading';
 import { createObservation, type Equipment, type InputMode } from './equipment';
+import { computeSubtendedAngleDeg } from './formulas';
 import type { Observation } from './observation';
 import type { Method } from './routines';
 import {
@@ -20,6 +21,8 @@ export const WHOLE_TREE_MEASURANDS = CROWN_FIELD_NAMES;
 
 /** Three steps of this many stay within the 100 shots that a measurement can store. */
 const MAX_READINGS_PER_STEP = 30;
+/** Beyond this angle over 8% of a compass width rests on the assumption of a round crown. */
+const MAX_SUBTENDED_ANGLE_DEG = 45;
 
 /** The measurand that starts with the method chosen for each key. */
 const METHOD_FOLLOWERS: Partial<Record<Measurand, Measurand>> = {
@@ -84,6 +87,15 @@ function findRepeatKey(session: RoutineSession, { stage, step }: Position): stri
   return session.measurands.length === 1 && isFinished && isRepeatable ? lastStep.key : null;
 }
 
+function isTooClose(observation: Observation, { stage, step }: Position): boolean {
+  if (step.readingKind !== 'compassVector') return false;
+  const otherEdge = stage.steps.find((other) => other.key !== step.key && hasReading(other));
+  if (!otherEdge) return false;
+  return (
+    computeSubtendedAngleDeg([otherEdge.observations, [observation]]) > MAX_SUBTENDED_ANGLE_DEG
+  );
+}
+
 function checkObservation(observation: Observation, { stage, step }: Position): Verdict {
   if (step.observations.length >= MAX_READINGS_PER_STEP) return 'tooManyReadings';
   // Two barometers differ by about 1 hPa, which is 8 m of height.
@@ -115,6 +127,11 @@ export function receiveReading(
   const verdict = checkObservation(observation, position);
   if (verdict === 'ignored') return session;
   if (verdict !== 'accepted') return { ...session, rejection: verdict };
+  // Both edges are shot from one spot, so stepping back also invalidates the other edge.
+  if (isTooClose(observation, position)) {
+    const cleared = stage.steps.reduce(redoStep, session);
+    return { ...focusStep(cleared, stage.steps[0]), rejection: 'tooClose' };
+  }
 
   const started = chooseMethod(session, stage.measurand, stage.routine.method);
   return {
@@ -132,11 +149,6 @@ export function focusStep(session: RoutineSession, step: Step): RoutineSession {
 
 export function redoStep(session: RoutineSession, step: Step): RoutineSession {
   return focusStep(setObservations(session, step, []), step);
-}
-
-/** Clears every step of `stage`, and makes its first step take the next reading. */
-export function redoStage(session: RoutineSession, stage: Stage): RoutineSession {
-  return focusStep(stage.steps.reduce(redoStep, session), stage.steps[0]);
 }
 
 /** Exchanges the readings of a stage's last two steps, which were shot in the wrong order. */

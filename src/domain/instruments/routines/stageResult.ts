@@ -5,7 +5,7 @@ import { INPUT_LIMITS, isWithinLimits } from '@/domain/statics/inputLimits';
 
 import { TYPED_EQUIPMENT } from './equipment';
 import type { Estimate } from './estimate';
-import { computeSubtendedAngleDeg, computeTopOffsetM } from './formulas';
+import { computeTopOffsetM } from './formulas';
 import { getObservations, type Stage, type Step } from './stages';
 
 export type FinishedStage = Stage & { estimate: Estimate };
@@ -14,7 +14,6 @@ export type FinishedStage = Stage & { estimate: Estimate };
 export type Doubt =
   | 'belowBase'
   | 'outOfRange'
-  | 'tooClose'
   | 'aboveTop'
   | 'smallCrown'
   | 'unconfirmedUnit'
@@ -27,15 +26,13 @@ const MAX_REPEAT_RANGE_FRACTION = 0.2;
 const MAX_TOP_OFFSET_FRACTION = 0.5;
 /** Of the tree's height. */
 const MIN_CROWN_SIZE_FRACTION = 0.1;
-/** Beyond this angle over 8% of a compass width rests on the assumption of a round crown. */
-const MAX_SUBTENDED_ANGLE_DEG = 45;
 
 export function isFinished(stage: Stage): stage is FinishedStage {
   return stage.estimate !== null;
 }
 
 export function isBlocking(doubt: Doubt): boolean {
-  return doubt === 'belowBase' || doubt === 'outOfRange' || doubt === 'tooClose';
+  return doubt === 'belowBase' || doubt === 'outOfRange';
 }
 
 /** Finds a median that includes a shot at another target. Top shots are meant to differ. */
@@ -72,15 +69,7 @@ function hasTypedBaseAboveEye({ steps }: Stage): boolean {
     );
 }
 
-function isTooClose({ routine, steps }: Stage): boolean {
-  if (routine.method !== 'edgeShots') return false;
-  const angleDeg = computeSubtendedAngleDeg(steps.map(({ observations }) => observations));
-  return angleDeg > MAX_SUBTENDED_ANGLE_DEG;
-}
-
-function findBlockingDoubt(stage: FinishedStage): Doubt | null {
-  const { measurand, estimate } = stage;
-  if (isTooClose(stage)) return 'tooClose';
+function findBlockingDoubt({ measurand, estimate }: FinishedStage): Doubt | null {
   if (estimate.value < 0) return 'belowBase';
   const isInRange =
     measurand === 'distance' || isWithinLimits(estimate.value, INPUT_LIMITS[measurand]);
