@@ -11,7 +11,6 @@ export const browserDocumentPicker: DocumentPickerAdapter = {
       name: file.name,
       sizeBytes: file.size,
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-      readText: () => file.text(),
     };
   },
 };

@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { applyTomogram } from '@/domain/crossSection/applyTomogram';
+import { decodeUtf8 } from '@/domain/csv/decodeUtf8';
 import { runTask, TaskCancelledError } from '@/domain/task';
 import { assertTomographyFileSize } from '@/domain/tomography/parseTomographyCsv';
 import { readTomographyFile } from '@/domain/tomography/readTomographyFile';
@@ -35,7 +36,7 @@ export function useTomographyImport(sectionId: string): TomographyImport {
     if (!document) return;
     assertTomographyFileSize(document.sizeBytes);
     setProgress(0);
-    const text = await document.readText();
+    const text = await runTask(decodeUtf8(await document.readBytes()), { signal });
     const file = await runTask(readTomographyFile(text), { signal, onProgress: setProgress });
 
     const source = {

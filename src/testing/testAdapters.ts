@@ -16,7 +16,6 @@ export function createTestDocument(name: string, content: string | Uint8Array): 
     name,
     sizeBytes: buffer.length,
     readBytes: async () => new Uint8Array(buffer),
-    readText: async () => buffer.toString(),
   };
 }
 

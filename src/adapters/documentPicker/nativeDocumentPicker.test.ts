@@ -20,21 +20,12 @@ it('reports the original name, and a size even if the provider gives none', asyn
   });
 });
 
-it('reads the copy in the cache directory', async () => {
-  const document = await pickDocument('survey.csv', 'tag,lat');
+it('reads the bytes of the copy in the cache directory, in any encoding', async () => {
+  const bytes = Uint8Array.from(Buffer.from('Chêne', 'latin1'));
 
-  expect(await document?.readText()).toBe('tag,lat');
-});
+  const document = await pickDocument('survey.csv', bytes);
 
-it('decodes a Windows-1252 file, which File.text rejects on iOS', async () => {
-  jest.spyOn(File.prototype, 'text').mockRejectedValue(new Error('unknown string encoding'));
-
-  const document = await pickDocument(
-    'survey.csv',
-    Uint8Array.from(Buffer.from('Chêne', 'latin1')),
-  );
-
-  expect(await document?.readText()).toBe('Ch\ufffdne');
+  expect(await document?.readBytes()).toEqual(bytes);
 });
 
 it('returns null when the user cancels', async () => {

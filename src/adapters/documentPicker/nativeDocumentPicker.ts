@@ -11,12 +11,6 @@ export const nativeDocumentPicker: DocumentPickerAdapter = {
 
     const [{ name, uri }] = result.assets;
     const file = new File(uri);
-    return {
-      name,
-      sizeBytes: file.size,
-      readBytes: () => file.bytes(),
-      // On iOS, file.text() rejects a file that is not Unicode, such as Excel's default CSV.
-      readText: async () => new TextDecoder().decode(await file.bytes()),
-    };
+    return { name, sizeBytes: file.size, readBytes: () => file.bytes() };
   },
 };

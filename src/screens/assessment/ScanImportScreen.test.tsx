@@ -32,7 +32,6 @@ function createDocument(bytes: Uint8Array): PickedDocument {
     name: 'lime.ply',
     sizeBytes: bytes.length,
     readBytes: async () => bytes,
-    readText: jest.fn(),
   };
 }
 

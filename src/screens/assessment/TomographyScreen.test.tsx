@@ -106,7 +106,7 @@ describe('TomographyScreen', () => {
     ],
     [
       'cannot be read',
-      { ...DOCUMENT, readText: () => Promise.reject(new Error('EIO')) },
+      { ...DOCUMENT, readBytes: () => Promise.reject(new Error('EIO')) },
       /could not be read/,
     ],
   ])('leaves the section unchanged when the file %s', async (_, document, expectedCause) => {
@@ -126,12 +126,12 @@ describe('TomographyScreen', () => {
   });
 
   it('leaves the section unchanged when the import is cancelled', async () => {
-    let resolveText: (text: string) => void;
-    const text = new Promise<string>((resolve) => (resolveText = resolve));
-    const { getSections } = await replaceFile({ ...DOCUMENT, readText: () => text });
+    let resolveBytes: (bytes: Uint8Array) => void;
+    const bytes = new Promise<Uint8Array>((resolve) => (resolveBytes = resolve));
+    const { getSections } = await replaceFile({ ...DOCUMENT, readBytes: () => bytes });
 
     await pressButton('Cancel');
-    await act(async () => resolveText(CSV_TEXT));
+    await act(async () => resolveBytes(Buffer.from(CSV_TEXT)));
 
     await screen.findByText('Replace file');
     expect(getSections()).toEqual([SOUND_SECTION]);

@@ -69,8 +69,8 @@ it('checks the rows again when one of their tags is taken during the preview', a
 });
 
 it('refuses an oversized file without reading it', async () => {
-  const readText = jest.fn();
-  await chooseDocument({ ...SURVEY, sizeBytes: 60e6, readText });
+  const readBytes = jest.fn();
+  await chooseDocument({ ...SURVEY, sizeBytes: 60e6, readBytes });
   expect(await screen.findByText(/larger than 50 MB/)).toBeOnTheScreen();
-  expect(readText).not.toHaveBeenCalled();
+  expect(readBytes).not.toHaveBeenCalled();
 });

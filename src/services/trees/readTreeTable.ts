@@ -1,4 +1,5 @@
 import type { PickedDocument } from '@/adapters/documentPicker/documentPickerAdapter';
+import { decodeUtf8 } from '@/domain/csv/decodeUtf8';
 import {
   MAX_IMPORT_ROW_COUNT,
   parseTreeTable,
@@ -16,17 +17,17 @@ const SAVE_ADVICE = `Save it from your spreadsheet as ${CSV_FORMAT_NAME} and cho
 
 export async function readTreeTable(
   document: PickedDocument,
-  taskOptions: TaskOptions,
+  { signal, onProgress }: TaskOptions,
 ): Promise<TreeTable> {
   if (document.sizeBytes > MAX_FILE_SIZE_MB * 1e6) {
     throw new TreeTableError('tooLarge', `sizeBytes ${document.sizeBytes} exceeds the limit`);
   }
-  return runTask(parseTreeTable(await document.readText()), taskOptions);
+  const text = await runTask(decodeUtf8(await document.readBytes()), { signal });
+  return runTask(parseTreeTable(text), { signal, onProgress });
 }
 
 /** Words a failure of `readTreeTable` for the user. */
 export function describeTreeTableError(error: Error): string {
-  // iOS refuses to read a file that is not UTF-8, with an error of its own.
   if (!(error instanceof TreeTableError)) return `It could not be read as text. ${SAVE_ADVICE}`;
   switch (error.code) {
     case 'notUtf8':
