@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, tones } from '@/constants/theme';
 
 import { AppText } from './AppText';
+import { ButtonRowContext } from './ButtonRow';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -40,6 +41,7 @@ export function Button({
   isLoading = false,
   style,
 }: ButtonProps): ReactElement {
+  const isInRow = useContext(ButtonRowContext);
   const isOnDark = variant === 'accent' || variant === 'onDark';
   const disabledColors = isOnDark ? DISABLED_ON_DARK_COLORS : DISABLED_COLORS;
   const { background, border, text } = isDisabled ? disabledColors : VARIANTS[variant];
@@ -49,7 +51,12 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: background, borderColor: border }, style]}
+      style={[
+        styles.button,
+        isInRow && styles.rowButton,
+        { backgroundColor: background, borderColor: border },
+        style,
+      ]}
     >
       {isLoading && <ActivityIndicator color={text} aria-hidden />}
       {icon && !isLoading && <Icon name={icon} size={20} color={text} />}
@@ -72,5 +79,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
   },
+  rowButton: { flexGrow: 1 },
   label: { flexShrink: 1 },
 });

@@ -74,7 +74,7 @@ function PresentedSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>
 }
 
 function SheetContent({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): ReactElement {
-  // The portal keeps its last handlers during the closing animation, where a double tap would run them again.
+  // The portal keeps its last handlers while it closes, and a double tap would run them again.
   const isClosing = !useIsPresent(sheetPresence);
   return (
     <View

@@ -11,7 +11,7 @@ export interface Stat {
   value: string;
 }
 
-/** Two to four figures side by side. */
+/** Two to four figures side by side. Each takes the width that it needs, so that no unit is split. */
 export function StatCard({ stats }: { stats: Stat[] }): ReactElement {
   return (
     <Card variant="flush" style={styles.card}>
@@ -36,7 +36,7 @@ export function StatCard({ stats }: { stats: Stat[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingVertical: 12 },
-  stat: { flex: 1, gap: 1, paddingHorizontal: 4 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12, paddingVertical: 12 },
+  stat: { flexGrow: 1, gap: 1, paddingHorizontal: 4 },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
 });
