@@ -132,11 +132,20 @@ test('a routine after a restart', async ({ page, account }) => {
   await captureScreen(page, 'guided-too-close');
 });
 
-test('a repeated shot at another target', async ({ page, account }) => {
+test('doubtful readings', async ({ page, account }) => {
   await openNewMeasurements(page, account);
   await connectInstrument(page, 'TruPulse 360i');
   await getButton(page, 'Measure Crown base').click();
-  await pressDevControls(page, 'Base', 'Crown base', 'Top');
+  await getButton(page, 'Type it').click();
+  await expect(getButton(page, 'Add reading')).toBeInViewport({ ratio: 1 });
+  await getField(page, 'Slope distance').fill('30.1');
+  await getField(page, 'Angle').fill('5.5');
+  await getButton(page, 'Add reading').click();
+  await pressDevControls(page, 'Crown base');
+  await getVisibleText(page, /needs a minus/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'guided-base-above-eye');
+  await getButton(page, 'Redo Trunk base').click();
+  await pressDevControls(page, 'Base', 'Top');
   await getVisibleText(page, /are far apart$/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'guided-scattered-readings');
   await getButton(page, /^Use /).click();

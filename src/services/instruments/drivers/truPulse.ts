@@ -31,7 +31,7 @@ async function subscribeToSentences(
 }
 
 const SHARED_PROPERTIES = {
-  setupHint: 'Set its Bluetooth menu to “bt bLE”.',
+  setupHint: 'Set its Bluetooth menu to “bt bLE”, and its angles to degrees.',
   triggerHint: 'Press Fire.',
   accuracy: ACCURACIES.forestryLaser,
 };
