@@ -55,6 +55,7 @@ test('a draft that is finalised on another device', async ({ page, secondPage, a
   await finaliseResult(secondPage);
 
   await expect(getVisibleText(page, /^This assessment is final/)).toBeVisible();
+  await expect(getVisibleText(page, 'Ready to finalise')).toBeHidden();
   await captureScreen(page, 'wizard-final');
 });
 

@@ -13,5 +13,7 @@ export const SAVE_STATE_LABELS: Record<SaveState, string> = {
 export function useDraftSubtitle(): string {
   const { assessment, saveState } = useDraft();
   const { data: tree } = useTree(assessment.treeId);
-  return [tree?.tag, SAVE_STATE_LABELS[saveState]].filter(Boolean).join(' · ');
+  const stateLabel =
+    assessment.state === 'final' && saveState === 'saved' ? 'Final' : SAVE_STATE_LABELS[saveState];
+  return [tree?.tag, stateLabel].filter(Boolean).join(' · ');
 }

@@ -28,6 +28,8 @@ export function AssessmentWizardScreen(): ReactElement {
   const discarding = useDiscardDraft();
   const { requestConfirmation, showToast } = useFeedback();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  // Another device can finalise the assessment while it is open here.
+  const isFinal = assessment.state === 'final';
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -49,10 +51,14 @@ export function AssessmentWizardScreen(): ReactElement {
         <ScreenHeader
           title={`Assessment ${assessment.sequence}`}
           subtitle={tree ? formatTreeTitle(tree) : undefined}
-          action={{ icon: 'dots-horizontal', label: 'More', onPress: () => setIsMenuOpen(true) }}
+          action={
+            isFinal
+              ? undefined
+              : { icon: 'dots-horizontal', label: 'More', onPress: () => setIsMenuOpen(true) }
+          }
         />
       }
-      hero={<WizardOverview progress={progress} saveState={saveState} />}
+      hero={!isFinal && <WizardOverview progress={progress} saveState={saveState} />}
       footer={
         <Button
           label={`Continue with ${STEP_APPEARANCES[progress.nextStep].title}`}
