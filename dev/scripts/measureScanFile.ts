@@ -6,20 +6,20 @@ import { least } from 'd3-array';
 import { checkFileSize } from '@/domain/pointCloud/formats/limits';
 import { parseScanFile } from '@/domain/pointCloud/formats/parseScanFile';
 import type { ScanFindings } from '@/domain/pointCloud/measureScan';
-import {
-  findOrientationCandidates,
-  type OrientationCandidate,
-} from '@/domain/pointCloud/normalise/findOrientationCandidates';
+import { findOrientationCandidates } from '@/domain/pointCloud/normalise/findOrientationCandidates';
 import {
   METRES_PER_SCAN_UNIT,
+  UP_AXES,
   type ScanOrientation,
   type ScanUnit,
 } from '@/domain/pointCloud/normalise/orientation';
 import { surveyScan } from '@/domain/pointCloud/normalise/surveyScan';
+import type { OrientationCandidate } from '@/domain/pointCloud/normalise/tryUpAxis';
 import { prepareScan } from '@/domain/pointCloud/prepareScan';
 import { runTaskSync } from '@/domain/task';
 
 const MAX_USUAL_HEIGHT_M = 60;
+const TYPICAL_HEIGHT_M = 15;
 const TYPICAL_DIAMETER_CM = 40;
 
 export interface MeasuredScanFile extends ScanFindings, ScanOrientation {
@@ -28,6 +28,8 @@ export interface MeasuredScanFile extends ScanFindings, ScanOrientation {
   groundLevelM: number;
   /** True where the app would ask for the unit. */
   isUnitAssumed: boolean;
+  /** True where the app would ask whether the scan is upside down. */
+  mayBeInverted?: boolean;
 }
 
 /** npm runs scripts in the package root, and puts the caller's directory in INIT_CWD. */
@@ -35,13 +37,16 @@ export function resolveArgumentPath(path: string): string {
   return resolve(process.env.INIT_CWD ?? '.', path);
 }
 
-/** Answers the app's question: metres for a usual height, or else the most typical trunk. */
-function selectLikeliest(candidates: OrientationCandidate[]): OrientationCandidate {
-  const inMetres = candidates.find(({ orientation }) => orientation.unit === 'm');
-  if (inMetres && inMetres.heightM <= MAX_USUAL_HEIGHT_M) return inMetres;
-  const computeDeviation = ({ diameterCm }: OrientationCandidate): number | null =>
-    diameterCm && Math.abs(Math.log(diameterCm / TYPICAL_DIAMETER_CM));
-  return least(candidates, computeDeviation) ?? candidates[0];
+function computeSizeDeviation({ heightM, diameterCm }: OrientationCandidate): number {
+  const sizeRatio = diameterCm ? diameterCm / TYPICAL_DIAMETER_CM : heightM / TYPICAL_HEIGHT_M;
+  return Math.abs(Math.log(sizeRatio));
+}
+
+/** Answers the app's question. Of the units that give a usual height: metres, or the most typical. */
+export function selectLikeliest(candidates: OrientationCandidate[]): OrientationCandidate {
+  const usualCandidates = candidates.filter(({ heightM }) => heightM <= MAX_USUAL_HEIGHT_M);
+  const inMetres = usualCandidates.find(({ orientation }) => orientation.unit === 'm');
+  return inMetres ?? least(usualCandidates, computeSizeDeviation) ?? candidates[0];
 }
 
 /** Runs the app's import and extraction on a file, accepting the preview as it is. */
@@ -51,12 +56,13 @@ export function measureScanFile(path: string, unit?: ScanUnit): MeasuredScanFile
   const candidates = runTaskSync(findOrientationCandidates(cloud, unit ?? statedUnit));
   const { orientation } = selectLikeliest(candidates);
   const survey = runTaskSync(surveyScan(cloud, orientation));
-  const { findings, baseM } = runTaskSync(prepareScan(survey));
-  const upOffset = orientation.upAxis === 'y' ? offset[1] : offset[2];
+  const { model, findings, baseM } = runTaskSync(prepareScan(survey));
+  const upOffset = offset[UP_AXES.indexOf(orientation.upAxis)];
   return {
     ...findings,
     ...orientation,
     isUnitAssumed: candidates.length > 1,
+    mayBeInverted: model.mayBeInverted,
     pointCount: cloud.positions.length / 3,
     groundLevelM: baseM[2] + upOffset * METRES_PER_SCAN_UNIT[orientation.unit],
   };

@@ -5,11 +5,10 @@ import { SCAN_UNITS, type ScanUnit } from '@/domain/pointCloud/normalise/orienta
 import { measureScanFile, resolveArgumentPath } from './measureScanFile';
 
 function createReport(file: string, givenUnit?: ScanUnit): object {
-  const { pointCount, crown, dbhCm, sections, unit, isUnitAssumed } = measureScanFile(
-    resolveArgumentPath(file),
-    givenUnit,
-  );
+  const { pointCount, crown, dbhCm, sections, unit, isUnitAssumed, mayBeInverted } =
+    measureScanFile(resolveArgumentPath(file), givenUnit);
   if (isUnitAssumed) console.error(`${file} states no unit: assuming --unit ${unit}`);
+  if (mayBeInverted) console.error(`${file} may be upside down: its stem widens upward`);
   return {
     file,
     pointCount,

@@ -1,5 +1,5 @@
 import { writeStoredPly } from '@/domain/pointCloud/formats/writeStoredPly';
-import { createGroveCloud, createTrunkCloud, cropCloud } from '@/domain/pointCloud/testing/clouds';
+import { createGroveCloud, createTrunkCloud, cropCloud, mapPositions } from '@/domain/pointCloud/testing/clouds';
 import { createUnlabelledPly } from '@/domain/pointCloud/testing/scanFiles';
 import { runTaskSync } from '@/domain/task';
 import { buildFeaturedTree } from '@dev/demo/buildDemoRecords';
@@ -87,6 +87,12 @@ test.describe('a first assessment', () => {
     await captureScreen(page, 'scan-import-trunks');
     await page.getByRole('radio', { name: 'From the side' }).click();
     await captureScreen(page, 'scan-import-trunk-alone');
+
+    const flaredCloud = createTrunkCloud({ buttressFlare: 0.5 });
+    const invertedCloud = mapPositions(flaredCloud, ([x, y, z]) => [x, -y, -z]);
+    await pickFile(getButton(page, 'Choose another file'), createScanFile(invertedCloud));
+    await getButton(page, 'Turn it over').scrollIntoViewIfNeeded();
+    await captureScreen(page, 'scan-import-inverted');
 
     const sparseCloud = createTrunkCloud({}, { barkPointCount: 50 });
     await pickFile(getButton(page, 'Choose another file'), createScanFile(sparseCloud));

@@ -27,6 +27,7 @@ export interface ScanReview {
   /** True while `survey` and `preview` still show the state before the last correction. */
   isUpdating: boolean;
   correctOrientation(orientation: ScanOrientation): void;
+  invertScan(): void;
   correctBase(baseChoice: BaseChoice): void;
 }
 
@@ -102,6 +103,7 @@ export function useScanImport({ id, method, readCloud }: ScanSource): ScanImport
       preview: { ...preview, findings: limitFindings(preview.findings, method) },
       isUpdating: previewQuery.isPlaceholderData,
       correctOrientation: selectOrientation,
+      invertScan: () => selectOrientation({ ...orientation, isInverted: !orientation.isInverted }),
       correctBase,
     };
     return { status: 'ready', review };

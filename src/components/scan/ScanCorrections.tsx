@@ -5,20 +5,17 @@ import { FieldFrame } from '@/components/forms/FieldFrame';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { SegmentedControl, type Option } from '@/components/ui/SegmentedControl';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TextButton } from '@/components/ui/TextButton';
 import { colors } from '@/constants/theme';
-import { SCAN_UNITS, type UpAxis } from '@/domain/pointCloud/normalise/orientation';
+import { SCAN_UNITS, UP_AXES } from '@/domain/pointCloud/normalise/orientation';
 import { CM_PER_METRE, type UnitFormatter } from '@/domain/units';
 import type { ScanReview } from '@/hooks/useScanImport';
 import { useUnits } from '@/hooks/useUnits';
 
 const GROUND_STEP_M = 0.05;
 
-const UP_AXIS_OPTIONS: Option<UpAxis>[] = [
-  { value: 'z', label: 'Z' },
-  { value: 'y', label: 'Y' },
-];
-
+const UP_AXIS_OPTIONS = UP_AXES.map((upAxis) => ({ value: upAxis, label: upAxis.toUpperCase() }));
 const UNIT_OPTIONS = SCAN_UNITS.map((unit) => ({ value: unit, label: unit }));
 
 function describeGroundOffset(stepCount: number, units: UnitFormatter): string {
@@ -40,7 +37,7 @@ export function ScanCorrections({
   isOrientationKnown,
 }: ScanCorrectionsProps): ReactElement {
   const units = useUnits();
-  const { orientation, baseChoice, correctOrientation, correctBase } = review;
+  const { orientation, baseChoice, correctOrientation, invertScan, correctBase } = review;
   const groundStepCount = Math.round(baseChoice.groundOffsetM / GROUND_STEP_M);
 
   function moveGround(stepCount: number): void {
@@ -70,28 +67,29 @@ export function ScanCorrections({
         />
       </View>
       {!isOrientationKnown && (
-        <View style={styles.row}>
-          <View style={styles.axisField}>
-            <FieldFrame label="Up axis">
-              <SegmentedControl
-                label="Up axis"
-                options={UP_AXIS_OPTIONS}
-                value={orientation.upAxis}
-                onChange={(upAxis) => correctOrientation({ ...orientation, upAxis })}
-              />
-            </FieldFrame>
-          </View>
-          <View style={styles.unitField}>
-            <FieldFrame label="Unit in the file">
-              <SegmentedControl
-                label="Unit in the file"
-                options={UNIT_OPTIONS}
-                value={orientation.unit}
-                onChange={(unit) => correctOrientation({ ...orientation, unit })}
-              />
-            </FieldFrame>
-          </View>
-        </View>
+        <>
+          <FieldFrame label="Up axis">
+            <View style={styles.row}>
+              <View style={styles.axisControl}>
+                <SegmentedControl
+                  label="Up axis"
+                  options={UP_AXIS_OPTIONS}
+                  value={orientation.upAxis}
+                  onChange={(upAxis) => correctOrientation({ unit: orientation.unit, upAxis })}
+                />
+              </View>
+              <TextButton label="Turn over" onPress={invertScan} />
+            </View>
+          </FieldFrame>
+          <FieldFrame label="Unit in the file">
+            <SegmentedControl
+              label="Unit in the file"
+              options={UNIT_OPTIONS}
+              value={orientation.unit}
+              onChange={(unit) => correctOrientation({ ...orientation, unit })}
+            />
+          </FieldFrame>
+        </>
       )}
     </Card>
   );
@@ -100,6 +98,5 @@ export function ScanCorrections({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   groundTexts: { flex: 1 },
-  axisField: { flex: 1 },
-  unitField: { flex: 2 },
+  axisControl: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 
+import { Banner } from '@/components/ui/Banner';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressState } from '@/components/ui/ProgressState';
@@ -103,6 +104,8 @@ export function ScanImportFlow({
   const { review } = state;
   const { preview, isUpdating } = review;
   const { crown } = preview.findings;
+  const isOrientationKnown = source.method !== 'import';
+  const mayBeInverted = preview.model.mayBeInverted && !isOrientationKnown && !isUpdating;
   return (
     <Screen
       header={<ScreenHeader title="Check the scan" subtitle={subtitle} action={headerAction} />}
@@ -118,8 +121,16 @@ export function ScanImportFlow({
     >
       <ReviewPicture review={review} />
       <ScanFigures findings={preview.findings} />
-      <ScanLimitNotice findings={preview.findings} />
-      <ScanCorrections review={review} isOrientationKnown={source.method !== 'import'} />
+      {mayBeInverted ? (
+        <Banner
+          message="Is the scan upside down?"
+          detail="Its trunk is wider at the top."
+          action={{ label: 'Turn it over', onPress: review.invertScan }}
+        />
+      ) : (
+        <ScanLimitNotice findings={preview.findings} />
+      )}
+      <ScanCorrections review={review} isOrientationKnown={isOrientationKnown} />
       <ScanOutlines sections={preview.findings.sections} />
       {crown && (
         <CrownSheet

@@ -7,6 +7,7 @@ import { cutSlice } from './cutSlice';
 import { createStemNode, findStems } from './findStems';
 import { indexByHeight } from './heightIndex';
 import { findStemDirection } from './followRing';
+import { isStemWideningUpward } from './isStemWideningUpward';
 import { STEM_AXIS, STEM_FOOT, STEM_SEARCH } from './parameters';
 import { computePlanDistance } from './planGrid';
 import { UP } from './stemAxis';
@@ -42,6 +43,8 @@ export function* buildScanModel(cloud: PointCloud): Task<ScanModel> {
     0.4,
     1,
   );
-  const isBaseUncertain = footLevelM !== null && footLevelM > STEM_FOOT.maxHeightM;
-  return { ...scan, groundPlane, stemAxis, isBaseUncertain, isGroundOvergrown };
+  const isGroundMissing = footLevelM !== null;
+  const isBaseUncertain = isGroundMissing && footLevelM > STEM_FOOT.maxHeightM;
+  const mayBeInverted = isGroundMissing && isStemWideningUpward(scan, stemAxis);
+  return { ...scan, groundPlane, stemAxis, isBaseUncertain, isGroundOvergrown, mayBeInverted };
 }

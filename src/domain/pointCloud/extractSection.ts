@@ -52,7 +52,9 @@ function* traceSlice(model: ScanModel, frame: PlaneFrame): Task<SliceContent> {
   yield 0;
   const siblings = yield* findSiblingStems(model, frame, slicePoints, mainStem);
   const isHeightUncertain =
-    model.isBaseUncertain || (model.isGroundOvergrown && frame.origin[2] < GROUND.flareHeightM);
+    model.isBaseUncertain ||
+    model.mayBeInverted ||
+    (model.isGroundOvergrown && frame.origin[2] < GROUND.flareHeightM);
   const stems = [isPartlyBuried ? markForReview(checkedStem) : checkedStem, ...siblings];
   return { slicePoints, stems: isHeightUncertain ? stems.map(markForReview) : stems };
 }

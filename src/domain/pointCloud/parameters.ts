@@ -5,8 +5,8 @@ import { BREAST_HEIGHT_M } from '@/domain/statics/inputLimits';
 export const ORIENTATION = {
   /** Over this share of its height, a scan holds little more than the trunk. */
   trunkHeightFraction: 0.2,
-  /** Z-up is the more common, so a scan must be this much narrower along Y to be Y-up. */
-  maxWaistRatioForYUp: 0.8,
+  /** Z-up is the most common, so another axis ranks above it only with a waist this much narrower. */
+  maxWaistRatioToZUp: 0.8,
   /** A stretch that is narrower than this share of the median one may as well be a twig. */
   minRelativeWaistRadius: 0.15,
   /** A scan reaches from just above the lowest section to just above the tallest tree. */
@@ -14,9 +14,15 @@ export const ORIENTATION = {
   /** Shrubs can make the true waist up to this many times wider than the other axis gives. */
   maxMisleadingWaistRatio: 2,
   /** Along the wrong axis, branches or the ground and two sides of a trunk make 80% of a ring. */
-  minConclusiveCoverage: 0.9,
+  minWholeRingCoverage: 0.9,
+  /** Such a chance ring continues for less than its own diameter. */
+  minStemLengthPerDiameter: 1.5,
   /** Height per diameter. A level limb, seen along its length, is far more slender in its crown. */
   maxShortTrunkSlenderness: 30,
+  /** A stem that fills this share of the scan's height has no crown to show which end is up. */
+  minCrownlessStemFraction: 0.5,
+  /** Stems taper. One whose upper third is this many times as wide as its lower may be inverted. */
+  minInvertedRadiusRatio: 1.015,
 };
 
 export const SLICE = {

@@ -12,6 +12,7 @@ import {
   createGroveCloud,
   createTrunkCloud,
   cropCloud,
+  mapPositions,
   mergeClouds,
   moveCloud,
   prepareCloud,
@@ -139,6 +140,12 @@ it.each([2.3, 8])('gives no height or crown for %d m of trunk alone', (topHeight
   expect(
     prepareCloud(createTrunkCloud({}, { ...SMALL_SCAN, topHeightM })).findings.crown,
   ).toBeNull();
+});
+
+it('marks every outline of an upside-down trunk for review', () => {
+  const { findings } = prepareCloud(mapPositions(TRUNK_CLOUD, ([x, y, z]) => [x, -y, -z]));
+
+  expect(findings.sections.map(({ stems }) => stems[0].needsReview)).toEqual([true, true, true]);
 });
 
 it('gives the DBH of a trunk that stands 20 cm from a wall', () => {

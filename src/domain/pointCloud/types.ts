@@ -50,6 +50,8 @@ export interface ScanModel extends IndexedCloud {
   isBaseUncertain?: boolean;
   /** True when plants cover the ground, so that the origin may lie above the soil. */
   isGroundOvergrown?: boolean;
+  /** True when a stem without ground or crown widens upward, so that the origin may be its top. */
+  mayBeInverted?: boolean;
 }
 
 export interface ExtractedStem {

@@ -1,9 +1,6 @@
 import { measureScan, type ScanFindings } from '@/domain/pointCloud/measureScan';
 import { limitPointCount } from '@/domain/pointCloud/normalise/copyPoints';
-import {
-  findOrientationCandidates,
-  type OrientationCandidate,
-} from '@/domain/pointCloud/normalise/findOrientationCandidates';
+import { findOrientationCandidates } from '@/domain/pointCloud/normalise/findOrientationCandidates';
 import type { BaseChoice } from '@/domain/pointCloud/normalise/normaliseScan';
 import {
   orientCloud,
@@ -11,6 +8,7 @@ import {
   type ScanUnit,
 } from '@/domain/pointCloud/normalise/orientation';
 import { surveyScan, type ScanSurvey } from '@/domain/pointCloud/normalise/surveyScan';
+import type { OrientationCandidate } from '@/domain/pointCloud/normalise/tryUpAxis';
 import { prepareScan } from '@/domain/pointCloud/prepareScan';
 import type { PointCloud, ScanModel } from '@/domain/pointCloud/types';
 import { scaleProgress, type Task } from '@/domain/task';

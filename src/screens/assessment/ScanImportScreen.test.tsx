@@ -5,6 +5,7 @@ import type { PickedDocument } from '@/adapters/documentPicker/documentPickerAda
 import { writeStoredPly } from '@/domain/pointCloud/formats/writeStoredPly';
 import {
   createTrunkCloud,
+  mapPositions,
   mergeClouds,
   moveCloud,
   scaleCloud,
@@ -156,6 +157,17 @@ it('stores the trunk that the user taps', async () => {
   await confirmScan();
 
   expect((await waitForScannedDraft())?.dbhCm).toBeCloseTo(50, 0);
+});
+
+it('measures an upside-down trunk once the user turns it over', async () => {
+  const trunk = createTrunkCloud({ radiusM: 0.3, taperPerM: 0.1 }, SMALL_SCAN);
+  const cloud = mapPositions(trunk, ([x, y, z]) => [x, -y, -z]);
+  await openImport(createDocument(runTaskSync(writeStoredPly(cloud))));
+  await findText('Is the scan upside down?');
+
+  await pressButton('Turn it over');
+
+  expect(await findText('60 cm')).toBeOnTheScreen();
 });
 
 it('leaves the draft unchanged when the user leaves the preview', async () => {

@@ -5,6 +5,7 @@ import {
   createTrunkCloud,
   mapPositions,
   mergeClouds,
+  moveCloud,
   scaleCloud,
   SMALL_SCAN,
 } from '@/domain/pointCloud/testing/clouds';
@@ -53,6 +54,12 @@ describe('the unit', () => {
     expect(findUnits(createTrunkCloud({ radiusM: 0.07 }, SMALL_SCAN))).toEqual(['m']);
   });
 
+  it('is m for one side of a stem that would be under 5 cm thick in ft', () => {
+    const cloud = createTrunkCloud({ radiusM: 0.07 }, { ...SMALL_SCAN, scannedArcDeg: 240 });
+
+    expect(findUnits(cloud)).toEqual(['m']);
+  });
+
   it('is statedUnit when the file has one', () => {
     expect(findUnits(TRUNK_CLOUD, 'ft')).toEqual(['ft']);
   });
@@ -77,6 +84,7 @@ describe('the unit', () => {
 
 describe('the up axis', () => {
   const convertToYUp = ([x, y, z]: Vector3): Vector3 => [x, z, -y];
+  const convertToXUp = ([x, y, z]: Vector3): Vector3 => [z, x, y];
   const findUpAxis = (cloud: PointCloud) => findCandidates(cloud, 'm')[0].orientation.upAxis;
   const trunkInShrubs = createTrunkCloud(
     { radiusM: 0.7 },
@@ -85,6 +93,17 @@ describe('the up axis', () => {
 
   it('is y for a Y-up tree', () => {
     expect(findUpAxis(mapPositions(TREE_CLOUD, convertToYUp))).toBe('y');
+  });
+
+  it('is x for an X-up tree', () => {
+    expect(findUpAxis(mapPositions(TREE_CLOUD, convertToXUp))).toBe('x');
+  });
+
+  it.each([
+    ['x', [12, 0, 0]],
+    ['y', [0, 12, 0]],
+  ] as [string, Vector3][])('is z for a row of trunks along %s', (_, offsetM) => {
+    expect(findUpAxis(mergeClouds(TRUNK_CLOUD, moveCloud(TRUNK_CLOUD, offsetM)))).toBe('z');
   });
 
   it.each([
@@ -98,14 +117,21 @@ describe('the up axis', () => {
     const root = range(0.3, 0.9, 0.002).map((y): Vector3 => [0, y, 0]);
     const cloud = mergeClouds(createTrunkCloud({}, { groundPointCount: 0 }), createCloud(root));
 
-    expect(rankUpAxes(cloud)[0].upAxis).toBe('z');
+    expect(runTaskSync(rankUpAxes(cloud))[0].upAxis).toBe('z');
   });
 
-  it('becomes z without mirroring the scan', () => {
-    const cloud = createCloud([convertToYUp([1, 2, 3])]);
+  it.each([
+    { upAxis: 'y', isInverted: false, position: convertToYUp([1, 2, 3]) },
+    { upAxis: 'x', isInverted: false, position: convertToXUp([1, 2, 3]) },
+    { upAxis: 'y', isInverted: true, position: convertToYUp([1, -2, -3]) },
+  ] as const)(
+    'becomes z without mirroring from $upAxis, isInverted $isInverted',
+    ({ position, ...orientation }) => {
+      const cloud = createCloud([position]);
 
-    expect(runTaskSync(orientCloud(cloud, { upAxis: 'y', unit: 'm' }))).toEqual(
-      createCloud([[1, 2, 3]]),
-    );
-  });
+      expect(runTaskSync(orientCloud(cloud, { ...orientation, unit: 'm' }))).toEqual(
+        createCloud([[1, 2, 3]]),
+      );
+    },
+  );
 });

@@ -1,5 +1,3 @@
-import { greatest } from 'd3-array';
-
 import { ORIENTATION } from '@/domain/pointCloud/parameters';
 import { ScanError } from '@/domain/pointCloud/scanError';
 import type { PointCloud } from '@/domain/pointCloud/types';
@@ -8,86 +6,62 @@ import { scaleProgress, type Task } from '@/domain/task';
 import { CM_PER_METRE } from '@/domain/units';
 
 import { limitPointCount } from './copyPoints';
-import {
-  METRES_PER_SCAN_UNIT,
-  SCAN_UNITS,
-  type ScanOrientation,
-  type ScanUnit,
-} from './orientation';
+import type { ScanUnit } from './orientation';
 import { rankUpAxes, type AxisProfile } from './rankUpAxes';
-import { checkFinitePointCount, surveyScan } from './surveyScan';
+import { hasLongStem, tryUpAxis, type AxisTrial, type OrientationCandidate } from './tryUpAxis';
 
-/** Enough to show a trunk. It bounds the time and memory of trying each unit. */
-const MAX_SURVEYED_POINT_COUNT = 200_000;
+/** Enough to show a trunk. It bounds the time and memory of trying each axis and unit. */
+const MAX_SURVEYED_POINT_COUNT = 100_000;
 
-/** One way to read a file's coordinates, with the rough size that it gives the tree. */
-export interface OrientationCandidate {
-  orientation: ScanOrientation;
-  heightM: number;
-  /** Null when no trunk shows in any unit. */
-  diameterCm: number | null;
+function isShortTrunk({ candidates }: AxisTrial): boolean {
+  return candidates.every(
+    ({ heightM, diameterCm }) =>
+      heightM * CM_PER_METRE < ORIENTATION.maxShortTrunkSlenderness * (diameterCm ?? 0),
+  );
 }
 
-interface AxisTrial {
-  candidates: OrientationCandidate[];
-  /** Whether a nearly whole ring shows in any unit. */
-  isConclusive: boolean;
+/** Rules out units by the trunk's diameter. The ring of `trial` must be known to be a trunk. */
+function filterByDiameter(trial: AxisTrial): OrientationCandidate[] {
+  const plausibleCandidates = trial.candidates.filter(
+    ({ diameterCm }) => diameterCm !== null && isWithinLimits(diameterCm, INPUT_LIMITS.dbhCm),
+  );
+  return plausibleCandidates.length > 0 ? plausibleCandidates : trial.candidates;
 }
 
-/** The diameter is in the file's unit. */
-interface TrunkRing {
-  diameter: number;
-  coverage: number;
+/** Selects among `trials`, narrowest waist first, of which none shows a long stem. */
+function selectByWaist(trials: AxisTrial[]): OrientationCandidate[] {
+  // X-up is too rare to assume without a trunk.
+  const [likely] = trials.filter(({ upAxis }) => upAxis !== 'x');
+  // Shrubs can hide the waist of a short trunk, but its ring closes along the true axis only.
+  const mayHideWaist = (trial: AxisTrial): boolean =>
+    isShortTrunk(trial) &&
+    trial.waistRadius < ORIENTATION.maxMisleadingWaistRatio * likely.waistRadius;
+  const ringed = trials.find(
+    (trial) => trial.hasWholeRing && (trial === likely || mayHideWaist(trial)),
+  );
+  return ringed ? filterByDiameter(ringed) : likely.candidates;
 }
 
-function* findTrunkRing(
+function* tryUpAxes(
   cloud: PointCloud,
-  orientation: ScanOrientation,
-): Task<TrunkRing | undefined> {
-  const [{ coverage, radiusM }] = (yield* surveyScan(cloud, orientation)).trunks;
-  if (coverage === 0) return undefined;
-  return { coverage, diameter: (2 * radiusM) / METRES_PER_SCAN_UNIT[orientation.unit] };
-}
-
-function hasPlausibleDiameter({ diameterCm }: OrientationCandidate): boolean {
-  return diameterCm !== null && isWithinLimits(diameterCm, INPUT_LIMITS.dbhCm);
-}
-
-function isShortTrunk({ heightM, diameterCm }: OrientationCandidate): boolean {
-  return heightM * CM_PER_METRE < ORIENTATION.maxShortTrunkSlenderness * (diameterCm ?? 0);
-}
-
-function* tryUpAxis(
-  cloud: PointCloud,
-  { upAxis, height }: AxisProfile,
+  profiles: AxisProfile[],
   statedUnit?: ScanUnit,
-): Task<AxisTrial> {
-  const hasPlausibleHeight = (unit: ScanUnit): boolean =>
-    isWithinLimits(height * METRES_PER_SCAN_UNIT[unit], ORIENTATION.heightLimitsM);
-  const units = statedUnit ? [statedUnit] : SCAN_UNITS.filter(hasPlausibleHeight);
-  const rings: (TrunkRing | undefined)[] = [];
-  for (const [index, unit] of units.entries()) {
-    const search = findTrunkRing(cloud, { upAxis, unit });
-    rings.push(yield* scaleProgress(search, index / units.length, (index + 1) / units.length));
+): Task<OrientationCandidate[]> {
+  const trials: AxisTrial[] = [];
+  for (const [rank, profile] of profiles.entries()) {
+    const [start, end] = [rank / profiles.length, (rank + 1) / profiles.length];
+    const trial = yield* scaleProgress(tryUpAxis(cloud, profile, statedUnit), start, end);
+    const isNarrowest = rank === 0;
+    const isZUp = profile.upAxis === 'z';
+    if (isNarrowest && isZUp && trial.hasWholeRing) return filterByDiameter(trial);
+    // The waist of a row of trees lies along the row, so a stem outranks it. A level limb must not.
+    const mayBeUpright = isNarrowest || isZUp || isShortTrunk(trial);
+    if (mayBeUpright && (yield* scaleProgress(hasLongStem(trial), end, end))) {
+      return filterByDiameter(trial);
+    }
+    trials.push(trial);
   }
-
-  const bestRing = greatest(rings, (ring) => ring?.coverage);
-  const candidates = units.map((unit, index) => {
-    const scale = METRES_PER_SCAN_UNIT[unit];
-    // A unit is not ruled out because its breast height falls on a badly scanned part of the stem.
-    const ring = rings[index] ?? bestRing;
-    return {
-      orientation: { upAxis, unit },
-      heightM: height * scale,
-      diameterCm: ring ? ring.diameter * scale * CM_PER_METRE : null,
-    };
-  });
-  const isConclusive = (bestRing?.coverage ?? 0) >= ORIENTATION.minConclusiveCoverage;
-  const canRuleOutUnits = isConclusive && candidates.some(hasPlausibleDiameter);
-  return {
-    candidates: canRuleOutUnits ? candidates.filter(hasPlausibleDiameter) : candidates,
-    isConclusive,
-  };
+  return selectByWaist(trials);
 }
 
 /**
@@ -95,25 +69,16 @@ function* tryUpAxis(
  * `statedUnit` there is exactly one. Throws `ScanError` when there is none.
  */
 export function* findOrientationCandidates(
-  cloud: PointCloud,
+  { positions }: PointCloud,
   statedUnit?: ScanUnit,
 ): Task<OrientationCandidate[]> {
-  checkFinitePointCount(cloud);
-  yield 0;
-  const [likelyAxis, otherAxis] = rankUpAxes(cloud);
-  yield 0;
-  const sample = yield* scaleProgress(limitPointCount(cloud, MAX_SURVEYED_POINT_COUNT), 0, 0.1);
-  const likely = yield* scaleProgress(tryUpAxis(sample, likelyAxis, statedUnit), 0.1, 0.8);
-  const mayHideWaist =
-    otherAxis.waistRadius < ORIENTATION.maxMisleadingWaistRatio * likelyAxis.waistRadius;
-  // Shrubs can hide the waist of a short trunk, but its ring closes along the true axis only.
-  if (mayHideWaist && !likely.isConclusive) {
-    const other = yield* scaleProgress(tryUpAxis(sample, otherAxis, statedUnit), 0.8, 1);
-    if (other.isConclusive && other.candidates.every(isShortTrunk)) return other.candidates;
-  }
-  if (likely.candidates.length > 0) return likely.candidates;
+  const cloud = { positions, colors: null };
+  const profiles = yield* scaleProgress(rankUpAxes(cloud), 0, 0.1);
+  const sample = yield* scaleProgress(limitPointCount(cloud, MAX_SURVEYED_POINT_COUNT), 0.1, 0.2);
+  const candidates = yield* scaleProgress(tryUpAxes(sample, profiles, statedUnit), 0.2, 1);
+  if (candidates.length > 0) return candidates;
   throw new ScanError(
     'implausibleSize',
-    `height ${likelyAxis.height} is out of range in each of ${SCAN_UNITS.join(', ')}`,
+    `height ${profiles[0].height} is out of range in every unit`,
   );
 }

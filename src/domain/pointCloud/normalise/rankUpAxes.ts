@@ -1,13 +1,14 @@
-import { group, min, range } from 'd3-array';
+import { group, min, range, sort } from 'd3-array';
 
 import { ORIENTATION } from '@/domain/pointCloud/parameters';
 import { computePlanDistance, computePlanMean } from '@/domain/pointCloud/planGrid';
-import { samplePositions } from '@/domain/pointCloud/samplePositions';
 import type { PointCloud } from '@/domain/pointCloud/types';
 import { computeMedian, computeQuantile } from '@/domain/statistics';
+import type { Task } from '@/domain/task';
 import type { Vector3 } from '@/domain/vector3';
 
-import type { UpAxis } from './orientation';
+import { UP_AXES, type UpAxis } from './orientation';
+import { sampleScan } from './sampleScan';
 
 const SAMPLE_COUNT = 3000;
 const LAYER_COUNT = 20;
@@ -37,7 +38,10 @@ function measureRadius(stretch: Vector3[]): number | undefined {
 }
 
 function measureProfile(sample: Vector3[], upAxis: UpAxis): AxisProfile {
-  const positions = upAxis === 'z' ? sample : sample.map(([x, y, z]): Vector3 => [x, z, y]);
+  const upIndex = UP_AXES.indexOf(upAxis);
+  const positions = sample.map(
+    (position): Vector3 => [position[(upIndex + 1) % 3], position[(upIndex + 2) % 3], position[upIndex]],
+  );
   const levels = positions.map((position) => position[2]);
   const [bottom, top] = HEIGHT_QUANTILES.map((fraction) => computeQuantile(levels, fraction) ?? 0);
   const height = top - bottom;
@@ -54,11 +58,16 @@ function measureProfile(sample: Vector3[], upAxis: UpAxis): AxisProfile {
   return { upAxis, height, waistRadius: Math.sqrt(minRadius * medianRadius) };
 }
 
-/** Returns both axes. The first is that along which the scan has the narrowest waist: the trunk. */
-export function rankUpAxes(cloud: PointCloud): [AxisProfile, AxisProfile] {
-  const sample = samplePositions(cloud, SAMPLE_COUNT);
-  const alongZ = measureProfile(sample, 'z');
-  const alongY = measureProfile(sample, 'y');
-  const isYUp = alongY.waistRadius < ORIENTATION.maxWaistRatioForYUp * alongZ.waistRadius;
-  return isYUp ? [alongY, alongZ] : [alongZ, alongY];
+/** Returns each axis, first that along which the scan has the narrowest waist: the trunk. */
+export function* rankUpAxes(cloud: PointCloud): Task<AxisProfile[]> {
+  const sample = sampleScan(cloud, SAMPLE_COUNT);
+  const profiles: AxisProfile[] = [];
+  for (const upAxis of UP_AXES) {
+    yield profiles.length / UP_AXES.length;
+    profiles.push(measureProfile(sample, upAxis));
+  }
+  // The sort is stable, so Z wins a tie.
+  return sort(profiles.reverse(), ({ upAxis, waistRadius }) =>
+    upAxis === 'z' ? ORIENTATION.maxWaistRatioToZUp * waistRadius : waistRadius,
+  );
 }

@@ -1,14 +1,12 @@
 import { indexByHeight } from '@/domain/pointCloud/heightIndex';
-import { samplePositions } from '@/domain/pointCloud/samplePositions';
-import { ScanError } from '@/domain/pointCloud/scanError';
 import type { IndexedCloud, PointCloud } from '@/domain/pointCloud/types';
 import { scaleProgress, type Task } from '@/domain/task';
 
 import { findTerrain } from './findTerrain';
 import { findTrunks, type Trunk } from './findTrunks';
 import { orientCloud, type ScanOrientation } from './orientation';
+import { sampleScan } from './sampleScan';
 
-const MIN_POINT_COUNT = 100;
 const SAMPLE_COUNT = 12_000;
 
 /** A whole scan in metres and Z-up, before one of its trunks becomes the origin. */
@@ -17,21 +15,11 @@ export interface ScanSurvey extends IndexedCloud {
   trunks: Trunk[];
 }
 
-export function checkFinitePointCount(cloud: PointCloud): void {
-  const pointCount = samplePositions(cloud, SAMPLE_COUNT).length;
-  if (pointCount >= MIN_POINT_COUNT) return;
-  throw new ScanError(
-    'tooFewPoints',
-    `cloud must have at least ${MIN_POINT_COUNT} finite points, got ${pointCount}`,
-  );
-}
-
 /** Orients `cloud` and finds its trunks. Throws `ScanError` when it has too few points. */
 export function* surveyScan(cloud: PointCloud, orientation: ScanOrientation): Task<ScanSurvey> {
-  checkFinitePointCount(cloud);
   const orientedCloud = yield* scaleProgress(orientCloud(cloud, orientation), 0, 0.2);
   const scan = yield* scaleProgress(indexByHeight(orientedCloud), 0.2, 0.7);
-  const positions = samplePositions(orientedCloud, SAMPLE_COUNT);
+  const positions = sampleScan(orientedCloud, SAMPLE_COUNT);
   yield 0.7;
   const terrain = yield* scaleProgress(findTerrain(positions), 0.7, 0.8);
   const trunks = yield* scaleProgress(findTrunks(scan, terrain), 0.8, 1);
