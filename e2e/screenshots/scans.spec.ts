@@ -1,5 +1,10 @@
 import { writeStoredPly } from '@/domain/pointCloud/formats/writeStoredPly';
-import { createGroveCloud, createTrunkCloud, cropCloud, mapPositions } from '@/domain/pointCloud/testing/clouds';
+import {
+  createGroveCloud,
+  createTrunkCloud,
+  cropCloud,
+  mapPositions,
+} from '@/domain/pointCloud/testing/clouds';
 import { createUnlabelledPly } from '@/domain/pointCloud/testing/scanFiles';
 import { runTaskSync } from '@/domain/task';
 import { buildFeaturedTree } from '@dev/demo/buildDemoRecords';

@@ -25,11 +25,14 @@ function projectSlab(
   const floorZM = groundPlane
     ? getPlaneZ(groundPlane, origin) - originZ + GROUND.clearanceM
     : -Infinity;
+  const maxOffsetM = radiusM + halfThicknessM;
+  const minOffsetM = -maxOffsetM;
   const candidateCount = pointIndices.length;
   const points: Point[] = [];
   for (let index = 0; index < candidateCount; index += 1) {
     const offset = pointIndices[index] * 3;
     const x = positions[offset] - originX;
+    if (x > maxOffsetM || x < minOffsetM) continue;
     const y = positions[offset + 1] - originY;
     const z = positions[offset + 2] - originZ;
     const distanceM = x * normalX + y * normalY + z * normalZ;

@@ -72,12 +72,19 @@ export function createRadiusSearch<Position extends PlanPosition>(
   radius: number,
 ): (center: PlanPosition) => Position[] {
   const cells = groupByCell(points, radius);
+  const radiusSquared = radius * radius;
   return (center) => {
+    const centerX = center[0];
+    const centerY = center[1];
+    const centerKey = getCellKey(center, radius);
     const matches: Position[] = [];
-    for (const key of getNeighbourKeys(getCellKey(center, radius))) {
-      const cell = cells.get(key);
+    for (let neighbour = 0; neighbour < NEIGHBOUR_KEY_OFFSETS.length; neighbour += 1) {
+      const cell = cells.get(centerKey + NEIGHBOUR_KEY_OFFSETS[neighbour]);
       for (let index = 0; cell && index < cell.length; index += 1) {
-        if (computePlanDistance(cell[index], center) <= radius) matches.push(cell[index]);
+        const point = cell[index];
+        const deltaX = point[0] - centerX;
+        const deltaY = point[1] - centerY;
+        if (deltaX * deltaX + deltaY * deltaY <= radiusSquared) matches.push(point);
       }
     }
     return matches;

@@ -65,6 +65,7 @@ export function* readBinaryRecords(view: DataView, layout: RecordLayout): Task<P
   const offset = chooseCoordinateOffset(
     positionFields.map((field) => sampleField(view, layout, field)),
   );
+  const bytes = new Uint8Array(view.buffer, view.byteOffset, view.byteLength);
   const positions = new Float32Array(pointCount * 3);
   const colors = new Uint8Array(pointCount * colorFields.length);
 
@@ -79,18 +80,36 @@ export function* readBinaryRecords(view: DataView, layout: RecordLayout): Task<P
     for (const [component, { type, byteOffset, scale }] of fields.entries()) {
       const readValue = view[`get${type}`].bind(view);
       const fieldOffset = fieldOffsets[component];
+      const needsConversion = scale !== 1 || fieldOffset !== 0;
       const endIndex = end * 3;
       let cursor = layout.byteOffset + start * recordSizeBytes + byteOffset;
       for (let index = start * 3 + component; index < endIndex; index += 3) {
-        target[index] = readValue(cursor, isLittleEndian) * scale - fieldOffset;
+        const value = readValue(cursor, isLittleEndian);
+        target[index] = needsConversion ? value * scale - fieldOffset : value;
         cursor += recordSizeBytes;
       }
     }
   }
 
+  /** Most colours are stored as they are used, and indexing is faster than a `DataView` call. */
+  function copyColorBytes(start: number, end: number): void {
+    const { recordSizeBytes } = layout;
+    const [red, green, blue] = colorFields.map(({ byteOffset }) => byteOffset);
+    let cursor = layout.byteOffset + start * recordSizeBytes;
+    for (let index = start * 3; index < end * 3; index += 3, cursor += recordSizeBytes) {
+      colors[index] = bytes[cursor + red];
+      colors[index + 1] = bytes[cursor + green];
+      colors[index + 2] = bytes[cursor + blue];
+    }
+  }
+
+  const hasByteColors =
+    colorFields.length > 0 &&
+    colorFields.every(({ type, scale }) => type === 'Uint8' && scale === 1);
   yield* forEachChunk(pointCount, (start, end) => {
     copyFields(positionFields, offset, positions, start, end);
-    copyFields(colorFields, [0, 0, 0], colors, start, end);
+    if (hasByteColors) copyColorBytes(start, end);
+    else copyFields(colorFields, [0, 0, 0], colors, start, end);
   });
   return { cloud: { positions, colors: colorFields.length > 0 ? colors : null }, offset };
 }

@@ -39,9 +39,11 @@ function measureRadius(stretch: Vector3[]): number | undefined {
 
 function measureProfile(sample: Vector3[], upAxis: UpAxis): AxisProfile {
   const upIndex = UP_AXES.indexOf(upAxis);
-  const positions = sample.map(
-    (position): Vector3 => [position[(upIndex + 1) % 3], position[(upIndex + 2) % 3], position[upIndex]],
-  );
+  const positions = sample.map((position): Vector3 => [
+    position[(upIndex + 1) % 3],
+    position[(upIndex + 2) % 3],
+    position[upIndex],
+  ]);
   const levels = positions.map((position) => position[2]);
   const [bottom, top] = HEIGHT_QUANTILES.map((fraction) => computeQuantile(levels, fraction) ?? 0);
   const height = top - bottom;
