@@ -11,6 +11,7 @@ import type { FilePosition } from './types';
 
 const BOUNDS = { minX: -0.3, minY: -0.3, maxX: 0.3, maxY: 0.3 };
 const GRID_POINTS = sampleField(() => 1500);
+const COARSE_GRID_POINTS = sampleField(() => 1500, { stepM: 0.06 });
 const random = randomLcg(1);
 
 it('locates a 5 cm cavity whose rows are omitted', () => {
@@ -27,6 +28,7 @@ it('returns separate cavities as separate gaps', () => {
 
 it.each<[string, FilePosition[]]>([
   ['a central cavity', omitCavity(GRID_POINTS, 0.1)],
+  ['a cavity that takes a third of a coarse grid', omitCavity(COARSE_GRID_POINTS, 0.17)],
   ['a cavity inside a single ring of points', omitCavity(GRID_POINTS, 0.29)],
   ['a cavity that is open to the bark', omitCavity(GRID_POINTS, 0.15, [0.2, 0])],
 ])('finds %s', (_, points) => {
@@ -35,13 +37,8 @@ it.each<[string, FilePosition[]]>([
 
 it.each<[string, FilePosition[]]>([
   ['scattered points', GRID_POINTS.filter(() => random() < 0.1)],
-  [
-    'a coarse grid that lacks one point',
-    omitCavity(
-      sampleField(() => 1500, { stepM: 0.05 }),
-      0.01,
-    ),
-  ],
+  ['a coarse grid that lacks one point', omitCavity(COARSE_GRID_POINTS, 0.01)],
+  ['a 3 × 3 grid', cross([-0.3, 0, 0.3], [-0.3, 0, 0.3], (xM, yM) => ({ xM, yM }))],
   [
     'a sample of a fine grid',
     samplePoints(

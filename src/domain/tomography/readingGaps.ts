@@ -5,6 +5,7 @@ import Delaunator from 'delaunator';
 import { computeDistance } from '@/domain/geometry/points';
 import { computeSpan } from '@/domain/geometry/polygon';
 import type { Bounds, Point, Polygon } from '@/domain/geometry/types';
+import { clampNumber } from '@/domain/numbers';
 import { computeQuantiles } from '@/domain/statistics';
 
 import type { FilePosition } from './types';
@@ -18,8 +19,11 @@ const CELL_COUNT = 40;
  */
 const GAP_RADIUS_FACTORS = { median: 1.9, interquartileRange: 2.5 };
 
-/** A circumradius over this fraction of the file's width is a gap however sparse the points are. */
-const MAX_UNSAMPLED_RADIUS_FRACTION = 1 / 3;
+/**
+ * A large gap's own triangles inflate that sum, so the lower quartile caps it, within these
+ * fractions of the file's width. The triangles of a 3 × 3 grid reach 0.354.
+ */
+const RADIUS_CAP_FRACTIONS = { min: 0.25, max: 0.36 };
 
 interface Triangle {
   vertices: Point[];
@@ -62,10 +66,10 @@ function computeMinGapRadiusM(triangles: Triangle[], bounds: Bounds): number {
   const radiiM = triangles.map(({ circumradiusM }) => circumradiusM);
   const [lowerM, medianM, upperM] = computeQuantiles(radiiM, [0.25, 0.5, 0.75]);
   const { median, interquartileRange } = GAP_RADIUS_FACTORS;
-  return Math.min(
-    median * medianM + interquartileRange * (upperM - lowerM),
-    MAX_UNSAMPLED_RADIUS_FRACTION * computeSpan(bounds),
-  );
+  const { min, max } = RADIUS_CAP_FRACTIONS;
+  const widthM = computeSpan(bounds);
+  const capM = clampNumber(median * lowerM, min * widthM, max * widthM);
+  return Math.min(median * medianM + interquartileRange * (upperM - lowerM), capM);
 }
 
 /**
