@@ -8,6 +8,7 @@ import { createTestCircle, createTestCrossSection } from '@/testing/records';
 import { trimDecayToOutline } from './decayEdits';
 import { editOutline, replaceOutline, setBarkThickness } from './outlineEdits';
 import { EDIT_TIMESTAMP } from './testing/sections';
+import { buildDecayFromWalls } from './wallThickness';
 
 const QUADRANT: Polygon = [
   [0, 0],
@@ -36,6 +37,18 @@ describe('a drawn open cavity', () => {
 
   it('stays open when the outline is dragged outwards', () => {
     const section = editOutline(OPEN_SECTION, createTestCircle(0.305));
+
+    expect(analyseSection(section).isCavityOpen).toBe(true);
+  });
+
+  it('stays open on a grown trunk when one drilling of 0 cm is its opening', () => {
+    const decayPolygons = buildDecayFromWalls(createTestCrossSection(), [
+      { bearingDeg: 10, thicknessCm: 0 },
+      { bearingDeg: 130, thicknessCm: 8 },
+      { bearingDeg: 250, thicknessCm: 8 },
+    ]);
+
+    const section = editOutline(createTestCrossSection({ decayPolygons }), createTestCircle(0.31));
 
     expect(analyseSection(section).isCavityOpen).toBe(true);
   });

@@ -4,7 +4,13 @@ import { findOutlineViolation } from '@/domain/assessment/findSectionViolations'
 import { isPolygonInside, TOUCH_TOLERANCE_M } from '@/domain/geometry/clipping';
 import { computeBoundaryDistance, computeDistanceToEdge } from '@/domain/geometry/distances';
 import { type Edge, listEdges } from '@/domain/geometry/edges';
-import { addPoints, computeDistance, scalePoint } from '@/domain/geometry/points';
+import {
+  addPoints,
+  computeDistance,
+  interpolatePoints,
+  scalePoint,
+  subtractPoints,
+} from '@/domain/geometry/points';
 import { orientCounterClockwise, removeRepeatedVertices } from '@/domain/geometry/polygon';
 import type { Point, Polygon } from '@/domain/geometry/types';
 import type { CrossSection } from '@/domain/records';
@@ -14,6 +20,9 @@ import { getDrawnDecay, getImportedDecay, trimPolygon } from './decayEdits';
 
 /** How far beyond the bark an opening is extended before it is trimmed. */
 const OVERSHOOT_M = 0.05;
+
+/** How far along each edge a lone vertex is cut back, so that its opening has a width. */
+const SLIT_CHAMFER_M = 0.005;
 
 interface Surface {
   /** Counter-clockwise. */
@@ -48,6 +57,16 @@ function extendVertex(vertex: Point, previousSurface: Surface, surface: Surface 
   return addPoints(vertex, scalePoint(computeOutwardNormal(edge), depthM + OVERSHOOT_M));
 }
 
+/** Returns the corners of a slit from `vertex`, which lies between `neighbours`, to `tip`. */
+function createSlit(vertex: Point, neighbours: Point[], tip: Point): Point[] {
+  const [start, end] = neighbours.map((neighbour) => {
+    const fraction = Math.min(0.5, SLIT_CHAMFER_M / computeDistance(vertex, neighbour));
+    return interpolatePoints(vertex, neighbour, fraction);
+  });
+  const offset = subtractPoints(tip, vertex);
+  return [start, addPoints(start, offset), addPoints(end, offset), end];
+}
+
 /** The vertex at each end of an opening also stays, so that the cavity's sides do not move. */
 function extendOpenings(
   polygon: Polygon,
@@ -55,11 +74,17 @@ function extendOpenings(
   surface: Surface | null,
 ): Polygon {
   const extendedVertices = polygon.map((vertex) => extendVertex(vertex, previousSurface, surface));
-  const isMoved = (index: number): boolean => extendedVertices.at(index) !== polygon.at(index);
+  const isMoved = (index: number): boolean => extendedVertices[index] !== polygon[index];
   return polygon.flatMap((vertex, index) => {
     if (!isMoved(index)) return [vertex];
-    const leadingVertices = isMoved(index - 1) ? [] : [vertex];
-    const trailingVertices = isMoved((index + 1) % polygon.length) ? [] : [vertex];
+    const previousIndex = (index + polygon.length - 1) % polygon.length;
+    const nextIndex = (index + 1) % polygon.length;
+    if (!isMoved(previousIndex) && !isMoved(nextIndex)) {
+      const neighbours = [polygon[previousIndex], polygon[nextIndex]];
+      return createSlit(vertex, neighbours, extendedVertices[index]);
+    }
+    const leadingVertices = isMoved(previousIndex) ? [] : [vertex];
+    const trailingVertices = isMoved(nextIndex) ? [] : [vertex];
     return [...leadingVertices, extendedVertices[index], ...trailingVertices];
   });
 }
