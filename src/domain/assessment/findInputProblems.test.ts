@@ -68,6 +68,14 @@ it.each([20, null])('lists a questioned crown width once when the other is %s', 
   expect(listMessages(assessment)).toEqual(['Crown width needs your choice']);
 });
 
+it('lists a questioned DBH while no other DBH is in use', () => {
+  const pendingDbh = { ...createTestMeasurement('dbhCm', 188), isSelected: false, isPending: true };
+
+  expect(listMessages({ dbhCm: null, measurements: [pendingDbh] })).toEqual([
+    'DBH needs your choice',
+  ]);
+});
+
 it('states imperial limits rounded inwards, so that typing either is valid', () => {
   expect(listMessages({ windSpeed: 61 }, UNIT_FORMATTERS.imperial)).toEqual([
     'Wind speed must be between 22.4 and 134.2 mph',

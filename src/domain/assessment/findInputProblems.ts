@@ -1,4 +1,4 @@
-import { CROWN_FIELD_NAMES } from '@/domain/measurements/fields';
+import { CROWN_FIELD_NAMES, FIELD_NAMES } from '@/domain/measurements/fields';
 import { getPendingMeasurement } from '@/domain/measurements/selectors';
 import { INPUT_LIMITS, isWithinLimits, type NumericField } from '@/domain/statics/inputLimits';
 import type { AssessmentInput, SectionInput } from '@/domain/statics/types';
@@ -53,9 +53,13 @@ export function findMeasurementProblems(input: AssessmentInput): InputProblem[] 
   ]);
 }
 
-/** A pending value is shown but not used, so the load would silently come from another one. */
-function findPendingChoices({ measurements = [] }: AssessmentInput): InputProblem[] {
-  const fields = CROWN_FIELD_NAMES.filter((name) => getPendingMeasurement({ measurements }, name));
+/**
+ * A pending value is shown but not used, so the load would silently come from another one. A lone
+ * pending DBH may be a girth, from which a circle three times too wide may already have been made.
+ */
+function findPendingChoices({ dbhCm, measurements = [] }: AssessmentInput): InputProblem[] {
+  const checkedFields = dbhCm === null ? FIELD_NAMES : CROWN_FIELD_NAMES;
+  const fields = checkedFields.filter((name) => getPendingMeasurement({ measurements }, name));
   return fields.map((field) => ({ code: 'choicePending', field, step: 'Measurements' }));
 }
 
