@@ -91,6 +91,15 @@ test.describe('with sections', () => {
     await captureScreen(page, 'tomography-remove-file');
   });
 
+  test('a file that is slow to read', async ({ page }) => {
+    await page.evaluate(() => {
+      File.prototype.text = File.prototype.arrayBuffer = () => new Promise<never>(() => {});
+    });
+    await importTomographyFile(page, CAVITY_POINTS);
+    await page.getByRole('progressbar', { name: /^Reading/ }).scrollIntoViewIfNeeded();
+    await captureScreen(page, 'tomography-importing');
+  });
+
   test('a tomogram dragged over the outline', async ({ page }) => {
     await importTomographyFile(page, CAVITY_POINTS);
     await getButton(page, 'Align').click();
@@ -119,6 +128,10 @@ test.describe('with sections', () => {
     await getButton(page, 'Choose').click();
     await getButton(page, /^It is sound wood/).hover();
     await captureScreen(page, 'tomography-choose-gap');
+    await getButton(page, /^It is sound wood/).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await captureScreen(page, 'tomography-gap-as-sound');
+    await getButton(page, 'Change what is in the gap').click();
     await getButton(page, /^It is a cavity/).click();
     await getButton(page, 'Align').scrollIntoViewIfNeeded();
     await captureScreen(page, 'tomography-gap-as-decay');

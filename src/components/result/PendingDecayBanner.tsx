@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { formatSectionHeight } from '@/domain/crossSection/describeSection';
+import { findPendingChoice } from '@/domain/crossSection/referenceChoice';
 import type { CrossSection } from '@/domain/records';
 import { useUnits } from '@/hooks/useUnits';
 
 export function PendingDecayBanner({ section }: { section: CrossSection }): ReactElement {
   const navigation = useNavigation();
   const height = formatSectionHeight(section.heightM, useUnits());
-  const cause = section.tomogram?.isReferenceChoicePending
-    ? 'Its decay is gradual'
-    : 'Its readings have a gap';
+  const cause =
+    findPendingChoice(section) === 'reference' ? 'Its decay is gradual' : 'Its readings have a gap';
   return (
     <Banner
       tone="critical"

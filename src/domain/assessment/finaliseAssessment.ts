@@ -17,9 +17,7 @@ export function finaliseAssessment(assessment: Assessment, signature: Signature)
   }
   const [pendingSection] = findPendingDecaySections(assessment);
   if (pendingSection) {
-    throw new Error(
-      `isReferenceChoicePending or hasReadingGap is true for section ${pendingSection.id}`,
-    );
+    throw new Error(`isReferenceChoicePending is true for section ${pendingSection.id}`);
   }
   return { ...assessment, ...signature, state: 'final' };
 }

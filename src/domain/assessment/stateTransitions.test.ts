@@ -44,15 +44,22 @@ it('finaliseAssessment rejects a draft', () => {
   expect(() => finaliseAssessment(createTestAssessment(), SIGNATURE)).toThrow('got draft');
 });
 
-it.each<Partial<Tomogram>>([{ isReferenceChoicePending: true }, { hasReadingGap: true }])(
-  'finaliseAssessment rejects a tomogram with %j',
-  (flags) => {
-    const tomogram = flags as Tomogram;
-    const assessment = {
-      ...createTestComputedAssessment(),
-      crossSections: [createTestCrossSection({ tomogram })],
-    };
+function createAssessmentWithTomogram(flags: Partial<Tomogram>) {
+  const crossSections = [createTestCrossSection({ tomogram: flags as Tomogram })];
+  return { ...createTestComputedAssessment(), crossSections };
+}
 
-    expect(() => finaliseAssessment(assessment, SIGNATURE)).toThrow('isReferenceChoicePending');
-  },
-);
+it('finaliseAssessment rejects a tomogram with a pending choice', () => {
+  const assessment = createAssessmentWithTomogram({ isReferenceChoicePending: true });
+
+  expect(() => finaliseAssessment(assessment, SIGNATURE)).toThrow('isReferenceChoicePending');
+});
+
+it('finaliseAssessment accepts a reading gap as release 1.0.0 stored it', () => {
+  const assessment = createAssessmentWithTomogram({
+    hasReadingGap: true,
+    isReferenceChoicePending: false,
+  });
+
+  expect(finaliseAssessment(assessment, SIGNATURE).state).toBe('final');
+});

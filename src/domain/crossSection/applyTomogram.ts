@@ -42,7 +42,6 @@ function createTomogram(section: CrossSection, file: TomographyFile, fileName: s
     extent,
     percentile95DecayHull: reference === 'median' ? findDecayHull(file, percentile95Ms) : null,
     decayPolygonCount: 0,
-    isReferenceChoicePending: false,
     isSlowThroughout: percentile95Ms < SLOW_THROUGHOUT_VELOCITY_MS,
   };
 }

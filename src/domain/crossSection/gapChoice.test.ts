@@ -1,14 +1,18 @@
 import { polygonCentroid } from 'd3-polygon';
 
+import { createTestComputedAssessment } from '@/domain/assessment/testing/assessments';
 import { analyseSection } from '@/domain/statics/analyseSection';
 import {
   createHollowField,
+  GRADUAL_FIELD,
   omitCavity,
   readTestPoints,
   sampleField,
 } from '@/domain/tomography/testing/tomograms';
 
 import { countGapsAsDecay, countGapsAsSound } from './gapChoice';
+import { setBarkThickness } from './outlineEdits';
+import { findPendingChoice } from './referenceChoice';
 import { isDecayChoicePending } from './sectionAttention';
 import { createSectionWithTomogram } from './testing/sections';
 import { moveTomogram, setTomogramReference } from './tomogramEdits';
@@ -27,10 +31,32 @@ it('requires no choice for a gap inside the decay', () => {
   expect(isDecayChoicePending(createSectionWithTomogram(file))).toBe(false);
 });
 
-it('countGapsAsSound settles the choice without decay', () => {
-  expect(countGapsAsSound(SECTION)).toMatchObject({
-    decayPolygons: [],
-    tomogram: { hasReadingGap: false },
+it('still requires the choice after a change of bark', () => {
+  const file = readTestPoints(omitCavity(sampleField(createHollowField(0.05)), 0.05, [0, 0.2]));
+
+  expect(findPendingChoice(setBarkThickness(createSectionWithTomogram(file), 1))).toBe('gap');
+});
+
+it('requires the reference of gradual decay before the gap', () => {
+  const file = readTestPoints(omitCavity(sampleField(GRADUAL_FIELD), 0.03, [0, 0.22]));
+
+  expect(findPendingChoice(createSectionWithTomogram(file))).toBe('reference');
+});
+
+describe('countGapsAsSound', () => {
+  const soundSection = countGapsAsSound(SECTION);
+
+  it('settles the choice without decay', () => {
+    expect(soundSection).toMatchObject({
+      decayPolygons: [],
+      tomogram: { isReferenceChoicePending: false },
+    });
+  });
+
+  it('is stated in the warnings of the result', () => {
+    const { warnings } = createTestComputedAssessment({ crossSections: [soundSection] });
+
+    expect(warnings).toEqual([expect.stringMatching(/has no readings. It counts as sound wood/)]);
   });
 });
 

@@ -17,10 +17,12 @@ export function countGapsAsDecay(section: CrossSection, { gaps }: TomographyFile
       decayHull: addGaps(decayHull ?? []),
       percentile95DecayHull: percentile95DecayHull && addGaps(percentile95DecayHull),
       hasReadingGap: false,
+      isReferenceChoicePending: false,
     }),
   );
 }
 
+/** Keeps `hasReadingGap`, so that the result states the assumption. */
 export function countGapsAsSound(section: CrossSection): CrossSection {
-  return updateTomogram(section, { hasReadingGap: false });
+  return updateTomogram(section, { isReferenceChoicePending: false });
 }

@@ -20,7 +20,7 @@ export function doesOutlineNeedAttention(section: CrossSection, assessment: Asse
 
 /** True while the tomogram leaves the extent of the decay to the user, which blocks Finalise. */
 export function isDecayChoicePending({ tomogram }: CrossSection): boolean {
-  return tomogram !== null && (tomogram.isReferenceChoicePending || tomogram.hasReadingGap);
+  return tomogram !== null && tomogram.isReferenceChoicePending;
 }
 
 export function doesDecayNeedAttention(section: CrossSection): boolean {

@@ -55,14 +55,14 @@ export function findDecayHull(
   return hull && simplifyHull(hull);
 }
 
-/** Returns the file's decay, and whether a gap in its readings lies outside that decay. */
+/** Returns the file's decay. A gap in its readings outside that decay awaits the user's choice. */
 export function findFileDecay(
   file: TomographyFile,
   referenceVelocityMs: number,
-): Pick<Tomogram, 'decayHull' | 'hasReadingGap'> {
+): Pick<Tomogram, 'decayHull' | 'hasReadingGap' | 'isReferenceChoicePending'> {
   const decayHull = findDecayHull(file, referenceVelocityMs);
   const hasReadingGap = file.gaps.some((gap) => !decayHull || !isPolygonInside(gap, decayHull));
-  return { decayHull, hasReadingGap };
+  return { decayHull, hasReadingGap, isReferenceChoicePending: hasReadingGap };
 }
 
 /** Applies the reference that the user chose. */
@@ -75,7 +75,6 @@ export function setTomogramReference(
     ...reference,
     ...findFileDecay(file, reference.referenceVelocityMs),
     percentile95DecayHull: null,
-    isReferenceChoicePending: false,
   });
 }
 

@@ -32,7 +32,7 @@ const SECTIONS_WARNING_TEMPLATES: Record<SectionsWarning['code'], (heights: stri
   tomogramOutsideOutline: (heights) =>
     `The tomogram at ${heights} overhangs its outline, so decay may be missing.`,
   tomogramReadingGap: (heights) =>
-    `Part of the tomogram at ${heights} has no readings, so decay may be missing.`,
+    `Part of the tomogram at ${heights} has no readings. It counts as sound wood where no decay is shown.`,
   decayAtTomogramEdge: (heights) =>
     `Decay at ${heights} reaches the edge of the tomogram, and the wood beyond counts as sound. If the cavity is open, the factor may be much too high.`,
   circleDiffersFromDbh: (heights) =>

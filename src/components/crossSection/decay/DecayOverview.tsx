@@ -31,7 +31,7 @@ export function DecayOverview({ section }: { section: CrossSection }): ReactElem
   const closeSheet = (): void => setOpenSheet(null);
   const { tomogram } = section;
   const hasFigures =
-    section.decayPolygons.length > 0 || (tomogram !== null && !tomogram.hasReadingGap);
+    section.decayPolygons.length > 0 || (tomogram !== null && !tomogram.isReferenceChoicePending);
 
   function saveChoice(editedSection: CrossSection): void {
     saveSection(editedSection);

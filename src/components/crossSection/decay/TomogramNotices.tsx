@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
+import { findPendingChoice } from '@/domain/crossSection/referenceChoice';
 import type { CrossSection, Tomogram } from '@/domain/records';
 import { isDecayAtTomogramEdge, isTomogramOutsideOutline } from '@/domain/tomography/coverage';
 import { describeSizeMismatch } from '@/domain/tomography/describeTomographyProblem';
@@ -29,6 +30,7 @@ export function TomogramNotices({
   const { data: file } = useTomographyFile(section.tomographyFileKey);
   const sectionId = section.id;
   const sizeMismatch = findSizeMismatch(section);
+  const pendingChoice = findPendingChoice(section);
   return (
     <>
       {sizeMismatch && (
@@ -59,7 +61,7 @@ export function TomogramNotices({
           }}
         />
       )}
-      {tomogram.isReferenceChoicePending && (
+      {pendingChoice === 'reference' && (
         <Banner
           message="The decay has no sharp edge"
           detail="Choose its extent to finalise."
@@ -73,11 +75,22 @@ export function TomogramNotices({
           action={{ label: 'Type it', onPress: onChooseReference }}
         />
       )}
-      {tomogram.hasReadingGap && !tomogram.isReferenceChoicePending && (
+      {pendingChoice === 'gap' && (
         <Banner
           message="The readings have a gap"
           detail="Say what it is to finalise."
           action={{ label: 'Choose', onPress: onClassifyGap }}
+        />
+      )}
+      {tomogram.hasReadingGap && !pendingChoice && (
+        <Banner
+          tone="unassessed"
+          message="The gap counts as sound wood"
+          action={{
+            label: 'Change',
+            accessibilityLabel: 'Change what is in the gap',
+            onPress: onClassifyGap,
+          }}
         />
       )}
       {file && tomogram.reference === 'percentile95' && isMostlyDecayed(file.statistics) && (
