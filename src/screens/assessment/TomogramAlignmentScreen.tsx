@@ -2,21 +2,16 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { TomogramAlignment } from '@/components/crossSection/decay/TomogramAlignment';
-import { DraftSectionLoader } from '@/components/crossSection/DraftSectionLoader';
-import { SectionScreen } from '@/components/crossSection/SectionScreen';
-
-const TITLE = 'Align tomogram';
+import { SectionEditorScreen } from '@/components/crossSection/SectionEditorScreen';
 
 export function TomogramAlignmentScreen({
   route,
 }: StaticScreenProps<{ sectionId: string }>): ReactElement {
   return (
-    <DraftSectionLoader title={TITLE} sectionId={route.params.sectionId}>
-      {(section) => (
-        <SectionScreen title={TITLE} section={section}>
-          <TomogramAlignment section={section} />
-        </SectionScreen>
-      )}
-    </DraftSectionLoader>
+    <SectionEditorScreen
+      title="Align tomogram"
+      sectionId={route.params.sectionId}
+      Editor={TomogramAlignment}
+    />
   );
 }
