@@ -59,6 +59,7 @@ test('scanned outlines', async ({ page, account }) => {
   const cloud = sampleTrunk(createTrunkShape({ lobeDepth: 0.09, buttressFlare: 0.9 }));
   await openDraftRecords(page, account, createScannedDraftRecords(cloud));
   await openStep(page, 'CrossSections');
+  await expect(getButton(page, 'Add height')).toBeInViewport({ ratio: 1 });
 
   await openSectionForm(page);
   await getField(page, 'Height above ground').fill('5.9');

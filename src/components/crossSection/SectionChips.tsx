@@ -6,9 +6,6 @@ import { formatSectionTitle } from '@/domain/assessment/computedSections';
 import type { CrossSection } from '@/domain/records';
 import { useUnits } from '@/hooks/useUnits';
 
-/** More chips than this could scroll the selected one out of sight on a small phone. */
-const MAX_SINGLE_ROW_COUNT = 3;
-
 interface SectionChipsProps extends PropsWithChildren {
   sections: CrossSection[];
   selectedId: string;
@@ -28,7 +25,7 @@ export function SectionChips({
 }: SectionChipsProps): ReactElement {
   const units = useUnits();
   return (
-    <ChipRow layout={sections.length > MAX_SINGLE_ROW_COUNT ? 'wrap' : 'scroll'}>
+    <ChipRow layout="wrap">
       {sections.map((section) => (
         <Chip
           key={section.id}
