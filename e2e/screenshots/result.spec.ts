@@ -170,6 +170,7 @@ test('result of a giant with a long tag and many sections', async ({ page, accou
   final.health.priority = 'urgent';
   await openTreeWithHistory(page, account, [final], { tag: 'T-20260312000128000457000931' });
   await getButton(page, /^Assessment 1,/).click();
+  await expect(getVisibleText(page, '· Assessment 1')).toBeInViewport({ ratio: 1 });
   await captureAt(page, 'Final result', 'final-result-giant');
   await captureAt(page, '2.25 m', 'final-result-giant-sections');
   await captureAt(page, 'Hurricane force', 'final-result-giant-wind');

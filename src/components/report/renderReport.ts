@@ -1,5 +1,3 @@
-import { formatResultSubtitle } from '@/components/result/resultProps';
-
 import { html } from './html';
 import type { ReportData } from './reportData';
 import { renderCondition, renderPhotos, renderRecommendation } from './reportHealth';
@@ -32,7 +30,7 @@ const PART_RENDERERS = [
 /** Returns the report of one assessment as an HTML document that loads no other resource. */
 export function renderReport(data: ReportData): string {
   const isFinal = data.assessment.state === 'final';
-  const title = `${isFinal ? 'Report' : 'Draft report'} · ${formatResultSubtitle(data)}`;
+  const title = `${isFinal ? 'Report' : 'Draft report'} · ${data.tree.tag} · Assessment ${data.assessment.sequence}`;
   return html`<!doctype html>
     <html lang="en-GB">
       <head>

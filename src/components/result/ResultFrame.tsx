@@ -2,9 +2,10 @@ import { useState, type PropsWithChildren, type ReactElement, type ReactNode } f
 
 import { ReportSheet } from '@/components/report/ReportSheet';
 import { Screen } from '@/components/ui/Screen';
-import { type HeaderAction, ScreenHeader } from '@/components/ui/ScreenHeader';
+import type { HeaderAction } from '@/components/ui/ScreenHeader';
 
-import { formatResultSubtitle, type ResultProps } from './resultProps';
+import { ResultHeader } from './ResultHeader';
+import type { ResultProps } from './resultProps';
 import { ResultSummary } from './ResultSummary';
 
 interface ResultFrameProps extends PropsWithChildren, ResultProps {
@@ -21,7 +22,6 @@ export function ResultFrame({
   children,
 }: ResultFrameProps): ReactElement {
   const [isReportOpen, setIsReportOpen] = useState(false);
-  const subtitle = formatResultSubtitle({ tree, assessment });
   const shareAction: HeaderAction = {
     icon: 'share-variant-outline',
     label: 'Share as PDF',
@@ -29,7 +29,9 @@ export function ResultFrame({
   };
   return (
     <Screen
-      header={<ScreenHeader title={title} subtitle={subtitle} action={shareAction} />}
+      header={
+        <ResultHeader title={title} tree={tree} assessment={assessment} action={shareAction} />
+      }
       hero={<ResultSummary assessment={assessment} />}
       footer={footer}
     >

@@ -2,13 +2,12 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { SectionChips } from '@/components/crossSection/SectionChips';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { type ComputedSection, getComputedSection } from '@/domain/assessment/computedSections';
 import type { AssessmentWithResult } from '@/domain/assessment/hasResult';
 import type { SectionRef } from '@/hooks/useResultLinks';
 
+import { ResultHeader } from './ResultHeader';
 import { ResultLoader } from './ResultLoader';
-import { formatResultSubtitle } from './resultProps';
 
 export interface ResultSectionProps {
   assessment: AssessmentWithResult;
@@ -33,9 +32,8 @@ export function ResultSectionScreen({
     <ResultLoader title={title} assessmentRef={sectionRef}>
       {({ tree, assessment }) => {
         const computedSection = getComputedSection(assessment, sectionId);
-        const subtitle = formatResultSubtitle({ tree, assessment });
         return (
-          <Screen header={<ScreenHeader title={title} subtitle={subtitle} />}>
+          <Screen header={<ResultHeader title={title} tree={tree} assessment={assessment} />}>
             <SectionChips
               sections={assessment.crossSections}
               selectedId={computedSection.section.id}

@@ -31,13 +31,16 @@ export function SectionResultsCard({
         const { section, result } = computedSection;
         const title = formatSectionTitle(computedSection, units);
         const decay = summariseDecay(computedSection);
+        const modulus = units.formatQuantity('sectionModulus', result.sectionModulusM3);
+        // On a small phone only a percentage leaves room for the modulus on its line.
+        const separator = section.decayPolygons.length > 0 ? ' · ' : '\n';
         const status = TREE_STATUS_LABELS[getTreeStatus(result.safetyFactor)];
         return (
           <ListRow
             key={section.id}
             leading={<SectionDrawing section={section} size={THUMBNAIL_SIZE} />}
             title={title}
-            subtitle={decay}
+            subtitle={[decay, modulus].join(separator)}
             trailing={<SafetyFactorSummary safetyFactor={result.safetyFactor} />}
             accessibilityLabel={`Section at ${title}, ${decay}, factor ${formatSafetyFactor(result.safetyFactor)}, ${status}`}
             onPress={onSelect && (() => onSelect(section.id))}

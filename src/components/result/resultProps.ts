@@ -5,7 +5,3 @@ export interface ResultProps {
   tree: Tree;
   assessment: AssessmentWithResult;
 }
-
-export function formatResultSubtitle({ tree, assessment }: ResultProps): string {
-  return `${tree.tag} · Assessment ${assessment.sequence}`;
-}

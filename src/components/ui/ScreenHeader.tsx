@@ -8,11 +8,20 @@ import { AppText, MAX_COMPACT_FONT_SCALE } from './AppText';
 import { HeaderSurface, type HeaderVariant } from './HeaderSurface';
 import { IconButton, type IconButtonProps } from './IconButton';
 
+const SUBTITLE_PROPS = {
+  variant: 'caption',
+  color: colors.textMutedOnPrimary,
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
+} as const;
+
 export type HeaderAction = Omit<IconButtonProps, 'variant'>;
 
 interface ScreenHeaderProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
+  /** Follows `subtitle`, and stays whole when that is truncated. */
+  subtitleSuffix?: string;
   action?: HeaderAction;
   variant?: HeaderVariant;
 }
@@ -21,6 +30,7 @@ interface ScreenHeaderProps extends PropsWithChildren {
 export function ScreenHeader({
   title,
   subtitle,
+  subtitleSuffix,
   action,
   variant = 'flat',
   children,
@@ -42,15 +52,17 @@ export function ScreenHeader({
             {title}
           </AppText>
           {Boolean(subtitle) && (
-            <AppText
-              variant="caption"
-              color={colors.textMutedOnPrimary}
-              align="center"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            >
-              {subtitle}
-            </AppText>
+            <View accessible style={styles.subtitles}>
+              <AppText {...SUBTITLE_PROPS} style={styles.subtitle}>
+                {subtitle}
+              </AppText>
+              {Boolean(subtitleSuffix) && (
+                <AppText
+                  {...SUBTITLE_PROPS}
+                  style={styles.subtitleSuffix}
+                >{`· ${subtitleSuffix}`}</AppText>
+              )}
+            </View>
           )}
         </View>
         <View style={styles.action}>{action && <IconButton {...action} variant="onDark" />}</View>
@@ -63,5 +75,8 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   titles: { flex: 1 },
+  subtitles: { flexDirection: 'row', justifyContent: 'center', gap: 3 },
+  subtitle: { flexShrink: 1 },
+  subtitleSuffix: { flexShrink: 0 },
   action: { width: sizes.touchTarget },
 });

@@ -8,10 +8,10 @@ import { ReductionDiagram } from '@/components/crownReduction/ReductionDiagram';
 import { ReductionSlider } from '@/components/crownReduction/ReductionSlider';
 import { useGuideAction } from '@/components/guides/useGuideAction';
 import { FactorComparisonCard } from '@/components/result/FactorComparisonCard';
+import { ResultHeader } from '@/components/result/ResultHeader';
 import { ResultLoader } from '@/components/result/ResultLoader';
-import { formatResultSubtitle, type ResultProps } from '@/components/result/resultProps';
+import type { ResultProps } from '@/components/result/resultProps';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StatCard } from '@/components/ui/StatCard';
 import { formatCriticalWind } from '@/domain/assessment/describeInputs';
 import { formatPercent } from '@/domain/numbers';
@@ -54,11 +54,7 @@ function CrownReduction({ tree, assessment }: ResultProps): ReactElement {
   return (
     <Screen
       header={
-        <ScreenHeader
-          title={TITLE}
-          subtitle={formatResultSubtitle({ tree, assessment })}
-          action={guideAction}
-        />
+        <ResultHeader title={TITLE} tree={tree} assessment={assessment} action={guideAction} />
       }
       footer={
         assessment.state !== 'final' && <RecommendationActions reduction={effect.reduction} />

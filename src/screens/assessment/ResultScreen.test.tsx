@@ -65,6 +65,7 @@ describe('before Compute', () => {
 it.each([
   ['its scope', /does not cover uprooting, forks, branches, torsion, shell buckling/],
   ['the factor in a hurricane', 'At 32.7 m/s'],
+  ['the modulus of each section', 'Assumed solid 0.0212 m³'],
   ['whether bark is deducted', 'Not deducted'],
 ])('states %s with every result', async (_, expectedText) => {
   await renderResult(createMonitorAssessment());
