@@ -189,6 +189,13 @@ test('final result of a solid tree', async ({ page, account }) => {
   await captureAt(page, 'Sound wood', 'section-detail-solid');
 });
 
+test('final result with an outdated wood strength', async ({ page, account }) => {
+  const final = createTestFinalAssessment({ woodStrengthBasis: 'species' });
+  await openTreeWithHistory(page, account, [final]);
+  await getButton(page, /^Assessment 1,/).click();
+  await captureAt(page, 'Final result', 'final-result-outdated-strength');
+});
+
 test('final result with tomograms, in imperial units', async ({ page, account }) => {
   await signInWithRecords(page, account, buildFeaturedTree(account.user.id, { hasScans: false }));
   await openTab(page, 'Settings');

@@ -93,7 +93,7 @@ test.describe('with sections', () => {
 
   test('a file that is slow to read', async ({ page }) => {
     await page.evaluate(() => {
-      File.prototype.text = File.prototype.arrayBuffer = () => new Promise<never>(() => {});
+      File.prototype.arrayBuffer = () => new Promise<never>(() => {});
     });
     await importTomographyFile(page, CAVITY_POINTS);
     await page.getByRole('progressbar', { name: /^Reading/ }).scrollIntoViewIfNeeded();

@@ -18,7 +18,7 @@ const BASIS_APPEARANCES: Record<Assessment['woodStrengthBasis'], { tone: Tone; d
       tone: 'primary',
       detail: 'This species has no figure, so its weakest relative stands in.',
     },
-    fallback: { tone: 'monitor', detail: 'Neither this species nor its genus has a figure.' },
+    fallback: { tone: 'monitor', detail: 'No figure was found for this name.' },
     override: { tone: 'unassessed' },
   };
 

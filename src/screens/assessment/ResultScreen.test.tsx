@@ -37,7 +37,7 @@ describe('before Compute', () => {
   it('disables Compute while an input is missing', async () => {
     await renderResult(createTestAssessment({ heightM: null }));
 
-    expect(screen.getByRole('button', { name: 'Compute' })).toBeDisabled();
+    expect(await screen.findByRole('button', { name: 'Compute' })).toBeDisabled();
   });
 
   it('links a missing input to its step', async () => {
@@ -58,7 +58,9 @@ describe('before Compute', () => {
 
     await renderResult(recordMeasurement(createTestAssessment(), width));
 
-    expect(screen.getByText('Range finder · 12 Mar 2026 Used for the wind load')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Range finder · 12 Mar 2026 Used for the wind load'),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -91,6 +93,7 @@ it("offers the current default when the tree's species no longer gives the wood 
   );
 
   await pressButton('Update the wood strength');
+  await screen.findByRole('button', { name: 'Compute' });
 
   expect(session.draft.state.getState().assessment).toMatchObject({
     state: 'draft',
@@ -146,14 +149,22 @@ it('does not promise a new status when a later assessment is already final', asy
   expect(screen.getByText(/this one will not change its status/)).toBeOnTheScreen();
 });
 
-it('shows the stored figures of a final assessment without recomputing them', async () => {
-  const final = { ...createTestFinalAssessment(), safetyFactor: 4.56 };
+function renderFinalResult(final: Assessment) {
   const params = { treeId: final.treeId, assessmentId: final.id };
-
-  await renderWithSession(<FinalResultScreen route={{ params }} />, {
+  return renderWithSession(<FinalResultScreen route={{ params }} />, {
     trees: [createTestTree({ id: final.treeId })],
     assessments: [final],
   });
+}
+
+it('shows the stored figures of a final assessment without recomputing them', async () => {
+  await renderFinalResult({ ...createTestFinalAssessment(), safetyFactor: 4.56 });
 
   expect(await screen.findByLabelText('Safety factor 4.56')).toBeOnTheScreen();
+});
+
+it("warns when the tree's species no longer gives a final assessment's wood strength", async () => {
+  await renderFinalResult(createTestFinalAssessment({ woodStrengthBasis: 'species' }));
+
+  expect(await screen.findByText('Wood strength is out of date')).toBeOnTheScreen();
 });

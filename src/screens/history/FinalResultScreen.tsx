@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { StrengthChangeBanner } from '@/components/history/StrengthChangeBanner';
 import { ResultDetails } from '@/components/result/ResultDetails';
 import { ResultFrame } from '@/components/result/ResultFrame';
 import { ResultLoader } from '@/components/result/ResultLoader';
@@ -24,6 +25,7 @@ function FinalResult({ tree, assessment }: ResultProps): ReactElement {
   return (
     <ResultFrame title={TITLE} tree={tree} assessment={assessment}>
       <SignatureBanner assessment={assessment} />
+      <StrengthChangeBanner tree={tree} assessment={assessment} />
       <ResultDetails assessment={assessment} links={links} />
     </ResultFrame>
   );
