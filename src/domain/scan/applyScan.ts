@@ -8,6 +8,8 @@ import type { ScanFindings } from '@/domain/pointCloud/measureScan';
 import type { ExtractedSection } from '@/domain/pointCloud/types';
 import type { Assessment, CrossSection, Scan } from '@/domain/records';
 
+import { roundFindings } from './roundFindings';
+
 type ScanIdentity = Pick<Scan, 'id' | 'capturedAt'>;
 
 const MAX_SCAN_COUNT = 20;
@@ -38,8 +40,7 @@ function offerMeasurements(
   return FIELD_NAMES.reduce((current, fieldName) => {
     const value = values[fieldName];
     if (value === null || value === undefined) return current;
-    const roundedValue = Number(value.toFixed(1));
-    const details = { id: createId(), value: roundedValue, source: 'scan', measuredAt } as const;
+    const details = { id: createId(), value, source: 'scan', measuredAt } as const;
     return offerMeasurement(current, createMeasurement(fieldName, details));
   }, assessment);
 }
@@ -69,7 +70,7 @@ export function applyScan(
   const scanIds = [...earlierScanIds, scan.id].slice(-MAX_SCAN_COUNT);
   return offerMeasurements(
     { ...assessment, crossSections, scanIds },
-    findings,
+    roundFindings(findings),
     scan.capturedAt,
     createId,
   );

@@ -13,6 +13,7 @@ import { prepareScan } from '@/domain/pointCloud/prepareScan';
 import type { PointCloud, ScanModel } from '@/domain/pointCloud/types';
 import { scaleProgress, type Task } from '@/domain/task';
 
+import { roundFindings } from './roundFindings';
 import type { Sketch } from './sketch';
 import { sketchFromAbove, sketchFromSide, sketchSilhouette, type SideSketches } from './sketchScan';
 
@@ -58,10 +59,12 @@ export function* previewSurvey(
 
 export function* previewScan(survey: ScanSurvey, choice: BaseChoice): Task<ScanPreview> {
   const { model, findings } = yield* scaleProgress(prepareScan(survey, choice), 0, 0.95);
-  return { model, findings, sketches: yield* scaleProgress(sketchFromSide(model), 0.95, 1) };
+  const sketches = yield* scaleProgress(sketchFromSide(model), 0.95, 1);
+  return { model, sketches, findings: roundFindings(findings) };
 }
 
 export function* previewStoredScan(model: ScanModel): Task<ScanPreview> {
   const findings = yield* scaleProgress(measureScan(model), 0, 0.8);
-  return { model, findings, sketches: yield* scaleProgress(sketchFromSide(model), 0.8, 1) };
+  const sketches = yield* scaleProgress(sketchFromSide(model), 0.8, 1);
+  return { model, sketches, findings: roundFindings(findings) };
 }
