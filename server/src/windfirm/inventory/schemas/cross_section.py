@@ -44,11 +44,13 @@ class Tomogram(ApiModel):
     rotation_deg: float = Field(description="Clockwise, about the centroid of extent.")
     reference: Literal["median", "percentile95", "typed"]
     reference_velocity_ms: float
-    is_reference_choice_pending: bool = Field(description="Blocks Finalise while true.")
+    is_reference_choice_pending: bool = Field(
+        description="The user has yet to choose the reference or classify a gap. "
+        "Blocks Finalise while true."
+    )
     is_slow_throughout: bool
     has_reading_gap: bool = Field(
-        description="Its points enclose an unsampled area that the user has not classified. "
-        "Blocks Finalise while true."
+        description="Its points enclose an unsampled area, which counts as sound wood."
     )
 
 
