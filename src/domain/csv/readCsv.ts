@@ -33,7 +33,8 @@ export function isBinaryText(fileText: string): boolean {
 
 /** Removes byte-order marks and ends lines with "\n", as the functions below require. */
 export function normaliseCsvText(fileText: string): string {
-  return fileText.replace(/\ufeff/g, '').replace(/\r\n?/g, '\n');
+  // On Hermes, a regular expression takes several times as long.
+  return fileText.replaceAll('\ufeff', '').replaceAll('\r\n', '\n').replaceAll('\r', '\n');
 }
 
 /**
@@ -50,15 +51,25 @@ export function listHeaderCandidates(text: string): (CsvLayout & { cells: string
   );
 }
 
-/** Parses the first rows of `text`, which take up `length` characters. */
-function parseBatch(text: string, delimiter: string): ParseResult<string[]> & { length: number } {
+/**
+ * Parses some rows of `text` from `offset`, which take up `length` characters. Hermes copies a
+ * sliced string, so the rest of `text` is sliced only for a batch with quotes.
+ */
+function parseBatch(
+  text: string,
+  offset: number,
+  delimiter: string,
+): ParseResult<string[]> & { length: number } {
   const options = { delimiter, newline: '\n' } as const;
-  const lineEndIndex = text.indexOf('\n', UNQUOTED_BATCH_LENGTH);
-  const lines = lineEndIndex < 0 ? text : text.slice(0, lineEndIndex);
+  const lineEndIndex = text.indexOf('\n', offset + UNQUOTED_BATCH_LENGTH);
+  const lines = text.slice(offset, lineEndIndex < 0 ? text.length : lineEndIndex);
   if (!lines.includes('"')) return { ...Papa.parse(lines, options), length: lines.length + 1 };
 
   // A quoted cell can contain line breaks, so only the parser can find the end of a row.
-  const batch = Papa.parse<string[]>(text, { ...options, preview: QUOTED_BATCH_ROW_COUNT });
+  const batch = Papa.parse<string[]>(text.slice(offset), {
+    ...options,
+    preview: QUOTED_BATCH_ROW_COUNT,
+  });
   return { ...batch, length: batch.meta.cursor };
 }
 
@@ -71,7 +82,7 @@ export function* readCsvRows(
   let rowNumber = 0;
   let offset = 0;
   while (offset < text.length) {
-    const { data: rows, errors, length } = parseBatch(text.slice(offset), delimiter);
+    const { data: rows, errors, length } = parseBatch(text, offset, delimiter);
     if (errors.length > 0) throw createQuoteError(rowNumber + (errors[0].row ?? 0) + 1);
     rows.forEach((cells) => {
       rowNumber += 1;
