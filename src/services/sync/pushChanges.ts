@@ -35,6 +35,9 @@ const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
 
 /** Omits the characters that the server refuses: they are invisible, and a final is read-only. */
 function serialiseBatch(items: PushItem[]): string {
+  const json = JSON.stringify({ items });
+  // Each such character is written as a Unicode escape. A replacer takes four times as long.
+  if (!json.includes('\\u')) return json;
   return JSON.stringify({ items }, (_key, value) =>
     typeof value === 'string' ? value.replace(UNSTORABLE_CHARACTERS, '') : value,
   );
