@@ -49,7 +49,7 @@ def create_unconfigured_app() -> FastAPI:
     """Returns the routes alone, which is all that the OpenAPI document needs."""
     app = FastAPI(
         title="Windfirm",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=_run_background_tasks,
         responses=describe_errors(400, 413, 422, 503),
         separate_input_output_schemas=False,
