@@ -30,7 +30,11 @@ export function formatPercent(fraction: number): string {
   return `${formatNumber(fraction * 100)}%`;
 }
 
+export function inflectNoun(count: number, singular: string, plural = `${singular}s`): string {
+  return count === 1 ? singular : plural;
+}
+
 /** Formats `count` with its noun, such as "1 tree" or "1,200 trees". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, singular: string, plural?: string): string {
+  return `${formatNumber(count)} ${inflectNoun(count, singular, plural)}`;
 }

@@ -11,7 +11,7 @@ export interface Unit {
 export const CM_PER_METRE = 100;
 export const CM_PER_INCH = 2.54;
 export const METRES_PER_FOOT = 0.3048;
-export const METRES_PER_INCH = 0.0254;
+const METRES_PER_INCH = 0.0254;
 export const METRES_PER_YARD = 0.9144;
 const METRES_PER_MILE = 1609.344;
 const NEWTONS_PER_POUND_FORCE = 4.4482216152605;

@@ -9,11 +9,11 @@ export const SAVE_STATE_LABELS: Record<SaveState, string> = {
   failed: 'Not saved',
 };
 
-/** Returns the open draft's tree and save state, such as "T-014 · Draft saved". */
-export function useDraftSubtitle(): string {
+/** Returns the header props for the open draft's tree and save state: "T-014 · Draft saved". */
+export function useDraftSubtitle(): { subtitle?: string; subtitleSuffix: string } {
   const { assessment, saveState } = useDraft();
   const { data: tree } = useTree(assessment.treeId);
   const stateLabel =
     assessment.state === 'final' && saveState === 'saved' ? 'Final' : SAVE_STATE_LABELS[saveState];
-  return [tree?.tag, stateLabel].filter(Boolean).join(' · ');
+  return { subtitle: tree?.tag, subtitleSuffix: stateLabel };
 }

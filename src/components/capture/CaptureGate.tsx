@@ -16,13 +16,13 @@ export function CaptureGate({ title, children }: PropsWithChildren<{ title: stri
   const navigation = useNavigation();
   const { deviceSettings } = useAdapters();
   const permission = useCameraPermission();
-  const subtitle = useDraftSubtitle();
+  const subtitleProps = useDraftSubtitle();
   // Deactivation rejects on Android when the activity has already been destroyed.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   if (permission === 'granted') return children;
   return (
-    <ViewerFrame title={title} subtitle={subtitle}>
+    <ViewerFrame title={title} {...subtitleProps}>
       {permission === 'undetermined' ? (
         <LoadingState message="Opening the camera…" isOnDark />
       ) : (

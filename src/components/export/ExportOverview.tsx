@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { HeaderPanel } from '@/components/ui/HeaderPanel';
 import { colors } from '@/constants/theme';
-import { formatCount, formatNumber } from '@/domain/numbers';
+import { formatCount, formatNumber, inflectNoun } from '@/domain/numbers';
 
 interface ExportOverviewProps {
   treeCount: number;
@@ -37,7 +37,7 @@ export function ExportOverview({
               {formatNumber(count)}
             </AppText>
             <AppText variant="caption" color={colors.textMutedOnPrimary}>
-              {count === 1 ? noun : `${noun}s`}
+              {inflectNoun(count, noun)}
             </AppText>
           </View>
         ))}

@@ -4,11 +4,11 @@ import { GroupHeading } from '@/components/ui/GroupHeading';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatCard } from '@/components/ui/StatCard';
-import { formatNumber } from '@/domain/numbers';
+import { formatNumber, inflectNoun } from '@/domain/numbers';
 import type { SyncActivity } from '@/services/sync/syncActivity';
 
 function createStat(count: number, noun: string): { label: string; value: string } {
-  return { label: count === 1 ? noun : `${noun}s`, value: formatNumber(count) };
+  return { label: inflectNoun(count, noun), value: formatNumber(count) };
 }
 
 /** What this phone holds, and how it reaches the user's other devices. */

@@ -9,7 +9,8 @@ import { HeaderScrim, SceneBackdrop } from './SceneBackdrop';
 
 interface ViewerFrameProps extends PropsWithChildren {
   title?: string;
-  subtitle: string;
+  subtitle?: string;
+  subtitleSuffix?: string;
   action?: HeaderAction;
   /** Fills the screen, behind the header and the children. */
   scene?: ReactNode;
@@ -20,6 +21,7 @@ const SCRIM_HEIGHT = 120;
 export function ViewerFrame({
   title = '3D view',
   subtitle,
+  subtitleSuffix,
   action,
   scene,
   children,
@@ -30,7 +32,13 @@ export function ViewerFrame({
       <SceneBackdrop />
       {scene}
       <HeaderScrim height={insets.top + SCRIM_HEIGHT} />
-      <ScreenHeader title={title} subtitle={subtitle} action={action} variant="transparent" />
+      <ScreenHeader
+        title={title}
+        subtitle={subtitle}
+        subtitleSuffix={subtitleSuffix}
+        action={action}
+        variant="transparent"
+      />
       {children}
     </View>
   );

@@ -19,14 +19,14 @@ interface WizardStepScreenProps extends PropsWithChildren {
 /** The frame of a wizard step. `footer` defaults to the button that opens the next step. */
 export function WizardStepScreen({ step, footer, children }: WizardStepScreenProps): ReactElement {
   const { title, guideId } = STEP_APPEARANCES[step];
-  const subtitle = useDraftSubtitle();
+  const subtitleProps = useDraftSubtitle();
   const guideAction = useGuideAction(guideId);
 
   return (
     <Screen
       footer={footer ?? <NextStepButton step={step} />}
       header={
-        <ScreenHeader title={title} subtitle={subtitle} action={guideAction}>
+        <ScreenHeader title={title} {...subtitleProps} action={guideAction}>
           <StepTabs currentStep={step} />
         </ScreenHeader>
       }

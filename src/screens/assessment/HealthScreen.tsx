@@ -17,12 +17,12 @@ import { useHealth } from '@/hooks/useHealth';
 
 export function HealthScreen(): ReactElement {
   const navigation = useNavigation();
-  const subtitle = useDraftSubtitle();
+  const subtitleProps = useDraftSubtitle();
   const { health, updateHealth } = useHealth();
 
   return (
     <Screen
-      header={<ScreenHeader title="Health" subtitle={subtitle} />}
+      header={<ScreenHeader title="Health" {...subtitleProps} />}
       footer={<Button label="Done" onPress={navigation.goBack} />}
     >
       <DraftNotices />

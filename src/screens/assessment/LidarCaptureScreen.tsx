@@ -16,7 +16,7 @@ const TITLE = 'LiDAR scan';
 
 export function LidarCaptureScreen(): ReactElement {
   const navigation = useNavigation();
-  const subtitle = useDraftSubtitle();
+  const subtitleProps = useDraftSubtitle();
   const checkpoint = useLidarCheckpoint();
   const { data: recorder, isError } = useTaskQuery({
     queryKey: ['lidarRecorders', useId()],
@@ -31,7 +31,7 @@ export function LidarCaptureScreen(): ReactElement {
     );
   }
   return (
-    <ViewerFrame title={TITLE} subtitle={subtitle}>
+    <ViewerFrame title={TITLE} {...subtitleProps}>
       {isError ? (
         <EmptyState
           icon="file-alert-outline"

@@ -6,7 +6,7 @@ import { formatPosition } from '@/domain/inventory/coordinates';
 import type { TreeFields } from '@/domain/inventory/createTree';
 import { formatTreeTitle } from '@/domain/inventory/describeTree';
 import { abbreviateCell } from '@/domain/csv/cells';
-import { formatNumber } from '@/domain/numbers';
+import { formatNumber, inflectNoun } from '@/domain/numbers';
 import type { ImportPreview, RefusedRow } from '@/services/trees/checkImportRows';
 
 import { RowGroup } from './RowGroup';
@@ -27,7 +27,7 @@ export function PreviewRows({ acceptedTrees, refusedRows }: ImportPreview): Reac
     <>
       <StatCard
         stats={[
-          { label: rowCount === 1 ? 'Row' : 'Rows', value: formatNumber(rowCount) },
+          { label: inflectNoun(rowCount, 'Row'), value: formatNumber(rowCount) },
           { label: 'Ready', value: formatNumber(acceptedTrees.length) },
           { label: 'Refused', value: formatNumber(refusedRows.length) },
         ]}
