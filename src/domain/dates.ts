@@ -19,3 +19,8 @@ export function formatDateTime(isoTimestamp: string): string {
 export function formatCalendarDate(date: Date): string {
   return dayjs(date).format('YYYY-MM-DD');
 }
+
+/** Puts no-break spaces inside each date in `text` that `formatDate` wrote. For display only. */
+export function joinDateParts(text: string): string {
+  return text.replace(/(\d) ([A-Z][a-z]{2}) (\d{4})/g, '$1\u00A0$2\u00A0$3');
+}

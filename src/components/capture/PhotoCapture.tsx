@@ -78,7 +78,7 @@ export function PhotoCapture({ scanId }: { scanId: string }): ReactElement {
   return (
     <ViewerFrame
       title="Photo set"
-      subtitle={`${photoCount} saved of ${MIN_PHOTO_COUNT} to ${TARGET_PHOTO_COUNT}`}
+      subtitle={`${photoCount} saved · ${MIN_PHOTO_COUNT} to ${TARGET_PHOTO_COUNT} needed`}
       action={guideAction}
     >
       <Viewfinder>

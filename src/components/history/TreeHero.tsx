@@ -41,7 +41,7 @@ export function TreeHero({
         </View>
         {lastAssessedAt !== null && (
           <AppText variant="caption" color={colors.textMutedOnPrimary}>
-            Safety factor · {formatDate(lastAssessedAt).replaceAll(' ', '\u00a0')}
+            Safety factor · {formatDate(lastAssessedAt)}
           </AppText>
         )}
       </View>

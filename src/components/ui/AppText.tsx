@@ -2,6 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { colors, textStyles } from '@/constants/theme';
+import { joinDateParts } from '@/domain/dates';
 import { joinUnitsToNumbers } from '@/domain/units';
 
 export const MAX_FONT_SCALE = 1.6;
@@ -14,12 +15,12 @@ interface AppTextProps extends TextProps {
   align?: TextStyle['textAlign'];
 }
 
-function joinUnitsInNode(node: ReactNode): ReactNode {
-  if (Array.isArray(node)) return Children.map(node, joinUnitsInNode);
-  return typeof node === 'string' ? joinUnitsToNumbers(node) : node;
+function insertNoBreakSpaces(node: ReactNode): ReactNode {
+  if (Array.isArray(node)) return Children.map(node, insertNoBreakSpaces);
+  return typeof node === 'string' ? joinDateParts(joinUnitsToNumbers(node)) : node;
 }
 
-/** All text on screen. It never breaks a line between a number and its unit. */
+/** All text on screen. It never breaks a line inside a date, or between a number and its unit. */
 export function AppText({
   variant = 'body',
   color = colors.text,
@@ -34,7 +35,7 @@ export function AppText({
       style={[textStyles[variant], { color, textAlign: align }, style]}
       {...textProps}
     >
-      {joinUnitsInNode(children)}
+      {insertNoBreakSpaces(children)}
     </Text>
   );
 }
